@@ -1,0 +1,27 @@
+import { PROOF_KINDS } from '@fleet/domain/proof';
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common.ts';
+
+export const proofSourceSchema = z.enum(['camera', 'gallery']);
+export type ProofSource = z.infer<typeof proofSourceSchema>;
+
+export const proofSchema = z.object({
+  id: idSchema,
+  tripId: idSchema,
+  driverId: idSchema,
+  kind: z.enum(PROOF_KINDS),
+  fileKey: z.string(),
+  url: z.string(),
+  /** Null for a PDF. */
+  thumbnailUrl: z.string().nullable(),
+  recipientName: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  isLocationMocked: z.boolean(),
+  /** Null for a signature. */
+  source: proofSourceSchema.nullable(),
+  capturedAt: timestampSchema,
+  reviewed: z.boolean(),
+});
+export type Proof = z.infer<typeof proofSchema>;

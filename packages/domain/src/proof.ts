@@ -1,0 +1,13 @@
+export const PROOF_KINDS = ['photo', 'signature'] as const;
+export type ProofKind = (typeof PROOF_KINDS)[number];
+
+export const PROOF_REQUIREMENTS = [...PROOF_KINDS, 'both'] as const;
+export type ProofRequirement = (typeof PROOF_REQUIREMENTS)[number];
+
+export function listRequiredProofKinds(requirement: ProofRequirement): ProofKind[] {
+  return requirement === 'both' ? [...PROOF_KINDS] : [requirement];
+}
+
+export function listMissingProofKinds(requirement: ProofRequirement, capturedKinds: readonly ProofKind[]): ProofKind[] {
+  return listRequiredProofKinds(requirement).filter((kind) => !capturedKinds.includes(kind));
+}
