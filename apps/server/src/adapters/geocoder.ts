@@ -1,0 +1,13 @@
+import type { GeocodeResult } from '@fleet/contract/geocoding';
+import type { Coordinates } from '@fleet/domain/geo';
+
+export interface GeocodeQuery {
+  text: string;
+  /** Results close to this point rank first. */
+  near: Coordinates | undefined;
+  limit: number;
+}
+
+export interface Geocoder {
+  search(query: GeocodeQuery): Promise<GeocodeResult[]>;
+}

@@ -1,0 +1,46 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from './generated/tables.d.ts';
+
+/** A connection pool or a transaction. Queries accept either. */
+export type Database = Kysely<DB>;
+export type Transaction = KyselyTransaction<DB>;
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** Rows carry the API's representations: ISO 8601 timestamps, `YYYY-MM-DD` dates and numbers. */
+function createTypeParsers(): pg.TypeOverrides {
+  const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  parsers.setTypeParser(DATE, (text) => text);
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(NUMERIC, Number);
+  return parsers;
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // In other zones, historical timestamps have offsets with seconds, which `Date` cannot parse.
+    options: '-c timezone=UTC',
+    types: createTypeParsers(),
+  });
+  // An `error` event without a listener would terminate the process.
+  pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection failed'));
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'database connection failed'));
+  });
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505' && error.constraint === constraintName;
+}

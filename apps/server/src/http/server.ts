@@ -1,0 +1,31 @@
+import type { Role } from '@fleet/domain/roles';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Actor } from '../actor.ts';
+
+export type Server = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The roles that may call the route. A route with neither `roles` nor `isPublic` rejects everyone. */
+    roles?: readonly Role[];
+    isPublic?: boolean;
+  }
+
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    actor: Actor;
+  }
+}

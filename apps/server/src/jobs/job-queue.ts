@@ -1,0 +1,32 @@
+import { fromKysely, PgBoss, type Clock as JobClock, type QueueOptions, type SendOptions } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { z } from 'zod';
+import type { Database } from '../database/database.ts';
+
+export interface Queue<Payload extends object> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+  options?: QueueOptions;
+}
+
+export function createJobQueue(databaseUrl: string, logger: Logger, clock?: JobClock): PgBoss {
+  const jobQueue = new PgBoss({
+    connectionString: databaseUrl,
+    max: 4,
+    useListenNotify: true,
+    ...(clock && { clock }),
+  });
+  jobQueue.on('error', (error) => logger.error({ err: error }, 'job queue failed'));
+  return jobQueue;
+}
+
+/** The job commits or rolls back with `transaction`. */
+export async function enqueueJob<Payload extends object>(
+  jobQueue: PgBoss,
+  transaction: Database,
+  queue: Queue<Payload>,
+  payload: Payload,
+  options: Pick<SendOptions, 'startAfter' | 'priority'> = {},
+): Promise<void> {
+  await jobQueue.send(queue.name, payload, { ...options, db: fromKysely(transaction.withoutPlugins()) });
+}
