@@ -1,0 +1,20 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+import type { ScrollViewProps, ViewProps } from 'react-native';
+
+export interface KeyboardComponents {
+  Provider: ComponentType<PropsWithChildren>;
+  /** Scrolls the focused field to `bottomOffset` points above the keyboard. */
+  AwareScrollView: ComponentType<ScrollViewProps & { bottomOffset?: number }>;
+  /** Pads its bottom edge by the height that the keyboard covers. */
+  AvoidingView: ComponentType<ViewProps>;
+}
+
+/** A modal picker that is open while it is mounted. Values are wall-clock values without a time zone. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  /** `YYYY-MM-DD` in `date` mode and `HH:mm` in `time` mode. */
+  value: string;
+  onConfirm: (value: string) => void;
+  onCancel: () => void;
+}
