@@ -1,0 +1,90 @@
+import { MAX_UNREAD_COUNT, type Alert, type AlertKind, type AlertListQuery } from '@fleet/contract/alerts';
+import { sql, type Insertable } from 'kysely';
+import type { Actor } from '../../actor.ts';
+import type { Database } from '../../database/database.ts';
+import type { Alerts } from '../../database/generated/tables.d.ts';
+
+export interface AlertSortKey {
+  createdAt: string;
+  sequenceNumber: number;
+}
+
+/** Resolves to the new id, or to `undefined` when the deduplication key exists. */
+export async function insertAlert(database: Database, alert: Insertable<Alerts>): Promise<string | undefined> {
+  const row = await database
+    .insertInto('alerts')
+    .values(alert)
+    .onConflict((conflict) => conflict.columns(['orgId', 'deduplicationKey']).doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row?.id;
+}
+
+function selectLastReadSequenceNumber(userId: string) {
+  return sql<number>`coalesce((select last_read_sequence_number from alert_read_marks where user_id = ${userId}), 0)`;
+}
+
+/** Newest first. */
+export function listAlertRows(
+  database: Database,
+  { orgId, userId }: Actor,
+  { filter, limit, after }: Pick<AlertListQuery, 'filter' | 'limit'> & { after: AlertSortKey | undefined },
+): Promise<(Alert & AlertSortKey)[]> {
+  const isRead = sql<boolean>`sequence_number <= ${selectLastReadSequenceNumber(userId)} or ${userId} = any(read_by)`;
+  let query = database
+    .selectFrom('alerts')
+    .select(['id', 'kind', 'refType', 'refId', 'title', 'body', 'needsAttention', 'createdAt', 'sequenceNumber'])
+    .select(isRead.as('isRead'))
+    .where('orgId', '=', orgId);
+  if (filter === 'needs_attention') query = query.where('needsAttention', 'is', true);
+  if (after) {
+    query = query.where(sql<boolean>`(created_at, sequence_number) < (${after.createdAt}, ${after.sequenceNumber})`);
+  }
+  return query.orderBy('createdAt', 'desc').orderBy('sequenceNumber', 'desc').limit(limit).execute();
+}
+
+export async function countUnreadAlerts(
+  database: Database,
+  { orgId, userId }: Actor,
+  kinds: AlertKind[],
+): Promise<number> {
+  const rows = await database
+    .selectFrom('alerts')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('sequenceNumber', '>', selectLastReadSequenceNumber(userId))
+    .where(sql<boolean>`kind = any(${kinds}) and ${userId} <> all(read_by)`)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(MAX_UNREAD_COUNT)
+    .execute();
+  return rows.length;
+}
+
+/** Resolves to false when the organisation has no such alert. */
+export async function addAlertReader(database: Database, { orgId, userId }: Actor, alertId: string): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('alerts')
+    .set({ readBy: sql`array_append(array_remove(read_by, ${userId}), ${userId})` })
+    .where('orgId', '=', orgId)
+    .where('id', '=', alertId)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export async function upsertAlertReadMark(database: Database, { orgId, userId }: Actor): Promise<void> {
+  const lastReadSequenceNumber = sql<number>`(select coalesce(max(sequence_number), 0) from alerts where org_id = ${orgId})`;
+  await database
+    .insertInto('alertReadMarks')
+    .values({ orgId, userId, lastReadSequenceNumber })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ lastReadSequenceNumber }))
+    .execute();
+}
+
+/** For records that are deleted, so that no alert opens a missing record. */
+export async function deleteRecordAlerts(database: Database, orgId: string, refIds: string[]): Promise<void> {
+  await database
+    .deleteFrom('alerts')
+    .where('orgId', '=', orgId)
+    .where(sql<boolean>`ref_id = any(${refIds})`)
+    .execute();
+}
