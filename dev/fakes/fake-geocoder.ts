@@ -13,6 +13,13 @@ export const fakeGeocoder: Geocoder = {
     const matches = Object.values(KNOWN_ADDRESSES).filter(({ label }) =>
       label.toLowerCase().includes(text.toLowerCase()),
     );
-    return Promise.resolve(matches.map((address) => ({ ...address, precision: 'address', area: 'Montevideo' })));
+    return Promise.resolve(
+      matches.map((address) => ({
+        ...address,
+        precision: 'address',
+        area: 'Montevideo',
+        isExact: address.label === text,
+      })),
+    );
   },
 };

@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import { createTextSchema } from './common.ts';
+
+/** An empty `query` lists the organisation's most used addresses. */
+export const geocodeQuerySchema = z.object({ query: createTextSchema(200) });
 
 export const geocodeResultSchema = z.object({
   label: z.string(),
@@ -7,5 +11,11 @@ export const geocodeResultSchema = z.object({
   precision: z.enum(['address', 'street', 'locality']),
   /** The city or region that distinguishes equal labels. */
   area: z.string().nullable(),
+  /** True when the query names this address in full: no typo, no prefix and no conflicting city. */
+  isExact: z.boolean(),
+  /** Present when the organisation has used this address. */
+  usage: z
+    .object({ useCount: z.int(), customerName: z.string().nullable(), customerPhone: z.string().nullable() })
+    .optional(),
 });
 export type GeocodeResult = z.infer<typeof geocodeResultSchema>;
