@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
+/** `compact`: a phone or a narrow split view. `medium`: a tablet in portrait. `expanded`: a tablet in landscape. */
+export type LayoutSize = 'compact' | 'medium' | 'expanded';
+
+const MEDIUM_MIN_WIDTH = 700;
+const EXPANDED_MIN_WIDTH = 1080;
+const TABLET_MIN_HEIGHT = 500;
+
+export function useLayoutSize(): LayoutSize {
+  const { width, height } = useWindowDimensions();
+  if (width < MEDIUM_MIN_WIDTH || height < TABLET_MIN_HEIGHT) return 'compact';
+  return width < EXPANDED_MIN_WIDTH ? 'medium' : 'expanded';
+}

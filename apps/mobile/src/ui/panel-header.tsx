@@ -1,0 +1,59 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { IconButton } from './button';
+import { Text } from './text';
+import { spacing } from './tokens';
+
+interface PanelHeaderProps {
+  title: string;
+  subtitle?: string | null;
+  onBack?: () => void;
+  onClose?: () => void;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Adds no safe-area inset: the enclosing screen or panel does. */
+export function PanelHeader({
+  title,
+  subtitle,
+  onBack,
+  onClose,
+  leading,
+  trailing,
+  style,
+}: PanelHeaderProps): ReactElement {
+  return (
+    <View style={[styles.header, style]}>
+      {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="textMuted" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.lg,
+  },
+  texts: { flex: 1 },
+});

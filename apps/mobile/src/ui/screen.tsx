@@ -1,0 +1,83 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './button';
+import { useContentInsets } from './insets';
+import { useLayoutSize } from './layout-size';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { sizes, spacing } from './tokens';
+
+interface ScreenProps {
+  background?: 'background' | 'surface';
+  children: ReactNode;
+}
+
+/** Fills its parent and keeps content clear of the top and side insets. `FooterBar` applies the bottom inset. */
+export function Screen({ background = 'background', children }: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const { top, left, right } = useContentInsets();
+  return (
+    <View
+      style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right, backgroundColor: colors[background] }}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** The horizontal padding of a screen's content. */
+export function useScreenGutter(): number {
+  return useLayoutSize() === 'compact' ? spacing.lg : spacing.xxl;
+}
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Buttons after the title. They wrap below it when the line is too narrow. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps): ReactElement {
+  const gutter = useScreenGutter();
+  return (
+    <View style={[styles.header, { paddingHorizontal: gutter }]}>
+      <View style={styles.titleGroup}>
+        {onBack && <IconButton variant="outline" icon={ChevronLeft} label="Back" onPress={onBack} />}
+        <View style={styles.texts}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.lg,
+  },
+  titleGroup: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+  },
+  texts: { flexShrink: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.sm },
+});

@@ -1,0 +1,167 @@
+import { getCurrencyExponent, getCurrencySymbol, formatDecimalAmount } from '@fleet/domain/money';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { IconButton } from './button';
+import { Field, InputBox, type FieldProps } from './field';
+import { Icon, type IconComponent } from './icon';
+import { Text } from './text';
+import { createStyles, useTheme } from './theme';
+import { fontFamilies, sizes, spacing, typography } from './tokens';
+
+export type TextInputHandle = ComponentRef<typeof TextInput>;
+
+interface InputProps extends Omit<TextInputProps, 'style' | 'editable'> {
+  ref?: Ref<TextInputHandle>;
+  icon?: IconComponent;
+  prefix?: string;
+  trailing?: ReactNode;
+  isDisabled?: boolean;
+}
+
+function Input({
+  icon,
+  prefix,
+  trailing,
+  isDisabled = false,
+  isInvalid = false,
+  boxStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps & { isInvalid?: boolean; boxStyle?: StyleProp<ViewStyle> }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <InputBox isFocused={isFocused} isInvalid={isInvalid} isDisabled={isDisabled} style={boxStyle}>
+      {icon && <Icon icon={icon} size={19} color={inputProps.value ? 'text' : 'textMuted'} />}
+      {prefix ? <Text color="textMuted">{prefix}</Text> : null}
+      <TextInput
+        editable={!isDisabled}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.info}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline, isDisabled && styles.disabled]}
+        {...inputProps}
+      />
+      {trailing}
+    </InputBox>
+  );
+}
+
+export type TextFieldProps = FieldProps & InputProps;
+
+export function TextField({ label, hint, error, style, ...inputProps }: TextFieldProps): ReactElement {
+  return (
+    <Field label={label} hint={hint} error={error} style={style}>
+      <Input aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
+    </Field>
+  );
+}
+
+export function PasswordField(props: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <TextField
+      autoCapitalize="none"
+      autoCorrect={false}
+      secureTextEntry={!isRevealed}
+      trailing={
+        <IconButton
+          variant="plain"
+          icon={isRevealed ? EyeOff : Eye}
+          label={isRevealed ? 'Hide characters' : 'Show characters'}
+          onPress={() => setIsRevealed(!isRevealed)}
+          style={styles.trailingButton}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+export type MoneyFieldProps = TextFieldProps & { currency: string };
+
+/** The value is the typed text. Convert it with `parseMoney`. */
+export function MoneyField({ currency, ...props }: MoneyFieldProps): ReactElement {
+  return (
+    <TextField
+      prefix={getCurrencySymbol(currency)}
+      placeholder={formatDecimalAmount(0, currency)}
+      inputMode={getCurrencyExponent(currency) === 0 ? 'numeric' : 'decimal'}
+      {...props}
+    />
+  );
+}
+
+interface SearchFieldProps extends InputProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({ label, style, ...inputProps }: SearchFieldProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      icon={Search}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={100}
+      boxStyle={[styles.searchBox, style]}
+      trailing={
+        inputProps.value !== '' && (
+          <IconButton
+            variant="plain"
+            size="small"
+            icon={X}
+            label="Clear search"
+            onPress={() => inputProps.onChangeText('')}
+            style={styles.trailingButton}
+          />
+        )
+      }
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    color: colors.text,
+    fontFamily: fontFamilies.regular,
+    fontSize: typography.body.fontSize,
+    // InputBox draws the focus ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 84, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  disabled: { color: colors.textMuted },
+  trailingButton: { marginRight: -spacing.sm },
+  searchBox: { minHeight: sizes.touchTarget, borderColor: colors.border },
+}));
