@@ -1,0 +1,103 @@
+import type { DistanceUnit, Organisation } from '@fleet/contract/organisations';
+import {
+  countDaysBetween,
+  formatInstant,
+  formatLocalDate,
+  getLocalDate,
+  type DateRange,
+  type LocalDate,
+} from '@fleet/domain/calendar';
+import { formatMoney } from '@fleet/domain/money';
+import type { Instant } from '@fleet/domain/time';
+import { formatNumber } from './text';
+
+/** Formats values in the organisation's time zone, currency and distance unit. */
+export interface Formatter {
+  today: LocalDate;
+  /** `10:31`. */
+  formatTime: (instant: Instant) => string;
+  /** `10:31` today, otherwise `Yesterday 10:31` or `8 Jan 10:31`. */
+  formatDateTime: (instant: Instant) => string;
+  /** `10:00–10:35`, with the day in front when it is not today. */
+  formatTimeRange: (start: Instant, end: Instant) => string;
+  /** `8 Jan`, with the year when it is not the current one. */
+  formatDate: (date: LocalDate) => string;
+  /** `Today`, `Yesterday`, `Tomorrow` or the date. */
+  formatDay: (date: LocalDate) => string;
+  /** `6–12 Jan` or `28 Dec 2026 – 3 Jan`. */
+  formatDateRange: (range: DateRange) => string;
+  /** `120 m`, `3.3 km` or `2.1 mi`. */
+  formatDistance: (distanceM: number) => string;
+  formatSpeed: (speedKmh: number) => string;
+  formatMoney: (amountMinor: number) => string;
+}
+
+const DAY_NAME_BY_OFFSET: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+const UNITS = {
+  km: { lengthM: 1000, speedSymbol: 'km/h', minorUnit: { symbol: 'm', lengthM: 1 } },
+  mi: { lengthM: 1609.344, speedSymbol: 'mph', minorUnit: { symbol: 'ft', lengthM: 0.3048 } },
+} as const;
+
+function formatDistance(distanceM: number, distanceUnit: DistanceUnit): string {
+  const { lengthM, minorUnit } = UNITS[distanceUnit];
+  const minorUnitCount = Math.round(distanceM / minorUnit.lengthM);
+  if (minorUnitCount < 1000) return `${minorUnitCount} ${minorUnit.symbol}`;
+
+  const unitCount = distanceM / lengthM;
+  return `${unitCount < 100 ? unitCount.toFixed(1) : formatNumber(Math.round(unitCount))} ${distanceUnit}`;
+}
+
+function formatSpeed(speedKmh: number, distanceUnit: DistanceUnit): string {
+  const { lengthM, speedSymbol } = UNITS[distanceUnit];
+  return `${Math.round((speedKmh * 1000) / lengthM)} ${speedSymbol}`;
+}
+
+export function createFormatter(
+  { timeZone, currency, distanceUnit }: Pick<Organisation, 'timeZone' | 'currency' | 'distanceUnit'>,
+  today: LocalDate,
+): Formatter {
+  function formatTime(instant: Instant): string {
+    return formatInstant(instant, timeZone, 'HH:mm');
+  }
+
+  function formatDate(date: LocalDate): string {
+    const isCurrentYear = formatLocalDate(date, 'YYYY') === formatLocalDate(today, 'YYYY');
+    return formatLocalDate(date, isCurrentYear ? 'D MMM' : 'D MMM YYYY');
+  }
+
+  function formatDay(date: LocalDate): string {
+    return DAY_NAME_BY_OFFSET[countDaysBetween(today, date)] ?? formatDate(date);
+  }
+
+  function formatDateTime(instant: Instant): string {
+    const date = getLocalDate(instant, timeZone);
+    return date === today ? formatTime(instant) : `${formatDay(date)} ${formatTime(instant)}`;
+  }
+
+  function formatTimeRange(start: Instant, end: Instant): string {
+    const endDate = getLocalDate(end, timeZone);
+    if (getLocalDate(start, timeZone) === endDate) return `${formatDateTime(start)}–${formatTime(end)}`;
+    return `${formatDateTime(start)} – ${formatDay(endDate)} ${formatTime(end)}`;
+  }
+
+  function formatDateRange({ startDate, endDate }: DateRange): string {
+    if (startDate === endDate) return formatDate(endDate);
+    const isSameMonth = formatLocalDate(startDate, 'YYYY-MM') === formatLocalDate(endDate, 'YYYY-MM');
+    if (isSameMonth) return `${formatLocalDate(startDate, 'D')}–${formatDate(endDate)}`;
+    return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  }
+
+  return {
+    today,
+    formatTime,
+    formatDateTime,
+    formatTimeRange,
+    formatDate,
+    formatDay,
+    formatDateRange,
+    formatDistance: (distanceM) => formatDistance(distanceM, distanceUnit),
+    formatSpeed: (speedKmh) => formatSpeed(speedKmh, distanceUnit),
+    formatMoney: (amountMinor) => formatMoney(amountMinor, currency),
+  };
+}

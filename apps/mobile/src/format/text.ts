@@ -1,0 +1,32 @@
+import { deburr } from 'es-toolkit';
+
+/** The first letters of the first and last word, for example `LF` for `Lucía Ferreira`. */
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  // Spreading splits by code point, so a character outside the Basic Multilingual Plane stays whole.
+  return outerWords.map((word = '') => [...word][0]?.toUpperCase() ?? '').join('');
+}
+
+const numberFormat = new Intl.NumberFormat('en-US');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** For example `1 trip` or `1,200 trips`. */
+export function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Whether every word of `query` occurs in one of `texts`, ignoring case and accents. */
+export function matchesSearch(query: string, texts: readonly (string | null | undefined)[]): boolean {
+  const searchedText = deburr(texts.join(' ')).toLowerCase();
+  const queryWords = deburr(query).toLowerCase().split(/\s+/);
+  return queryWords.every((word) => searchedText.includes(word));
+}
