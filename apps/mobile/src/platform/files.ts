@@ -31,6 +31,8 @@ export interface FilePicker {
   pickFile: (mimeTypes: string[]) => Promise<PickResult>;
 }
 
+export const SIGNATURE_STROKE_WIDTH = 3;
+
 export interface SignatureDrawing {
   /** SVG path data in a `width` by `height` coordinate system. */
   pathData: string;

@@ -1,0 +1,161 @@
+import type { Coordinates } from '@fleet/domain/geo';
+import { createContext, use, useImperativeHandle, useRef, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
+import type {
+  MapCamera,
+  MapLineProps,
+  MapMarkerProps,
+  MapPadding,
+  MapProvider,
+  MapViewHandle,
+  MapViewport,
+} from '../../platform/map';
+import { usePlatform } from '../../platform/platform-context';
+import { getCameraBounds, getFittingCamera, getPaddedCamera } from './map-projection';
+import type { MapSize } from './map-projection';
+
+export type MapLayer = 'streets' | 'grid';
+
+/** Both methods keep their target clear of `padding`, and can be called before the map is ready. */
+export interface MapSurfaceHandle {
+  /** Does nothing for an empty array. */
+  fitCoordinates: (coordinates: Coordinates[], options?: { isAnimated?: boolean; maxZoom?: number }) => void;
+  centerOn: (coordinates: Coordinates, options?: { isAnimated?: boolean; zoom?: number }) => void;
+}
+
+interface MapSurfaceProps {
+  ref?: Ref<MapSurfaceHandle>;
+  initialCamera: MapCamera;
+  padding?: MapPadding;
+  layer?: MapLayer;
+  isInteractive?: boolean;
+  onPress?: (coordinates: Coordinates) => void;
+  onGestureStart?: () => void;
+  /** Called once the map is ready, and whenever the camera comes to rest. */
+  onViewportChange?: (viewport: MapViewport) => void;
+  children?: ReactNode;
+}
+
+type CameraResolver = (size: MapSize) => MapCamera;
+
+const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+const DEFAULT_FIT_MAX_ZOOM = 15;
+/** Keeps a whole pin visible at the edge of a fitted area. */
+const FIT_MARGIN = 40;
+const MIN_FIT_LENGTH = 48;
+
+const MapProviderContext = createContext<MapProvider | undefined>(undefined);
+
+export function MapSurface({
+  ref,
+  initialCamera,
+  padding = NO_PADDING,
+  layer = 'streets',
+  isInteractive = true,
+  onPress,
+  onGestureStart,
+  onViewportChange,
+  children,
+}: MapSurfaceProps): ReactElement | null {
+  const { streetMap } = usePlatform();
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const windowSize = useWindowDimensions();
+  const [camera, setCamera] = useState(initialCamera);
+  const [, setHasLoadFailed] = useState(false);
+  const viewRef = useRef<MapViewHandle>(null);
+  const readyProviderRef = useRef<MapProvider>(undefined);
+  const sizeRef = useRef<MapSize>(windowSize);
+  /** The last requested camera. It is resolved again after a resize, until a gesture replaces it. */
+  const requestRef = useRef<CameraResolver>(undefined);
+  const provider = streetMap;
+
+  function applyRequest(isAnimated: boolean): void {
+    if (readyProviderRef.current !== provider || !requestRef.current) return;
+    viewRef.current?.setCamera(requestRef.current(sizeRef.current), { isAnimated });
+  }
+
+  function reportCamera(nextCamera: MapCamera): void {
+    setCamera(nextCamera);
+    onViewportChange?.({ ...nextCamera, bounds: getCameraBounds(nextCamera, sizeRef.current) });
+  }
+
+  function syncCamera(): void {
+    if (readyProviderRef.current !== provider) return;
+    reportCamera(requestRef.current?.(sizeRef.current) ?? camera);
+    applyRequest(false);
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width === 0 || layout.height === 0) return;
+    sizeRef.current = layout;
+    syncCamera();
+  }
+
+  useImperativeHandle(ref, () => ({
+    fitCoordinates(coordinates, { isAnimated = true, maxZoom = DEFAULT_FIT_MAX_ZOOM } = {}) {
+      if (coordinates.length === 0) return;
+      requestRef.current = (size) =>
+        getPaddedCamera(getFittingCamera(coordinates, getFitArea(size, padding), maxZoom), padding);
+      applyRequest(isAnimated);
+    },
+    centerOn(center, { isAnimated = true, zoom = camera.zoom } = {}) {
+      requestRef.current = () => getPaddedCamera({ center, zoom }, padding);
+      applyRequest(isAnimated);
+    },
+  }));
+
+  if (!provider || !layer) return null;
+  return (
+    <View style={styles.surface} onLayout={handleLayout}>
+      <MapProviderContext value={provider}>
+        <provider.View
+          ref={viewRef}
+          initialCamera={camera}
+          padding={padding}
+          colorScheme={colorScheme}
+          isInteractive={isInteractive}
+          onReady={() => {
+            readyProviderRef.current = provider;
+            syncCamera();
+          }}
+          onLoadFailure={() => setHasLoadFailed(true)}
+          onPress={(coordinates) => onPress?.(coordinates)}
+          onGestureStart={() => {
+            requestRef.current = undefined;
+            onGestureStart?.();
+          }}
+          onCameraChange={reportCamera}
+        >
+          {children}
+        </provider.View>
+      </MapProviderContext>
+    </View>
+  );
+}
+
+export function MapMarker(props: MapMarkerProps): ReactElement {
+  const { Marker } = useMapProvider();
+  return <Marker {...props} />;
+}
+
+export function MapLine(props: MapLineProps): ReactElement | null {
+  const { Line } = useMapProvider();
+  return props.coordinates.length < 2 ? null : <Line {...props} />;
+}
+
+function useMapProvider(): MapProvider {
+  const provider = use(MapProviderContext);
+  if (!provider) throw new Error('MapMarker and MapLine must be descendants of MapSurface');
+  return provider;
+}
+
+function getFitArea(size: MapSize, padding: MapPadding): MapSize {
+  return {
+    width: Math.max(size.width - padding.left - padding.right - 2 * FIT_MARGIN, MIN_FIT_LENGTH),
+    height: Math.max(size.height - padding.top - padding.bottom - 2 * FIT_MARGIN, MIN_FIT_LENGTH),
+  };
+}
+
+const styles = StyleSheet.create({ surface: { flex: 1, overflow: 'hidden' } });
