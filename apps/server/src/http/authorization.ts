@@ -6,11 +6,12 @@ export function registerAuthorization(server: Server, authenticator: Authenticat
   server.decorateRequest('actor');
 
   server.addHook('onRequest', async (request) => {
-    const { isPublic, roles = [] } = request.routeOptions.config;
+    const { isPublic, roles = [], allowsCachedActor } = request.routeOptions.config;
     if (isPublic || request.is404) return;
 
-    const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const actor = accessToken && (await authenticator.authenticate(accessToken));
+    const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    const cachedActor = allowsCachedActor ? authenticator.findCachedActor(accessToken) : undefined;
+    const actor = cachedActor ?? (await authenticator.authenticate(accessToken));
     if (!actor) throw new ApplicationError('unauthenticated', 'access token is missing, invalid or expired');
     if (!roles.includes(actor.role)) {
       throw new ApplicationError('forbidden', `role=${actor.role} is not one of roles=${roles.join(',')}`);

@@ -22,6 +22,8 @@ declare module 'fastify' {
     /** The roles that may call the route. A route with neither `roles` nor `isPublic` rejects everyone. */
     roles?: readonly Role[];
     isPublic?: boolean;
+    /** Saves a query per request. The route then serves a revoked session for up to 4 seconds. */
+    allowsCachedActor?: boolean;
   }
 
   interface FastifyRequest {

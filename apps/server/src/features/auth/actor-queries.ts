@@ -11,3 +11,14 @@ export function findActor(database: Database, sessionId: string): Promise<Actor 
     .where('users.active', '=', true)
     .executeTakeFirst();
 }
+
+/** Omits revoked sessions and the sessions of deactivated users. */
+export function listActors(database: Database, sessionIds: readonly string[]): Promise<Actor[]> {
+  return database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id as userId', 'users.orgId', 'users.role', 'sessions.id as sessionId'])
+    .where((eb) => eb('sessions.id', '=', eb.fn.any(eb.val(sessionIds))))
+    .where('users.active', '=', true)
+    .execute();
+}
