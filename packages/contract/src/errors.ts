@@ -11,6 +11,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   unauthenticated: 401,
   invalid_credentials: 401,
   invalid_refresh_token: 401,
+  account_deactivated: 401,
 
   forbidden: 403,
   invalid_link: 403,
