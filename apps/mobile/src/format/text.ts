@@ -1,13 +1,5 @@
 import { deburr } from 'es-toolkit';
 
-/** The first letters of the first and last word, for example `LF` for `Lucía Ferreira`. */
-export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/);
-  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
-  // Spreading splits by code point, so a character outside the Basic Multilingual Plane stays whole.
-  return outerWords.map((word = '') => [...word][0]?.toUpperCase() ?? '').join('');
-}
-
 const numberFormat = new Intl.NumberFormat('en-US');
 
 export function formatNumber(value: number): string {

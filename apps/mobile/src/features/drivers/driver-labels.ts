@@ -1,0 +1,18 @@
+import type { DriverStatus } from '@fleet/domain/driver-status';
+import type { Tone } from '../../ui/tokens';
+
+export const DRIVER_STATUS_LABELS: Record<DriverStatus, string> = {
+  available: 'Available',
+  on_trip: 'On trip',
+  issue: 'Issue',
+  offline: 'Offline',
+};
+
+export const DRIVER_STATUS_TONES: Record<DriverStatus, Tone> = {
+  available: 'success',
+  on_trip: 'info',
+  issue: 'danger',
+  offline: 'neutral',
+};
+
+export const DRIVER_STATUS_ORDER: readonly DriverStatus[] = ['available', 'on_trip', 'issue', 'offline'];

@@ -1,0 +1,41 @@
+import type { Trip } from '@fleet/contract/trips';
+import { getDistanceM } from '@fleet/domain/geo';
+import { getStopCoordinates } from '@fleet/domain/trip-stops';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { joinDetails } from '../../format/text';
+import { useFormat } from '../../format/use-format';
+import { IconTile } from '../../ui/icon';
+import { RowContent } from '../../ui/list-row';
+import { Column } from '../../ui/stack';
+import { STOP_ICONS } from './trip-labels';
+
+interface TripStopRowsProps {
+  trip: Trip;
+  /** Replaces the pickup window. */
+  pickupDetail?: string;
+  /** Replaces the delivery deadline and the distance. */
+  dropoffDetail?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TripStopRows({ trip, pickupDetail, dropoffDetail, style }: TripStopRowsProps): ReactElement {
+  const { formatTimeRange, formatDateTime, formatDistance } = useFormat();
+  const distanceM = getDistanceM(getStopCoordinates(trip, 'pickup'), getStopCoordinates(trip, 'dropoff'));
+  const deadline = trip.deliverBy ? `Deliver by ${formatDateTime(trip.deliverBy)}` : 'Drop off';
+
+  return (
+    <Column gap="md" style={style}>
+      <RowContent
+        leading={<IconTile icon={STOP_ICONS.pickup} />}
+        title={trip.pickupAddress}
+        subtitle={pickupDetail ?? `Pick up ${formatTimeRange(trip.windowStart, trip.windowEnd)}`}
+      />
+      <RowContent
+        leading={<IconTile icon={STOP_ICONS.dropoff} />}
+        title={trip.dropoffAddress}
+        subtitle={dropoffDetail ?? joinDetails(deadline, formatDistance(distanceM))}
+      />
+    </Column>
+  );
+}

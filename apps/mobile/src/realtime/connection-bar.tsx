@@ -1,0 +1,73 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../ui/icon';
+import { ConsumedInsetsContext, useContentInsets } from '../ui/insets';
+import { Text } from '../ui/text';
+import { createStyles } from '../ui/theme';
+import { radii, shadows, spacing } from '../ui/tokens';
+import { useConnectionStatus } from './realtime-provider';
+
+/** Shows the "Offline" bar above `children`, or the "Reconnecting" pill over them. */
+export function ConnectionBar({ children }: { children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const status = useConnectionStatus();
+  const insets = useContentInsets();
+  const consumedInsets = use(ConsumedInsetsContext);
+  const isOffline = status === 'offline';
+
+  return (
+    <View style={styles.container}>
+      {isOffline && (
+        <View role="status" aria-live="polite" style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+          <Icon icon={CloudOff} size={16} color="warning" />
+          <Text variant="secondary" weight="semibold" color="warning">
+            Offline
+          </Text>
+          <Text variant="secondary" style={styles.explanation}>
+            Showing what was last known. Changes are paused.
+          </Text>
+        </View>
+      )}
+      <ConsumedInsetsContext value={isOffline ? { ...consumedInsets, top: true } : consumedInsets}>
+        {children}
+      </ConsumedInsetsContext>
+      {status === 'reconnecting' && (
+        <View style={[styles.pillRow, { top: Math.max(spacing.xs, insets.top - spacing.xs) }]}>
+          <View role="status" aria-live="polite" style={styles.pill}>
+            <Icon icon={RefreshCw} size={12} color="warning" />
+            <Text variant="caption" weight="semibold" color="warning">
+              Reconnecting
+            </Text>
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.warningTint,
+  },
+  explanation: { flexShrink: 1 },
+  pillRow: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.warningTint,
+    boxShadow: shadows.raised,
+  },
+}));
