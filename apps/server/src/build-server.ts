@@ -10,6 +10,7 @@ import { createAuthenticator } from './features/auth/authenticator.ts';
 import { registerAuthorization } from './http/authorization.ts';
 import { handleError, handleUnknownRoute } from './http/error-handler.ts';
 import { registerOpenApi } from './http/openapi.ts';
+import { registerRateLimits } from './http/rate-limits.ts';
 import type { Server } from './http/server.ts';
 import { registerRoutes } from './routes.ts';
 
@@ -37,6 +38,7 @@ export async function buildServer(dependencies: Dependencies): Promise<Server> {
   await server.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 20 } });
   await server.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   registerAuthorization(server, createAuthenticator(dependencies));
+  await registerRateLimits(server);
   await registerOpenApi(server);
   registerRoutes(server, dependencies);
   return server;
