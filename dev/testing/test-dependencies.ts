@@ -1,14 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { Instant } from '@fleet/domain/time';
 import { createDiskFileStorage } from '@fleet/server/adapters/disk-file-storage';
 import { parseConfig } from '@fleet/server/config';
 import { createDatabase } from '@fleet/server/database/database';
 import type { Dependencies } from '@fleet/server/dependencies';
 import { createJobQueue } from '@fleet/server/jobs/job-queue';
 import { createLogger } from '@fleet/server/logger';
-import { createFakeClock, type FakeClock } from '../fakes/fake-clock.ts';
+import type { FakeClock } from '../fakes/fake-clock.ts';
 import { createFakeEmailSender, type FakeEmailSender } from '../fakes/fake-email-sender.ts';
 import { fakeGeocoder } from '../fakes/fake-geocoder.ts';
 import { createFakePushSender, type FakePushSender } from '../fakes/fake-push-sender.ts';
@@ -24,8 +23,8 @@ export interface TestDependencies extends Dependencies {
 
 /** A new database and storage directory, with fakes for the clock and the external services. */
 export async function createTestDependencies(
-  startTime: Instant,
-  environment: NodeJS.ProcessEnv = {},
+  clock: FakeClock,
+  { environment }: { environment?: NodeJS.ProcessEnv } = {},
 ): Promise<TestDependencies> {
   const testDatabase = await createTestDatabase();
   const config = parseConfig({
@@ -37,7 +36,6 @@ export async function createTestDependencies(
     ...environment,
   });
   const logger = createLogger(config.LOG_LEVEL);
-  const clock = createFakeClock(startTime);
 
   return {
     config,

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import openapiTypeScript, { astToString } from 'openapi-typescript';
 import { startApplication } from '@fleet/server/application';
+import { createFakeClock } from '../fakes/fake-clock.ts';
 import { createTestDependencies } from '../testing/test-dependencies.ts';
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../..');
@@ -20,7 +21,7 @@ async function writeOrCheckFile(relativePath: string, content: string): Promise<
   }
 }
 
-const dependencies = await createTestDependencies(new Date());
+const dependencies = await createTestDependencies(createFakeClock(new Date()));
 const application = await startApplication(dependencies);
 try {
   const tableTypes = await generate({

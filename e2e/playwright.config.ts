@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './support/chromium.ts';
+
+export default defineConfig({
+  globalSetup: './support/serve-preview.ts',
+  outputDir: '../test-results',
+  reporter: 'list',
+  forbidOnly: true,
+  // Each worker runs a server and a browser that renders the map in software.
+  workers: '50%',
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  use: { launchOptions: getChromiumLaunchOptions(), actionTimeout: 30_000 },
+  projects: [
+    { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'screenshots', testMatch: '**/*.screenshots.ts', timeout: 600_000 },
+  ],
+});

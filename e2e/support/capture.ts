@@ -1,0 +1,56 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { writeContactSheet } from './contact-sheet.ts';
+import { VIEWPORTS, type Device } from './devices.ts';
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const MAX_SCREENSHOT_ATTEMPT_COUNT = 6;
+
+/** Repeats the screenshot until two in a row are equal, so that layout and map tiles are complete. */
+async function takeStableScreenshot(page: Page, filePath: string): Promise<void> {
+  let previous: Buffer | undefined;
+  for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPT_COUNT; attempt++) {
+    await expect(page.locator('[data-map-busy="true"]')).toHaveCount(0);
+    const current = await page.screenshot({ path: filePath, animations: 'disabled' });
+    if (previous?.equals(current)) return;
+    previous = current;
+  }
+}
+
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  expect.soft(findings, `serious axe findings in ${name}`).toEqual([]);
+}
+
+/**
+ * Saves the current state on each device in both colour schemes as `screenshots/<name>/<device>-<scheme>.png`,
+ * with the contact sheet `screenshots/<name>.png`, and checks it with axe.
+ * `SCREENSHOT_VARIANTS=tablet-light,phone-dark` restricts a run to those variants.
+ */
+export async function captureState(page: Page, name: string, devices: Device[]): Promise<void> {
+  const selectedVariants = process.env.SCREENSHOT_VARIANTS?.split(',');
+  const initialViewport = page.viewportSize();
+  const filePaths: string[] = [];
+
+  await checkAccessibility(page, name);
+  for (const device of devices) {
+    for (const colorScheme of COLOR_SCHEMES) {
+      const variant = `${device}-${colorScheme}`;
+      if (selectedVariants && !selectedVariants.includes(variant)) continue;
+      await page.setViewportSize(VIEWPORTS[device]);
+      await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+      const filePath = path.join(OUTPUT_DIRECTORY, name, `${variant}.png`);
+      await takeStableScreenshot(page, filePath);
+      filePaths.push(filePath);
+    }
+  }
+
+  if (initialViewport) await page.setViewportSize(initialViewport);
+  await page.emulateMedia({ colorScheme: 'light' });
+  if (filePaths.length > 0) await writeContactSheet(filePaths, path.join(OUTPUT_DIRECTORY, `${name}.png`));
+}
