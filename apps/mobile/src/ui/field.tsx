@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { createStyles } from './theme';
@@ -66,6 +66,8 @@ interface PickerFieldProps extends FieldProps {
   valueLabel: string | undefined;
   placeholder?: string;
   trailingIcon?: IconComponent;
+  /** Replaces `trailingIcon`. */
+  trailingButton?: ReactNode;
   isDisabled?: boolean;
   onPress: () => void;
 }
@@ -75,22 +77,35 @@ export function PickerField({
   valueLabel,
   placeholder = 'Choose',
   trailingIcon,
+  trailingButton,
   isDisabled,
   onPress,
   ...fieldProps
 }: PickerFieldProps): ReactElement {
   const styles = useStyles();
   const text = valueLabel ?? placeholder;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field {...fieldProps}>
-      <Touchable aria-label={`${fieldProps.label}: ${text}`} disabled={isDisabled} onPress={() => onPress()}>
-        <InputBox isInvalid={Boolean(fieldProps.error)} isDisabled={isDisabled}>
+      <InputBox isInvalid={Boolean(fieldProps.error)} isDisabled={isDisabled} style={styles.pickerBox}>
+        <Touchable
+          aria-label={`${fieldProps.label}: ${text}`}
+          disabled={isDisabled}
+          onPress={openPicker}
+          style={styles.picker}
+        >
           <Text color={valueLabel && !isDisabled ? 'text' : 'textMuted'} numberOfLines={2} style={styles.value}>
             {text}
           </Text>
-          {trailingIcon && <Icon icon={trailingIcon} size={18} color="textMuted" />}
-        </InputBox>
-      </Touchable>
+          {trailingIcon && !trailingButton && <Icon icon={trailingIcon} size={18} color="textMuted" />}
+        </Touchable>
+        {trailingButton}
+      </InputBox>
     </Field>
   );
 }
@@ -113,5 +128,14 @@ const useStyles = createStyles(({ colors }) => ({
   invalid: { borderColor: colors.danger },
   focusedInvalid: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
   disabled: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
+  pickerBox: { gap: 0, paddingHorizontal: 0 },
+  picker: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+  },
   value: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -3,10 +3,19 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { IconButton } from './button';
 import { Field, InputBox, type FieldProps } from './field';
+import { useFocusNext } from './focus-order';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { createStyles, useTheme } from './theme';
@@ -15,7 +24,7 @@ import { fontFamilies, sizes, spacing, typography } from './tokens';
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
 interface InputProps extends Omit<TextInputProps, 'style' | 'editable'> {
-  ref?: Ref<TextInputHandle>;
+  ref?: Ref<TextInputHandle | null>;
   icon?: IconComponent;
   prefix?: string;
   trailing?: ReactNode;
@@ -23,6 +32,7 @@ interface InputProps extends Omit<TextInputProps, 'style' | 'editable'> {
 }
 
 function Input({
+  ref,
   icon,
   prefix,
   trailing,
@@ -36,13 +46,19 @@ function Input({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInputHandle>(null);
+  useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(ref, () => inputRef.current, []);
+  const focusNext = useFocusNext(inputRef, !isDisabled);
+  const returnKeyProps: TextInputProps = { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNext };
 
   return (
     <InputBox isFocused={isFocused} isInvalid={isInvalid} isDisabled={isDisabled} style={boxStyle}>
       {icon && <Icon icon={icon} size={19} color={inputProps.value ? 'text' : 'textMuted'} />}
       {prefix ? <Text color="textMuted">{prefix}</Text> : null}
       <TextInput
+        ref={inputRef}
         editable={!isDisabled}
+        {...(!inputProps.multiline && returnKeyProps)}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.info}
@@ -127,6 +143,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      onSubmitEditing={() => Keyboard.dismiss()}
       maxLength={100}
       boxStyle={[styles.searchBox, style]}
       trailing={

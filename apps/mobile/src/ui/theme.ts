@@ -1,4 +1,4 @@
-import { useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { darkColors, lightColors, type Colors } from './tokens';
 
 export interface Theme {
@@ -17,8 +17,8 @@ export function useTheme(): Theme {
 export function createStyles<const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(LIGHT_THEME);
-  const darkStyles = buildStyles(DARK_THEME);
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME));
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };
