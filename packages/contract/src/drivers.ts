@@ -1,6 +1,6 @@
 import { DRIVER_STATUSES } from '@fleet/domain/driver-status';
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common.ts';
+import { createTextSchema, idSchema, pageQuerySchema, timestampSchema } from './common.ts';
 
 export const driverSchema = z.object({
   id: idSchema,
@@ -26,3 +26,22 @@ export const driverSchema = z.object({
   fixAt: timestampSchema.nullable(),
 });
 export type Driver = z.infer<typeof driverSchema>;
+
+export const driverListQuerySchema = pageQuerySchema.extend({
+  /** Comma-separated. */
+  ids: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(idSchema).max(200))
+    .optional(),
+});
+export type DriverListQuery = z.infer<typeof driverListQuerySchema>;
+
+export const driverIssueSchema = z.object({
+  /** Client-generated, so that a retry flags the issue once. */
+  id: idSchema.optional(),
+  reason: createTextSchema(500).min(1, 'Give a reason'),
+});
+export type DriverIssue = z.infer<typeof driverIssueSchema>;
+
+export const vehicleAssignmentSchema = z.object({ vehicleId: idSchema.nullable() });

@@ -16,7 +16,8 @@ export const pingSchema = z.object({
 });
 export type Ping = z.infer<typeof pingSchema>;
 
-export const pingBatchSchema = z.object({ pings: z.array(pingSchema).max(MAX_PING_BATCH_SIZE) });
+/** A malformed ping parses to null and is rejected on its own. */
+export const pingBatchSchema = z.object({ pings: z.array(pingSchema.nullable().catch(null)).max(MAX_PING_BATCH_SIZE) });
 
 export const pingBatchResultSchema = z.object({
   acceptedCount: z.int(),

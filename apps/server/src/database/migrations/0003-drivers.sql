@@ -6,10 +6,13 @@ create table driver_states (
   shift_started_at timestamptz,
   issue_reason text,
   issue_raised_at timestamptz,
+  -- When the last stale_location alert was raised. Only a later fix or shift allows another.
+  stale_alerted_at timestamptz,
   unique (org_id, driver_id),
   foreign key (org_id, driver_id) references users (org_id, id) on delete cascade,
   foreign key (org_id, vehicle_id) references vehicles (org_id, id) on delete set null (vehicle_id)
 );
+create index on driver_states (vehicle_id);
 
 -- Separate from driver_states, so that ping ingestion never waits for a dispatch lock.
 create table driver_positions (
@@ -31,8 +34,15 @@ create table location_pings (
   trip_id uuid,
   lat double precision not null,
   lng double precision not null,
-  accuracy_m real not null,
+  accuracy_m double precision not null,
   primary key (driver_id, recorded_at),
   foreign key (org_id, driver_id) references users (org_id, id) on delete cascade
 );
 create index on location_pings (trip_id, recorded_at) where trip_id is not null;
+
+-- At most one row. A gap between scans reveals a server outage, during which no driver could send a fix.
+create table stale_location_scans (
+  is_only_row boolean primary key default true check (is_only_row),
+  scanned_at timestamptz not null,
+  outage_ended_at timestamptz
+);

@@ -14,6 +14,8 @@ create table documents (
   approved_at timestamptz,
   -- True for the most recently approved document of an owner and type, and for every approved `other` document.
   is_current boolean not null default false,
+  -- The local date of the next expiry alert. Null after the last one.
+  next_alert_on date,
   created_by uuid not null,
   created_at timestamptz not null,
   check (num_nonnulls(driver_id, vehicle_id) = 1),
@@ -23,4 +25,8 @@ create table documents (
 );
 create unique index documents_current_driver_key on documents (driver_id, type) where is_current and type <> 'other';
 create unique index documents_current_vehicle_key on documents (vehicle_id, type) where is_current and type <> 'other';
-create index on documents (org_id, expires_on);
+create index on documents (org_id, expires_on, id);
+create index on documents (driver_id);
+create index on documents (vehicle_id);
+create index on documents (org_id) where approved_at is null;
+create index on documents (next_alert_on) where is_current;

@@ -1,4 +1,5 @@
 import { MAX_UNREAD_COUNT, type Alert, type AlertKind, type AlertListQuery } from '@fleet/contract/alerts';
+import type { AlertPrefs } from '@fleet/contract/users';
 import { sql, type Insertable } from 'kysely';
 import type { Actor } from '../../actor.ts';
 import type { Database } from '../../database/database.ts';
@@ -87,4 +88,13 @@ export async function deleteRecordAlerts(database: Database, orgId: string, refI
     .where('orgId', '=', orgId)
     .where(sql<boolean>`ref_id = any(${refIds})`)
     .execute();
+}
+
+export function getAlertPrefs(database: Database, { orgId, userId }: Actor): Promise<AlertPrefs> {
+  return database
+    .selectFrom('users')
+    .select(['alertsTripEvents as tripEvents', 'alertsDriverIssues as driverIssues', 'alertsDocuments as documents'])
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
 }

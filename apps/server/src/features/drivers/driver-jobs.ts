@@ -1,3 +1,6 @@
-import type { Job } from '../../jobs/job.ts';
+import { defineScheduledJob, type Job } from '../../jobs/job.ts';
+import { raiseStaleLocationAlerts } from './stale-location-service.ts';
 
-export const DRIVER_JOBS: Job[] = [];
+export const DRIVER_JOBS: Job[] = [
+  defineScheduledJob('raise-stale-location-alerts', '* * * * *', raiseStaleLocationAlerts),
+];

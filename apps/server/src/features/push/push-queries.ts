@@ -2,7 +2,7 @@ import type { AlertPrefs } from '@fleet/contract/users';
 import type { Actor } from '../../actor.ts';
 import type { Database } from '../../database/database.ts';
 
-export const ALERT_PREF_COLUMNS = {
+const ALERT_PREF_COLUMNS = {
   tripEvents: 'users.alertsTripEvents',
   driverIssues: 'users.alertsDriverIssues',
   documents: 'users.alertsDocuments',

@@ -1,0 +1,101 @@
+import type { DriverPosition } from '@fleet/contract/realtime';
+import type { Telemetry } from '@fleet/domain/ping-filter';
+import type { PathPoint } from '@fleet/domain/trip-path';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
+
+export interface PingRow extends PathPoint, Telemetry {
+  orgId: string;
+  driverId: string;
+  tripId: string | null;
+  accuracyM: number;
+  /** `recordedAt`, or the time of receipt when that is earlier. */
+  fixAt: string;
+}
+
+export interface PositionRow extends DriverPosition {
+  orgId: string;
+}
+
+/**
+ * Stores the pings of any number of drivers in one statement and returns the positions that changed.
+ * Rows are written in key order, so that the batches of two processes cannot deadlock.
+ */
+export async function insertPings(database: Database, pings: PingRow[]): Promise<PositionRow[]> {
+  const { rows } = await sql<PositionRow>`
+    with received as (
+      select distinct on ("driverId", "recordedAt") *
+      from json_to_recordset(${JSON.stringify(pings)}) as ping (
+        "orgId" uuid, "driverId" uuid, "tripId" uuid, lat float8, lng float8, "accuracyM" float8,
+        "recordedAt" timestamptz, "fixAt" timestamptz, heading real, "speedKmh" real, battery smallint
+      )
+      -- A user who was deactivated or deleted after authentication must neither fail the batch nor get new rows.
+      where (select active from users where id = "driverId" for key share)
+      order by "driverId", "recordedAt"
+    ),
+    stored as (
+      insert into location_pings (org_id, driver_id, recorded_at, lat, lng, accuracy_m, trip_id)
+      select "orgId", "driverId", "recordedAt", lat, lng, "accuracyM", (
+        select trip_id from trip_offers
+        where trip_id = "tripId" and driver_id = "driverId" and (outcome is null or outcome = 'accepted')
+        limit 1
+      )
+      from received
+      on conflict do nothing
+      returning driver_id as "driverId", recorded_at as "recordedAt"
+    )
+    insert into driver_positions (org_id, driver_id, lat, lng, heading, speed_kmh, battery, fix_at)
+    select distinct on ("driverId") "orgId", "driverId", lat, lng, heading, "speedKmh", battery, "fixAt"
+    from received join stored using ("driverId", "recordedAt")
+    order by "driverId", "recordedAt" desc
+    on conflict (driver_id) do update
+      set (lat, lng, heading, speed_kmh, battery, fix_at) =
+        (excluded.lat, excluded.lng, excluded.heading, excluded.speed_kmh, excluded.battery, excluded.fix_at)
+      where excluded.fix_at >= driver_positions.fix_at
+    returning org_id, driver_id, lat, lng, heading, speed_kmh, battery, fix_at
+  `.execute(database);
+  return rows;
+}
+
+/** Resolves to `undefined` when the organisation has no such trip. */
+export function findTripDriver(
+  database: Database,
+  orgId: string,
+  tripId: string,
+): Promise<{ driverId: string | null } | undefined> {
+  return database
+    .selectFrom('trips')
+    .select('driverId')
+    .where('orgId', '=', orgId)
+    .where('id', '=', tripId)
+    .executeTakeFirst();
+}
+
+export function listTripPoints(
+  database: Database,
+  orgId: string,
+  tripId: string,
+  driverId: string,
+): Promise<PathPoint[]> {
+  return database
+    .selectFrom('locationPings')
+    .select(['lat', 'lng', 'recordedAt'])
+    .where('orgId', '=', orgId)
+    .where('tripId', '=', tripId)
+    .where('driverId', '=', driverId)
+    .orderBy('recordedAt')
+    .execute();
+}
+
+export async function listAllDriverIds(database: Database): Promise<string[]> {
+  const rows = await database.selectFrom('driverStates').select('driverId').execute();
+  return rows.map(({ driverId }) => driverId);
+}
+
+export async function deletePingsBefore(database: Database, driverIds: string[], cutoff: Date): Promise<void> {
+  await database
+    .deleteFrom('locationPings')
+    .where('driverId', 'in', driverIds)
+    .where('recordedAt', '<', cutoff.toISOString())
+    .execute();
+}

@@ -1,0 +1,33 @@
+import { idParamsSchema } from '@fleet/contract/common';
+import { pingBatchResultSchema, pingBatchSchema, tripPathSchema } from '@fleet/contract/pings';
+import { ROLES } from '@fleet/domain/roles';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Server } from '../../http/server.ts';
+import { recordPings } from './ping-service.ts';
+import { createPingWriter } from './ping-writer.ts';
+import { getTripPath } from './trip-path-service.ts';
+
+export function registerPingRoutes(server: Server, dependencies: Dependencies): void {
+  const pingWriter = createPingWriter(dependencies);
+  server.addHook('onClose', () => pingWriter.close());
+
+  server.post(
+    '/pings',
+    {
+      config: { roles: ['driver'], allowsCachedActor: true },
+      // A large fleet sends thousands of these requests a second.
+      logLevel: dependencies.config.LOG_LEVEL === 'info' ? 'warn' : dependencies.config.LOG_LEVEL,
+      schema: { summary: 'Record location fixes', body: pingBatchSchema, response: { 200: pingBatchResultSchema } },
+    },
+    (request) => recordPings(dependencies, pingWriter, request.actor, request.body.pings),
+  );
+
+  server.get(
+    '/trips/:id/path',
+    {
+      config: { roles: ROLES },
+      schema: { summary: "Get a trip's recorded path", params: idParamsSchema, response: { 200: tripPathSchema } },
+    },
+    (request) => getTripPath(dependencies, request.actor, request.params.id),
+  );
+}

@@ -1,0 +1,110 @@
+import type { Vehicle, VehicleFields, VehicleStatus } from '@fleet/contract/vehicles';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { ApplicationError } from '../../application-error.ts';
+import type { Database, Transaction } from '../../database/database.ts';
+
+export interface VehicleKey {
+  orgId: string;
+  vehicleId: string;
+}
+
+function selectVehicles(database: Database, orgId: string) {
+  return database
+    .selectFrom('vehicles')
+    .select(['id', 'plate', 'makeModel', 'capacityKg', 'status'])
+    .select((eb) => [
+      jsonArrayFrom(
+        eb
+          .selectFrom('driverStates')
+          .innerJoin('users', 'users.id', 'driverStates.driverId')
+          .select(['users.id', 'users.name'])
+          .whereRef('driverStates.vehicleId', '=', 'vehicles.id')
+          .where('users.active', '=', true)
+          .orderBy('users.name'),
+      ).as('drivers'),
+      eb
+        .selectFrom('documents')
+        .select(({ fn }) => fn.min('expiresOn').as('expiresOn'))
+        .whereRef('documents.vehicleId', '=', 'vehicles.id')
+        .where('isCurrent', '=', true)
+        .as('documentsExpireOn'),
+    ])
+    .where('orgId', '=', orgId);
+}
+
+function createNotFoundError(vehicleId: string): ApplicationError {
+  return new ApplicationError('not_found', `vehicleId=${vehicleId} does not exist`);
+}
+
+/** Ordered by id. */
+export function listVehicleRows(
+  database: Database,
+  orgId: string,
+  { afterId, limit }: { afterId: string | undefined; limit: number },
+): Promise<Vehicle[]> {
+  const query = selectVehicles(database, orgId).orderBy('id').limit(limit);
+  return (afterId ? query.where('id', '>', afterId) : query).execute();
+}
+
+export function getVehicle(database: Database, { orgId, vehicleId }: VehicleKey): Promise<Vehicle> {
+  return selectVehicles(database, orgId)
+    .where('id', '=', vehicleId)
+    .executeTakeFirstOrThrow(() => createNotFoundError(vehicleId));
+}
+
+/** Lock the vehicle before any of its drivers. */
+export function lockVehicle(
+  transaction: Transaction,
+  { orgId, vehicleId }: VehicleKey,
+): Promise<{ status: VehicleStatus }> {
+  return transaction
+    .selectFrom('vehicles')
+    .select('status')
+    .where('orgId', '=', orgId)
+    .where('id', '=', vehicleId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError(vehicleId));
+}
+
+export async function insertVehicle(
+  database: Database,
+  vehicle: VehicleFields & { orgId: string; createdAt: string },
+): Promise<string> {
+  const { id } = await database.insertInto('vehicles').values(vehicle).returning('id').executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function updateVehicleRow(
+  database: Database,
+  { orgId, vehicleId }: VehicleKey,
+  fields: VehicleFields,
+): Promise<void> {
+  await database.updateTable('vehicles').set(fields).where('orgId', '=', orgId).where('id', '=', vehicleId).execute();
+}
+
+/** Includes deactivated drivers. */
+export async function listVehicleDriverIds(database: Database, { orgId, vehicleId }: VehicleKey): Promise<string[]> {
+  const rows = await database
+    .selectFrom('driverStates')
+    .select('driverId')
+    .where('orgId', '=', orgId)
+    .where('vehicleId', '=', vehicleId)
+    .orderBy('driverId')
+    .execute();
+  return rows.map(({ driverId }) => driverId);
+}
+
+/** Changes nothing when the driver has another vehicle by now. */
+export async function unassignVehicle(
+  database: Database,
+  { orgId, vehicleId }: VehicleKey,
+  driverId: string,
+): Promise<void> {
+  await database
+    .updateTable('driverStates')
+    .set({ vehicleId: null })
+    .where('orgId', '=', orgId)
+    .where('driverId', '=', driverId)
+    .where('vehicleId', '=', vehicleId)
+    .execute();
+}
