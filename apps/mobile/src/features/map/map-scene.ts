@@ -1,0 +1,82 @@
+import type { DriverStatus } from '@fleet/domain/driver-status';
+import type { Coordinates } from '@fleet/domain/geo';
+import type { StopKind } from '@fleet/domain/trip-stops';
+import type { ReactNode } from 'react';
+
+export interface SceneStop {
+  id: string;
+  kind: StopKind;
+  coordinates: Coordinates;
+  /** Shown under the pin. */
+  label?: string;
+  /** Makes the pin draggable. */
+  onDragEnd?: (coordinates: Coordinates) => void;
+}
+
+export interface SceneLine {
+  id: string;
+  /** A `path` was recorded and is solid. An `estimate` is a straight line and is dotted. */
+  kind: 'path' | 'estimate';
+  points: Coordinates[];
+  /** The default is `info` for a path and `text` for an estimate. */
+  color?: 'text' | 'info' | 'success';
+  /** Joins the line to this driver's live position: the end of a path, or the start of an estimate. */
+  driverId?: string;
+}
+
+interface PinOptions {
+  /** Shown under the pin. */
+  label?: string;
+  isSelected?: boolean;
+  onPress?: () => void;
+}
+
+/** A driver at the live position. */
+export interface SceneDriver extends PinOptions {
+  driverId: string;
+  /** Draws the pin grey, whatever the driver's status. */
+  isMuted?: boolean;
+}
+
+/** A driver at a position that the caller supplies: a replay, or the signed-in driver's own fix. */
+export interface ScenePin extends PinOptions {
+  id: string;
+  name: string;
+  status: DriverStatus;
+  coordinates: Coordinates;
+  /** Degrees clockwise from north; null while stationary. */
+  heading?: number | null;
+  isStale?: boolean;
+  /** Whether the pin glides to new coordinates. The default is true. */
+  isAnimated?: boolean;
+}
+
+/** Drivers that are merged into clusters where they crowd. */
+export interface SceneFleet {
+  driverIds: string[];
+  onDriverPress: (driverId: string) => void;
+  /** Called for a cluster that zooming cannot separate, such as drivers parked at one depot. */
+  onStackPress: (driverIds: string[]) => void;
+}
+
+/** Everything that a map shows. */
+export interface MapScene {
+  /** The camera fits the scene when this value changes, and as soon as the scene has something to fit. */
+  cameraKey: string;
+  /** What the camera fits. The default is every stop, line, pin and driver of the scene. */
+  cameraPoints?: Coordinates[];
+  /** The closest zoom level of that fit. */
+  cameraMaxZoom?: number;
+  stops?: SceneStop[];
+  lines?: SceneLine[];
+  pins?: ScenePin[];
+  drivers?: SceneDriver[];
+  /** A driver who is also in `drivers` is drawn from there, and never clustered. */
+  fleet?: SceneFleet;
+  onPress?: (coordinates: Coordinates) => void;
+  /** On a phone, lowers the panel so that the map can be used, for example to place a pin. */
+  isPanelCollapsed?: boolean;
+  /** Rendered over the map, outside the panel's React tree: pass state through props, not context. */
+  topOverlay?: ReactNode;
+  bottomOverlay?: ReactNode;
+}

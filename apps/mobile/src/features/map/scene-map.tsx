@@ -1,0 +1,101 @@
+import { difference } from 'es-toolkit';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { MapCamera, MapPadding, MapViewport } from '../../platform/map';
+import { spacing } from '../../ui/tokens';
+import { MapSurface, type MapLayer, type MapSurfaceHandle } from '../map-surface/map-surface';
+import { FleetLayer, SceneDriverLayer } from './driver-layers';
+import { DriverMarker } from './driver-marker';
+import { MapControls } from './map-controls';
+import type { MapScene } from './map-scene';
+import { SceneLines } from './scene-lines';
+import { StopMarker } from './stop-marker';
+import { useSceneCamera } from './use-scene-camera';
+
+const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 1 };
+const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** The height that a fit keeps free for an overlay. */
+const OVERLAY_HEIGHT = 64;
+/** The height that overlays keep free for the map's legal notice. */
+const LEGAL_NOTICE_HEIGHT = 28;
+
+interface SceneMapProps {
+  scene: MapScene;
+  /** The edges that something else covers, such as the status bar or a sheet. */
+  padding?: MapPadding;
+  hasControls?: boolean;
+}
+
+/** Fills its parent with a map of `scene`. */
+export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: SceneMapProps): ReactElement {
+  const { stops = [], lines = [], pins = [], drivers = [], fleet, topOverlay, bottomOverlay } = scene;
+  const surfaceRef = useRef<MapSurfaceHandle>(null);
+  const [layer, setLayer] = useState<MapLayer>('streets');
+  const [viewport, setViewport] = useState<MapViewport>();
+  const camera = useSceneCamera(surfaceRef, scene, {
+    coveredHeight: padding.top + padding.bottom,
+    fitPadding: {
+      ...padding,
+      top: padding.top + (topOverlay ? OVERLAY_HEIGHT : 0),
+      bottom: padding.bottom + (bottomOverlay ? OVERLAY_HEIGHT : 0),
+    },
+  });
+  const unclusteredDriverIds = drivers.map(({ driverId }) => driverId);
+
+  return (
+    <View style={styles.container}>
+      <MapSurface
+        ref={surfaceRef}
+        initialCamera={WORLD_CAMERA}
+        padding={padding}
+        layer={layer}
+        onPress={scene.onPress}
+        onGestureStart={camera.handleGestureStart}
+        onViewportChange={(nextViewport) => {
+          camera.handleCameraRest();
+          setViewport(nextViewport);
+        }}
+      >
+        <SceneLines lines={lines} />
+        {stops.map((stop) => (
+          <StopMarker key={stop.id} stop={stop} />
+        ))}
+        {fleet && viewport && (
+          <FleetLayer
+            {...fleet}
+            driverIds={difference(fleet.driverIds, unclusteredDriverIds)}
+            viewport={viewport}
+            onZoomRequest={camera.zoomTo}
+          />
+        )}
+        {drivers.length > 0 && <SceneDriverLayer drivers={drivers} />}
+        {pins.map(({ id, ...pin }) => (
+          <DriverMarker key={id} {...pin} />
+        ))}
+      </MapSurface>
+
+      <View style={[styles.overlays, padding]}>
+        <View style={styles.topOverlay}>{topOverlay}</View>
+        <View style={styles.bottomRow}>
+          <View style={styles.bottomOverlay}>{bottomOverlay}</View>
+          {hasControls && <MapControls layer={layer} onLayerChange={setLayer} onFit={camera.fitScene} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  overlays: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    padding: spacing.lg,
+    paddingBottom: LEGAL_NOTICE_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  topOverlay: { alignItems: 'flex-start', pointerEvents: 'box-none' },
+  bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg, pointerEvents: 'box-none' },
+  bottomOverlay: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,80 @@
+import type { Coordinates } from '@fleet/domain/geo';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { MapPadding } from '../../platform/map';
+import { usePositionStore } from '../../realtime/position-hooks';
+import type { PositionStore } from '../../realtime/position-store';
+import type { MapSurfaceHandle } from '../map-surface/map-surface';
+import type { MapScene } from './map-scene';
+
+const CLUSTER_MAX_ZOOM = 18;
+
+interface SceneCamera {
+  fitScene: () => void;
+  zoomTo: (points: Coordinates[]) => void;
+  handleGestureStart: () => void;
+  handleCameraRest: () => void;
+}
+
+function listScenePoints(scene: MapScene, positionStore: PositionStore): Coordinates[] {
+  if (scene.cameraPoints) return scene.cameraPoints;
+  const { stops = [], pins = [], lines = [], drivers = [] } = scene;
+  return [
+    ...[...stops, ...pins].map(({ coordinates }) => coordinates),
+    ...lines.flatMap(({ points }) => points),
+    ...drivers.flatMap(({ driverId }) => positionStore.findPosition(driverId) ?? []),
+  ];
+}
+
+/**
+ * Fits the scene when its `cameraKey` or the covered area changes. The camera never moves during a gesture,
+ * and after one it stays where the user left it until the next `cameraKey`.
+ */
+export function useSceneCamera(
+  surfaceRef: RefObject<MapSurfaceHandle | null>,
+  scene: MapScene,
+  { coveredHeight, fitPadding }: { coveredHeight: number; fitPadding: MapPadding },
+): SceneCamera {
+  const positionStore = usePositionStore();
+  const isMotionReduced = useReducedMotion();
+  const stateRef = useRef({ hasFitted: false, isGestureActive: false, isMovedByUser: false });
+  const hasPoints = listScenePoints(scene, positionStore).length > 0;
+
+  function fitPoints(points: Coordinates[], maxZoom: number | undefined): void {
+    const isAnimated = stateRef.current.hasFitted && !isMotionReduced;
+    surfaceRef.current?.fitCoordinates(points, { isAnimated, maxZoom, padding: fitPadding });
+    stateRef.current.hasFitted = true;
+  }
+
+  function fitScene(): void {
+    stateRef.current.isMovedByUser = false;
+    fitPoints(listScenePoints(scene, positionStore), scene.cameraMaxZoom);
+  }
+
+  const fitUnlessMovedByUser = useEffectEvent(() => {
+    if (!stateRef.current.isMovedByUser) fitScene();
+  });
+
+  useEffect(() => {
+    stateRef.current.isMovedByUser = stateRef.current.isGestureActive;
+  }, [scene.cameraKey]);
+
+  useEffect(() => {
+    if (hasPoints) fitUnlessMovedByUser();
+  }, [scene.cameraKey, hasPoints, coveredHeight]);
+
+  return {
+    fitScene,
+    zoomTo: (points) => {
+      stateRef.current.isMovedByUser = true;
+      fitPoints(points, CLUSTER_MAX_ZOOM);
+    },
+    handleGestureStart: () => {
+      stateRef.current.isGestureActive = true;
+      stateRef.current.isMovedByUser = true;
+    },
+    handleCameraRest: () => {
+      stateRef.current.isGestureActive = false;
+    },
+  };
+}
