@@ -1,0 +1,36 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { useSessionStatus } from '../session/session-hooks';
+import { useTheme } from '../ui/theme';
+import { OverlayHost } from './overlay-host';
+
+export function RootLayout(): ReactElement {
+  const sessionStatus = useSessionStatus();
+  const { isDark, colors } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationColors = { ...baseTheme.colors, background: colors.background, card: colors.surface };
+
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
+      <StatusBar style="auto" />
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          <Stack.Screen name="index" />
+          <Stack.Protected guard={sessionStatus === 'signed_out'}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+          <Stack.Protected guard={sessionStatus === 'admin' || sessionStatus === 'manager'}>
+            <Stack.Screen name="(manager)" />
+          </Stack.Protected>
+          <Stack.Protected guard={sessionStatus === 'driver'}>
+            <Stack.Screen name="(driver)" />
+          </Stack.Protected>
+        </Stack>
+      </OverlayHost>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import '@expo/metro-runtime';
+import './preview.css';
+import { App } from '@fleet/mobile/app';
+import { createServices } from '@fleet/mobile/services/create-services';
+import { registerRootComponent } from 'expo';
+import type { PreviewOptions } from './preview-globals';
+import { createPreviewDevice } from './preview-platform';
+
+const INITIAL_SESSION_KEY = 'hasUsedInitialSession';
+
+function applySafeAreaInsets({ safeAreaInsets }: PreviewOptions): void {
+  if (!safeAreaInsets) return;
+  const { top, right, bottom, left } = safeAreaInsets;
+  document.body.style.setProperty('--safe-area-insets', `${top}px ${right}px ${bottom}px ${left}px`);
+}
+
+async function startPreview(options: PreviewOptions): Promise<void> {
+  const { platform, controls } = await createPreviewDevice(options);
+  const services = createServices(platform);
+  if (options.initialSession && !sessionStorage.getItem(INITIAL_SESSION_KEY)) {
+    sessionStorage.setItem(INITIAL_SESSION_KEY, 'true');
+    await services.session.signIn(options.initialSession);
+  }
+  window.previewControls = controls;
+  applySafeAreaInsets(options);
+  registerRootComponent(() => <App platform={platform} services={services} />);
+}
+
+void startPreview(window.previewOptions ?? {});

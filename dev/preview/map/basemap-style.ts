@@ -1,0 +1,94 @@
+import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+
+const PALETTES = {
+  light: { land: '#F3F4F1', water: '#CFE0EE', park: '#DFEBD9', road: '#FFFFFF', casing: '#E3E5E2', label: '#7C8591' },
+  dark: { land: '#1A202B', water: '#0D1420', park: '#1B2926', road: '#343E50', casing: '#161B25', label: '#7F8A9C' },
+};
+const SOURCE_NAMES = ['roads', 'water', 'waterways', 'green', 'places'];
+const IS_MAJOR_ROAD: ExpressionSpecification = ['in', ['get', 'class'], ['literal', ['trunk', 'primary', 'secondary']]];
+
+function getLineWidth(widthAtZoom11: number, widthAtZoom17: number): ExpressionSpecification {
+  return ['interpolate', ['exponential', 1.5], ['zoom'], 11, widthAtZoom11, 17, widthAtZoom17];
+}
+
+function createLayers(colorScheme: 'light' | 'dark'): LayerSpecification[] {
+  const palette = PALETTES[colorScheme];
+  const labelPaint = { 'text-color': palette.label, 'text-halo-color': palette.land, 'text-halo-width': 1.2 };
+
+  return [
+    { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
+    { id: 'green', type: 'fill', source: 'green', paint: { 'fill-color': palette.park, 'fill-antialias': false } },
+    { id: 'water', type: 'fill', source: 'water', paint: { 'fill-color': palette.water } },
+    {
+      id: 'waterways',
+      type: 'line',
+      source: 'waterways',
+      paint: { 'line-color': palette.water, 'line-width': getLineWidth(1, 6) },
+    },
+    {
+      id: 'minor-roads',
+      type: 'line',
+      source: 'roads',
+      minzoom: 10.5,
+      filter: ['all', ['!', IS_MAJOR_ROAD], ['!=', ['get', 'class'], 'service']],
+      paint: { 'line-color': palette.road, 'line-width': getLineWidth(0.5, 11) },
+    },
+    {
+      id: 'major-road-casings',
+      type: 'line',
+      source: 'roads',
+      filter: IS_MAJOR_ROAD,
+      paint: { 'line-color': palette.casing, 'line-width': getLineWidth(2.4, 21) },
+    },
+    {
+      id: 'major-roads',
+      type: 'line',
+      source: 'roads',
+      filter: IS_MAJOR_ROAD,
+      paint: { 'line-color': palette.road, 'line-width': getLineWidth(1.4, 18) },
+    },
+    {
+      id: 'road-labels',
+      type: 'symbol',
+      source: 'roads',
+      minzoom: 14.5,
+      layout: {
+        'symbol-placement': 'line',
+        'text-field': ['get', 'name'],
+        'text-font': ['Inter_500Medium'],
+        'text-size': 10.5,
+      },
+      paint: labelPaint,
+    },
+    {
+      id: 'place-labels',
+      type: 'symbol',
+      source: 'places',
+      minzoom: 10.5,
+      filter: ['==', ['get', 'class'], 'suburb'],
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-font': ['Inter_600SemiBold'],
+        'text-size': 10,
+        'text-transform': 'uppercase',
+        'text-letter-spacing': 0.06,
+        'text-padding': 18,
+      },
+      paint: labelPaint,
+    },
+  ];
+}
+
+/** The style has no `glyphs` URL, so labels are drawn with the fonts that the app has loaded. */
+export function createBasemapStyle(colorScheme: 'light' | 'dark'): StyleSpecification {
+  return {
+    version: 8,
+    sources: Object.fromEntries(
+      SOURCE_NAMES.map((name) => [
+        name,
+        { type: 'geojson', data: `${location.origin}/generated/${name}.json`, maxzoom: 15, buffer: 32 },
+      ]),
+    ),
+    layers: createLayers(colorScheme),
+  };
+}

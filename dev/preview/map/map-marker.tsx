@@ -1,0 +1,56 @@
+import type { MapMarkerProps } from '@fleet/mobile/platform/map';
+import { Marker } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import { useMap } from './map-context';
+
+export function MapMarker(props: MapMarkerProps): ReactElement {
+  const { coordinates, accessibilityLabel, zIndex = 0, isAnimated = false, onPress, onDragEnd, children } = props;
+  const map = useMap();
+  const [marker] = useState(() =>
+    new Marker({ element: document.createElement('div'), subpixelPositioning: true }).setLngLat(coordinates),
+  );
+  const isPressable = onPress !== undefined;
+  const isDraggable = onDragEnd !== undefined;
+
+  const handleClick = useEffectEvent((event: MouseEvent) => {
+    event.stopPropagation();
+    onPress?.();
+  });
+  const handleDragEnd = useEffectEvent(() => {
+    const { lat, lng } = marker.getLngLat();
+    onDragEnd?.({ lat, lng });
+  });
+
+  useLayoutEffect(() => {
+    marker.addTo(map);
+    return () => void marker.remove();
+  }, [map, marker]);
+
+  useEffect(() => {
+    const abortController = new AbortController();
+    marker.getElement().addEventListener('click', (event) => handleClick(event), { signal: abortController.signal });
+    const subscription = marker.on('dragend', () => handleDragEnd());
+    return () => {
+      abortController.abort();
+      subscription.unsubscribe();
+    };
+  }, [marker]);
+
+  useEffect(() => {
+    marker.setLngLat([coordinates.lng, coordinates.lat]);
+  }, [marker, coordinates.lat, coordinates.lng]);
+
+  useEffect(() => {
+    const element = marker.getElement();
+    element.setAttribute('role', isPressable ? 'button' : 'img');
+    element.setAttribute('aria-label', accessibilityLabel);
+    element.style.setProperty('z-index', String(zIndex));
+    element.style.setProperty('cursor', isPressable || isDraggable ? 'pointer' : 'inherit');
+    element.classList.toggle('is-animated', isAnimated);
+    marker.setDraggable(isDraggable);
+  }, [marker, accessibilityLabel, zIndex, isAnimated, isPressable, isDraggable]);
+
+  return createPortal(children, marker.getElement());
+}

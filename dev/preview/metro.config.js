@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { writePublicAssets } = require('./write-public-assets');
+
+// Both `expo start` and `expo export` load this file before they read `public/`.
+writePublicAssets();
+
+module.exports = getDefaultConfig(__dirname);

@@ -1,0 +1,97 @@
+:root {
+  color-scheme: light dark;
+  -webkit-font-smoothing: antialiased;
+}
+
+/* Phones draw no scrollbar tracks, and no outline around a focused field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-safe-area-context reads the insets from the padding of this element. */
+body > div[style*='safe-area-inset'] {
+  padding: var(--safe-area-insets, 0) !important;
+}
+
+.system-banner,
+.system-picker {
+  box-sizing: border-box;
+  padding: 14px 16px;
+  border: 0;
+  border-radius: 20px;
+  background: light-dark(#fff, #2a3241);
+  color: light-dark(#111827, #f3f5f8);
+  box-shadow: 0 8px 32px #0004;
+  font: 14px/19px Inter_400Regular;
+}
+
+.system-banner {
+  position: fixed;
+  z-index: 10000;
+  inset: 10px 0 auto;
+  display: grid;
+  width: min(380px, 100% - 20px);
+  margin: auto;
+  text-align: left;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+
+.system-banner strong,
+.system-picker label,
+.system-picker button {
+  font: 15px/20px Inter_600SemiBold;
+}
+
+.system-picker {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+  width: 320px;
+  margin: auto;
+  padding: 20px;
+  box-shadow: 0 0 0 100vmax #0006;
+}
+
+.system-picker label {
+  display: grid;
+  grid-column: 1 / -1;
+  gap: 12px;
+}
+
+.system-picker input,
+.system-picker button {
+  height: 44px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: 12px;
+  background: light-dark(#f1f3f6, #171c26);
+  color: inherit;
+}
+
+.system-picker input {
+  font: 17px Inter_400Regular;
+}
+
+.system-picker button[type='submit'] {
+  background: light-dark(#111827, #f3f5f8);
+  color: light-dark(#fff, #111827);
+}
+
+.map-attribution {
+  position: absolute;
+  margin: 4px 10px;
+  color: light-dark(#5b6575, #9ba5b5);
+  font: 10px Inter_400Regular;
+  pointer-events: none;
+}
+
+/* A marker's transform also changes while the camera moves, which must not be animated. */
+.maplibregl-map:not(.is-moving) .is-animated {
+  transition: transform 1s linear;
+}
