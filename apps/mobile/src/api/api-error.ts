@@ -21,7 +21,7 @@ export function hasErrorCode(error: unknown, errorCode: ApiErrorCode): boolean {
 }
 
 /** Whether the server refused the request itself, so that a retry has the same result. */
-export function isDefinitiveRejection(error: unknown): error is ApiError {
+export function isDefinitiveRejection(error: unknown): error is ApiError & { errorCode: ErrorCode } {
   if (!(error instanceof ApiError) || error.errorCode === 'network_error') return false;
   const status = HTTP_STATUS_BY_ERROR_CODE[error.errorCode];
   return status < 500 && status !== 401 && status !== 429;

@@ -15,6 +15,7 @@ const MESSAGE_BY_ERROR_CODE: Partial<Record<ApiErrorCode, string>> = {
   unauthenticated: 'Your session has ended. Sign in again.',
   invalid_credentials: 'Wrong e-mail or password.',
   invalid_refresh_token: 'Your session has ended. Sign in again.',
+  account_deactivated: 'This account has been deactivated. Ask your admin to reactivate it.',
   forbidden: "You don't have permission to do that.",
   invalid_link: 'That link has expired. Open it again from the app.',
   not_found: 'This no longer exists.',

@@ -17,12 +17,16 @@ export function findResponseError({ status, body }: HttpResponse): ApiError | un
   return status >= 200 && status < 300 ? undefined : createResponseError(status, parseJson(body));
 }
 
+/** A successful response with another body does not come from the server, so it counts as a network error. */
+export function validateBody<Body>(body: unknown, schema: z.ZodType<Body>): Body {
+  const result = schema.safeParse(body);
+  if (!result.success) throw createNetworkError(result.error);
+  return result.data;
+}
+
 /** Throws an `ApiError` unless the response is successful and its body matches `schema`. */
 export function parseResponse<Body>(response: HttpResponse, schema: z.ZodType<Body>): Body {
   const responseError = findResponseError(response);
   if (responseError) throw responseError;
-
-  const result = schema.safeParse(parseJson(response.body));
-  if (!result.success) throw createNetworkError(result.error);
-  return result.data;
+  return validateBody(parseJson(response.body), schema);
 }

@@ -22,10 +22,10 @@ export interface ServerClock {
 }
 
 export function createServerClock(keyValueStore: KeyValueStore): ServerClock {
-  let offsetMs = 0;
+  let offsetMs: number | undefined;
 
   function toServerTime(deviceTimeMs: number): Date {
-    return new Date(deviceTimeMs + offsetMs);
+    return new Date(deviceTimeMs + (offsetMs ?? 0));
   }
 
   return {
@@ -33,12 +33,13 @@ export function createServerClock(keyValueStore: KeyValueStore): ServerClock {
     now: () => toServerTime(Date.now()),
 
     async load() {
-      offsetMs = Number(await keyValueStore.getItem(OFFSET_KEY));
+      const storedOffsetMs = Number(await keyValueStore.getItem(OFFSET_KEY));
+      offsetMs ??= storedOffsetMs;
     },
 
     async addSample({ serverTimeMs, sentAtMs, receivedAtMs }) {
       // An offset that is consistent with the sample is kept, so that latency does not make the clock jitter.
-      const deviceTimeMs = serverTimeMs - offsetMs;
+      const deviceTimeMs = serverTimeMs - (offsetMs ?? 0);
       if (deviceTimeMs >= sentAtMs - OFFSET_TOLERANCE_MS && deviceTimeMs <= receivedAtMs + OFFSET_TOLERANCE_MS) return;
 
       offsetMs = Math.round(serverTimeMs - (sentAtMs + receivedAtMs) / 2);

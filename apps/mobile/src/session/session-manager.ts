@@ -1,4 +1,5 @@
 import type { Account, Session } from '@fleet/contract/auth';
+import type { User } from '@fleet/contract/users';
 import { MINUTE_MS } from '@fleet/domain/time';
 import { isEqual, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -28,7 +29,7 @@ export interface SessionManager extends Credentials {
   signOut: () => Promise<void>;
   updateAccount: (changes: Partial<Account>) => Promise<void>;
   /** `listener` runs after every sign-out, including one that the server forces. */
-  onSignOut: (listener: () => void) => Unsubscribe;
+  onSignOut: (listener: (signedOutUser: User) => void) => Unsubscribe;
   /** Credentials that reject once anyone but `userId` is signed in. */
   getUserCredentials: (userId: string) => Credentials;
 }
@@ -128,7 +129,7 @@ export function createSessionManager(storage: SessionStorage, authRequests: Auth
 
     onSignOut: (listener) =>
       store.subscribe((state, previousState) => {
-        if (previousState.account && !state.account) listener();
+        if (previousState.account && !state.account) listener(previousState.account.user);
       }),
 
     async getAccessToken() {
@@ -139,7 +140,7 @@ export function createSessionManager(storage: SessionStorage, authRequests: Auth
     refreshAccessToken: (rejectedToken) => refreshUserToken(tokens?.userId, rejectedToken),
 
     getUserCredentials: (userId) => ({
-      getAccessToken: () => getUserToken(userId),
+      getAccessToken: () => load().then(() => getUserToken(userId)),
       refreshAccessToken: (rejectedToken) => refreshUserToken(userId, rejectedToken),
     }),
   };

@@ -1,0 +1,19 @@
+import type { Shift } from '@fleet/contract/shifts';
+import type { Trip } from '@fleet/contract/trips';
+import { listPendingItems } from '../outbox/outbox';
+import type { OutboxEntry } from '../outbox/outbox-queries';
+import { applyEvent } from './trip-machine';
+
+/**
+ * The server's open trip, advanced by the steps that are still in the outbox. Its state is final when the driver has
+ * ended it and the server does not know yet.
+ */
+export function findLocalTrip(shift: Shift | null, entries: OutboxEntry[]): Trip | undefined {
+  const trip = shift?.openTrip;
+  if (!trip) return undefined;
+
+  const pendingEventTypes = listPendingItems(entries).flatMap((item) =>
+    item.kind === 'trip_event' && item.trip.id === trip.id ? [item.fields.type] : [],
+  );
+  return { ...trip, state: pendingEventTypes.reduce(applyEvent, trip.state) };
+}

@@ -1,0 +1,94 @@
+import { assign, fromPromise, setup } from 'xstate';
+import { hasErrorCode } from '../api/api-error';
+import type { LocationService } from '../platform/location';
+import { findLocationProblem, type LocationProblem } from '../tracking/location-problem';
+
+export interface ShiftMachineInput {
+  location: LocationService;
+  hasActiveTrip: () => boolean;
+  startShift: () => Promise<void>;
+  endShift: () => Promise<void>;
+  onError: (error: unknown) => void;
+}
+
+interface ShiftMachineContext extends ShiftMachineInput {
+  problem: LocationProblem | undefined;
+}
+
+type ShiftMachineEvent = { type: 'start' } | { type: 'end' } | { type: 'allow' } | { type: 'dismiss' };
+
+/** The steps of starting and ending a shift. Whether the driver is on shift is the server's state, not this one's. */
+export const shiftMachine = setup({
+  types: {} as { input: ShiftMachineInput; context: ShiftMachineContext; events: ShiftMachineEvent },
+  actors: {
+    checkLocation: fromPromise(({ input }: { input: LocationService }) => findLocationProblem(input)),
+    requestPermission: fromPromise(async ({ input }: { input: LocationService }) => {
+      await input.requestPermission();
+      return findLocationProblem(input);
+    }),
+    sendRequest: fromPromise(({ input }: { input: () => Promise<void> }) => input()),
+  },
+}).createMachine({
+  id: 'shift',
+  context: ({ input }) => ({ ...input, problem: undefined }),
+  initial: 'idle',
+  states: {
+    idle: {
+      on: {
+        start: 'checkingLocation',
+        end: [{ guard: ({ context }) => context.hasActiveTrip(), target: 'lockedByTrip' }, { target: 'ending' }],
+      },
+    },
+    checkingLocation: {
+      tags: 'busy',
+      invoke: {
+        src: 'checkLocation',
+        input: ({ context }) => context.location,
+        onDone: [
+          { guard: ({ event }) => event.output === undefined, target: 'starting' },
+          { guard: ({ event }) => event.output === 'permission_required', target: 'disclosing' },
+          { target: 'blocked', actions: assign({ problem: ({ event }) => event.output }) },
+        ],
+        onError: { target: 'idle', actions: ({ context, event }) => context.onError(event.error) },
+      },
+    },
+    // Google Play requires the app's own disclosure before the system's prompt.
+    disclosing: { on: { allow: 'requestingPermission', dismiss: 'idle' } },
+    requestingPermission: {
+      invoke: {
+        src: 'requestPermission',
+        input: ({ context }) => context.location,
+        onDone: [
+          { guard: ({ event }) => event.output === undefined, target: 'starting' },
+          { target: 'blocked', actions: assign({ problem: ({ event }) => event.output }) },
+        ],
+        onError: { target: 'idle', actions: ({ context, event }) => context.onError(event.error) },
+      },
+    },
+    blocked: { on: { dismiss: 'idle' }, exit: assign({ problem: undefined }) },
+    starting: {
+      tags: 'busy',
+      invoke: {
+        src: 'sendRequest',
+        input: ({ context }) => context.startShift,
+        onDone: 'idle',
+        onError: { target: 'idle', actions: ({ context, event }) => context.onError(event.error) },
+      },
+    },
+    ending: {
+      tags: 'busy',
+      invoke: {
+        src: 'sendRequest',
+        input: ({ context }) => context.endShift,
+        onDone: 'idle',
+        onError: [
+          // The driver has ended the trip, but its last steps have not reached the server.
+          { guard: ({ event }) => hasErrorCode(event.error, 'trip_in_progress'), target: 'lockedByUpload' },
+          { target: 'idle', actions: ({ context, event }) => context.onError(event.error) },
+        ],
+      },
+    },
+    lockedByTrip: { on: { dismiss: 'idle' } },
+    lockedByUpload: { on: { dismiss: 'idle' } },
+  },
+});

@@ -1,0 +1,114 @@
+import type { Trip } from '@fleet/contract/trips';
+import type { ProofKind } from '@fleet/domain/proof';
+import type { ApiClient } from '../api/api-client';
+import type { ServerClock } from '../api/server-clock';
+import { runInTransaction } from '../database/transaction';
+import type { Outbox } from '../outbox/outbox';
+import type { OutboxItem } from '../outbox/outbox-item';
+import { postTripEvent } from '../outbox/send-item';
+import type { Platform } from '../platform/platform';
+import type { Tracker } from '../tracking/tracker';
+import type { Capture, ProofDraft, ProofDrafts } from './proof-drafts';
+import type { ShiftStore } from './shift-store';
+import { canApplyEvent, type TripStep } from './trip-machine';
+
+type EventFields = Extract<OutboxItem, { kind: 'trip_event' }>['fields'];
+
+export interface TripActions {
+  /** Needs a connection. */
+  answerOffer: (trip: Trip, answer: 'accepted' | 'declined') => Promise<void>;
+  /** Ignored unless `step` follows the trip's current state, so a repeated press records it once. */
+  recordStep: (trip: Trip, step: Exclude<TripStep, 'delivered'>) => void;
+  /** Queues the trip's proof draft and then the final event. */
+  endTrip: (trip: Trip, type: 'delivered' | 'failed', note?: string) => Promise<void>;
+  reportIssue: (reason: string) => void;
+  /** Returns the id, time and location of a proof that is captured now. */
+  createCapture: (kind: ProofKind) => Capture;
+  /** Queues the drafts of trips that were cancelled or reassigned during capture. */
+  submitAbandonedDrafts: () => Promise<void>;
+}
+
+interface TripActionsOptions {
+  platform: Pick<Platform, 'createId' | 'database' | 'signatureEncoder'>;
+  api: ApiClient;
+  clock: ServerClock;
+  shift: ShiftStore;
+  outbox: Outbox;
+  proofDrafts: ProofDrafts;
+  tracker: Tracker;
+}
+
+export function createTripActions(options: TripActionsOptions): TripActions {
+  const { platform, api, clock, shift, outbox, proofDrafts, tracker } = options;
+
+  function createEventFields(type: EventFields['type'], note?: string): EventFields {
+    const fix = tracker.findRecentFix();
+    return { type, note, at: clock.now().toISOString(), lat: fix?.lat, lng: fix?.lng };
+  }
+
+  function createEventItem({ id, ref }: Trip, type: EventFields['type'], note?: string): OutboxItem {
+    return { kind: 'trip_event', id: platform.createId(), trip: { id, ref }, fields: createEventFields(type, note) };
+  }
+
+  function canRecord(trip: Trip, type: EventFields['type']): boolean {
+    const activeTrip = shift.findActiveTrip();
+    return activeTrip?.id === trip.id && canApplyEvent(activeTrip.state, type);
+  }
+
+  async function createProofItems({ trip, recipientName, photos, signature }: ProofDraft): Promise<OutboxItem[]> {
+    const signatures = signature
+      ? [{ ...signature, file: await platform.signatureEncoder.encode(signature.drawing) }]
+      : [];
+    return [...photos, ...signatures].map(({ id, fields, file }) => ({
+      kind: 'proof',
+      id,
+      trip,
+      file,
+      fields: { ...fields, recipientName: recipientName.trim() || undefined },
+    }));
+  }
+
+  function replaceDraft(tripId: string, items: OutboxItem[]): void {
+    runInTransaction(platform.database, () => {
+      outbox.enqueue(items);
+      proofDrafts.deleteDraft(tripId);
+    });
+  }
+
+  return {
+    async answerOffer(trip, answer) {
+      shift.applyTrip(await postTripEvent(api, trip.id, { id: platform.createId(), ...createEventFields(answer) }));
+    },
+
+    recordStep(trip, step) {
+      if (canRecord(trip, step)) outbox.enqueue([createEventItem(trip, step)]);
+    },
+
+    async endTrip(trip, type, note) {
+      const eventItem = createEventItem(trip, type, note);
+      const proofItems = await createProofItems(proofDrafts.getDraft(trip));
+      replaceDraft(trip.id, canRecord(trip, type) ? [...proofItems, eventItem] : proofItems);
+    },
+
+    reportIssue(reason) {
+      const trip = shift.findActiveTrip();
+      outbox.enqueue([
+        trip ? createEventItem(trip, 'issue', reason) : { kind: 'issue', id: platform.createId(), fields: { reason } },
+      ]);
+    },
+
+    createCapture(kind) {
+      const fix = tracker.findRecentFix();
+      const location = fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, isLocationMocked: fix.isMocked };
+      return { id: platform.createId(), fields: { kind, capturedAt: clock.now().toISOString(), ...location } };
+    },
+
+    async submitAbandonedDrafts() {
+      // Until the first response after sign-in it is unknown which trip is open.
+      if (!shift.store.getState().shift) return;
+      for (const draft of proofDrafts.store.getState().drafts) {
+        if (draft.trip.id !== shift.findActiveTrip()?.id) replaceDraft(draft.trip.id, await createProofItems(draft));
+      }
+    },
+  };
+}

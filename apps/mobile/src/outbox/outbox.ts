@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { ApiError, isDefinitiveRejection } from '../api/api-error';
+import type { Platform } from '../platform/platform';
+import { listItemFiles, type OutboxItem } from './outbox-item';
+import { deleteEntry, insertEntries, listEntries, setRejectionCode, type OutboxEntry } from './outbox-queries';
+import { createRetryWorker, type RetryWorker } from './retry-worker';
+
+/** One driver's durable queue of writes, sent one at a time in order. An item leaves it only when acknowledged. */
+export interface Outbox {
+  store: StoreApi<{ entries: OutboxEntry[] }>;
+  sender: RetryWorker;
+  /** The items are durable when this returns. The outbox takes over their files. */
+  enqueue: (items: OutboxItem[]) => void;
+  /** Sends a rejected item again. */
+  retry: (item: OutboxItem) => void;
+  /** Deletes a rejected item and its files. */
+  discard: (item: OutboxItem) => Promise<void>;
+}
+
+interface OutboxOptions {
+  platform: Pick<Platform, 'database' | 'files'>;
+  ownerId: string;
+  sendItem: (item: OutboxItem) => Promise<void>;
+}
+
+export function listPendingItems(entries: OutboxEntry[]): OutboxItem[] {
+  return entries.filter(({ rejectionCode }) => rejectionCode === null).map(({ item }) => item);
+}
+
+export function createOutbox({ platform: { database, files }, ownerId, sendItem }: OutboxOptions): Outbox {
+  const store = createStore(() => ({ entries: listEntries(database, ownerId) }));
+
+  function reloadEntries(): void {
+    store.setState({ entries: listEntries(database, ownerId) });
+  }
+
+  function findNextItem(): OutboxItem | undefined {
+    return listPendingItems(store.getState().entries)[0];
+  }
+
+  async function removeItem(item: OutboxItem): Promise<void> {
+    // The row goes first: a kill between the two steps leaves an unused file, not an entry without its file.
+    deleteEntry(database, item.id);
+    reloadEntries();
+    await Promise.allSettled(listItemFiles(item).map(({ path }) => files.remove(path)));
+  }
+
+  async function deliverItem(item: OutboxItem): Promise<void> {
+    try {
+      // An upload reports a missing file as a network failure, which would be retried forever.
+      const missingFile = listItemFiles(item).find(({ path }) => !files.exists(path));
+      if (missingFile) throw new ApiError('invalid_file', `path=${missingFile.path} does not exist`);
+      await sendItem(item);
+      await removeItem(item);
+    } catch (error) {
+      if (!isDefinitiveRejection(error)) throw error;
+      setRejectionCode(database, item.id, error.errorCode);
+      reloadEntries();
+    }
+  }
+
+  const sender = createRetryWorker(async () => {
+    for (let item = findNextItem(); item; item = findNextItem()) await deliverItem(item);
+  });
+
+  function sendChangedEntries(): void {
+    reloadEntries();
+    void sender.run();
+  }
+
+  return {
+    store,
+    sender,
+    discard: removeItem,
+    enqueue(items) {
+      insertEntries(database, ownerId, items);
+      sendChangedEntries();
+    },
+    retry(item) {
+      setRejectionCode(database, item.id, null);
+      sendChangedEntries();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { idParamsSchema } from '@fleet/contract/common';
+import { shiftSchema, type Shift } from '@fleet/contract/shifts';
+import { tripSchema, type Trip, type TripEventInput } from '@fleet/contract/trips';
+import { uploadResultSchema } from '@fleet/contract/uploads';
+import type { ApiClient } from '../api/api-client';
+import { unwrapValidated } from '../api/unwrap';
+import type { OutboxItem } from './outbox-item';
+
+/** Receives the server's state from an acknowledgement, before the item leaves the outbox. */
+interface AcknowledgementHandlers {
+  applyTrip: (trip: Trip) => void;
+  applyIssue: (shift: Shift) => void;
+}
+
+export function postTripEvent(api: ApiClient, tripId: string, event: TripEventInput): Promise<Trip> {
+  return unwrapValidated(api.POST('/trips/{id}/events', { params: { path: { id: tripId } }, body: event }), tripSchema);
+}
+
+async function sendDocument(api: ApiClient, item: Extract<OutboxItem, { kind: 'document' }>): Promise<void> {
+  const { ownerType, ownerId } = item.fields;
+  const fileKeys: string[] = [];
+  for (const { id, file } of item.files) {
+    const { fileKey } = await api.upload('/uploads', { file, fields: { id, ownerType, ownerId } }, uploadResultSchema);
+    fileKeys.push(fileKey);
+  }
+  await unwrapValidated(api.POST('/documents', { body: { id: item.id, ...item.fields, fileKeys } }), idParamsSchema);
+}
+
+/** Resolves only once the server has acknowledged `item`. */
+export async function sendItem(api: ApiClient, item: OutboxItem, handlers: AcknowledgementHandlers): Promise<void> {
+  switch (item.kind) {
+    case 'trip_event':
+      return handlers.applyTrip(await postTripEvent(api, item.trip.id, { id: item.id, ...item.fields }));
+    case 'issue': {
+      const body = { id: item.id, ...item.fields };
+      return handlers.applyIssue(await unwrapValidated(api.POST('/shift/issues', { body }), shiftSchema));
+    }
+    case 'proof': {
+      const fields = { id: item.id, tripId: item.trip.id, ...item.fields };
+      await api.upload('/uploads', { file: item.file, fields }, uploadResultSchema);
+      return;
+    }
+    case 'document':
+      return sendDocument(api, item);
+  }
+}
