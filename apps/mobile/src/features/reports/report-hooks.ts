@@ -1,0 +1,96 @@
+import type { CustomerReport, DriverPerformance, DriverReport, Earning, SummaryReport } from '@fleet/contract/reports';
+import { addDays, type DateRange } from '@fleet/domain/calendar';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { unwrap } from '../../api/unwrap';
+import { useFormat } from '../../format/use-format';
+import { usePlatform } from '../../platform/platform-context';
+import { useAccount, useApi, useSession } from '../../session/session-hooks';
+
+/** The last `dayCount` local dates, including today. It moves on at midnight. */
+export function useRecentDateRange(dayCount: number): DateRange {
+  const { today } = useFormat();
+  return { startDate: addDays(today, 1 - dayCount), endDate: today };
+}
+
+export function useSummaryReportQuery(range: DateRange): UseQueryResult<SummaryReport> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['trip', 'report', 'summary', range],
+    queryFn: () => unwrap(api.GET('/reports/summary', { params: { query: range } })),
+  });
+}
+
+export function useTodaySummaryQuery(): UseQueryResult<SummaryReport> {
+  return useSummaryReportQuery(useRecentDateRange(1));
+}
+
+/** Keeps the previous period's rows while the next one loads, so that the table does not flash. */
+export function useDriverReportQuery(range: DateRange): UseQueryResult<DriverReport> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['trip', 'report', 'drivers', range],
+    queryFn: () => unwrap(api.GET('/reports/drivers', { params: { query: range } })),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useCustomerReportQuery(range: DateRange): UseQueryResult<CustomerReport> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['trip', 'report', 'customers', range],
+    queryFn: () => unwrap(api.GET('/reports/customers', { params: { query: range } })),
+  });
+}
+
+export function useDriverPerformanceQuery(driverId: string, range: DateRange): UseQueryResult<DriverPerformance> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['trip', 'report', 'performance', driverId, range],
+    queryFn: () => unwrap(api.GET('/drivers/{id}/performance', { params: { path: { id: driverId }, query: range } })),
+  });
+}
+
+export function useOwnTodayPerformanceQuery(): UseQueryResult<DriverPerformance> {
+  return useDriverPerformanceQuery(useAccount().user.id, useRecentDateRange(1));
+}
+
+export function useEarningsQuery(driverId: string, range: DateRange): UseInfiniteQueryResult<Earning[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['trip', 'report', 'earnings', driverId, range],
+    queryFn: ({ pageParam }: { pageParam: string | undefined }) =>
+      unwrap(
+        api.GET('/drivers/{id}/earnings', {
+          params: { path: { id: driverId }, query: { ...range, cursor: pageParam } },
+        }),
+      ),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+/** Downloads the CSV file and opens the share sheet. */
+export function useExportMutation(range: DateRange): UseMutationResult<void, Error, 'pay' | 'trips'> {
+  const { apiUrl, sharing } = usePlatform();
+  const session = useSession();
+  return useMutation({
+    mutationFn: async (kind) => {
+      const accessToken = await session.getAccessToken();
+      await sharing.shareDownload({
+        url: `${apiUrl}/reports/${kind}.csv?startDate=${range.startDate}&endDate=${range.endDate}`,
+        headers: { authorization: `Bearer ${accessToken ?? ''}` },
+        fileName: `${kind}_${range.startDate}_${range.endDate}.csv`,
+        mimeType: 'text/csv',
+      });
+    },
+  });
+}
