@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Toaster } from 'sonner-native';
+import { ConfirmHost } from '../ui/confirm';
 import { useTheme } from '../ui/theme';
 import { fontFamilies, radii, shadows, typography } from '../ui/tokens';
 
@@ -12,6 +13,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       {children}
+      <ConfirmHost />
       <Toaster
         theme={isDark ? 'dark' : 'light'}
         position="top-center"

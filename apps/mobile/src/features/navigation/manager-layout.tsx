@@ -1,0 +1,43 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { use, type ReactElement } from 'react';
+import { ConnectionBar } from '../../realtime/connection-bar';
+import { RealtimeProvider } from '../../realtime/realtime-provider';
+import { ConsumedInsetsContext } from '../../ui/insets';
+import { useLayoutSize } from '../../ui/layout-size';
+import { BottomTabs } from './bottom-tabs';
+import { MANAGER_DESTINATIONS } from './destinations';
+import { Rail } from './rail';
+import { listTabItems } from './tab-items';
+
+export function ManagerLayout(): ReactElement {
+  return (
+    <RealtimeProvider>
+      <ConnectionBar>
+        <ManagerTabs />
+      </ConnectionBar>
+    </RealtimeProvider>
+  );
+}
+
+function ManagerTabs(): ReactElement {
+  const isCompact = useLayoutSize() === 'compact';
+  const consumedInsets = use(ConsumedInsetsContext);
+  return (
+    <ConsumedInsetsContext value={{ ...consumedInsets, bottom: isCompact }}>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition: isCompact ? 'bottom' : 'left' }}
+        tabBar={(props) => <ManagerTabBar {...props} />}
+      >
+        {MANAGER_DESTINATIONS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+    </ConsumedInsetsContext>
+  );
+}
+
+function ManagerTabBar(props: BottomTabBarProps): ReactElement {
+  const items = listTabItems(props, MANAGER_DESTINATIONS);
+  return useLayoutSize() === 'compact' ? <BottomTabs items={items} /> : <Rail items={items} />;
+}
