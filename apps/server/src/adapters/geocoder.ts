@@ -9,5 +9,7 @@ export interface GeocodeQuery {
 }
 
 export interface Geocoder {
+  /** Loads the data that searches need. Optional to call: the first search does the same. */
+  prepare?(): Promise<void>;
   search(query: GeocodeQuery): Promise<GeocodeResult[]>;
 }

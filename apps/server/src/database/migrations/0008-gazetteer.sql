@@ -33,8 +33,9 @@ create table gazetteer_addresses (
 create table gazetteer_localities (
   name_key text collate "C" not null,
   name text not null,
-  region text,
-  country_code text not null,
+  area text not null,
+  -- The country and region codes that people write after the name, for example 'US VA'.
+  area_codes text not null,
   lat double precision not null,
   lng double precision not null
 );

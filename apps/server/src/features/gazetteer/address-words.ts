@@ -1,4 +1,7 @@
 import anyAscii from 'any-ascii';
+import { windowed } from 'es-toolkit';
+
+const MAX_QUERY_WORD_COUNT = 16;
 
 // Each line lists the spellings of one street type, title or compass direction.
 const SYNONYM_GROUPS = [
@@ -42,7 +45,9 @@ for (const group of SYNONYM_GROUPS) {
 }
 
 const ARTICLES = new Set('de del la las los el y da do dos du des le der the of nd th'.split(' '));
-const UNIT_WORDS = new Set('no nro num apt apto ap apartamento piso local of oficina unit suite ste floor'.split(' '));
+const UNIT_WORDS = new Set(
+  'bis no nro num apt apto ap apartamento piso local of oficina unit suite ste floor'.split(' '),
+);
 
 /** Lower-case ASCII runs of letters or of digits: "Łódź 12B" gives `lodz`, `12`, `b`. */
 export function splitWords(text: string): string[] {
@@ -51,9 +56,18 @@ export function splitWords(text: string): string[] {
   return asciiText.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
 }
 
+/** The words that a search uses. Their number bounds its cost. */
+export function splitQueryWords(text: string): string[] {
+  return splitWords(text).slice(0, MAX_QUERY_WORD_COUNT);
+}
+
 /** Equal for texts that differ only in case, accents, spacing and punctuation. */
 export function normalizeText(text: string): string {
   return splitWords(text).join(' ');
+}
+
+export function listAdjacentPairs(words: string[]): string[][] {
+  return windowed(words, 2);
 }
 
 export function isNumeric(word: string): boolean {
@@ -70,7 +84,7 @@ export function isGenericWord(word: string): boolean {
   return SYNONYMS_BY_WORD.has(word) || ARTICLES.has(word);
 }
 
-/** A word that introduces a house number or a unit within a building. */
+/** A word that qualifies a house number or introduces a unit within a building. */
 export function isUnitWord(word: string): boolean {
   return UNIT_WORDS.has(word);
 }

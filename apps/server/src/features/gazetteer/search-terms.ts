@@ -2,7 +2,7 @@
 // have a common variant once at most one letter is deleted from each. The index stores the variants
 // of every word behind a `_`, which keeps them out of prefix matches.
 import { uniq } from 'es-toolkit';
-import { isGenericWord, isNumeric, listSynonyms, splitWords } from './address-words.ts';
+import { isGenericWord, isNumeric, listAdjacentPairs, listSynonyms, splitWords } from './address-words.ts';
 
 const MIN_TYPO_WORD_LENGTH = 3;
 const MAX_TYPO_WORD_LENGTH = 30;
@@ -19,8 +19,10 @@ function listDeletions(word: string): string[] {
 
 /** A `tsvector` literal. */
 export function buildSearchTerms(text: string): string {
-  const terms = splitWords(text).flatMap((word) => [word, ...listDeletions(word).map((variant) => `_${variant}`)]);
-  return uniq(terms).join(' ');
+  const words = splitWords(text);
+  // Deleting the space between two words is a typo too.
+  const variants = [...words.flatMap(listDeletions), ...listAdjacentPairs(words).map((pair) => pair.join(''))];
+  return uniq([...words, ...variants.map((variant) => `_${variant}`)]).join(' ');
 }
 
 /** A `tsquery` literal that matches `word` as a prefix, as an abbreviation or with one typo. */
@@ -45,7 +47,6 @@ function isSelectiveWord(word: string): boolean {
 export function buildCandidateQuery(words: string[]): string {
   const nameWords = words.filter((word) => !isNumeric(word));
   const singleWords = nameWords.length === 1 ? nameWords : nameWords.filter(isSelectiveWord);
-  const pairs = words.slice(1).map((_, index) => words.slice(index, index + 2));
-  const unselectivePairs = pairs.filter((pair) => !pair.some(isSelectiveWord));
+  const unselectivePairs = listAdjacentPairs(words).filter((pair) => !pair.some(isSelectiveWord));
   return [...singleWords.map(buildWordQuery), ...unselectivePairs.map(buildAllWordsQuery)].join('|');
 }

@@ -1,6 +1,9 @@
 import type { Coordinates } from '@fleet/domain/geo';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { matchSearchTerms } from '../gazetteer/gazetteer-search-queries.ts';
+
+const MAX_CANDIDATE_COUNT = 200;
 
 export interface SavedAddress extends Coordinates {
   addressKey: string;
@@ -63,21 +66,28 @@ export function listSavedAddressesByKey(
     .execute();
 }
 
-/** Most used first. An empty `textQuery` matches every address. */
-export function searchSavedAddresses(
+/**
+ * Most used first. An empty `textQuery` matches every address. A short prefix can match most of the table,
+ * so the search considers the most used addresses and a bounded number of other matches.
+ */
+export async function searchSavedAddresses(
   database: Database,
   orgId: string,
   textQuery: string,
   limit: number,
 ): Promise<SavedAddress[]> {
-  return database
-    .selectFrom('savedAddresses')
-    .select(SAVED_ADDRESS_COLUMNS)
-    .where('orgId', '=', orgId)
-    .$if(textQuery !== '', (query) => query.where(sql<boolean>`search_terms @@ ${textQuery}::tsquery`))
-    .orderBy('useCount', 'desc')
-    .limit(limit)
-    .execute();
+  const isMatch = textQuery ? matchSearchTerms(textQuery) : sql`true`;
+  const columns = sql.join(SAVED_ADDRESS_COLUMNS.map((column) => sql.ref(column)));
+  const { rows } = await sql<SavedAddress>`
+    select ${columns} from (
+      select * from saved_addresses where org_id = ${orgId} order by use_count desc limit ${MAX_CANDIDATE_COUNT}
+    ) as most_used where ${isMatch}
+    union
+    (select ${columns} from saved_addresses where org_id = ${orgId} and ${isMatch} limit ${MAX_CANDIDATE_COUNT})
+    order by use_count desc, label
+    limit ${limit}
+  `.execute(database);
+  return rows;
 }
 
 /** The most used address, or else a driver's position. */

@@ -1,0 +1,96 @@
+import { startTestServer } from '@fleet/dev/testing/test-server';
+import { describe, expect, it } from 'vitest';
+import { createGazetteerGeocoder } from '../../adapters/gazetteer-geocoder.ts';
+
+const MONTEVIDEO = { lat: -34.9, lng: -56.18 };
+const { database, config } = await startTestServer();
+const geocoder = createGazetteerGeocoder(database, config.DATABASE_URL);
+
+async function findFirst(text: string, near = MONTEVIDEO) {
+  const [result] = await geocoder.search({ text, near, limit: 6 });
+  return result;
+}
+
+describe('street addresses', () => {
+  it('returns the position of an address', async () => {
+    expect(await findFirst('Avenida 18 de Julio 1360')).toEqual({
+      label: 'Avenida 18 de Julio 1360',
+      lat: -34.9057,
+      lng: -56.18617,
+      precision: 'address',
+      area: 'Montevideo',
+      isExact: true,
+    });
+  }, 180_000);
+
+  it.each([
+    ['another case and no accents', 'BULEVAR ESPANA 2339', 'Bulevar España 2339'],
+    ['the number first', '1360 Avenida 18 de Julio', 'Avenida 18 de Julio 1360'],
+    ['an abbreviation', 'Av. Brasil 2890', 'Avenida Brasil 2890'],
+    ['no street type', 'brasil 2890', 'Avenida Brasil 2890'],
+    ['a number suffix', 'defensa 2459 bis', 'Defensa 2459 BIS'],
+    ['a numbered street', 'pasaje 12 3507', 'Pasaje 12 3507'],
+    ['a unit, city and country', 'Brasil 2890 apto 301, Montevideo, Uruguay', 'Avenida Brasil 2890'],
+  ])('matches exactly with %s', async (_, text, label) => {
+    expect(await findFirst(text)).toMatchObject({ label, isExact: true });
+  });
+
+  it.each([
+    ['a prefix of the street', 'avenida bras 2890'],
+    ['a prefix of the number', 'brasil 289'],
+    ['a missing letter', 'avenida brsil 2890'],
+    ['an extra letter', 'avenida brassil 2890'],
+    ['a wrong letter', 'avenida brazil 2890'],
+    ['transposed letters', 'avenida barsil 2890'],
+    ['a missing space', 'avenidabrasil 2890'],
+  ])('matches approximately with %s', async (_, text) => {
+    expect(await findFirst(text)).toMatchObject({ label: 'Avenida Brasil 2890', isExact: false });
+  });
+
+  it('estimates an unknown house number from the closest one', async () => {
+    expect(await findFirst('Avenida Brasil 2891')).toMatchObject({
+      precision: 'street',
+      lat: -34.91063,
+      lng: -56.1524,
+    });
+  });
+
+  it('has no exact match for an address in another city', async () => {
+    const results = await geocoder.search({ text: 'Colonia 1250, Rosario', near: MONTEVIDEO, limit: 6 });
+
+    expect(results.filter((result) => result.isExact)).toEqual([]);
+  });
+
+  it('finds a business by name', async () => {
+    expect(await findFirst('cafe paris')).toMatchObject({ label: 'Cafe Paris, Arenal Grande 1512' });
+  });
+
+  it.each(['zzzqqq 12', '12345', "' & | ! :* (", '%'])('finds nothing for %s', async (text) => {
+    expect(await findFirst(text)).toBeUndefined();
+  });
+});
+
+describe('localities', () => {
+  it.each([
+    ['lodz', 'Łódź'],
+    ['weissenfels', 'Weißenfels'],
+    ['tromso', 'Tromsø'],
+    ['johannesbrug', 'Johannesburg'],
+    ['antananar', 'Antananarivo'],
+  ])('finds %s', async (text, label) => {
+    expect(await findFirst(text)).toMatchObject({ label, precision: 'locality' });
+  });
+
+  it('prefers the locality near the fleet', async () => {
+    expect(await findFirst('Springfield', { lat: 42.3, lng: -72.5 })).toMatchObject({
+      area: 'Massachusetts, United States',
+    });
+  });
+
+  it('falls back to the locality of an unknown street', async () => {
+    expect(await findFirst('12 Woodland Dr, Stafford, VA 22556')).toMatchObject({
+      label: 'Stafford',
+      area: 'Virginia, United States',
+    });
+  });
+});

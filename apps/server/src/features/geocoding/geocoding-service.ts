@@ -1,0 +1,94 @@
+import type { Page } from '@fleet/contract/common';
+import type { GeocodeResult } from '@fleet/contract/geocoding';
+import { getDistanceM, type Coordinates } from '@fleet/domain/geo';
+import { limitAsync, partition, uniq, uniqBy } from 'es-toolkit';
+import type { Actor } from '../../actor.ts';
+import type { Geocoder } from '../../adapters/geocoder.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { normalizeText, splitQueryWords } from '../gazetteer/address-words.ts';
+import { buildAllWordsQuery } from '../gazetteer/search-terms.ts';
+import { parseCoordinatePair } from './coordinates.ts';
+import {
+  findFleetPosition,
+  listSavedAddressesByKey,
+  searchSavedAddresses,
+  type SavedAddress,
+} from './saved-address-queries.ts';
+
+const MAX_RESULT_COUNT = 6;
+const MAX_SAVED_RESULT_COUNT = 4;
+// Further away, an equal label is another address.
+const MAX_PIN_CORRECTION_M = 2000;
+// Leaves most of the connection pool to other requests.
+const BATCH_CONCURRENCY = 4;
+
+function toSavedResult(address: SavedAddress, isExact: boolean): GeocodeResult {
+  const { label, lat, lng, useCount, customerName, customerPhone } = address;
+  return {
+    label,
+    lat,
+    lng,
+    precision: 'address',
+    area: null,
+    isExact,
+    usage: { useCount, customerName, customerPhone },
+  };
+}
+
+async function searchText(geocoder: Geocoder, text: string, near: Coordinates | undefined): Promise<GeocodeResult[]> {
+  const position = parseCoordinatePair(text);
+  if (position) return [{ label: text, ...position, precision: 'address', area: null, isExact: true }];
+  return text ? geocoder.search({ text, near, limit: MAX_RESULT_COUNT }) : [];
+}
+
+/** Replaces each result that the organisation has used by its saved address, and puts the one saved as `text` first. */
+function applySavedAddresses(
+  text: string,
+  results: GeocodeResult[],
+  savedByKey: Map<string, SavedAddress>,
+): GeocodeResult[] {
+  const savedAsText = savedByKey.get(normalizeText(text));
+  const correctedResults = results.map((result) => {
+    const saved = savedByKey.get(normalizeText(result.label));
+    const isSameAddress = saved && getDistanceM(saved, result) <= MAX_PIN_CORRECTION_M;
+    return isSameAddress ? toSavedResult(saved, result.isExact) : result;
+  });
+  return savedAsText ? [toSavedResult(savedAsText, true), ...correctedResults] : correctedResults;
+}
+
+/** The results for each of `texts`, without partial matches among the saved addresses. */
+export async function geocodeTexts(
+  { database, geocoder }: Dependencies,
+  orgId: string,
+  texts: string[],
+): Promise<Map<string, GeocodeResult[]>> {
+  const near = await findFleetPosition(database, orgId);
+  const search = limitAsync(
+    async (text: string) => ({ text, results: await searchText(geocoder, text, near) }),
+    BATCH_CONCURRENCY,
+  );
+  const searches = await Promise.all(uniq(texts).map(search));
+  const labels = searches.flatMap(({ text, results }) => [text, ...results.map(({ label }) => label)]);
+  const savedAddresses = await listSavedAddressesByKey(database, orgId, labels.map(normalizeText));
+  const savedByKey = new Map(savedAddresses.map((address) => [address.addressKey, address]));
+  return new Map(searches.map(({ text, results }) => [text, applySavedAddresses(text, results, savedByKey)]));
+}
+
+/** Exact matches first; then the organisation's own addresses, with their corrected pins; then the rest. */
+export async function searchAddresses(
+  dependencies: Dependencies,
+  { orgId }: Actor,
+  text: string,
+): Promise<Page<GeocodeResult>> {
+  const words = splitQueryWords(text);
+  if (text && words.length === 0) return { items: [], nextCursor: null };
+
+  const [savedMatches, resultsByText] = await Promise.all([
+    searchSavedAddresses(dependencies.database, orgId, buildAllWordsQuery(words), MAX_SAVED_RESULT_COUNT),
+    geocodeTexts(dependencies, orgId, [text]),
+  ]);
+  const [exactResults, otherResults] = partition(resultsByText.get(text) ?? [], ({ isExact }) => isExact);
+  const results = [...exactResults, ...savedMatches.map((address) => toSavedResult(address, false)), ...otherResults];
+  const items = uniqBy(results, ({ label, lat, lng }) => `${label}|${lat}|${lng}`);
+  return { items: items.slice(0, MAX_RESULT_COUNT), nextCursor: null };
+}
