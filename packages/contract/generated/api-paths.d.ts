@@ -800,6 +800,181 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/trips/{id}/candidates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Rank the drivers for a trip */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            eligible: {
+                                /** Format: uuid */
+                                driverId: string;
+                                driverName: string;
+                                distanceKm: number;
+                                etaMinutes: number;
+                                tripCountToday: number;
+                                previousOfferOutcome: ("declined" | "expired") | null;
+                                warnings: ("license_missing" | "insurance_expired")[];
+                            }[];
+                            ineligible: {
+                                /** Format: uuid */
+                                driverId: string;
+                                driverName: string;
+                                /** @enum {string} */
+                                reason: "license_expired" | "issue" | "on_trip" | "offer_pending" | "stale_location";
+                                licenseExpiresOn: string | null;
+                                fixAt: string | null;
+                            }[];
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dispatch": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Offer an unassigned trip to a driver, by default the top-ranked one */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        tripId: string;
+                        /** Format: uuid */
+                        driverId?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["TripDetail"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/{id}/reassign": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Offer an open trip to another driver; after pickup, cancel it and offer a linked trip */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        driverId?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["TripDetail"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/drivers": {
         parameters: {
             query?: never;
@@ -1760,6 +1935,147 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/review-queue": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the trips whose proofs await review, flagged ones first */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: {
+                                /** Format: uuid */
+                                id: string;
+                                ref: string;
+                                /** @enum {string} */
+                                state: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled";
+                                version: number;
+                                driverId: string | null;
+                                driverName: string | null;
+                                vehicleId: string | null;
+                                pickupAddress: string;
+                                pickupLat: number;
+                                pickupLng: number;
+                                dropoffAddress: string;
+                                dropoffLat: number;
+                                dropoffLng: number;
+                                /** Format: date-time */
+                                windowStart: string;
+                                /** Format: date-time */
+                                windowEnd: string;
+                                deliverBy: string | null;
+                                customerName: string;
+                                customerPhone: string | null;
+                                notes: string | null;
+                                /** @enum {string} */
+                                proofRequired: "photo" | "signature" | "both";
+                                feeMinor?: number;
+                                driverPayMinor: number;
+                                previousTripId: string | null;
+                                previousTripRef: string | null;
+                                hasUnreviewedProof: boolean;
+                                hasFlaggedProof: boolean;
+                                /** Format: uuid */
+                                createdBy: string;
+                                /** Format: date-time */
+                                createdAt: string;
+                                offerExpiresAt: string | null;
+                                pickedUpAt: string | null;
+                                deliveredAt: string | null;
+                                endedAt: string | null;
+                            }[];
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/{id}/review": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark a trip's proofs as reviewed */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        proofIds: string[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["TripDetail"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/push-token": {
         parameters: {
             query?: never;
@@ -2270,6 +2586,471 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/trips": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List and search trips, latest pickup window first */
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                    scope?: "all" | "current" | "recent";
+                    ids?: string;
+                    states?: string;
+                    driverId?: string;
+                    search?: string;
+                    startDate?: string;
+                    endDate?: string;
+                    hasUnreviewedProof?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: {
+                                /** Format: uuid */
+                                id: string;
+                                ref: string;
+                                /** @enum {string} */
+                                state: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled";
+                                version: number;
+                                driverId: string | null;
+                                driverName: string | null;
+                                vehicleId: string | null;
+                                pickupAddress: string;
+                                pickupLat: number;
+                                pickupLng: number;
+                                dropoffAddress: string;
+                                dropoffLat: number;
+                                dropoffLng: number;
+                                /** Format: date-time */
+                                windowStart: string;
+                                /** Format: date-time */
+                                windowEnd: string;
+                                deliverBy: string | null;
+                                customerName: string;
+                                customerPhone: string | null;
+                                notes: string | null;
+                                /** @enum {string} */
+                                proofRequired: "photo" | "signature" | "both";
+                                feeMinor?: number;
+                                driverPayMinor: number;
+                                previousTripId: string | null;
+                                previousTripRef: string | null;
+                                hasUnreviewedProof: boolean;
+                                hasFlaggedProof: boolean;
+                                /** Format: uuid */
+                                createdBy: string;
+                                /** Format: date-time */
+                                createdAt: string;
+                                offerExpiresAt: string | null;
+                                pickedUpAt: string | null;
+                                deliveredAt: string | null;
+                                endedAt: string | null;
+                            }[];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        /** Create an unassigned trip */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        pickupAddress: string;
+                        pickupLat: number;
+                        pickupLng: number;
+                        dropoffAddress: string;
+                        dropoffLat: number;
+                        dropoffLng: number;
+                        /** Format: date-time */
+                        windowStart: string;
+                        /** Format: date-time */
+                        windowEnd: string;
+                        deliverBy?: string | null;
+                        customerName: string;
+                        customerPhone?: string | null;
+                        notes?: string | null;
+                        /** @enum {string} */
+                        proofRequired: "photo" | "signature" | "both";
+                        feeMinor: number;
+                        driverPayMinor: number;
+                        /** Format: uuid */
+                        id?: string;
+                        /** Format: uuid */
+                        previousTripId?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["TripDetail"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a trip with its events and proofs */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["TripDetail"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        /** Edit a trip that has not ended */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        pickupAddress: string;
+                        pickupLat: number;
+                        pickupLng: number;
+                        dropoffAddress: string;
+                        dropoffLat: number;
+                        dropoffLng: number;
+                        /** Format: date-time */
+                        windowStart: string;
+                        /** Format: date-time */
+                        windowEnd: string;
+                        deliverBy?: string | null;
+                        customerName: string;
+                        customerPhone?: string | null;
+                        notes?: string | null;
+                        /** @enum {string} */
+                        proofRequired: "photo" | "signature" | "both";
+                        feeMinor: number;
+                        driverPayMinor: number;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["TripDetail"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Delete an unassigned trip that has no proof */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/{id}/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record a driver's step, a cancellation or an issue */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                        /** @enum {string} */
+                        type: "accepted" | "declined" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled" | "issue";
+                        /** Format: date-time */
+                        at?: string;
+                        lat?: number | null;
+                        lng?: number | null;
+                        note?: string | null;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["TripDetail"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/uploads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Store a proof or a document file: JPEG, PNG or PDF, at most 10 MB */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "multipart/form-data": {
+                        /** Format: uuid */
+                        id: string;
+                        /** Format: uuid */
+                        tripId: string;
+                        /** @enum {string} */
+                        kind: "photo" | "signature";
+                        /** Format: date-time */
+                        capturedAt: string;
+                        recipientName?: string;
+                        lat?: number;
+                        lng?: number;
+                        accuracyM?: number;
+                        isLocationMocked?: string;
+                        /** @enum {string} */
+                        source?: "camera" | "gallery";
+                        /** Format: binary */
+                        file: string;
+                    } | {
+                        /** Format: uuid */
+                        id: string;
+                        /** @enum {string} */
+                        ownerType: "driver" | "vehicle";
+                        /** Format: uuid */
+                        ownerId: string;
+                        /** Format: binary */
+                        file: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            fileKey: string;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/files/{*}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a file through a signed link */
+        get: {
+            parameters: {
+                query?: {
+                    expires?: string;
+                    signature?: string;
+                };
+                header?: never;
+                path: {
+                    "*": string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/vehicles": {
         parameters: {
             query?: never;
@@ -2516,6 +3297,91 @@ export interface components {
                 [key: string]: string;
             };
         };
+        TripDetailInput: {
+            /** Format: uuid */
+            id: string;
+            ref: string;
+            /** @enum {string} */
+            state: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled";
+            version: number;
+            driverId: string | null;
+            driverName: string | null;
+            vehicleId: string | null;
+            pickupAddress: string;
+            pickupLat: number;
+            pickupLng: number;
+            dropoffAddress: string;
+            dropoffLat: number;
+            dropoffLng: number;
+            /** Format: date-time */
+            windowStart: string;
+            /** Format: date-time */
+            windowEnd: string;
+            deliverBy: string | null;
+            customerName: string;
+            customerPhone: string | null;
+            notes: string | null;
+            /** @enum {string} */
+            proofRequired: "photo" | "signature" | "both";
+            feeMinor?: number;
+            driverPayMinor: number;
+            previousTripId: string | null;
+            previousTripRef: string | null;
+            hasUnreviewedProof: boolean;
+            hasFlaggedProof: boolean;
+            /** Format: uuid */
+            createdBy: string;
+            /** Format: date-time */
+            createdAt: string;
+            offerExpiresAt: string | null;
+            pickedUpAt: string | null;
+            deliveredAt: string | null;
+            endedAt: string | null;
+            events: {
+                /** Format: uuid */
+                id: string;
+                /** Format: uuid */
+                tripId: string;
+                /** @enum {string} */
+                type: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled" | "created" | "edited" | "declined" | "offer_expired" | "reassigned" | "issue";
+                actorId: string | null;
+                actorName: string | null;
+                driverId: string | null;
+                driverName: string | null;
+                isAutoDispatch: boolean;
+                lat: number | null;
+                lng: number | null;
+                note: string | null;
+                /** Format: date-time */
+                at: string;
+            }[];
+            proofs: {
+                /** Format: uuid */
+                id: string;
+                /** Format: uuid */
+                tripId: string;
+                /** Format: uuid */
+                driverId: string;
+                /** @enum {string} */
+                kind: "photo" | "signature";
+                fileKey: string;
+                url: string;
+                thumbnailUrl: string | null;
+                recipientName: string | null;
+                lat: number | null;
+                lng: number | null;
+                accuracyM: number | null;
+                isLocationMocked: boolean;
+                source: ("camera" | "gallery") | null;
+                /** Format: date-time */
+                capturedAt: string;
+                reviewed: boolean;
+                flags: ("far_from_dropoff" | "no_location" | "mocked_location" | "from_gallery")[];
+            }[];
+            nextTripId: string | null;
+            nextTripRef: string | null;
+            trackingUrl: string | null;
+        };
         Error: {
             /** @enum {string} */
             errorCode: "invalid_request" | "invalid_code" | "invalid_setup_code" | "invalid_password" | "invalid_file" | "empty_signature" | "unauthenticated" | "invalid_credentials" | "invalid_refresh_token" | "account_deactivated" | "forbidden" | "invalid_link" | "not_found" | "id_conflict" | "email_in_use" | "invitation_redeemed" | "last_admin" | "currency_locked" | "plate_in_use" | "vehicle_not_active" | "document_approved" | "trip_in_progress" | "invalid_transition" | "trip_cancelled" | "trip_reassigned" | "trip_not_editable" | "trip_not_deletable" | "trip_not_delivered" | "offer_expired" | "photo_required" | "signature_required" | "too_many_proofs" | "driver_not_eligible" | "no_driver_available" | "payload_too_large" | "unsupported_media_type" | "account_locked" | "rate_limited" | "internal_error" | "service_unavailable";
@@ -2523,6 +3389,91 @@ export interface components {
             fields?: {
                 [key: string]: string;
             };
+        };
+        TripDetail: {
+            /** Format: uuid */
+            id: string;
+            ref: string;
+            /** @enum {string} */
+            state: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled";
+            version: number;
+            driverId: string | null;
+            driverName: string | null;
+            vehicleId: string | null;
+            pickupAddress: string;
+            pickupLat: number;
+            pickupLng: number;
+            dropoffAddress: string;
+            dropoffLat: number;
+            dropoffLng: number;
+            /** Format: date-time */
+            windowStart: string;
+            /** Format: date-time */
+            windowEnd: string;
+            deliverBy: string | null;
+            customerName: string;
+            customerPhone: string | null;
+            notes: string | null;
+            /** @enum {string} */
+            proofRequired: "photo" | "signature" | "both";
+            feeMinor?: number;
+            driverPayMinor: number;
+            previousTripId: string | null;
+            previousTripRef: string | null;
+            hasUnreviewedProof: boolean;
+            hasFlaggedProof: boolean;
+            /** Format: uuid */
+            createdBy: string;
+            /** Format: date-time */
+            createdAt: string;
+            offerExpiresAt: string | null;
+            pickedUpAt: string | null;
+            deliveredAt: string | null;
+            endedAt: string | null;
+            events: {
+                /** Format: uuid */
+                id: string;
+                /** Format: uuid */
+                tripId: string;
+                /** @enum {string} */
+                type: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled" | "created" | "edited" | "declined" | "offer_expired" | "reassigned" | "issue";
+                actorId: string | null;
+                actorName: string | null;
+                driverId: string | null;
+                driverName: string | null;
+                isAutoDispatch: boolean;
+                lat: number | null;
+                lng: number | null;
+                note: string | null;
+                /** Format: date-time */
+                at: string;
+            }[];
+            proofs: {
+                /** Format: uuid */
+                id: string;
+                /** Format: uuid */
+                tripId: string;
+                /** Format: uuid */
+                driverId: string;
+                /** @enum {string} */
+                kind: "photo" | "signature";
+                fileKey: string;
+                url: string;
+                thumbnailUrl: string | null;
+                recipientName: string | null;
+                lat: number | null;
+                lng: number | null;
+                accuracyM: number | null;
+                isLocationMocked: boolean;
+                source: ("camera" | "gallery") | null;
+                /** Format: date-time */
+                capturedAt: string;
+                reviewed: boolean;
+                flags: ("far_from_dropoff" | "no_location" | "mocked_location" | "from_gallery")[];
+            }[];
+            nextTripId: string | null;
+            nextTripRef: string | null;
+            trackingUrl: string | null;
         };
     };
     responses: never;
