@@ -47,7 +47,7 @@ export async function createPreviewDevice(options: PreviewOptions): Promise<Prev
       uploader: transfers.uploader,
       sharing: transfers.sharing,
       location: location.service,
-      notifications: createNotifications(options),
+      notifications: createNotifications(network, options),
       connectivity: network.connectivity,
       battery: { getLevel: async () => 0.82 },
       haptics: { play: noop },

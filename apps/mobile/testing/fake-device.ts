@@ -17,6 +17,7 @@ export interface DeviceState {
   position: { lat: number; lng: number };
   notificationPermission: NotificationPermission;
   notificationPromptAnswer: NotificationPermission;
+  hasPushToken: boolean;
   /** The `data` of a tapped notification that no listener has received yet. */
   pendingTapData: unknown;
   /** Overrides the new file that the image and file pickers return. */
@@ -40,6 +41,7 @@ export function createDeviceState(overrides: Partial<DeviceState>): DeviceState 
     position: { lat: -34.9057, lng: -56.18617 },
     notificationPermission: 'granted',
     notificationPromptAnswer: 'granted',
+    hasPushToken: false,
     pendingTapData: undefined,
     pickResult: undefined,
     isScreenKeptAwake: false,
@@ -101,6 +103,7 @@ export function createFakeNotifications(device: DeviceState): Notifications & { 
     },
     async getPushToken() {
       if (!device.isOnline) throw new Error('no push token: isOnline=false');
+      device.hasPushToken = true;
       return FAKE_PUSH_TOKEN;
     },
     subscribeToTaps(listener) {
@@ -108,7 +111,7 @@ export function createFakeNotifications(device: DeviceState): Notifications & { 
       if (device.pendingTapData !== undefined) tap(device.pendingTapData);
       return () => void (tapListener = undefined);
     },
-    dismissAll: async () => void (device.pendingTapData = undefined),
+    unregister: async () => void (device.hasPushToken = false),
     tap,
   };
 }

@@ -1,8 +1,8 @@
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
 
 export interface KeyboardComponents {
-  Provider: ComponentType<PropsWithChildren>;
+  Provider: ComponentType<{ children: ReactNode }>;
   /** Scrolls the focused field to `bottomOffset` points above the keyboard. */
   AwareScrollView: ComponentType<ScrollViewProps & { bottomOffset?: number }>;
   /** Pads its bottom edge by the height that the keyboard covers. */

@@ -14,10 +14,10 @@ export interface LocalFiles {
   remove: (path: string) => Promise<void>;
 }
 
+export type PickFailureReason = 'permission_denied' | 'camera_unavailable' | 'unknown';
+
 export type PickResult =
-  | { status: 'picked'; file: LocalFile }
-  | { status: 'cancelled' }
-  | { status: 'failed'; reason: 'permission_denied' | 'camera_unavailable' | 'unknown' };
+  { status: 'picked'; file: LocalFile } | { status: 'cancelled' } | { status: 'failed'; reason: PickFailureReason };
 
 export type ImageSource = 'camera' | 'gallery';
 

@@ -1,6 +1,9 @@
 import type { Coordinates } from '@fleet/domain/geo';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 
+/** Apple Maps skips a marker animation that is shorter than this. */
+export const MARKER_GLIDE_MS = 1000;
+
 export interface MapCamera {
   center: Coordinates;
   /** The world is `512 * 2 ** zoom` points wide: 11 shows a city and 15 a few streets. */

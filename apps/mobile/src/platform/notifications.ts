@@ -13,6 +13,6 @@ export interface Notifications {
    * such as the one that launched the app, is delivered once.
    */
   subscribeToTaps: (listener: (data: unknown) => void) => Unsubscribe;
-  /** Removes this app's notifications from the notification centre. */
-  dismissAll: () => Promise<void>;
+  /** Invalidates the push token and removes this app's notifications from the notification centre. */
+  unregister: () => Promise<void>;
 }

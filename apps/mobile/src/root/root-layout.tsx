@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
+import { PushNotifications } from '../features/notifications/push-notifications';
 import { useSessionStatus } from '../session/session-hooks';
 import { useTheme } from '../ui/theme';
 import { OverlayHost } from './overlay-host';
@@ -31,6 +32,7 @@ export function RootLayout(): ReactElement {
           </Stack.Protected>
         </Stack>
       </OverlayHost>
+      {sessionStatus !== 'signed_out' && <PushNotifications />}
     </ThemeProvider>
   );
 }

@@ -13,16 +13,22 @@ import type {
   MapViewport,
 } from '../../platform/map';
 import { usePlatform } from '../../platform/platform-context';
-import { getCameraBounds, getFittingCamera, getPaddedCamera } from './map-projection';
-import type { MapSize } from './map-projection';
+import { getCameraBounds, getFittingCamera, getPaddedCamera } from '../../platform/map-projection';
+import type { MapSize } from '../../platform/map-projection';
 
 export type MapLayer = 'streets' | 'grid';
+
+interface CameraOptions {
+  isAnimated?: boolean;
+  /** Overrides the `padding` prop for this call. */
+  padding?: MapPadding;
+}
 
 /** Both methods keep their target clear of `padding`, and can be called before the map is ready. */
 export interface MapSurfaceHandle {
   /** Does nothing for an empty array. */
-  fitCoordinates: (coordinates: Coordinates[], options?: { isAnimated?: boolean; maxZoom?: number }) => void;
-  centerOn: (coordinates: Coordinates, options?: { isAnimated?: boolean; zoom?: number }) => void;
+  fitCoordinates: (coordinates: Coordinates[], options?: CameraOptions & { maxZoom?: number }) => void;
+  centerOn: (coordinates: Coordinates, options?: CameraOptions & { zoom?: number }) => void;
 }
 
 interface MapSurfaceProps {
@@ -94,14 +100,14 @@ export function MapSurface({
   }
 
   useImperativeHandle(ref, () => ({
-    fitCoordinates(coordinates, { isAnimated = true, maxZoom = DEFAULT_FIT_MAX_ZOOM } = {}) {
+    fitCoordinates(coordinates, { isAnimated = true, maxZoom = DEFAULT_FIT_MAX_ZOOM, padding: inset = padding } = {}) {
       if (coordinates.length === 0) return;
       requestRef.current = (size) =>
-        getPaddedCamera(getFittingCamera(coordinates, getFitArea(size, padding), maxZoom), padding);
+        getPaddedCamera(getFittingCamera(coordinates, getFitArea(size, inset), maxZoom), inset);
       applyRequest(isAnimated);
     },
-    centerOn(center, { isAnimated = true, zoom = camera.zoom } = {}) {
-      requestRef.current = () => getPaddedCamera({ center, zoom }, padding);
+    centerOn(center, { isAnimated = true, zoom = camera.zoom, padding: inset = padding } = {}) {
+      requestRef.current = () => getPaddedCamera({ center, zoom }, inset);
       applyRequest(isAnimated);
     },
   }));

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@fleet/domain/geo';
 import { clamp } from 'es-toolkit';
-import type { MapBounds, MapCamera, MapPadding } from '../../platform/map';
+import type { MapBounds, MapCamera, MapPadding } from './map';
 
 /** Web Mercator: a position in a square world whose sides run from 0 to 1, with the origin in the north-west. */
 export interface WorldPoint {

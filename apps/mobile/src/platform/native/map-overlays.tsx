@@ -1,0 +1,73 @@
+import type { Coordinates } from '@fleet/domain/geo';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
+import { Marker, Polyline, type LatLng, type MapMarker as NativeMarker } from 'react-native-maps';
+import { MARKER_GLIDE_MS, type MapLineProps, type MapMarkerProps } from '../map';
+
+/** Google-only; Apple centres a marker by default. */
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const DOT_SPACING = 2.2;
+
+function toLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+export function MapMarker(props: MapMarkerProps): ReactElement {
+  const { coordinates, accessibilityLabel, appearanceKey, zIndex, isAnimated, onPress, onDragEnd, children } = props;
+  const { lat, lng } = coordinates;
+  const markerRef = useRef<NativeMarker>(null);
+  const [settledCoordinates, setSettledCoordinates] = useState(coordinates);
+  const isGliding = isAnimated === true && (lat !== settledCoordinates.lat || lng !== settledCoordinates.lng);
+
+  // Apple Maps ignores an animation that overlaps another, so the `coordinate` prop is corrected after each one.
+  useEffect(() => {
+    if (!isGliding) return;
+    markerRef.current?.animateMarkerToCoordinate(toLatLng({ lat, lng }), MARKER_GLIDE_MS);
+    const timer = setTimeout(() => setSettledCoordinates({ lat, lng }), MARKER_GLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [isGliding, lat, lng]);
+
+  function redrawBitmap(): void {
+    if (Platform.OS === 'android') markerRef.current?.redraw();
+  }
+
+  useEffect(redrawBitmap, [appearanceKey]);
+
+  return (
+    <Marker
+      ref={markerRef}
+      coordinate={toLatLng(isGliding ? settledCoordinates : coordinates)}
+      anchor={CENTER_ANCHOR}
+      zIndex={zIndex}
+      accessibilityLabel={accessibilityLabel}
+      // While this is true, Android rasterises the view on every frame.
+      tracksViewChanges={false}
+      stopPropagation
+      draggable={onDragEnd !== undefined}
+      onPress={() => onPress?.()}
+      onDragEnd={({ nativeEvent: { coordinate } }) =>
+        onDragEnd?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+      }
+    >
+      <View collapsable={false} onLayout={redrawBitmap}>
+        {children}
+      </View>
+    </Marker>
+  );
+}
+
+export function MapLine({ coordinates, color, width, isDotted }: MapLineProps): ReactElement {
+  // Android measures the gap between the dots' edges in pixels, and iOS between their centres in points.
+  const gap = Platform.OS === 'android' ? width * (DOT_SPACING - 1) * PixelRatio.get() : width * DOT_SPACING;
+
+  return (
+    <Polyline
+      coordinates={coordinates.map(toLatLng)}
+      strokeColor={color}
+      strokeWidth={width}
+      lineCap="round"
+      lineJoin="round"
+      lineDashPattern={isDotted ? [0.1, gap] : undefined}
+    />
+  );
+}
