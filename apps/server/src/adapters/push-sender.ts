@@ -9,7 +9,8 @@ export interface PushMessage {
   ttlSeconds?: number;
 }
 
-export type PushTicket = { status: 'accepted'; ticketId: string } | { status: 'unregistered' | 'failed' };
+export type PushTicket =
+  { status: 'accepted'; ticketId: string } | { status: 'unregistered' } | { status: 'failed'; errorCode: string };
 
 export interface PushSender {
   /** Returns one ticket per message, in order. Throws when the service is unreachable. */

@@ -18,12 +18,15 @@ function buildMessageContent(payload: PushPayload, now: Date): Omit<PushMessage,
 
 /** Throws when the push service is unreachable, so that the job is retried. */
 export async function sendPush(dependencies: Dependencies, payload: PushPayload): Promise<void> {
-  const { database, clock, jobQueue, pushSender } = dependencies;
+  const { database, clock, jobQueue, logger, pushSender } = dependencies;
   const content = buildMessageContent(payload, clock.now());
   const tokens = await listPushTokens(database, payload.orgId, payload.userIds);
   if (!content || tokens.length === 0) return;
 
   const results = await pushSender.send(tokens.map((to) => ({ ...content, to })));
+  const errorCodes = results.flatMap((result) => (result.status === 'failed' ? [result.errorCode] : []));
+  if (errorCodes.length > 0) logger.warn({ errorCodes }, 'push service rejected messages');
+
   const unregisteredTokens = tokens.filter((_, index) => results[index]?.status === 'unregistered');
   await deletePushTokens(database, unregisteredTokens);
 
