@@ -28,7 +28,9 @@ interface BarChartProps {
 /** Bars from a zero baseline. A long series labels only its first, middle and last bar. */
 export function BarChart({ label, bars, highlightedKey, onBarPress, height = 130 }: BarChartProps): ReactElement {
   const styles = useStyles();
-  const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
+  const values = bars.map((bar) => bar.value);
+  const minValue = Math.min(0, ...values);
+  const pointsPerUnit = height / (Math.max(0, ...values) - minValue || 1);
   const isDense = bars.length > MAX_BAR_COUNT_WITH_ALL_LABELS;
   const middleIndex = Math.floor((bars.length - 1) / 2);
   const labelledBars = bars.filter((_, index) => !isDense || [0, middleIndex, bars.length - 1].includes(index));
@@ -48,7 +50,11 @@ export function BarChart({ label, bars, highlightedKey, onBarPress, height = 130
                 styles.bar,
                 isDense && styles.denseBar,
                 bar.key === highlightedKey && styles.highlightedBar,
-                { height: Math.max(MIN_BAR_HEIGHT, (bar.value / maxValue) * height) },
+                bar.value < 0 && (bar.key === highlightedKey ? styles.highlightedNegativeBar : styles.negativeBar),
+                {
+                  height: Math.max(MIN_BAR_HEIGHT, Math.abs(bar.value) * pointsPerUnit),
+                  marginBottom: (Math.min(0, bar.value) - minValue) * pointsPerUnit,
+                },
               ]}
             />
           </Touchable>
@@ -82,6 +88,8 @@ const useStyles = createStyles(({ colors }) => ({
   bar: { width: '100%', maxWidth: MAX_BAR_WIDTH, borderRadius: radii.pill, backgroundColor: colors.chartBar },
   denseBar: { borderRadius: 3 },
   highlightedBar: { backgroundColor: colors.info },
+  negativeBar: { backgroundColor: colors.dangerTint },
+  highlightedNegativeBar: { backgroundColor: colors.danger },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
   label: { flex: 1 },
 }));

@@ -61,6 +61,11 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
   );
 }
 
+/** Search and filters between the header and the content. They wrap when the line is too narrow. */
+export function ScreenToolbar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[styles.toolbar, { paddingHorizontal: useScreenGutter() }]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: sizes.touchTarget,
   },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.lg },
   texts: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.sm },
 });

@@ -42,11 +42,12 @@ export function useDriverReportQuery(range: DateRange): UseQueryResult<DriverRep
   });
 }
 
-export function useCustomerReportQuery(range: DateRange): UseQueryResult<CustomerReport> {
+export function useCustomerReportQuery(range: DateRange, isEnabled: boolean): UseQueryResult<CustomerReport> {
   const api = useApi();
   return useQuery({
     queryKey: ['trip', 'report', 'customers', range],
     queryFn: () => unwrap(api.GET('/reports/customers', { params: { query: range } })),
+    enabled: isEnabled,
   });
 }
 

@@ -1,0 +1,117 @@
+import type { DriverPerformance, Earning } from '@fleet/contract/reports';
+import { getLocalDate, type DateRange } from '@fleet/domain/calendar';
+import { FlashList } from '@shopify/flash-list';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getErrorMessage } from '../../api/error-messages';
+import { useFormat } from '../../format/use-format';
+import { useAccount } from '../../session/session-hooks';
+import { Card } from '../../ui/card';
+import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { useRefreshProps } from '../../ui/refresh-props';
+import { useScreenGutter } from '../../ui/screen';
+import { SectionHeader } from '../../ui/section-header';
+import { ListSkeleton } from '../../ui/skeleton';
+import { Text } from '../../ui/text';
+import { createStyles } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+import { useEarningsQuery } from '../reports/report-hooks';
+import { EarningRow } from './earning-row';
+
+interface EarningListProps {
+  range: DateRange;
+  /** Supplies the total of each day, whose trips may not all be loaded. */
+  days: DriverPerformance['days'];
+  header: ReactElement;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** The signed-in driver's delivered trips, in one card per day. */
+export function EarningList({ range, days, header, onRefresh }: EarningListProps): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const gutter = useScreenGutter();
+  const { user, organisation } = useAccount();
+  const earningsQuery = useEarningsQuery(user.id, range);
+  const refreshProps = useRefreshProps(() => Promise.all([onRefresh(), earningsQuery.refetch()]));
+  const earnings = earningsQuery.data ?? [];
+  const dates = earnings.map((earning) => getLocalDate(earning.deliveredAt, organisation.timeZone));
+
+  function renderEarning({ item, index }: { item: Earning; index: number }): ReactElement {
+    const day = days.find(({ date }) => date === dates[index]);
+    const isFirstOfDay = dates[index] !== dates[index - 1];
+    const isLastOfDay = dates[index] !== dates[index + 1];
+    return (
+      <View>
+        {isFirstOfDay && day && (
+          <SectionHeader
+            title={format.formatDay(day.date)}
+            trailing={
+              <Text variant="secondary" weight="semibold" color="textMuted" isTabular>
+                {format.formatMoney(day.earningsMinor)}
+              </Text>
+            }
+            style={[styles.row, styles.dayHeader]}
+          />
+        )}
+        <EarningRow earning={item} format={format} style={[styles.row, isLastOfDay && styles.lastRow]} />
+      </View>
+    );
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (earningsQuery.isLoadingError) {
+      return (
+        <ErrorState
+          title="Couldn't load your trips"
+          message={getErrorMessage(earningsQuery.error)}
+          onRetry={earningsQuery.refetch}
+        />
+      );
+    }
+    if (earningsQuery.isPending) {
+      return (
+        <Card isFlush style={styles.skeleton}>
+          <ListSkeleton rowCount={4} hasAvatar={false} />
+        </Card>
+      );
+    }
+    return (
+      <EmptyState icon={Wallet} title="No deliveries" message="Each trip you deliver appears here with its pay." />
+    );
+  }
+
+  return (
+    <FlashList
+      data={earnings}
+      keyExtractor={(earning) => earning.tripId}
+      renderItem={renderEarning}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={earningsQuery.isFetchingNextPage ? <ListSkeleton rowCount={1} hasAvatar={false} /> : null}
+      onEndReached={() => void earningsQuery.fetchNextPage({ cancelRefetch: false })}
+      {...refreshProps}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  dayHeader: {
+    marginTop: spacing.lg,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  skeleton: { marginTop: spacing.lg },
+}));

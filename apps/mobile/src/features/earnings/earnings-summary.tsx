@@ -1,0 +1,73 @@
+import type { DriverPerformance } from '@fleet/contract/reports';
+import { formatLocalDate, type LocalDate } from '@fleet/domain/calendar';
+import type { ReactElement } from 'react';
+import { formatCount, joinDetails } from '../../format/text';
+import { useFormat } from '../../format/use-format';
+import { BarChart } from '../../ui/bar-chart';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
+import { Column } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { radii, spacing } from '../../ui/tokens';
+import { getAxisDatePattern } from '../reports/periods';
+
+const CHART_HEIGHT = 120;
+
+interface EarningsSummaryProps {
+  /** Describes the whole period. */
+  caption: string;
+  performance: DriverPerformance;
+  amountVariant: 'display' | 'title';
+  selectedDate: LocalDate | undefined;
+  onSelectDate: (date: LocalDate | undefined) => void;
+}
+
+/** The earnings of a period with a bar per day. Pressing a bar shows that day, and pressing it again the period. */
+export function EarningsSummary({
+  caption,
+  performance,
+  amountVariant,
+  selectedDate,
+  onSelectDate,
+}: EarningsSummaryProps): ReactElement {
+  const { today, formatDay, formatMoney } = useFormat();
+  const { days } = performance;
+  const selectedDay = days.find((day) => day.date === selectedDate);
+  const bars = days.map(({ date, earningsMinor }) => ({
+    key: date,
+    value: earningsMinor,
+    label: formatLocalDate(date, getAxisDatePattern(days.length)),
+    accessibilityLabel: `${formatDay(date)}: ${formatMoney(earningsMinor)}`,
+  }));
+
+  return (
+    <Column gap="md">
+      <Column>
+        <Text variant="secondary" weight="medium" color="textMuted">
+          {selectedDay ? joinDetails(formatDay(selectedDay.date), formatCount(selectedDay.tripCount, 'trip')) : caption}
+        </Text>
+        <Text variant={amountVariant} numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney((selectedDay ?? performance).earningsMinor)}
+        </Text>
+      </Column>
+      {days.length > 1 && performance.tripCount > 0 && (
+        <BarChart
+          label="Earnings by day"
+          bars={bars}
+          height={CHART_HEIGHT}
+          highlightedKey={selectedDay?.date ?? today}
+          onBarPress={(date) => onSelectDate(date === selectedDate ? undefined : date)}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function EarningsSummarySkeleton({ hasChart }: { hasChart: boolean }): ReactElement {
+  return (
+    <SkeletonGroup style={{ gap: spacing.md }}>
+      <Skeleton width={130} height={12} />
+      <Skeleton width={190} height={30} />
+      {hasChart && <Skeleton height={CHART_HEIGHT + 20} radius={radii.control} />}
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,126 @@
+import type { DateRange } from '@fleet/domain/calendar';
+import type { Revenue } from '@fleet/domain/performance';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { getErrorMessage } from '../../api/error-messages';
+import type { Formatter } from '../../format/formatter';
+import { formatCount, formatNumber, joinDetails } from '../../format/text';
+import { useFormat } from '../../format/use-format';
+import { Banner } from '../../ui/banner';
+import { DataTable } from '../../ui/data-table';
+import { RowContent } from '../../ui/list-row';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Column, Row } from '../../ui/stack';
+import type { TableColumn } from '../../ui/table-columns';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { createMoneyColumn, FAILED_COLUMN, ON_TIME_COLUMN, TRIPS_COLUMN } from './performance-columns';
+import { formatRate } from './report-format';
+import { useCustomerReportQuery, useDriverReportQuery } from './report-hooks';
+
+type Breakdown = 'driver' | 'customer';
+type ReportRow = Revenue & { name: string; driverId?: string; active?: boolean };
+
+const BREAKDOWN_OPTIONS = [
+  { value: 'driver', label: 'By driver' },
+  { value: 'customer', label: 'By customer' },
+] as const;
+
+function createColumns(breakdown: Breakdown, format: Formatter): TableColumn<ReportRow>[] {
+  return [
+    {
+      id: 'name',
+      header: breakdown === 'driver' ? 'Driver' : 'Customer',
+      renderCell: (row) => <RowContent title={row.name} subtitle={row.active === false ? 'Deactivated' : null} />,
+      getSortValue: (row) => row.name,
+    },
+    TRIPS_COLUMN,
+    { ...ON_TIME_COLUMN, minTableWidth: 680 },
+    FAILED_COLUMN,
+    createMoneyColumn('Fees', (row) => row.feeMinor, format),
+    createMoneyColumn('Driver pay', (row) => row.earningsMinor, format),
+    { ...createMoneyColumn<ReportRow>('Margin', (row) => row.marginMinor, format), minTableWidth: 640 },
+  ];
+}
+
+function CompactReportRow({ row, format }: { row: ReportRow; format: Formatter }): ReactElement {
+  return (
+    <RowContent
+      title={row.name}
+      subtitle={joinDetails(
+        row.active === false && 'Deactivated',
+        formatCount(row.tripCount, 'trip'),
+        row.onTimeRate !== null && `${formatRate(row.onTimeRate)} on time`,
+      )}
+      trailing={
+        <Text weight="semibold" isTabular>
+          {format.formatMoney(row.feeMinor)}
+        </Text>
+      }
+    >
+      <Text variant="secondary" color="textMuted">
+        {joinDetails(`Pay ${format.formatMoney(row.earningsMinor)}`, `Margin ${format.formatMoney(row.marginMinor)}`)}
+      </Text>
+    </RowContent>
+  );
+}
+
+interface ReportTableProps {
+  range: DateRange;
+  /** Scrolls with the table, above it. */
+  overview: ReactNode;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function ReportTable({ range, overview, onRefresh }: ReportTableProps): ReactElement {
+  const format = useFormat();
+  const [breakdown, setBreakdown] = useState<Breakdown>('driver');
+  const driverQuery = useDriverReportQuery(range);
+  const customerQuery = useCustomerReportQuery(range, breakdown === 'customer');
+  const query = breakdown === 'driver' ? driverQuery : customerQuery;
+  const rows: ReportRow[] = query.data?.items ?? [];
+  const totalRowCount = breakdown === 'driver' ? rows.length : (customerQuery.data?.customerCount ?? 0);
+
+  const header = (
+    <Column gap="md" style={{ paddingBottom: spacing.md }}>
+      {overview}
+      <Row style={{ paddingTop: spacing.sm }}>
+        <SegmentedControl
+          role="tab"
+          label="Breakdown"
+          options={BREAKDOWN_OPTIONS}
+          value={breakdown}
+          onChange={setBreakdown}
+          style={{ flexShrink: 1, width: 280 }}
+        />
+      </Row>
+      {query.isLoadingError && (
+        <Banner
+          tone="danger"
+          title={getErrorMessage(query.error)}
+          action={{ label: 'Retry', onPress: () => void query.refetch() }}
+        />
+      )}
+      {totalRowCount > rows.length && (
+        <Banner
+          tone="neutral"
+          title={`The top ${rows.length} of ${formatNumber(totalRowCount)} customers, by fees`}
+          message="Export the trips to see every customer."
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <DataTable
+      title={formatCount(rows.length, breakdown)}
+      header={header}
+      rows={rows}
+      columns={createColumns(breakdown, format)}
+      getRowId={(row) => row.driverId ?? row.name}
+      renderCompactRow={(row) => <CompactReportRow row={row} format={format} />}
+      initialSort={{ columnId: 'Fees', isDescending: true }}
+      isLoadingMore={query.isPending}
+      onRefresh={() => Promise.all([onRefresh(), query.refetch()])}
+    />
+  );
+}
