@@ -1,0 +1,101 @@
+import type { Shift } from '@fleet/contract/shifts';
+import type { Trip } from '@fleet/contract/trips';
+import { isInProgress, isOpenState } from '@fleet/domain/trip-state';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/error-messages';
+import { useDriverServices } from '../../driver/driver-context';
+import { useLocalTrip, useShift, useShiftRefreshQuery } from '../../driver/driver-hooks';
+import { Button } from '../../ui/button';
+import { ErrorState } from '../../ui/empty-state';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
+import { radii, sizes, spacing } from '../../ui/tokens';
+import { RejectionBanner, SyncBanner } from '../driver-outbox/sync-banner';
+import { MapLayout, MapPanel } from '../driver-shell/map-layout';
+import { useDriverScene } from '../driver-shell/use-driver-scene';
+import { ShiftCard } from '../driver-shift/shift-card';
+import { ShiftDialog } from '../driver-shift/shift-dialog';
+import { TrackingBanner } from '../driver-shift/tracking-banner';
+import { useShiftActor } from '../driver-shift/use-shift-actor';
+import { NextStopSummary } from '../driver-trip/next-stop-summary';
+import { IdlePanel } from './idle-panel';
+import { OfferPanel } from './offer-panel';
+
+export function HomeScreen(): ReactElement {
+  const shift = useShift();
+  useResumeTripOnLaunch();
+  return shift ? <LoadedHome shift={shift} /> : <LoadingHome />;
+}
+
+/** Reopens the trip, and its proof draft, that the app was showing when the system ended it. */
+function useResumeTripOnLaunch(): void {
+  const { shift, proofDrafts } = useDriverServices();
+  const isFocused = useIsFocused();
+
+  const resumeTrip = useEffectEvent(() => {
+    const trip = shift.findActiveTrip();
+    if (!trip || !isFocused) return;
+    router.push('/driver/trip');
+    if (proofDrafts.store.getState().drafts.some((draft) => draft.trip.id === trip.id)) router.push('/driver/proof');
+  });
+  useEffect(() => resumeTrip(), []);
+}
+
+function LoadedHome({ shift }: { shift: Shift }): ReactElement {
+  const shiftActor = useShiftActor();
+  const localTrip = useLocalTrip();
+  const openTrip = localTrip && isOpenState(localTrip.state) ? localTrip : undefined;
+  const scene = useDriverScene(openTrip);
+
+  const header = (
+    <>
+      <ShiftCard shift={shift} actor={shiftActor} />
+      <TrackingBanner actor={shiftActor} />
+      <SyncBanner />
+    </>
+  );
+
+  return (
+    <MapLayout scene={scene} header={header}>
+      {!openTrip && <IdlePanel shift={shift} shiftActor={shiftActor} endedTrip={localTrip} />}
+      {openTrip?.state === 'assigned' && <OfferPanel key={openTrip.id} trip={openTrip} />}
+      {openTrip && isInProgress(openTrip.state) && <ActiveTripPanel trip={openTrip} />}
+      <ShiftDialog actor={shiftActor} />
+    </MapLayout>
+  );
+}
+
+function ActiveTripPanel({ trip }: { trip: Trip }): ReactElement {
+  const continueButton = (
+    <Button size="large" label="Continue trip" onPress={() => router.navigate('/driver/trip')} style={styles.button} />
+  );
+  return (
+    <MapPanel actions={continueButton}>
+      <NextStopSummary trip={trip} />
+      <RejectionBanner />
+    </MapPanel>
+  );
+}
+
+function LoadingHome(): ReactElement {
+  const { error, refetch } = useShiftRefreshQuery('driver');
+  return (
+    <MapLayout scene={undefined} header={null}>
+      <MapPanel>
+        {error ? (
+          <ErrorState title="Couldn't load your shift" message={getErrorMessage(error)} onRetry={refetch} />
+        ) : (
+          <SkeletonGroup style={styles.skeleton}>
+            <Skeleton width={190} height={24} />
+            <Skeleton width={250} />
+            <Skeleton height={62} radius={radii.control} />
+            <Skeleton height={sizes.mainButton} radius={radii.card} />
+          </SkeletonGroup>
+        )}
+      </MapPanel>
+    </MapLayout>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 }, skeleton: { gap: spacing.md } });

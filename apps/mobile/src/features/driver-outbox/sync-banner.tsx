@@ -1,0 +1,58 @@
+import { SECOND_MS } from '@fleet/domain/time';
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { getErrorCodeMessage } from '../../api/error-messages';
+import { formatCount } from '../../format/text';
+import { listPendingItems } from '../../outbox/outbox';
+import { useOutboxEntries } from '../../outbox/outbox-hooks';
+import { useConnectionStatus } from '../../realtime/realtime-provider';
+import { Banner } from '../../ui/banner';
+import { useIsLasting } from './use-is-lasting';
+
+/** A step that is sent at once, or a socket that is replaced, does not flash a banner. */
+const BANNER_DELAY_MS = 3 * SECOND_MS;
+
+function openOutbox(): void {
+  router.push('/driver/outbox');
+}
+
+/** Says that there is no connection or that uploads are waiting. Renders nothing otherwise. */
+export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+  const connectionStatus = useConnectionStatus();
+  const pendingCount = listPendingItems(useOutboxEntries()).length;
+  const isUploadSlow = useIsLasting(pendingCount > 0, BANNER_DELAY_MS);
+  const isReconnectSlow = useIsLasting(connectionStatus === 'reconnecting', BANNER_DELAY_MS);
+  const props = { style, onPress: pendingCount > 0 ? openOutbox : undefined };
+
+  if (connectionStatus === 'offline') {
+    return (
+      <Banner tone="warning" icon={CloudOff} title="No signal. Your progress is saved on this phone." {...props} />
+    );
+  }
+  if (isReconnectSlow) {
+    return (
+      <Banner tone="warning" icon={CloudOff} title="Reconnecting. Your progress is saved on this phone." {...props} />
+    );
+  }
+  return isUploadSlow ? (
+    <Banner icon={CloudUpload} title={`Uploading ${formatCount(pendingCount, 'item')}`} {...props} />
+  ) : null;
+}
+
+/** Names the first item that the server refused. Renders nothing without one. */
+export function RejectionBanner(): ReactElement | null {
+  const rejectionCodes = useOutboxEntries().flatMap(({ rejectionCode }) => rejectionCode ?? []);
+  const [firstCode] = rejectionCodes;
+  if (!firstCode) return null;
+  return (
+    <Banner
+      tone="danger"
+      title={`${formatCount(rejectionCodes.length, 'update')} not accepted`}
+      message={getErrorCodeMessage(firstCode)}
+      onPress={openOutbox}
+    />
+  );
+}

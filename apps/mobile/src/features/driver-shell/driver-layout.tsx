@@ -1,0 +1,29 @@
+import { isInProgress } from '@fleet/domain/trip-state';
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useLocalTrip } from '../../driver/driver-hooks';
+import { useDriverSync } from '../../driver/use-driver-sync';
+import { usePlatform } from '../../platform/platform-context';
+import { RealtimeProvider } from '../../realtime/realtime-provider';
+
+export function DriverLayout(): ReactElement {
+  const { haptics, keepAwake } = usePlatform();
+  const trip = useLocalTrip();
+  const offeredTripId = trip?.state === 'assigned' ? trip.id : undefined;
+  const hasActiveTrip = trip !== undefined && isInProgress(trip.state);
+  useDriverSync();
+
+  useEffect(() => (hasActiveTrip ? keepAwake.activate() : undefined), [hasActiveTrip, keepAwake]);
+
+  useEffect(() => {
+    if (!offeredTripId) return;
+    haptics.play('warning');
+    router.dismissTo('/driver');
+  }, [offeredTripId, haptics]);
+
+  return (
+    <RealtimeProvider>
+      <Stack screenOptions={{ headerShown: false }} />
+    </RealtimeProvider>
+  );
+}

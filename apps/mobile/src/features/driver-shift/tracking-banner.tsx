@@ -1,0 +1,22 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useDriverServices } from '../../driver/driver-context';
+import { Banner } from '../../ui/banner';
+import { LOCATION_PROBLEM_TEXTS } from './location-problem-texts';
+import type { ShiftActor } from './use-shift-actor';
+
+/** Says why dispatch cannot see the driver, and leads to the remedy. Renders nothing while tracking works. */
+export function TrackingBanner({ actor }: { actor: ShiftActor }): ReactElement | null {
+  const problem = useStore(useDriverServices().tracker.store, (state) => state.problem);
+  if (!problem) return null;
+
+  const texts =
+    problem === 'stopped'
+      ? {
+          title: 'Location sharing has stopped',
+          message: 'Tap to restart it. Open sky helps, and so does turning off battery saver.',
+        }
+      : { title: LOCATION_PROBLEM_TEXTS[problem].title, message: "Dispatch can't see you. Tap to fix it." };
+  return <Banner tone="danger" icon={MapPinOff} {...texts} onPress={() => actor.send({ type: 'start' })} />;
+}

@@ -1,0 +1,54 @@
+import type { Trip } from '@fleet/contract/trips';
+import { getDistanceM } from '@fleet/domain/geo';
+import { getNextStopKind, getStopCoordinates } from '@fleet/domain/trip-stops';
+import { getTripTiming } from '@fleet/domain/trip-timing';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOwnFix } from '../../driver/driver-hooks';
+import { joinDetails } from '../../format/text';
+import { useFormat } from '../../format/use-format';
+import { useNow } from '../../session/use-now';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { TRIP_STATE_LABELS } from '../trips/trip-labels';
+import { TripProgressBar } from '../trips/trip-progress-bar';
+
+const MAX_TITLE_ADDRESS_LENGTH = 40;
+
+/** Where the driver goes next, how far it is and by when. */
+export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
+  const { formatDistance, formatDateTime } = useFormat();
+  const fix = useOwnFix();
+  const isLate = getTripTiming(trip, fix ?? null, useNow()).punctuality === 'late';
+  const stopKind = getNextStopKind(trip.state);
+  const [address, deadline] =
+    stopKind === 'pickup' ? [trip.pickupAddress, trip.windowEnd] : [trip.dropoffAddress, trip.deliverBy];
+  const isDriving = trip.state === 'accepted' || trip.state === 'picked_up';
+
+  return (
+    <Column gap="xs">
+      <Row gap="md">
+        <Text
+          variant="secondary"
+          weight="semibold"
+          color={isLate ? 'danger' : 'textMuted'}
+          isTabular
+          style={styles.status}
+        >
+          {joinDetails(
+            TRIP_STATE_LABELS[trip.state],
+            isDriving && fix && formatDistance(getDistanceM(fix, getStopCoordinates(trip, stopKind))),
+            deadline && `${isLate ? 'late, due' : 'by'} ${formatDateTime(deadline)}`,
+          )}
+        </Text>
+        <TripProgressBar state={trip.state} />
+      </Row>
+      <Text role="heading" variant={address.length > MAX_TITLE_ADDRESS_LENGTH ? 'heading' : 'title'}>
+        {address}
+      </Text>
+      <Text color="textMuted">{joinDetails(trip.customerName, trip.ref)}</Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ status: { flex: 1 } });

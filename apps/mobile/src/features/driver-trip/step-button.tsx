@@ -1,0 +1,45 @@
+import type { Trip } from '@fleet/contract/trips';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDriverServices } from '../../driver/driver-context';
+import { findNextStep, type TripStep } from '../../driver/trip-machine';
+import { usePlatform } from '../../platform/platform-context';
+import { Button } from '../../ui/button';
+import { EVENT_LABELS } from '../driver-outbox/outbox-labels';
+
+/** A step cannot be undone, so a double tap must not record the following one. */
+const STEP_COOLDOWN_MS = 700;
+
+export function StepButton({ trip }: { trip: Trip }): ReactElement | null {
+  const { haptics } = usePlatform();
+  const { tripActions } = useDriverServices();
+  const [isCoolingDown, setIsCoolingDown] = useState(false);
+  const nextStep = findNextStep(trip.state);
+
+  useEffect(() => {
+    if (!isCoolingDown) return undefined;
+    const timer = setTimeout(() => setIsCoolingDown(false), STEP_COOLDOWN_MS);
+    return () => clearTimeout(timer);
+  }, [isCoolingDown]);
+
+  function takeStep(step: TripStep): void {
+    if (step === 'delivered') return router.navigate('/driver/proof');
+    tripActions.recordStep(trip, step);
+    haptics.play('success');
+    setIsCoolingDown(true);
+  }
+
+  if (!nextStep) return null;
+  return (
+    <Button
+      size="large"
+      label={nextStep === 'delivered' ? 'Add proof of delivery' : EVENT_LABELS[nextStep]}
+      isDisabled={isCoolingDown}
+      onPress={() => takeStep(nextStep)}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,0 +1,113 @@
+import type { Trip } from '@fleet/contract/trips';
+import { getNextStopKind, getStopCoordinates } from '@fleet/domain/trip-stops';
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePlatform } from '../../platform/platform-context';
+import { Button, IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { showErrorToast } from '../../ui/toast';
+import { spacing } from '../../ui/tokens';
+import { RejectionBanner, SyncBanner } from '../driver-outbox/sync-banner';
+import { MapLayout, MapPanel } from '../driver-shell/map-layout';
+import { useDriverScene } from '../driver-shell/use-driver-scene';
+import { ShiftDialog } from '../driver-shift/shift-dialog';
+import { TrackingBanner } from '../driver-shift/tracking-banner';
+import { useShiftActor } from '../driver-shift/use-shift-actor';
+import { NextStopSummary } from './next-stop-summary';
+import { ProblemButton } from './problem-sheets';
+import { StepButton } from './step-button';
+import { useTripUntilEnded } from './use-trip-until-ended';
+
+export function TripScreen(): ReactElement {
+  const trip = useTripUntilEnded();
+  const scene = useDriverScene(trip);
+  const shiftActor = useShiftActor();
+
+  const header = (
+    <>
+      <Row gap="sm" align="flex-start" style={styles.headerRow}>
+        <IconButton
+          variant="floating"
+          icon={ChevronLeft}
+          label="Back to Home"
+          onPress={() => router.dismissTo('/driver')}
+        />
+        <SyncBanner style={styles.fill} />
+      </Row>
+      <TrackingBanner actor={shiftActor} />
+    </>
+  );
+
+  return (
+    <MapLayout scene={scene} header={header}>
+      {trip && (
+        <MapPanel actions={<StepButton trip={trip} />}>
+          <NextStopSummary trip={trip} />
+          <RejectionBanner />
+          {trip.notes ? (
+            <Card variant="muted" style={styles.notes}>
+              <Icon icon={StickyNote} size={18} />
+              <Text variant="secondary" style={styles.fill}>
+                {trip.notes}
+              </Text>
+            </Card>
+          ) : null}
+          <TripShortcuts trip={trip} />
+        </MapPanel>
+      )}
+      <ShiftDialog actor={shiftActor} />
+    </MapLayout>
+  );
+}
+
+function TripShortcuts({ trip }: { trip: Trip }): ReactElement {
+  const { links } = usePlatform();
+  const { customerPhone } = trip;
+
+  async function openDirections(): Promise<void> {
+    const isOpened = await links.openDirections(getStopCoordinates(trip, getNextStopKind(trip.state)));
+    if (!isOpened) showErrorToast('This phone has no maps app to navigate with.');
+  }
+
+  async function callCustomer(phone: string): Promise<void> {
+    const isOpened = await links.openUrl(`tel:${phone.replaceAll(/[^\d+]/g, '')}`);
+    if (!isOpened) showErrorToast(`This device can't make calls. The number is ${phone}.`);
+  }
+
+  return (
+    <Row gap="sm" isWrapping>
+      <Button
+        variant="secondary"
+        icon={Navigation}
+        label="Navigate"
+        onPress={() => void openDirections()}
+        style={styles.shortcut}
+      />
+      {customerPhone ? (
+        <Button
+          variant="secondary"
+          icon={Phone}
+          label="Call"
+          onPress={() => void callCustomer(customerPhone)}
+          style={styles.shortcut}
+        />
+      ) : null}
+      <ProblemButton trip={trip} style={styles.shortcut} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerRow: { pointerEvents: 'box-none' },
+  fill: { flex: 1 },
+  notes: { flexDirection: 'row', gap: spacing.sm },
+  shortcut: { flexGrow: 1, minHeight: 52, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,160 @@
+import { Image } from 'expo-image';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDriverServices } from '../../driver/driver-context';
+import type { ProofDraft } from '../../driver/proof-drafts';
+import type { ImageSource, LocalFile, PickResult } from '../../platform/files';
+import { usePlatform } from '../../platform/platform-context';
+import { Banner } from '../../ui/banner';
+import { IconButton } from '../../ui/button';
+import { Icon, type IconComponent } from '../../ui/icon';
+import { ImageViewer } from '../../ui/image-viewer';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { createStyles } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const MAX_PHOTO_COUNT = 4;
+
+type PickFailure = Extract<PickResult, { status: 'failed' }>['reason'];
+
+const FAILURE_TITLES: Record<PickFailure, string> = {
+  permission_denied: 'Camera access is off',
+  camera_unavailable: "The camera isn't available",
+  unknown: "That photo couldn't be added",
+};
+
+export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid: boolean }): ReactElement {
+  const styles = useStyles();
+  const { imagePicker, files, links } = usePlatform();
+  const { proofDrafts, tripActions } = useDriverServices();
+  const [failure, setFailure] = useState<PickFailure>();
+  const [viewedIndex, setViewedIndex] = useState<number>();
+  const { trip, photos } = draft;
+  const images = photos.map(({ file }, index) => ({ file, url: files.getUri(file.path), title: `Photo ${index + 1}` }));
+
+  async function addPhoto(source: ImageSource): Promise<void> {
+    // Android can end the app while the camera is open. A stored draft makes it reopen on this screen.
+    proofDrafts.updateDraft(trip, {});
+    const result = await imagePicker.pickImage(source);
+    setFailure(result.status === 'failed' ? result.reason : undefined);
+    if (result.status !== 'picked') return;
+
+    const { id, fields } = tripActions.createCapture('photo');
+    const photo = { id, fields: { ...fields, source }, file: result.file };
+    proofDrafts.updateDraft(trip, { photos: [...proofDrafts.getDraft(trip).photos, photo] });
+  }
+
+  function removePhoto({ path }: LocalFile): void {
+    proofDrafts.updateDraft(trip, { photos: photos.filter(({ file }) => file.path !== path) });
+    void files.remove(path);
+  }
+
+  return (
+    <Column gap="sm">
+      <Row gap="sm" align="stretch" isWrapping>
+        {images.map(({ file, url, title }, index) => (
+          <View key={file.path} style={styles.photo}>
+            <Touchable
+              aria-label={`View ${title}`}
+              onPress={() => setViewedIndex(index)}
+              style={StyleSheet.absoluteFill}
+            >
+              <Image source={url} alt={title} contentFit="cover" style={StyleSheet.absoluteFill} />
+            </Touchable>
+            <IconButton
+              size="small"
+              variant="floating"
+              icon={X}
+              label={`Remove ${title}`}
+              onPress={() => removePhoto(file)}
+              style={styles.remove}
+            />
+          </View>
+        ))}
+        {photos.length < MAX_PHOTO_COUNT && (
+          <View style={photos.length === 0 ? styles.sourceRow : styles.sourceColumn}>
+            <SourceTile
+              icon={Camera}
+              label="Take photo"
+              isInvalid={isInvalid}
+              onPress={() => void addPhoto('camera')}
+            />
+            <SourceTile
+              icon={Images}
+              label="From gallery"
+              isInvalid={isInvalid}
+              onPress={() => void addPhoto('gallery')}
+            />
+          </View>
+        )}
+      </Row>
+      {failure && (
+        <Banner
+          tone="warning"
+          title={FAILURE_TITLES[failure]}
+          message="You can choose a photo from the gallery instead."
+          action={
+            failure === 'permission_denied'
+              ? { label: 'Open settings', onPress: () => void links.openSettings() }
+              : undefined
+          }
+        />
+      )}
+      {viewedIndex !== undefined && (
+        <ImageViewer images={images} initialIndex={viewedIndex} onClose={() => setViewedIndex(undefined)} />
+      )}
+    </Column>
+  );
+}
+
+interface SourceTileProps {
+  icon: IconComponent;
+  label: string;
+  isInvalid: boolean;
+  onPress: () => void;
+}
+
+function SourceTile({ icon, label, isInvalid, onPress }: SourceTileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[styles.sourceTile, isInvalid && styles.invalid]}>
+      <Icon icon={icon} color="textMuted" />
+      <Text variant="secondary" weight="semibold" color="textMuted" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const TILE_HEIGHT = 148;
+
+const useStyles = createStyles(({ colors }) => ({
+  photo: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minHeight: TILE_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  remove: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  sourceRow: { flex: 1, flexDirection: 'row', gap: spacing.sm, minHeight: TILE_HEIGHT },
+  sourceColumn: { width: 112, gap: spacing.sm, minHeight: TILE_HEIGHT },
+  sourceTile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+  },
+  invalid: { borderColor: colors.danger },
+}));

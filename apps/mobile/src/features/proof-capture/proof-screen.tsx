@@ -1,0 +1,139 @@
+import type { Trip } from '@fleet/contract/trips';
+import { proofUploadFieldsSchema } from '@fleet/contract/uploads';
+import { listRequiredProofKinds, type ProofKind } from '@fleet/domain/proof';
+import { useMutation } from '@tanstack/react-query';
+import { Redirect, router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useDriverServices } from '../../driver/driver-context';
+import { listMissingKinds, selectDraft } from '../../driver/proof-drafts';
+import { useFormat } from '../../format/use-format';
+import type { SignatureDrawing } from '../../platform/files';
+import { usePlatform } from '../../platform/platform-context';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { FooterBar } from '../../ui/footer-bar';
+import { FormScrollView } from '../../ui/form-scroll-view';
+import { PanelHeader } from '../../ui/panel-header';
+import { Screen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import { showSuccessToast } from '../../ui/toast';
+import { spacing } from '../../ui/tokens';
+import { useTripUntilEnded } from '../driver-trip/use-trip-until-ended';
+import { PhotoPicker } from './photo-picker';
+import { ProofSection } from './proof-section';
+import { SignaturePad } from './signature-pad';
+
+const recipientNameSchema = proofUploadFieldsSchema.shape.recipientName.unwrap();
+
+export function ProofScreen(): ReactElement {
+  const trip = useTripUntilEnded();
+  if (trip && trip.state !== 'at_dropoff') return <Redirect href="/driver/trip" />;
+  return <Screen background="surface">{trip && <ProofForm trip={trip} />}</Screen>;
+}
+
+function ProofForm({ trip }: { trip: Trip }): ReactElement {
+  const { haptics } = usePlatform();
+  const { formatMoney } = useFormat();
+  const { proofDrafts, tripActions } = useDriverServices();
+  const draft = selectDraft(
+    useStore(proofDrafts.store, (state) => state.drafts),
+    trip,
+  );
+  const [isValidated, setIsValidated] = useState(false);
+  const [isSigning, setIsSigning] = useState(false);
+  const missingKinds = listMissingKinds(draft, trip.proofRequired);
+
+  const delivery = useMutation({
+    mutationFn: () => tripActions.endTrip(trip, 'delivered'),
+    onSuccess: () => {
+      haptics.play('success');
+      showSuccessToast('Delivered', { description: `You earned ${formatMoney(trip.driverPayMinor)}` });
+    },
+  });
+
+  function deliver(): void {
+    setIsValidated(missingKinds.length > 0);
+    if (missingKinds.length > 0) return haptics.play('error');
+    delivery.mutate();
+  }
+
+  function setSignature(drawing: SignatureDrawing): void {
+    proofDrafts.updateDraft(trip, { signature: { ...tripActions.createCapture('signature'), drawing } });
+  }
+
+  function getSectionProps(kind: ProofKind): { kind: ProofKind; isRequired: boolean; isMissing: boolean } {
+    const isRequired = listRequiredProofKinds(trip.proofRequired).includes(kind);
+    return { kind, isRequired, isMissing: isValidated && missingKinds.includes(kind) };
+  }
+
+  const photoSection = getSectionProps('photo');
+  const signatureSection = getSectionProps('signature');
+  const clearButton = (
+    <Button
+      variant="link"
+      size="small"
+      label="Clear"
+      accessibilityLabel="Clear signature"
+      onPress={() => proofDrafts.updateDraft(trip, { signature: null })}
+      style={styles.clear}
+    />
+  );
+
+  return (
+    <>
+      <PanelHeader
+        title="Proof of delivery"
+        subtitle={trip.dropoffAddress}
+        onBack={() => router.back()}
+        style={styles.header}
+      />
+      <FormScrollView scrollEnabled={!isSigning} contentContainerStyle={styles.content}>
+        <ProofSection
+          {...photoSection}
+          trailing={draft.photos.length > 0 && <Badge tone="success" icon={Check} label="Added" />}
+        >
+          <PhotoPicker draft={draft} isInvalid={photoSection.isMissing} />
+        </ProofSection>
+        <TextField
+          label="Received by"
+          placeholder="Recipient's name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          maxLength={recipientNameSchema.maxLength ?? undefined}
+          value={draft.recipientName}
+          onChangeText={(recipientName) => proofDrafts.updateDraft(trip, { recipientName })}
+          style={styles.recipient}
+        />
+        <ProofSection {...signatureSection} trailing={draft.signature && clearButton}>
+          <SignaturePad
+            drawing={draft.signature?.drawing}
+            isInvalid={signatureSection.isMissing}
+            onChange={setSignature}
+            onStrokeActiveChange={setIsSigning}
+          />
+        </ProofSection>
+      </FormScrollView>
+      <FooterBar hasDivider={false}>
+        <Button
+          size="large"
+          icon={Check}
+          label="Delivered"
+          isLoading={delivery.isPending}
+          onPress={deliver}
+          style={styles.button}
+        />
+      </FooterBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  content: { gap: spacing.sm, paddingBottom: 0 },
+  recipient: { marginTop: spacing.sm },
+  clear: { justifyContent: 'flex-end' },
+  button: { flex: 1 },
+});
