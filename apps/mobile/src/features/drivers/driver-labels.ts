@@ -1,4 +1,6 @@
+import type { Driver } from '@fleet/contract/drivers';
 import type { DriverStatus } from '@fleet/domain/driver-status';
+import { joinDetails } from '../../format/text';
 import type { Tone } from '../../ui/tokens';
 
 export const DRIVER_STATUS_LABELS: Record<DriverStatus, string> = {
@@ -16,3 +18,7 @@ export const DRIVER_STATUS_TONES: Record<DriverStatus, Tone> = {
 };
 
 export const DRIVER_STATUS_ORDER: readonly DriverStatus[] = ['available', 'on_trip', 'issue', 'offline'];
+
+export function formatVehicle(driver: Pick<Driver, 'vehicleMakeModel' | 'vehiclePlate'>): string {
+  return joinDetails(driver.vehicleMakeModel, driver.vehiclePlate) || 'No vehicle';
+}

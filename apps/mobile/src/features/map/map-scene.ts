@@ -61,7 +61,7 @@ export interface SceneFleet {
 
 /** Everything that a map shows. */
 export interface MapScene {
-  /** The camera fits the scene when this value changes, and as soon as the scene has something to fit. */
+  /** Names what the scene is about. A new value fits the camera again, even after the user has moved it. */
   cameraKey: string;
   /** What the camera fits. The default is every stop, line, pin and driver of the scene. */
   cameraPoints?: Coordinates[];

@@ -27,8 +27,8 @@ function listScenePoints(scene: MapScene, positionStore: PositionStore): Coordin
 }
 
 /**
- * Fits the scene when its `cameraKey` or the covered area changes. The camera never moves during a gesture,
- * and after one it stays where the user left it until the next `cameraKey`.
+ * Fits the scene when its `cameraKey`, its number of points or the covered area changes. The camera never moves
+ * during a gesture, and after one it stays where the user left it until the next `cameraKey`.
  */
 export function useSceneCamera(
   surfaceRef: RefObject<MapSurfaceHandle | null>,
@@ -37,8 +37,13 @@ export function useSceneCamera(
 ): SceneCamera {
   const positionStore = usePositionStore();
   const isMotionReduced = useReducedMotion();
-  const stateRef = useRef({ hasFitted: false, isGestureActive: false, isMovedByUser: false });
-  const hasPoints = listScenePoints(scene, positionStore).length > 0;
+  const stateRef = useRef({
+    cameraKey: scene.cameraKey,
+    hasFitted: false,
+    isGestureActive: false,
+    isMovedByUser: false,
+  });
+  const pointCount = listScenePoints(scene, positionStore).length;
 
   function fitPoints(points: Coordinates[], maxZoom: number | undefined): void {
     const isAnimated = stateRef.current.hasFitted && !isMotionReduced;
@@ -56,12 +61,15 @@ export function useSceneCamera(
   });
 
   useEffect(() => {
+    // Effects also run when a hidden tab is shown again, which must not undo the user's pan.
+    if (stateRef.current.cameraKey === scene.cameraKey) return;
+    stateRef.current.cameraKey = scene.cameraKey;
     stateRef.current.isMovedByUser = stateRef.current.isGestureActive;
   }, [scene.cameraKey]);
 
   useEffect(() => {
-    if (hasPoints) fitUnlessMovedByUser();
-  }, [scene.cameraKey, hasPoints, coveredHeight]);
+    if (pointCount > 0) fitUnlessMovedByUser();
+  }, [scene.cameraKey, pointCount, coveredHeight]);
 
   return {
     fitScene,

@@ -1,0 +1,3 @@
+export { DashboardLayout as default } from '../../../features/dashboard/dashboard-layout';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,1 @@
+export { DashboardPanel as default } from '../../../features/dashboard/dashboard-panel';

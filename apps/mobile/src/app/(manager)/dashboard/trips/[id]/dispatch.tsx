@@ -1,0 +1,1 @@
+export { DispatchPanel as default } from '../../../../../features/dispatch/dispatch-panel';

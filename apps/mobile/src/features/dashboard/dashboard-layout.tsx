@@ -1,0 +1,60 @@
+import { Stack, usePathname } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { MapPadding } from '../../platform/map';
+import { useContentInsets } from '../../ui/insets';
+import { useLayoutSize } from '../../ui/layout-size';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+import { SceneMap } from '../map/scene-map';
+import { createMapSceneStore, MapSceneContext, type MapSceneStore } from '../map/use-map-scene';
+import { PanelFrame } from './panel-frame';
+import { getInitialPosition, getSheetHeights, type SheetPosition } from './sheet-position';
+
+function DashboardMap({ sceneStore, padding }: { sceneStore: MapSceneStore; padding: MapPadding }): ReactElement {
+  return <SceneMap scene={useStore(sceneStore)} padding={padding} />;
+}
+
+/** The position that the user chose, until another panel opens or the panel asks for the map. */
+function useSheetPosition(sceneStore: MapSceneStore): [SheetPosition, (position: SheetPosition) => void] {
+  const pathname = usePathname();
+  const isCollapsed = useStore(sceneStore, (scene) => scene.isPanelCollapsed ?? false);
+  const defaultPosition = isCollapsed ? 'collapsed' : getInitialPosition(pathname);
+  const panelKey = `${pathname} ${defaultPosition}`;
+  const [choice, setChoice] = useState({ panelKey, position: defaultPosition });
+  if (choice.panelKey !== panelKey) setChoice({ panelKey, position: defaultPosition });
+  return [choice.position, (position) => setChoice({ panelKey, position })];
+}
+
+/** One map that stays mounted, and a stack of panels. The focused panel decides what the map shows. */
+export function DashboardLayout(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useContentInsets();
+  const isCompact = useLayoutSize() === 'compact';
+  const windowHeight = useWindowDimensions().height;
+  const [layoutHeight, setLayoutHeight] = useState(windowHeight);
+  const [sceneStore] = useState(createMapSceneStore);
+  const [sheetPosition, setSheetPosition] = useSheetPosition(sceneStore);
+
+  const sheetHeights = getSheetHeights(layoutHeight - insets.top - spacing.md);
+  // A full sheet hides the map, which stays as it was for the half sheet.
+  const coveredHeight = Math.min(sheetHeights[sheetPosition], sheetHeights.half);
+  const mapPadding = isCompact ? { ...insets, bottom: coveredHeight } : { ...insets, right: 0 };
+
+  return (
+    <View
+      style={styles.layout}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setLayoutHeight(layout.height)}
+    >
+      <DashboardMap sceneStore={sceneStore} padding={mapPadding} />
+      <PanelFrame heights={sheetHeights} position={sheetPosition} onPositionChange={setSheetPosition}>
+        <MapSceneContext value={sceneStore}>
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.surface } }} />
+        </MapSceneContext>
+      </PanelFrame>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ layout: { flex: 1, flexDirection: 'row' } });

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatNumber, joinDetails } from '../../format/text';
+import { useIsOnline } from '../../realtime/use-is-online';
+import { useAccount } from '../../session/session-hooks';
+import { Button } from '../../ui/button';
+import { PanelHeader } from '../../ui/panel-header';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { spacing } from '../../ui/tokens';
+import { formatRate } from '../reports/report-format';
+import { useTodaySummaryQuery } from '../reports/report-hooks';
+import { FleetScene } from './fleet-scene';
+import { TripsTab } from './trips-tab';
+
+type DashboardTab = 'trips' | 'alerts' | 'expiring';
+
+function useTodaySummary(): string {
+  const { data: summary } = useTodaySummaryQuery();
+  if (!summary) return 'Today';
+  if (summary.tripCount === 0) return 'No deliveries yet today';
+  return joinDetails(`${formatNumber(summary.tripCount)} delivered today`, `${formatRate(summary.onTimeRate)} on time`);
+}
+
+export function DashboardPanel(): ReactElement {
+  const { organisation } = useAccount();
+  const isOnline = useIsOnline();
+  const todaySummary = useTodaySummary();
+  const unreadAlertCount = 0;
+  const expiringDocumentCount = 0;
+  const [tab, setTab] = useState<DashboardTab>('trips');
+  const [selectedDriverId, setSelectedDriverId] = useState<string>();
+
+  return (
+    <View style={styles.panel}>
+      <FleetScene selectedDriverId={selectedDriverId} onSelectDriver={setSelectedDriverId} />
+      <PanelHeader
+        title={organisation.name}
+        subtitle={todaySummary}
+        trailing={
+          <Button
+            icon={Plus}
+            label="New trip"
+            isDisabled={!isOnline}
+            onPress={() => router.push('/dashboard/new-trip')}
+          />
+        }
+      />
+      <SegmentedControl
+        role="tab"
+        label="Dashboard lists"
+        options={[
+          { value: 'trips', label: 'Trips' },
+          { value: 'alerts', label: 'Alerts', unreadCount: unreadAlertCount },
+          { value: 'expiring', label: 'Expiring', count: expiringDocumentCount },
+        ]}
+        value={tab}
+        onChange={setTab}
+        style={styles.tabs}
+      />
+      {tab === 'trips' && <TripsTab selectedDriverId={selectedDriverId} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  tabs: { marginHorizontal: spacing.xl, marginBottom: spacing.xs },
+});

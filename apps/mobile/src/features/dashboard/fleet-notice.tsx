@@ -1,0 +1,55 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/error-messages';
+import { useAccount } from '../../session/session-hooks';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { IconTile } from '../../ui/icon';
+import { RowContent } from '../../ui/list-row';
+import { spacing } from '../../ui/tokens';
+import { useDriversQuery } from '../drivers/driver-hooks';
+
+/** Explains why the map has no drivers. */
+export function FleetNotice(): ReactElement | null {
+  const { user } = useAccount();
+  const driversQuery = useDriversQuery();
+  if (driversQuery.isPending) return null;
+
+  if (driversQuery.isLoadingError) {
+    return (
+      <Card variant="floating" role="alert" style={styles.card}>
+        <RowContent
+          leading={<IconTile icon={MapPinOff} tone="danger" />}
+          title="Couldn't load drivers"
+          subtitle={getErrorMessage(driversQuery.error)}
+          maxLineCount={0}
+          trailing={
+            <Button
+              variant="secondary"
+              size="small"
+              label="Retry"
+              accessibilityLabel="Retry loading drivers"
+              onPress={() => void driversQuery.refetch()}
+            />
+          }
+        />
+      </Card>
+    );
+  }
+
+  const needsFirstDriver = user.role === 'admin' && driversQuery.data.length === 0;
+  return (
+    <Card variant="floating" style={styles.card}>
+      <RowContent
+        leading={<IconTile icon={Users} tone="info" />}
+        title={needsFirstDriver ? 'Invite your first driver' : 'No drivers on the map yet'}
+        subtitle="Drivers appear here as soon as they start a shift."
+        maxLineCount={0}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignSelf: 'stretch', maxWidth: 420, padding: spacing.md } });

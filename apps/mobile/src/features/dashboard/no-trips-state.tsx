@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Route from 'lucide-react-native/icons/route';
+import Truck from 'lucide-react-native/icons/truck';
+import Upload from 'lucide-react-native/icons/upload';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useIsOnline } from '../../realtime/use-is-online';
+import { useAccount } from '../../session/session-hooks';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { IconTile, type IconComponent } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { ListSkeleton } from '../../ui/skeleton';
+import { Column } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { useDriversQuery } from '../drivers/driver-hooks';
+import { InviteSheet } from '../invitations/invite-sheet';
+
+interface SetupStep {
+  icon: IconComponent;
+  title: string;
+  hint: string;
+  isDone: boolean;
+  onPress: () => void;
+}
+
+function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <Column gap="lg" padding="xl">
+      <Column gap="xs">
+        <Text role="heading" variant="subheading">
+          Set up your fleet
+        </Text>
+        <Text color="textMuted">Three steps to your first delivery.</Text>
+      </Column>
+      <Card isFlush>
+        {steps.map(({ icon, title, hint, isDone, onPress }, index) => (
+          <ListRow
+            key={title}
+            leading={<IconTile icon={isDone ? Check : icon} tone={isDone ? 'success' : 'info'} size={40} />}
+            title={title}
+            subtitle={isDone ? 'Done' : hint}
+            subtitleColor={isDone ? 'success' : 'textMuted'}
+            hasChevron
+            hasDivider={index < steps.length - 1}
+            isDisabled={!isOnline}
+            onPress={onPress}
+            style={styles.step}
+          />
+        ))}
+      </Card>
+    </Column>
+  );
+}
+
+function EmptyBoard(): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <EmptyState icon={Route} title="No trips" message="Create one with New trip, or import a day's work from a file.">
+      <Button
+        variant="secondary"
+        icon={Upload}
+        label="Import trips"
+        isDisabled={!isOnline}
+        onPress={() => router.navigate('/trips/import', { withAnchor: true })}
+      />
+    </EmptyState>
+  );
+}
+
+/** A new organisation's admin gets the setup steps, and everyone else the plain empty state. */
+export function NoTripsState(): ReactElement {
+  const { user } = useAccount();
+  const driversQuery = useDriversQuery();
+  const vehiclesQuery = useDriversQuery();
+  const [isInviting, setIsInviting] = useState(false);
+  if (driversQuery.isPending || vehiclesQuery.isPending) return <ListSkeleton />;
+
+  const hasVehicle = vehiclesQuery.data?.length !== 0;
+  const hasDriver = driversQuery.data?.length !== 0;
+  const steps: SetupStep[] = [
+    {
+      icon: Truck,
+      title: 'Add a vehicle',
+      hint: 'Its plate, capacity and documents',
+      isDone: hasVehicle,
+      onPress: () => router.navigate({ pathname: '/vehicles', params: { id: 'new' } }),
+    },
+    {
+      icon: UserPlus,
+      title: 'Invite a driver',
+      hint: 'They sign in on their phone with a code',
+      isDone: hasDriver,
+      onPress: () => setIsInviting(true),
+    },
+    {
+      icon: Route,
+      title: 'Create a trip',
+      hint: 'Then dispatch it with one tap',
+      isDone: false,
+      onPress: () => router.push('/dashboard/new-trip'),
+    },
+  ];
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {user.role === 'admin' && !(hasVehicle && hasDriver) ? <SetupChecklist steps={steps} /> : <EmptyBoard />}
+      {isInviting && <InviteSheet invitee="driver" onClose={() => setIsInviting(false)} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  step: { paddingHorizontal: spacing.lg, paddingVertical: spacing.lg },
+});

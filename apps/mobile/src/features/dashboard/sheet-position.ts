@@ -1,0 +1,23 @@
+import { minBy } from 'es-toolkit';
+
+export type SheetPosition = 'collapsed' | 'half' | 'full';
+export type SheetHeights = Record<SheetPosition, number>;
+
+const SHEET_POSITIONS: readonly SheetPosition[] = ['collapsed', 'half', 'full'];
+
+/** Shows the handle and a panel's header. */
+const COLLAPSED_HEIGHT = 96;
+const HALF_HEIGHT_FRACTION = 0.58;
+
+export function getSheetHeights(fullHeight: number): SheetHeights {
+  return { collapsed: COLLAPSED_HEIGHT, half: Math.round(fullHeight * HALF_HEIGHT_FRACTION), full: fullHeight };
+}
+
+export function getNearestPosition(heights: SheetHeights, height: number): SheetPosition {
+  return minBy(SHEET_POSITIONS, (position) => Math.abs(heights[position] - height)) ?? 'half';
+}
+
+/** A form needs the whole screen. Every other panel shares it with the map. */
+export function getInitialPosition(pathname: string): SheetPosition {
+  return /\/(new-trip|edit)$/.test(pathname) ? 'full' : 'half';
+}

@@ -1,0 +1,107 @@
+import { SECOND_MS } from '@fleet/domain/time';
+import { FlashList } from '@shopify/flash-list';
+import { xor } from 'es-toolkit';
+import { router } from 'expo-router';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../api/error-messages';
+import { formatNumber } from '../../format/text';
+import { usePositionSnapshot } from '../../realtime/position-hooks';
+import { useIsOnline } from '../../realtime/use-is-online';
+import { useNow } from '../../session/use-now';
+import { Button } from '../../ui/button';
+import { ErrorState } from '../../ui/empty-state';
+import { useContentInsets } from '../../ui/insets';
+import { useRefreshProps } from '../../ui/refresh-props';
+import { SectionHeader } from '../../ui/section-header';
+import { ListSkeleton } from '../../ui/skeleton';
+import { useCurrentTripsQuery, useTripListQuery } from '../trips/trip-hooks';
+import { NoTripsState } from './no-trips-state';
+import { listBoardItems, type BoardItem, type BoardSection } from './trip-board';
+import { ActiveTripRow, RecentTripRow, UnassignedTripRow } from './trip-rows';
+import { sortByUrgency } from './trip-urgency';
+import { useTouchFreeze } from '../trips/use-touch-freeze';
+
+const TIMING_INTERVAL_MS = 5 * SECOND_MS;
+const RECENT_TRIP_COUNT = 20;
+
+function BoardHeader({ section, tripCount }: { section: BoardSection; tripCount: number }): ReactElement {
+  const isOnline = useIsOnline();
+  if (section === 'active') return <SectionHeader title={`Active · ${formatNumber(tripCount)}`} />;
+  if (section === 'recent') {
+    return <SectionHeader title="Recent" action={{ label: 'All trips', onPress: () => router.navigate('/trips') }} />;
+  }
+  return (
+    <SectionHeader
+      title={`Unassigned · ${formatNumber(tripCount)}`}
+      action={{
+        label: 'Dispatch all',
+        icon: Zap,
+        isDisabled: !isOnline,
+        onPress: () => router.push('/dashboard/dispatch-all'),
+      }}
+    />
+  );
+}
+
+export function TripsTab({ selectedDriverId }: { selectedDriverId: string | undefined }): ReactElement {
+  const insets = useContentInsets();
+  const now = useNow(TIMING_INTERVAL_MS);
+  const positions = usePositionSnapshot(TIMING_INTERVAL_MS);
+  const currentQuery = useCurrentTripsQuery();
+  const recentQuery = useTripListQuery({ scope: 'recent', limit: RECENT_TRIP_COUNT });
+  const refreshProps = useRefreshProps(() => Promise.all([currentQuery.refetch(), recentQuery.refetch()]));
+  const [expandedSections, setExpandedSections] = useState<BoardSection[]>([]);
+  const currentTrips = sortByUrgency(currentQuery.data ?? [], positions, now);
+  const { value: items, touchProps } = useTouchFreeze(
+    listBoardItems(currentTrips, recentQuery.data ?? [], expandedSections),
+  );
+
+  if (currentQuery.isLoadingError) {
+    const message = getErrorMessage(currentQuery.error);
+    return <ErrorState title="Couldn't load trips" message={message} onRetry={currentQuery.refetch} />;
+  }
+  if (currentQuery.isPending || (items.length === 0 && recentQuery.isPending)) return <ListSkeleton />;
+  if (items.length === 0) return <NoTripsState />;
+
+  function renderItem({ item }: { item: BoardItem }): ReactElement {
+    switch (item.type) {
+      case 'header':
+        return <BoardHeader section={item.section} tripCount={item.tripCount} />;
+      case 'unassigned':
+        return <UnassignedTripRow trip={item.trip} timing={item.timing} now={now} isFirst={item.isFirst} />;
+      case 'active': {
+        const isSelected = item.trip.driverId === selectedDriverId;
+        return <ActiveTripRow trip={item.trip} timing={item.timing} now={now} isSelected={isSelected} />;
+      }
+      case 'recent':
+        return <RecentTripRow trip={item.trip} />;
+      case 'toggle':
+        return (
+          <Button
+            variant="link"
+            label={item.hiddenCount > 0 ? `Show ${formatNumber(item.hiddenCount)} more` : 'Show fewer'}
+            onPress={() => setExpandedSections(xor(expandedSections, [item.section]))}
+          />
+        );
+    }
+  }
+
+  return (
+    <View style={styles.list} {...touchProps}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        // Without the threshold, a trip that arrives at the top of the list would be inserted out of view.
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
+        {...refreshProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,0 +1,91 @@
+import type { Candidates, EligibleCandidate, IneligibleCandidate } from '@fleet/contract/dispatch';
+import { FlashList } from '@shopify/flash-list';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../ui/empty-state';
+import { SectionHeader } from '../../ui/section-header';
+import { useTouchFreeze } from '../trips/use-touch-freeze';
+import { EligibleRow, IneligibleRow } from './candidate-rows';
+
+type CandidateItem = { key: string } & (
+  | { type: 'header'; title: string }
+  | { type: 'eligible'; candidate: EligibleCandidate; isBestMatch: boolean }
+  | { type: 'ineligible'; candidate: IneligibleCandidate }
+  | { type: 'empty' }
+);
+
+function listItems({ eligible, ineligible }: Candidates): CandidateItem[] {
+  const items: CandidateItem[] = [
+    eligible.length > 0
+      ? { key: 'eligible', type: 'header', title: 'Available · tap to assign' }
+      : { key: 'empty', type: 'empty' },
+  ];
+  for (const [index, candidate] of eligible.entries()) {
+    items.push({ key: candidate.driverId, type: 'eligible', candidate, isBestMatch: index === 0 });
+  }
+  if (ineligible.length > 0) items.push({ key: 'ineligible', type: 'header', title: "Can't take this trip" });
+  for (const candidate of ineligible) items.push({ key: candidate.driverId, type: 'ineligible', candidate });
+  return items;
+}
+
+interface CandidateListProps {
+  candidates: Candidates;
+  /** Scrolls with the list. */
+  header: ReactElement;
+  assigningDriverId: string | undefined;
+  isDisabled: boolean;
+  onAssign: (driverId: string) => void;
+}
+
+export function CandidateList({
+  candidates,
+  header,
+  assigningDriverId,
+  isDisabled,
+  onAssign,
+}: CandidateListProps): ReactElement {
+  const { value: items, touchProps } = useTouchFreeze(listItems(candidates));
+
+  function renderItem({ item }: { item: CandidateItem }): ReactElement {
+    switch (item.type) {
+      case 'header':
+        return <SectionHeader title={item.title} />;
+      case 'eligible':
+        return (
+          <EligibleRow
+            candidate={item.candidate}
+            isBestMatch={item.isBestMatch}
+            isAssigning={item.candidate.driverId === assigningDriverId}
+            isDisabled={isDisabled}
+            onPress={() => onAssign(item.candidate.driverId)}
+          />
+        );
+      case 'ineligible':
+        return <IneligibleRow candidate={item.candidate} />;
+      case 'empty':
+        return (
+          <EmptyState
+            icon={UserX}
+            title="No driver is available"
+            message="Drivers appear here as soon as they start a shift or finish a trip."
+          />
+        );
+    }
+  }
+
+  return (
+    <View style={styles.list} {...touchProps}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,0 +1,51 @@
+import type { Candidates } from '@fleet/contract/dispatch';
+import type { Trip } from '@fleet/contract/trips';
+import { hasGoodsOnBoard } from '@fleet/domain/trip-state';
+import { getStopCoordinates } from '@fleet/domain/trip-stops';
+import { formatMinutes } from '../../format/durations';
+import type { PositionStore } from '../../realtime/position-store';
+import type { MapScene, SceneDriver, SceneLine } from '../map/map-scene';
+import { getStopToStopLine, listTripStops } from '../trips/trip-scene';
+
+/** More labelled pins than this would cover each other. */
+const MAX_ELIGIBLE_PIN_COUNT = 8;
+const MAX_INELIGIBLE_PIN_COUNT = 12;
+/** The camera frames the trip and this many of the best drivers. */
+const FRAMED_DRIVER_COUNT = 3;
+
+export function getDispatchScene(trip: Trip, { eligible, ineligible }: Candidates, positions: PositionStore): MapScene {
+  const stops = listTripStops(trip);
+  const eligibleDrivers = eligible
+    .slice(0, MAX_ELIGIBLE_PIN_COUNT)
+    .map(({ driverId, etaMinutes }, index): SceneDriver => ({
+      driverId,
+      label: formatMinutes(etaMinutes),
+      isSelected: index === 0,
+    }));
+  const ineligibleDrivers = ineligible
+    .slice(0, MAX_INELIGIBLE_PIN_COUNT)
+    .map(({ driverId }): SceneDriver => ({ driverId, isMuted: true }));
+
+  // After pickup, the next driver collects the goods from the current one.
+  const holderPosition =
+    hasGoodsOnBoard(trip.state) && trip.driverId ? positions.findPosition(trip.driverId) : undefined;
+  const collectionPoint = holderPosition ?? getStopCoordinates(trip, 'pickup');
+  const approachLines = eligible.slice(0, 1).map(({ driverId }): SceneLine => ({
+    id: 'approach',
+    kind: 'estimate',
+    color: 'success',
+    points: [collectionPoint],
+    driverId,
+  }));
+
+  return {
+    cameraKey: `dispatch ${trip.id}`,
+    cameraPoints: [
+      ...stops.map(({ coordinates }) => coordinates),
+      ...eligible.slice(0, FRAMED_DRIVER_COUNT).flatMap(({ driverId }) => positions.findPosition(driverId) ?? []),
+    ],
+    stops,
+    lines: [getStopToStopLine(trip), ...approachLines],
+    drivers: [...ineligibleDrivers, ...eligibleDrivers],
+  };
+}
