@@ -1024,6 +1024,602 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/dispatch/plan": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Match unassigned trips to drivers with the least total distance, without dispatching them */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        tripIds?: string[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            assignments: {
+                                /** Format: uuid */
+                                tripId: string;
+                                /** Format: uuid */
+                                driverId: string;
+                                tripRef: string;
+                                customerName: string;
+                                pickupLat: number;
+                                pickupLng: number;
+                                driverName: string;
+                                distanceKm: number;
+                                oneByOneDistanceKm: number;
+                            }[];
+                            unassignedTripIds: string[];
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dispatch/batch": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Offer several trips, each to its own driver, and report the pairs that are refused */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        assignments: {
+                            /** Format: uuid */
+                            tripId: string;
+                            /** Format: uuid */
+                            driverId: string;
+                        }[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            dispatchedTripIds: string[];
+                            failures: {
+                                /** Format: uuid */
+                                tripId: string;
+                                /** Format: uuid */
+                                driverId: string;
+                                /** @enum {string} */
+                                errorCode: "invalid_request" | "invalid_code" | "invalid_setup_code" | "invalid_password" | "invalid_file" | "empty_signature" | "unauthenticated" | "invalid_credentials" | "invalid_refresh_token" | "account_deactivated" | "forbidden" | "invalid_link" | "not_found" | "id_conflict" | "email_in_use" | "invitation_redeemed" | "last_admin" | "currency_locked" | "plate_in_use" | "vehicle_not_active" | "document_approved" | "trip_in_progress" | "invalid_transition" | "trip_cancelled" | "trip_reassigned" | "trip_not_editable" | "trip_not_deletable" | "trip_not_delivered" | "offer_expired" | "photo_required" | "signature_required" | "too_many_proofs" | "driver_not_eligible" | "no_driver_available" | "payload_too_large" | "unsupported_media_type" | "account_locked" | "rate_limited" | "internal_error" | "service_unavailable";
+                            }[];
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/documents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List documents, earliest expiry date first */
+        get: {
+            parameters: {
+                query?: {
+                    ownerType?: "driver" | "vehicle";
+                    ownerId?: string;
+                    type?: "driver_license" | "insurance" | "registration" | "other";
+                    state?: "valid" | "expiring" | "expired";
+                    approvalStatus?: "pending" | "current" | "replaced";
+                    search?: string;
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: {
+                                /** @enum {string} */
+                                ownerType: "driver" | "vehicle";
+                                /** Format: uuid */
+                                ownerId: string;
+                                /** Format: uuid */
+                                id: string;
+                                ownerName: string;
+                                /** @enum {string} */
+                                type: "driver_license" | "insurance" | "registration" | "other";
+                                number: string;
+                                issuedOn: string | null;
+                                /** Format: date */
+                                expiresOn: string;
+                                fileKeys: string[];
+                                /** @enum {string} */
+                                state: "valid" | "expiring" | "expired";
+                                /** @enum {string} */
+                                approvalStatus: "pending" | "current" | "replaced";
+                                /** Format: date-time */
+                                createdAt: string;
+                            }[];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        /** Add or renew a document */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        type: "driver_license" | "insurance" | "registration" | "other";
+                        number: string;
+                        issuedOn?: string | null;
+                        /** Format: date */
+                        expiresOn: string;
+                        fileKeys: string[];
+                        /** @enum {string} */
+                        ownerType: "driver" | "vehicle";
+                        /** Format: uuid */
+                        ownerId: string;
+                        /** Format: uuid */
+                        id?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            ownerType: "driver" | "vehicle";
+                            /** Format: uuid */
+                            ownerId: string;
+                            /** Format: uuid */
+                            id: string;
+                            ownerName: string;
+                            /** @enum {string} */
+                            type: "driver_license" | "insurance" | "registration" | "other";
+                            number: string;
+                            issuedOn: string | null;
+                            /** Format: date */
+                            expiresOn: string;
+                            fileKeys: string[];
+                            /** @enum {string} */
+                            state: "valid" | "expiring" | "expired";
+                            /** @enum {string} */
+                            approvalStatus: "pending" | "current" | "replaced";
+                            /** Format: date-time */
+                            createdAt: string;
+                            files: {
+                                fileKey: string;
+                                url: string;
+                                thumbnailUrl: string | null;
+                            }[];
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/documents/due": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List expired, expiring and pending documents */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: {
+                                /** @enum {string} */
+                                ownerType: "driver" | "vehicle";
+                                /** Format: uuid */
+                                ownerId: string;
+                                /** Format: uuid */
+                                id: string;
+                                ownerName: string;
+                                /** @enum {string} */
+                                type: "driver_license" | "insurance" | "registration" | "other";
+                                number: string;
+                                issuedOn: string | null;
+                                /** Format: date */
+                                expiresOn: string;
+                                fileKeys: string[];
+                                /** @enum {string} */
+                                state: "valid" | "expiring" | "expired";
+                                /** @enum {string} */
+                                approvalStatus: "pending" | "current" | "replaced";
+                                /** Format: date-time */
+                                createdAt: string;
+                            }[];
+                            totalCount: number;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/documents/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a document with links to its files */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            ownerType: "driver" | "vehicle";
+                            /** Format: uuid */
+                            ownerId: string;
+                            /** Format: uuid */
+                            id: string;
+                            ownerName: string;
+                            /** @enum {string} */
+                            type: "driver_license" | "insurance" | "registration" | "other";
+                            number: string;
+                            issuedOn: string | null;
+                            /** Format: date */
+                            expiresOn: string;
+                            fileKeys: string[];
+                            /** @enum {string} */
+                            state: "valid" | "expiring" | "expired";
+                            /** @enum {string} */
+                            approvalStatus: "pending" | "current" | "replaced";
+                            /** Format: date-time */
+                            createdAt: string;
+                            files: {
+                                fileKey: string;
+                                url: string;
+                                thumbnailUrl: string | null;
+                            }[];
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        /** Edit a document */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        type: "driver_license" | "insurance" | "registration" | "other";
+                        number: string;
+                        issuedOn?: string | null;
+                        /** Format: date */
+                        expiresOn: string;
+                        fileKeys: string[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            ownerType: "driver" | "vehicle";
+                            /** Format: uuid */
+                            ownerId: string;
+                            /** Format: uuid */
+                            id: string;
+                            ownerName: string;
+                            /** @enum {string} */
+                            type: "driver_license" | "insurance" | "registration" | "other";
+                            number: string;
+                            issuedOn: string | null;
+                            /** Format: date */
+                            expiresOn: string;
+                            fileKeys: string[];
+                            /** @enum {string} */
+                            state: "valid" | "expiring" | "expired";
+                            /** @enum {string} */
+                            approvalStatus: "pending" | "current" | "replaced";
+                            /** Format: date-time */
+                            createdAt: string;
+                            files: {
+                                fileKey: string;
+                                url: string;
+                                thumbnailUrl: string | null;
+                            }[];
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Delete a document or reject an upload */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/documents/{id}/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Approve a driver's upload */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            ownerType: "driver" | "vehicle";
+                            /** Format: uuid */
+                            ownerId: string;
+                            /** Format: uuid */
+                            id: string;
+                            ownerName: string;
+                            /** @enum {string} */
+                            type: "driver_license" | "insurance" | "registration" | "other";
+                            number: string;
+                            issuedOn: string | null;
+                            /** Format: date */
+                            expiresOn: string;
+                            fileKeys: string[];
+                            /** @enum {string} */
+                            state: "valid" | "expiring" | "expired";
+                            /** @enum {string} */
+                            approvalStatus: "pending" | "current" | "replaced";
+                            /** Format: date-time */
+                            createdAt: string;
+                            files: {
+                                fileKey: string;
+                                url: string;
+                                thumbnailUrl: string | null;
+                            }[];
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/drivers": {
         parameters: {
             query?: never;
