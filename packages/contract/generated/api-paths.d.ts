@@ -3231,6 +3231,456 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/shift": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the caller's shift and open trip */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "offline" | "available" | "on_trip" | "issue";
+                            shiftStartedAt: string | null;
+                            issueReason: string | null;
+                            vehiclePlate: string | null;
+                            vehicleMakeModel: string | null;
+                            openTrip: {
+                                /** Format: uuid */
+                                id: string;
+                                ref: string;
+                                /** @enum {string} */
+                                state: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled";
+                                version: number;
+                                driverId: string | null;
+                                driverName: string | null;
+                                vehicleId: string | null;
+                                pickupAddress: string;
+                                pickupLat: number;
+                                pickupLng: number;
+                                dropoffAddress: string;
+                                dropoffLat: number;
+                                dropoffLng: number;
+                                /** Format: date-time */
+                                windowStart: string;
+                                /** Format: date-time */
+                                windowEnd: string;
+                                deliverBy: string | null;
+                                customerName: string;
+                                customerPhone: string | null;
+                                notes: string | null;
+                                /** @enum {string} */
+                                proofRequired: "photo" | "signature" | "both";
+                                feeMinor?: number;
+                                driverPayMinor: number;
+                                previousTripId: string | null;
+                                previousTripRef: string | null;
+                                hasUnreviewedProof: boolean;
+                                hasFlaggedProof: boolean;
+                                /** Format: uuid */
+                                createdBy: string;
+                                /** Format: date-time */
+                                createdAt: string;
+                                offerExpiresAt: string | null;
+                                pickedUpAt: string | null;
+                                deliveredAt: string | null;
+                                endedAt: string | null;
+                            } | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shift/start": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Start the shift */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "offline" | "available" | "on_trip" | "issue";
+                            shiftStartedAt: string | null;
+                            issueReason: string | null;
+                            vehiclePlate: string | null;
+                            vehicleMakeModel: string | null;
+                            openTrip: {
+                                /** Format: uuid */
+                                id: string;
+                                ref: string;
+                                /** @enum {string} */
+                                state: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled";
+                                version: number;
+                                driverId: string | null;
+                                driverName: string | null;
+                                vehicleId: string | null;
+                                pickupAddress: string;
+                                pickupLat: number;
+                                pickupLng: number;
+                                dropoffAddress: string;
+                                dropoffLat: number;
+                                dropoffLng: number;
+                                /** Format: date-time */
+                                windowStart: string;
+                                /** Format: date-time */
+                                windowEnd: string;
+                                deliverBy: string | null;
+                                customerName: string;
+                                customerPhone: string | null;
+                                notes: string | null;
+                                /** @enum {string} */
+                                proofRequired: "photo" | "signature" | "both";
+                                feeMinor?: number;
+                                driverPayMinor: number;
+                                previousTripId: string | null;
+                                previousTripRef: string | null;
+                                hasUnreviewedProof: boolean;
+                                hasFlaggedProof: boolean;
+                                /** Format: uuid */
+                                createdBy: string;
+                                /** Format: date-time */
+                                createdAt: string;
+                                offerExpiresAt: string | null;
+                                pickedUpAt: string | null;
+                                deliveredAt: string | null;
+                                endedAt: string | null;
+                            } | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shift/end": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End the shift */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "offline" | "available" | "on_trip" | "issue";
+                            shiftStartedAt: string | null;
+                            issueReason: string | null;
+                            vehiclePlate: string | null;
+                            vehicleMakeModel: string | null;
+                            openTrip: {
+                                /** Format: uuid */
+                                id: string;
+                                ref: string;
+                                /** @enum {string} */
+                                state: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled";
+                                version: number;
+                                driverId: string | null;
+                                driverName: string | null;
+                                vehicleId: string | null;
+                                pickupAddress: string;
+                                pickupLat: number;
+                                pickupLng: number;
+                                dropoffAddress: string;
+                                dropoffLat: number;
+                                dropoffLng: number;
+                                /** Format: date-time */
+                                windowStart: string;
+                                /** Format: date-time */
+                                windowEnd: string;
+                                deliverBy: string | null;
+                                customerName: string;
+                                customerPhone: string | null;
+                                notes: string | null;
+                                /** @enum {string} */
+                                proofRequired: "photo" | "signature" | "both";
+                                feeMinor?: number;
+                                driverPayMinor: number;
+                                previousTripId: string | null;
+                                previousTripRef: string | null;
+                                hasUnreviewedProof: boolean;
+                                hasFlaggedProof: boolean;
+                                /** Format: uuid */
+                                createdBy: string;
+                                /** Format: date-time */
+                                createdAt: string;
+                                offerExpiresAt: string | null;
+                                pickedUpAt: string | null;
+                                deliveredAt: string | null;
+                                endedAt: string | null;
+                            } | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shift/issues": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report a problem to the managers */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id?: string;
+                        reason: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "offline" | "available" | "on_trip" | "issue";
+                            shiftStartedAt: string | null;
+                            issueReason: string | null;
+                            vehiclePlate: string | null;
+                            vehicleMakeModel: string | null;
+                            openTrip: {
+                                /** Format: uuid */
+                                id: string;
+                                ref: string;
+                                /** @enum {string} */
+                                state: "unassigned" | "assigned" | "accepted" | "at_pickup" | "picked_up" | "at_dropoff" | "delivered" | "failed" | "cancelled";
+                                version: number;
+                                driverId: string | null;
+                                driverName: string | null;
+                                vehicleId: string | null;
+                                pickupAddress: string;
+                                pickupLat: number;
+                                pickupLng: number;
+                                dropoffAddress: string;
+                                dropoffLat: number;
+                                dropoffLng: number;
+                                /** Format: date-time */
+                                windowStart: string;
+                                /** Format: date-time */
+                                windowEnd: string;
+                                deliverBy: string | null;
+                                customerName: string;
+                                customerPhone: string | null;
+                                notes: string | null;
+                                /** @enum {string} */
+                                proofRequired: "photo" | "signature" | "both";
+                                feeMinor?: number;
+                                driverPayMinor: number;
+                                previousTripId: string | null;
+                                previousTripRef: string | null;
+                                hasUnreviewedProof: boolean;
+                                hasFlaggedProof: boolean;
+                                /** Format: uuid */
+                                createdBy: string;
+                                /** Format: date-time */
+                                createdAt: string;
+                                offerExpiresAt: string | null;
+                                pickedUpAt: string | null;
+                                deliveredAt: string | null;
+                                endedAt: string | null;
+                            } | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/drivers/{id}/end-shift": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End a driver's shift */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** Format: uuid */
+                            id: string;
+                            name: string;
+                            email: string;
+                            phone: string | null;
+                            active: boolean;
+                            isInvitationPending: boolean;
+                            /** @enum {string} */
+                            status: "offline" | "available" | "on_trip" | "issue";
+                            shiftStartedAt: string | null;
+                            issueReason: string | null;
+                            issueRaisedAt: string | null;
+                            vehicleId: string | null;
+                            vehiclePlate: string | null;
+                            vehicleMakeModel: string | null;
+                            openTripId: string | null;
+                            lat: number | null;
+                            lng: number | null;
+                            heading: number | null;
+                            speedKmh: number | null;
+                            battery: number | null;
+                            fixAt: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/trips": {
         parameters: {
             query?: never;
