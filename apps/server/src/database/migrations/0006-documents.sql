@@ -1,3 +1,5 @@
+create extension if not exists unaccent;
+
 create type document_type as enum ('driver_license', 'insurance', 'registration', 'other');
 
 create table documents (

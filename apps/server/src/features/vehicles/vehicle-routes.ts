@@ -29,8 +29,11 @@ export function registerVehicleRoutes(server: Server, dependencies: Dependencies
 
   server.post(
     '/vehicles',
-    { config: { roles: ['admin'] }, schema: { summary: 'Add a vehicle', body: vehicleFieldsSchema, response } },
-    (request) => createVehicle(dependencies, request.actor, request.body),
+    {
+      config: { roles: ['admin'] },
+      schema: { summary: 'Add a vehicle', body: vehicleFieldsSchema, response: { 201: vehicleSchema } },
+    },
+    async (request, reply) => reply.status(201).send(await createVehicle(dependencies, request.actor, request.body)),
   );
 
   server.put(
