@@ -5,8 +5,11 @@ import { idSchema, localDateSchema, timestampSchema } from './common.ts';
 export const dispatchSchema = z.object({ tripId: idSchema, driverId: idSchema.optional() });
 export type DispatchInput = z.infer<typeof dispatchSchema>;
 
+export const reassignSchema = dispatchSchema.omit({ tripId: true });
+
 export const eligibleCandidateSchema = z.object({
   driverId: idSchema,
+  driverName: z.string(),
   distanceKm: z.number(),
   etaMinutes: z.number(),
   tripCountToday: z.int(),
@@ -18,6 +21,7 @@ export type EligibleCandidate = z.infer<typeof eligibleCandidateSchema>;
 
 export const ineligibleCandidateSchema = z.object({
   driverId: idSchema,
+  driverName: z.string(),
   reason: z.enum(['license_expired', 'issue', 'on_trip', 'offer_pending', 'stale_location']),
   licenseExpiresOn: localDateSchema.nullable(),
   fixAt: timestampSchema.nullable(),

@@ -1,4 +1,5 @@
 import { PROOF_KINDS } from '@fleet/domain/proof';
+import { PROOF_FLAGS } from '@fleet/domain/proof-flags';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common.ts';
 
@@ -23,5 +24,10 @@ export const proofSchema = z.object({
   source: proofSourceSchema.nullable(),
   capturedAt: timestampSchema,
   reviewed: z.boolean(),
+  /** The reasons to doubt the proof. */
+  flags: z.array(z.enum(PROOF_FLAGS)),
 });
 export type Proof = z.infer<typeof proofSchema>;
+
+/** Names the proofs that the manager saw, so that one that arrived meanwhile stays unreviewed. */
+export const proofReviewSchema = z.object({ proofIds: z.array(idSchema).min(1).max(1000) });

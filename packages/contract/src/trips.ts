@@ -7,7 +7,9 @@ import {
   createTextSchema,
   idSchema,
   latitudeSchema,
+  localDateSchema,
   longitudeSchema,
+  pageQuerySchema,
   phoneSchema,
   timestampSchema,
 } from './common.ts';
@@ -78,7 +80,9 @@ export const tripSchema = z.object({
   feeMinor: z.int().optional(),
   driverPayMinor: z.int(),
   previousTripId: idSchema.nullable(),
+  previousTripRef: z.string().nullable(),
   hasUnreviewedProof: z.boolean(),
+  hasFlaggedProof: z.boolean(),
   createdBy: idSchema,
   createdAt: timestampSchema,
   /** The acceptance deadline while the state is `assigned`. */
@@ -97,6 +101,10 @@ export const tripEventSchema = z.object({
   /** Null for a system event. */
   actorId: idSchema.nullable(),
   actorName: z.string().nullable(),
+  /** The driver who holds, receives or loses the trip. */
+  driverId: idSchema.nullable(),
+  driverName: z.string().nullable(),
+  isAutoDispatch: z.boolean(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   note: z.string().nullable(),
@@ -104,7 +112,17 @@ export const tripEventSchema = z.object({
 });
 export type TripEvent = z.infer<typeof tripEventSchema>;
 
-export const tripDetailSchema = tripSchema.extend({ events: z.array(tripEventSchema), proofs: z.array(proofSchema) });
+export const tripDetailSchema = tripSchema
+  .extend({
+    events: z.array(tripEventSchema),
+    proofs: z.array(proofSchema),
+    /** The trip that continues this one. */
+    nextTripId: idSchema.nullable(),
+    nextTripRef: z.string().nullable(),
+    /** The customer's link while it is valid. Null for drivers. */
+    trackingUrl: z.string().nullable(),
+  })
+  .meta({ id: 'TripDetail' });
 export type TripDetail = z.infer<typeof tripDetailSchema>;
 
 /** The body of `POST /trips/{id}/events`. Repeating an `id` changes nothing. */
@@ -132,3 +150,34 @@ export const tripEventInputSchema = z
     error: 'Give a reason',
   });
 export type TripEventInput = z.infer<typeof tripEventInputSchema>;
+
+function createCommaSeparatedSchema<Item extends z.ZodType<unknown, string>>(itemSchema: Item) {
+  return z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(itemSchema).max(100));
+}
+
+/** Trips are ordered by the start of the pickup window, latest first. A driver lists only their own. */
+export const tripListQuerySchema = pageQuerySchema.extend({
+  /** `current` trips have not ended; `recent` trips ended in the last 24 hours. */
+  scope: z.enum(['all', 'current', 'recent']).default('all'),
+  ids: createCommaSeparatedSchema(idSchema).optional(),
+  states: createCommaSeparatedSchema(z.enum(TRIP_STATES)).optional(),
+  driverId: idSchema.optional(),
+  /** Words of the reference, the customer's name or an address. */
+  search: createTextSchema(100).optional(),
+  /** Inclusive local dates on which the pickup window starts. */
+  startDate: localDateSchema.optional(),
+  endDate: localDateSchema.optional(),
+  hasUnreviewedProof: z.stringbool().optional(),
+});
+export type TripListQuery = z.infer<typeof tripListQuerySchema>;
+
+export const reviewQueueSchema = z.object({
+  /** The trips with an unreviewed proof: flagged ones first, then the latest. */
+  items: z.array(tripSchema),
+  /** Whether further trips follow once these are reviewed. */
+  hasMore: z.boolean(),
+});
+export type ReviewQueue = z.infer<typeof reviewQueueSchema>;

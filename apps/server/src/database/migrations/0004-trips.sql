@@ -1,3 +1,5 @@
+create extension if not exists pg_trgm;
+
 create type trip_state as enum (
   'unassigned', 'assigned', 'accepted', 'at_pickup', 'picked_up', 'at_dropoff', 'delivered', 'failed', 'cancelled'
 );
@@ -38,6 +40,11 @@ create table trips (
   fee_minor bigint not null check (fee_minor >= 0),
   driver_pay_minor bigint not null check (driver_pay_minor >= 0),
   previous_trip_id uuid,
+  -- The normalised words of the reference, customer and addresses, each preceded by a space.
+  search_text text not null,
+  -- Summaries of the proofs, so that the review queue is one index scan.
+  has_unreviewed_proof boolean not null default false,
+  has_flagged_proof boolean not null default false,
   created_by uuid not null,
   created_at timestamptz not null,
   picked_up_at timestamptz,
@@ -53,8 +60,12 @@ create table trips (
 );
 create unique index trips_open_driver_key on trips (driver_id)
   where state in ('assigned', 'accepted', 'at_pickup', 'picked_up', 'at_dropoff');
-create index on trips (org_id, created_at desc, id desc);
-create index on trips (org_id, window_end) where ended_at is null;
+create index on trips (org_id, window_start, ref);
+create index on trips (org_id, window_start, ref) where ended_at is null;
+create index on trips (org_id, window_start, ref) where state in ('failed', 'cancelled');
+create index on trips (org_id, has_flagged_proof, window_start, ref) where has_unreviewed_proof;
+create index on trips (driver_id, window_start, ref);
+create index on trips using gin (search_text gin_trgm_ops);
 create index on trips (org_id, ended_at) where ended_at is not null;
 create index on trips (driver_id, ended_at);
 create index on trips (previous_trip_id) where previous_trip_id is not null;
@@ -82,11 +93,23 @@ create table trip_events (
   trip_id uuid not null,
   type trip_event_type not null,
   actor_id uuid,
+  -- The driver who holds, receives or loses the trip.
+  driver_id uuid,
+  is_auto_dispatch boolean not null default false,
   lat double precision,
   lng double precision,
   note text,
   at timestamptz not null,
   foreign key (org_id, trip_id) references trips (org_id, id) on delete cascade,
-  foreign key (org_id, actor_id) references users (org_id, id) on delete cascade
+  foreign key (org_id, actor_id) references users (org_id, id) on delete cascade,
+  foreign key (org_id, driver_id) references users (org_id, id) on delete cascade
 );
 create index on trip_events (trip_id);
+
+-- The token is stored as it is, so that a manager can share the same link again.
+create table tracking_links (
+  trip_id uuid primary key,
+  org_id uuid not null,
+  token text not null unique,
+  foreign key (org_id, trip_id) references trips (org_id, id) on delete cascade
+);

@@ -16,6 +16,7 @@ create table uploads (
   created_at timestamptz not null,
   foreign key (org_id, uploaded_by) references users (org_id, id) on delete cascade
 );
+create index on uploads (owner_id) where owner_id is not null;
 
 create table proofs (
   id uuid primary key references uploads on delete cascade,
@@ -35,4 +36,3 @@ create table proofs (
   foreign key (org_id, driver_id) references users (org_id, id) on delete cascade
 );
 create index on proofs (trip_id);
-create index on proofs (org_id, trip_id) where not reviewed;

@@ -1,0 +1,52 @@
+import type { EligibleCandidate } from '@fleet/contract/dispatch';
+import { toInstantRange } from '@fleet/domain/calendar';
+import type { Coordinates } from '@fleet/domain/geo';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { selectEligibility, type EligibilityContext, type EligibilityRow } from './eligibility-queries.ts';
+
+export interface CandidateRow
+  extends EligibilityRow, Pick<EligibleCandidate, 'previousOfferOutcome' | 'tripCountToday'> {
+  isInsuranceExpired: boolean;
+}
+
+/**
+ * Preselects `limit` eligible and `limit` ineligible drivers near `pickup`, in no particular order.
+ * Equally distant eligible drivers are all kept, because their trip counts decide between them.
+ */
+export async function listCandidateRows(
+  database: Database,
+  context: EligibilityContext,
+  { tripId, pickup, limit }: { tripId: string; pickup: Coordinates; limit: number },
+): Promise<CandidateRow[]> {
+  const { today, timeZone } = context;
+  const { start, end } = toInstantRange({ startDate: today, endDate: today }, timeZone);
+  // Increases with the great-circle distance.
+  const haversine = sql`
+    sin(radians(lat - ${pickup.lat}) / 2) ^ 2
+      + cos(radians(lat)) * cos(radians(${pickup.lat})) * sin(radians(lng - ${pickup.lng}) / 2) ^ 2`;
+
+  const { rows } = await sql<CandidateRow>`
+    with previous_offers as (
+      select distinct on (driver_id) driver_id, outcome from trip_offers
+      where trip_id = ${tripId} and outcome in ('declined', 'expired')
+      order by driver_id, offered_at desc
+    ), drivers as (
+      select eligibility.*, previous_offers.outcome as previous_offer_outcome, ${haversine} as haversine
+      from (${selectEligibility(context)}) as eligibility left join previous_offers using (driver_id)
+    ), nearest as (
+      (select * from drivers where reason is null
+        order by previous_offer_outcome is not null, haversine fetch first ${limit} rows with ties)
+      union all
+      (select * from drivers where reason is not null order by reason <> 'license_expired', haversine limit ${limit})
+    )
+    select nearest.*,
+      (select count(*) from trips
+        where trips.driver_id = nearest.driver_id and state = 'delivered'
+          and ended_at >= ${start.toISOString()} and ended_at < ${end.toISOString()}) as trip_count_today,
+      exists (select from documents join driver_states on driver_states.driver_id = nearest.driver_id
+        where (documents.driver_id = nearest.driver_id or documents.vehicle_id = driver_states.vehicle_id)
+          and type = 'insurance' and is_current and expires_on < ${today}) as is_insurance_expired
+    from nearest`.execute(database);
+  return rows;
+}

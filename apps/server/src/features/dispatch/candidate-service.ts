@@ -1,0 +1,106 @@
+import type { Candidates, EligibleCandidate, IneligibleCandidate } from '@fleet/contract/dispatch';
+import { getLocalDate } from '@fleet/domain/calendar';
+import { getDistanceM, getEtaMinutes, type Coordinates } from '@fleet/domain/geo';
+import { compareCandidates } from '@fleet/domain/ranking';
+import { hasGoodsOnBoard } from '@fleet/domain/trip-state';
+import { getStopCoordinates } from '@fleet/domain/trip-stops';
+import { compact } from 'es-toolkit';
+import type { Actor } from '../../actor.ts';
+import { ApplicationError } from '../../application-error.ts';
+import type { Database } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getDriver, type DriverKey } from '../drivers/driver-queries.ts';
+import { getOrganisation } from '../organisations/organisation-queries.ts';
+import { getTrip, type TripRow } from '../trips/trip-queries.ts';
+import { listCandidateRows, type CandidateRow } from './candidate-queries.ts';
+import {
+  findEligibilityRow,
+  listEligibilityRows,
+  type EligibilityContext,
+  type EligibilityRow,
+} from './eligibility-queries.ts';
+
+const CANDIDATE_LIMIT = 50;
+
+interface DriverEligibility {
+  eligible: (EligibilityRow & Coordinates)[];
+  ineligible: IneligibleCandidate[];
+}
+
+async function getContext({ clock }: Dependencies, database: Database, orgId: string): Promise<EligibilityContext> {
+  const { timeZone } = await getOrganisation(database, orgId);
+  const now = clock.now();
+  return { orgId, now, timeZone, today: getLocalDate(now, timeZone) };
+}
+
+/** An eligible driver has a recent fix, and therefore coordinates. */
+function isEligible<Row extends EligibilityRow>(row: Row): row is Row & Coordinates {
+  return row.reason === null;
+}
+
+function isIneligible<Row extends EligibilityRow>(row: Row): row is Row & IneligibleCandidate {
+  return row.reason !== null;
+}
+
+function rankCandidates(rows: (CandidateRow & Coordinates)[], pickup: Coordinates): EligibleCandidate[] {
+  return rows
+    .map((row) => ({
+      ...row,
+      distanceM: getDistanceM(row, pickup),
+      hasPassedOnTrip: row.previousOfferOutcome !== null,
+    }))
+    .sort(compareCandidates)
+    .slice(0, CANDIDATE_LIMIT)
+    .map((row) => ({
+      ...row,
+      distanceKm: Math.round(row.distanceM) / 1000,
+      etaMinutes: getEtaMinutes(Math.round(row.distanceM)),
+      warnings: compact([
+        row.licenseExpiresOn === null && ('license_missing' as const),
+        row.isInsuranceExpired && ('insurance_expired' as const),
+      ]),
+    }));
+}
+
+/** Where a new driver collects the goods: at the pickup or, after it, at the current driver's last position. */
+export async function getGoodsPosition(database: Database, trip: TripRow): Promise<Coordinates> {
+  const pickup = getStopCoordinates(trip, 'pickup');
+  if (!hasGoodsOnBoard(trip.state) || trip.driverId === null) return pickup;
+  const { lat, lng } = await getDriver(database, { orgId: trip.orgId, driverId: trip.driverId });
+  return lat === null || lng === null ? pickup : { lat, lng };
+}
+
+/** The best 50 eligible drivers, best first, and 50 ineligible ones: expired licenses first, then the nearest. */
+export async function listCandidates(
+  dependencies: Dependencies,
+  { orgId }: Actor,
+  tripId: string,
+): Promise<Candidates> {
+  const { database } = dependencies;
+  const pickup = await getGoodsPosition(database, await getTrip(database, { orgId, id: tripId }));
+  const context = await getContext(dependencies, database, orgId);
+  const rows = await listCandidateRows(database, context, { tripId, pickup, limit: CANDIDATE_LIMIT });
+  return { eligible: rankCandidates(rows.filter(isEligible), pickup), ineligible: rows.filter(isIneligible) };
+}
+
+export async function listDriverEligibility(
+  dependencies: Dependencies,
+  database: Database,
+  orgId: string,
+): Promise<DriverEligibility> {
+  const rows = await listEligibilityRows(database, await getContext(dependencies, database, orgId));
+  return { eligible: rows.filter(isEligible), ineligible: rows.filter(isIneligible) };
+}
+
+/** The result stays true while the caller holds the driver's lock. */
+export async function checkEligibility(
+  dependencies: Dependencies,
+  transaction: Database,
+  driverKey: DriverKey,
+): Promise<void> {
+  const { orgId, driverId } = driverKey;
+  const row = await findEligibilityRow(transaction, await getContext(dependencies, transaction, orgId), driverId);
+  if (row && isEligible(row)) return;
+  const { status } = await getDriver(transaction, driverKey);
+  throw new ApplicationError('driver_not_eligible', `driverId=${driverId} is not eligible: ${row?.reason ?? status}`);
+}

@@ -1,0 +1,86 @@
+import type { DispatchInput } from '@fleet/contract/dispatch';
+import type { TripDetail } from '@fleet/contract/trips';
+import { hasGoodsOnBoard, isOpenState, type TripState } from '@fleet/domain/trip-state';
+import type { Actor } from '../../actor.ts';
+import { ApplicationError } from '../../application-error.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { lockDrivers } from '../drivers/driver-queries.ts';
+import { loadTripDetail } from '../trips/trip-detail-service.ts';
+import { notifyTripDriver } from '../trips/trip-notification-service.ts';
+import { getTrip, lockTrip, type TripRow } from '../trips/trip-queries.ts';
+import { checkEligibility, listCandidates } from './candidate-service.ts';
+import { createHandoverTrip } from './handover-service.ts';
+import { offerTrip, type Assignment } from './offer-service.ts';
+
+interface AssignmentRequest extends DispatchInput {
+  isAllowedState: (state: TripState) => boolean;
+}
+
+function checkState(trip: TripRow, { isAllowedState }: AssignmentRequest): void {
+  if (isAllowedState(trip.state)) return;
+  throw new ApplicationError('invalid_transition', `cannot offer tripId=${trip.id}: it has state=${trip.state}`);
+}
+
+function assignDriver(
+  dependencies: Dependencies,
+  actor: Actor,
+  request: AssignmentRequest,
+  assignment: Assignment,
+): Promise<TripDetail> {
+  const { orgId } = actor;
+  const { driverId } = assignment;
+  return dependencies.database.transaction().execute(async (transaction) => {
+    let trip = await lockTrip(transaction, { orgId, id: request.tripId });
+    checkState(trip, request);
+    await lockDrivers(transaction, orgId, [driverId]);
+    await checkEligibility(dependencies, transaction, { orgId, driverId });
+
+    if (hasGoodsOnBoard(trip.state)) trip = await createHandoverTrip(dependencies, transaction, actor, trip);
+    const message = { title: `${trip.ref} was reassigned`, body: 'Another driver takes this trip.' };
+    await notifyTripDriver(dependencies, transaction, trip, message);
+    await offerTrip(dependencies, transaction, trip, assignment);
+    return loadTripDetail(dependencies, transaction, actor, trip.id);
+  });
+}
+
+/** Each attempt has its own transaction: holding several driver locks in rank order could deadlock. */
+async function assignBestDriver(
+  dependencies: Dependencies,
+  actor: Actor,
+  request: AssignmentRequest,
+): Promise<TripDetail> {
+  const { tripId } = request;
+  checkState(await getTrip(dependencies.database, { orgId: actor.orgId, id: tripId }), request);
+  const { eligible } = await listCandidates(dependencies, actor, tripId);
+  if (eligible.length === 0)
+    throw new ApplicationError('no_driver_available', `tripId=${tripId} has no eligible driver`);
+
+  for (const { driverId } of eligible) {
+    try {
+      return await assignDriver(dependencies, actor, request, {
+        actorId: actor.userId,
+        driverId,
+        isAutoDispatch: true,
+      });
+    } catch (error) {
+      if (!(error instanceof ApplicationError && error.errorCode === 'driver_not_eligible')) throw error;
+    }
+  }
+  // Concurrent dispatches took every listed driver. Others may rank behind them.
+  return assignBestDriver(dependencies, actor, request);
+}
+
+function assignTrip(dependencies: Dependencies, actor: Actor, request: AssignmentRequest): Promise<TripDetail> {
+  const { driverId } = request;
+  if (!driverId) return assignBestDriver(dependencies, actor, request);
+  return assignDriver(dependencies, actor, request, { actorId: actor.userId, driverId, isAutoDispatch: false });
+}
+
+export function dispatchTrip(dependencies: Dependencies, actor: Actor, input: DispatchInput): Promise<TripDetail> {
+  return assignTrip(dependencies, actor, { ...input, isAllowedState: (state) => state === 'unassigned' });
+}
+
+/** After pickup, the result is a new, linked trip. */
+export function reassignTrip(dependencies: Dependencies, actor: Actor, input: DispatchInput): Promise<TripDetail> {
+  return assignTrip(dependencies, actor, { ...input, isAllowedState: isOpenState });
+}

@@ -1,0 +1,73 @@
+// What shift and account changes do to a driver's open trip.
+import { randomUUID } from 'node:crypto';
+import type { Driver } from '@fleet/contract/drivers';
+import { hasGoodsOnBoard } from '@fleet/domain/trip-state';
+import type { Actor } from '../../actor.ts';
+import type { Transaction } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { lockDriver, type DriverKey } from '../drivers/driver-queries.ts';
+import { raiseTripEventAlert } from './trip-notification-service.ts';
+import { findOpenTrip, findTrip, lockTripRow, type TripRow } from './trip-queries.ts';
+import { applyTransition, type TransitionEvent } from './trip-transition-service.ts';
+
+interface LockedDriver {
+  driver: Driver;
+  openTrip: TripRow | undefined;
+}
+
+/** Resolves to `undefined` when the driver's open trip changed before both locks were held. */
+async function lockDriverAndTrip(transaction: Transaction, driverKey: DriverKey): Promise<LockedDriver | undefined> {
+  const expectedTrip = await findOpenTrip(transaction, driverKey);
+  if (expectedTrip) await lockTripRow(transaction, expectedTrip);
+  const driver = await lockDriver(transaction, driverKey);
+  if (driver.openTripId !== (expectedTrip?.id ?? null)) return undefined;
+  return { driver, openTrip: expectedTrip && (await findTrip(transaction, expectedTrip)) };
+}
+
+/** Runs `action` in a transaction that holds the locks of the driver and their open trip, taken in the lock order. */
+export async function withDriverLock<Result>(
+  dependencies: Dependencies,
+  driverKey: DriverKey,
+  action: (transaction: Transaction, locked: LockedDriver) => Promise<Result>,
+): Promise<Result> {
+  const attempt = await dependencies.database.transaction().execute(async (transaction) => {
+    const locked = await lockDriverAndTrip(transaction, driverKey);
+    return locked && { result: await action(transaction, locked) };
+  });
+  return attempt ? attempt.result : withDriverLock(dependencies, driverKey, action);
+}
+
+/** Applies a transition at the current time and alerts the managers. The caller holds the lock of `trip`. */
+export async function takeTripFromDriver(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  trip: TripRow,
+  cause: Pick<TransitionEvent, 'type' | 'actorId' | 'note'>,
+): Promise<void> {
+  const event = { ...cause, id: randomUUID(), at: dependencies.clock.now().toISOString() };
+  await applyTransition(transaction, trip, event);
+  await raiseTripEventAlert(dependencies, transaction, trip, event);
+}
+
+/** For a shift that ends while an offer is pending. */
+export function declineOffer(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  actor: Actor,
+  trip: TripRow,
+): Promise<void> {
+  const cause = { type: 'declined', actorId: actor.userId, note: 'The shift ended' } as const;
+  return takeTripFromDriver(dependencies, transaction, trip, cause);
+}
+
+/** For a deactivated driver: the trip returns to `unassigned` before pickup, and fails after it. */
+export function releaseTrip(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  actor: Actor,
+  trip: TripRow,
+): Promise<void> {
+  const type = hasGoodsOnBoard(trip.state) ? 'failed' : 'unassigned';
+  const note = 'The driver was deactivated';
+  return takeTripFromDriver(dependencies, transaction, trip, { type, actorId: actor.userId, note });
+}

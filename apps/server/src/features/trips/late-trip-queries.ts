@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import type { TripRow } from './trip-queries.ts';
+
+type LateTrip = Pick<TripRow, 'orgId' | 'id' | 'ref' | 'customerName'> & { deduplicationKey: string };
+
+// Contains the deadline, so that a trip whose window was extended can become late again.
+const DEDUPLICATION_KEY = sql<string>`'late_trip:' || trips.id || ':' || extract(epoch from trips.window_end)`;
+
+/** The trips of every organisation that missed their pickup deadline and have no alert for it. */
+export function listUnreportedLateTrips(database: Database, now: Date): Promise<LateTrip[]> {
+  return database
+    .selectFrom('trips')
+    .select(['orgId', 'id', 'ref', 'customerName', DEDUPLICATION_KEY.as('deduplicationKey')])
+    .where('endedAt', 'is', null)
+    .where('pickedUpAt', 'is', null)
+    .where('windowEnd', '<', now.toISOString())
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('alerts')
+            .select('alerts.id')
+            .whereRef('alerts.orgId', '=', 'trips.orgId')
+            .where('alerts.deduplicationKey', '=', DEDUPLICATION_KEY),
+        ),
+      ),
+    )
+    .orderBy('windowEnd')
+    .execute();
+}

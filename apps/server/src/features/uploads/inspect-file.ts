@@ -1,0 +1,53 @@
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+import { ApplicationError } from '../../application-error.ts';
+import { CONTENT_TYPE_BY_EXTENSION } from './file-keys.ts';
+
+export interface InspectedFile {
+  content: Buffer;
+  extension: string;
+  contentType: string;
+  /** A JPEG. Absent for a PDF. */
+  thumbnail?: Buffer;
+}
+
+const MAX_PIXEL_COUNT = 64_000_000;
+const THUMBNAIL_SIZE = 640;
+// The difference between the darkest and the lightest value, of 255, that JPEG noise stays under.
+const MIN_CONTRAST = 16;
+
+/** Decodes the whole image, so it throws for a truncated one. */
+export function resizeToJpeg(image: Buffer, maxSize: number): Promise<Buffer> {
+  return (
+    sharp(image, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXEL_COUNT })
+      .resize(maxSize, maxSize, { fit: 'inside', withoutEnlargement: true })
+      // JPEG has no transparency, and the default background is black.
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer()
+  );
+}
+
+/** Decides the type from the bytes, and checks that the file is complete. */
+export async function inspectFile(content: Buffer): Promise<InspectedFile> {
+  const extension = (await fileTypeFromBuffer(content))?.ext ?? 'unknown';
+  const contentType = CONTENT_TYPE_BY_EXTENSION[extension];
+  if (!contentType)
+    throw new ApplicationError('unsupported_media_type', `file type=${extension} is not JPEG, PNG or PDF`);
+
+  if (extension === 'pdf') {
+    if (!content.includes('%%EOF')) throw new ApplicationError('invalid_file', 'the PDF has no end-of-file marker');
+    return { content, extension, contentType };
+  }
+  try {
+    return { content, extension, contentType, thumbnail: await resizeToJpeg(content, THUMBNAIL_SIZE) };
+  } catch (error) {
+    const message = `the image is corrupt, truncated or larger than ${MAX_PIXEL_COUNT} pixels`;
+    throw new ApplicationError('invalid_file', message, { cause: error });
+  }
+}
+
+export async function isBlankImage(image: Buffer): Promise<boolean> {
+  const { channels } = await sharp(image).stats();
+  return channels.every(({ min, max }) => max - min < MIN_CONTRAST);
+}

@@ -1,0 +1,63 @@
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import type { Uploads } from '../../database/generated/tables.d.ts';
+
+export type UploadRow = Selectable<Uploads>;
+export type NewUploadRow = Insertable<Uploads>;
+
+/** Resolves to false when the id exists. Waits for a concurrent transaction that inserts the same id. */
+export async function insertUpload(transaction: Database, upload: NewUploadRow): Promise<boolean> {
+  const row = await transaction
+    .insertInto('uploads')
+    .values(upload)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export function listUploads(database: Database, orgId: string, fileKeys: string[]): Promise<UploadRow[]> {
+  return database
+    .selectFrom('uploads')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where(sql<boolean>`file_key = any(${fileKeys})`)
+    .execute();
+}
+
+export async function hasVehicle(database: Database, orgId: string, vehicleId: string): Promise<boolean> {
+  const vehicle = await database
+    .selectFrom('vehicles')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('id', '=', vehicleId)
+    .executeTakeFirst();
+  return vehicle !== undefined;
+}
+
+/** Returns the file keys of the deleted rows. */
+export async function deleteOwnerUploadRows(transaction: Database, orgId: string, ownerId: string): Promise<string[]> {
+  const rows = await transaction
+    .deleteFrom('uploads')
+    .where('orgId', '=', orgId)
+    .where('ownerId', '=', ownerId)
+    .returning('fileKey')
+    .execute();
+  return rows.map(({ fileKey }) => fileKey);
+}
+
+/** Deletes the document uploads that no document refers to, in every organisation, and returns their file keys. */
+export async function deleteOrphanUploadRows(transaction: Database, createdBefore: Date): Promise<string[]> {
+  const rows = await transaction
+    .deleteFrom('uploads')
+    .where('ownerId', 'is not', null)
+    .where('createdAt', '<', createdBefore.toISOString())
+    .where(
+      sql<boolean>`not exists (
+        select from (select unnest(file_keys) as file_key from documents) as used where used.file_key = uploads.file_key
+      )`,
+    )
+    .returning('fileKey')
+    .execute();
+  return rows.map(({ fileKey }) => fileKey);
+}
