@@ -2,6 +2,7 @@ import { HTTP_STATUS_BY_ERROR_CODE, type ErrorBody, type ErrorCode } from '@flee
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ApplicationError } from '../application-error.ts';
+import { isDatabaseUnavailable } from './database-errors.ts';
 
 const ERROR_CODE_BY_FRAMEWORK_STATUS: Partial<Record<number, ErrorCode>> = {
   404: 'not_found',
@@ -20,6 +21,9 @@ function toApplicationError(error: FastifyError): ApplicationError {
       fields[issue.instancePath.slice(1).replaceAll('/', '.')] ??= issue.message ?? 'Invalid value';
     }
     return new ApplicationError('invalid_request', message, { fields });
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new ApplicationError('service_unavailable', 'database is unavailable', { retryAfterSeconds: 5 });
   }
   if (statusCode < 500) {
     return new ApplicationError(ERROR_CODE_BY_FRAMEWORK_STATUS[statusCode] ?? 'invalid_request', message);

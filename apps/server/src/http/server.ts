@@ -24,6 +24,8 @@ declare module 'fastify' {
     isPublic?: boolean;
     /** Saves a query per request. The route then serves a revoked session for up to 4 seconds. */
     allowsCachedActor?: boolean;
+    /** Applies the lower rate limit for public routes that take a password, a code or an e-mail address. */
+    takesCredentials?: boolean;
   }
 
   interface FastifyRequest {

@@ -1,8 +1,9 @@
-import { accountSchema, changePasswordSchema, updateAccountSchema } from '@fleet/contract/auth';
+import { accountSchema, changePasswordSchema, deleteAccountSchema, updateAccountSchema } from '@fleet/contract/auth';
 import { ROLES } from '@fleet/domain/roles';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
+import { deleteAccount } from './account-deletion-service.ts';
 import { changePassword, getOwnAccount, updateOwnAccount } from './account-service.ts';
 
 export function registerAccountRoutes(server: Server, dependencies: Dependencies): void {
@@ -40,6 +41,22 @@ export function registerAccountRoutes(server: Server, dependencies: Dependencies
     },
     async (request, reply) => {
       await changePassword(dependencies, request.actor, request.body);
+      return reply.status(204).send(null);
+    },
+  );
+
+  server.post(
+    '/me/deletion',
+    {
+      config: { roles: ROLES },
+      schema: {
+        summary: 'Delete the signed-in user’s account and personal data',
+        body: deleteAccountSchema,
+        response: { 204: z.null() },
+      },
+    },
+    async (request, reply) => {
+      await deleteAccount(dependencies, request.actor, request.body.password);
       return reply.status(204).send(null);
     },
   );

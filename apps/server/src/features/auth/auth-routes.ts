@@ -17,7 +17,7 @@ export function registerAuthRoutes(server: Server, dependencies: Dependencies): 
   server.post(
     '/auth/login',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, takesCredentials: true },
       schema: { summary: 'Sign in with a password', body: loginSchema, response: { 200: sessionSchema } },
     },
     (request) => logIn(dependencies, request.body),
@@ -26,7 +26,7 @@ export function registerAuthRoutes(server: Server, dependencies: Dependencies): 
   server.post(
     '/auth/redeem-code',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, takesCredentials: true },
       schema: {
         summary: 'Set the password with an invitation or reset code, and sign in',
         body: redeemCodeSchema,
@@ -64,7 +64,7 @@ export function registerAuthRoutes(server: Server, dependencies: Dependencies): 
   server.post(
     '/auth/forgot-password',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, takesCredentials: true },
       schema: {
         summary: 'E-mail a reset code, if the address has an account',
         body: forgotPasswordSchema,

@@ -19,7 +19,7 @@ export function registerOrganisationRoutes(server: Server, dependencies: Depende
   server.post(
     '/organisations',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, takesCredentials: true },
       schema: {
         summary: 'Create an organisation and its first admin with a setup code',
         body: createOrganisationSchema,

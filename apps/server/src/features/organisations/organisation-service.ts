@@ -10,7 +10,7 @@ import { ApplicationError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/job-queue.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
-import { FILE_REMOVAL_QUEUE } from '../account/file-removal.ts';
+import { FILE_REMOVAL_QUEUE } from './file-removal.ts';
 import { confirmPassword } from '../auth/login-service.ts';
 import { hashSecret } from '../auth/secret-hash.ts';
 import { startSession } from '../auth/session-service.ts';
@@ -88,6 +88,6 @@ export async function deleteOrganisation(
       throw new ApplicationError('forbidden', `orgId=${orgId} has other active admins`);
     }
     await deleteOrganisationRows(transaction, orgId);
-    await enqueueJob(jobQueue, transaction, FILE_REMOVAL_QUEUE, { fileKeysOrPrefixes: [`org/${orgId}`] });
+    await enqueueJob(jobQueue, transaction, FILE_REMOVAL_QUEUE, { orgId });
   });
 }

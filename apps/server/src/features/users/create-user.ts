@@ -3,6 +3,7 @@ import { ApplicationError } from '../../application-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import { lockCredentials, type Credentials } from '../auth/credential-queries.ts';
 import { deleteOneTimeCode, findUnexpiredCodeHash } from '../auth/one-time-code-queries.ts';
+import { insertDriverState } from '../drivers/driver-queries.ts';
 import { publishUserChange } from './publish-user-change.ts';
 import { insertUser, updateUser, type UserKey } from './user-queries.ts';
 
@@ -44,5 +45,6 @@ export async function createUser(transaction: Transaction, user: NewUser, now: D
 
   const userKey = await insertUser(transaction, { ...user, createdAt: now.toISOString() });
   if (!userKey) throw new ApplicationError('email_in_use', 'email belongs to another account or invitation');
+  if (user.role === 'driver') await insertDriverState(transaction, { orgId: user.orgId, driverId: userKey.userId });
   return userKey;
 }

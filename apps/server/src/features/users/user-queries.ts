@@ -74,17 +74,13 @@ export async function lockActiveAdminIds(transaction: Transaction, orgId: string
 }
 
 /** Resolves to `undefined` when `user.email` is in use. */
-export async function insertUser(transaction: Transaction, user: Insertable<Users>): Promise<UserKey | undefined> {
-  const userKey = await transaction
+export function insertUser(database: Database, user: Insertable<Users>): Promise<UserKey | undefined> {
+  return database
     .insertInto('users')
     .values(user)
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning(['orgId', 'id as userId'])
     .executeTakeFirst();
-  if (userKey && user.role === 'driver') {
-    await transaction.insertInto('driverStates').values({ orgId: userKey.orgId, driverId: userKey.userId }).execute();
-  }
-  return userKey;
 }
 
 /** Leaves the columns whose value in `changes` is `undefined` as they are. */

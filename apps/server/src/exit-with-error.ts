@@ -1,0 +1,11 @@
+function describeError(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(describeError).join('; ');
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
+}
+
+/** Prints the messages of `error` and its causes for the operator, without a stack trace. */
+export function exitWithError(error: unknown): never {
+  console.error(describeError(error));
+  process.exit(1);
+}
