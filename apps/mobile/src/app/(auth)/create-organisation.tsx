@@ -1,0 +1,1 @@
+export { CreateOrganisationScreen as default } from '../../features/auth/create-organisation-screen';

@@ -1,0 +1,1 @@
+export { ManagerSettingsScreen as default } from '../../../features/settings/manager-settings-screen';

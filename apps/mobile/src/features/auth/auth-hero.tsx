@@ -1,0 +1,68 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Icon } from '../../ui/icon';
+import { useLayoutSize, type LayoutSize } from '../../ui/layout-size';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { FIXED_SHAPE_MAX_FONT_SCALE, lightColors, radii, spacing } from '../../ui/tokens';
+import { CITY_COLORS, CityIllustration } from './city-illustration';
+
+const VIEW_BOX_BY_LAYOUT_SIZE: Record<LayoutSize, string> = {
+  compact: '-260 -190 520 270',
+  medium: '-430 -270 860 400',
+  expanded: '-310 -370 620 760',
+};
+
+/** Darkens the illustration behind the text. */
+function EdgeFade({ hasHeadline }: { hasHeadline: boolean }): ReactElement {
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id="edge-fade" x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0.04} stopColor={CITY_COLORS.street} stopOpacity={0.9} />
+          <Stop offset={0.28} stopColor={CITY_COLORS.street} stopOpacity={0} />
+          <Stop offset={0.62} stopColor={CITY_COLORS.street} stopOpacity={0} />
+          <Stop offset={0.86} stopColor={CITY_COLORS.street} stopOpacity={hasHeadline ? 0.95 : 0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#edge-fade)" />
+    </Svg>
+  );
+}
+
+export function AuthHero({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+  const layoutSize = useLayoutSize();
+  const hasHeadline = layoutSize === 'expanded';
+  return (
+    <View style={[styles.hero, style]}>
+      <CityIllustration viewBox={VIEW_BOX_BY_LAYOUT_SIZE[layoutSize]} />
+      <EdgeFade hasHeadline={hasHeadline} />
+      <Column flex={1} justify="space-between" padding={layoutSize === 'compact' ? 'lg' : 'xxxl'}>
+        <Row gap="md">
+          <View style={styles.logo}>
+            <Icon icon={Navigation} size={18} color="white" />
+          </View>
+          <Text variant="subheading" color="white" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>
+            Fleet Dispatch
+          </Text>
+        </Row>
+        {hasHeadline && (
+          <Column gap="md" style={styles.headline}>
+            <Text variant="display" color="white" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>
+              Every driver and every delivery, on one map.
+            </Text>
+            <Text color="onRailMuted">Dispatch the nearest driver in a tap, and see the proof as it arrives.</Text>
+          </Column>
+        )}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { overflow: 'hidden', borderRadius: radii.sheet, backgroundColor: CITY_COLORS.street },
+  logo: { padding: 9, borderRadius: radii.control, backgroundColor: lightColors.brand },
+  headline: { maxWidth: 480, paddingBottom: spacing.sm },
+});

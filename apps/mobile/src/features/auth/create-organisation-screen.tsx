@@ -1,0 +1,85 @@
+import { createOrganisationSchema } from '@fleet/contract/organisations';
+import { revalidateLogic } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDiscardGuard } from '../../ui/discard-guard';
+import { useAppForm, useIsFormDirty } from '../../ui/form';
+import { Divider, Row } from '../../ui/stack';
+import { NAME_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS, OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
+import { useFormSubmission } from '../forms/use-form-submission';
+import { getDeviceTimeZone, listCurrencyOptions, listTimeZoneOptions } from '../organisation/organisation-options';
+import { useCreateOrganisationMutation } from './auth-hooks';
+import { AuthErrorBanner, AuthPage } from './auth-page';
+
+export function CreateOrganisationScreen(): ReactElement {
+  const createOrganisation = useCreateOrganisationMutation();
+  const { submit, error } = useFormSubmission({ invalid_setup_code: 'setupCode', email_in_use: 'admin.email' });
+  const deviceTimeZone = getDeviceTimeZone();
+  const form = useAppForm({
+    defaultValues: {
+      setupCode: '',
+      name: '',
+      timeZone: deviceTimeZone,
+      currency: '',
+      admin: { name: '', email: '', password: '' },
+    },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: createOrganisationSchema },
+    onSubmit: ({ value, formApi }) =>
+      submit(formApi, () => createOrganisation.mutateAsync(createOrganisationSchema.parse(value))),
+  });
+  useDiscardGuard(useIsFormDirty(form) && !createOrganisation.isPending && !createOrganisation.isSuccess);
+
+  return (
+    <AuthPage title="Create organisation" subtitle="You’ll be its first admin, and can invite your drivers next.">
+      <form.AppField name="setupCode">
+        {(field) => (
+          <field.TextField
+            label="Setup code"
+            hint="Your server prints it when it first starts"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="name">
+        {(field) => <field.TextField {...NAME_INPUT_PROPS} label="Organisation name" autoComplete="organization" />}
+      </form.AppField>
+      <Row gap="md" align="flex-start">
+        <form.AppField name="timeZone">
+          {(field) => (
+            <field.SelectField
+              label="Time zone"
+              options={listTimeZoneOptions(deviceTimeZone)}
+              style={styles.timeZone}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="currency">
+          {(field) => <field.SelectField label="Currency" options={listCurrencyOptions()} style={styles.currency} />}
+        </form.AppField>
+      </Row>
+      <Divider />
+      <form.AppField name="admin.name">
+        {(field) => <field.TextField {...NAME_INPUT_PROPS} label="Your name" autoComplete="name" />}
+      </form.AppField>
+      <form.AppField name="admin.email">{(field) => <field.TextField {...OWN_EMAIL_INPUT_PROPS} />}</form.AppField>
+      <form.AppField name="admin.password">
+        {(field) => (
+          <field.PasswordField
+            {...NEW_PASSWORD_INPUT_PROPS}
+            label="Password"
+            enterKeyHint="go"
+            onSubmitEditing={() => void form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <AuthErrorBanner error={error} />
+      <form.AppForm>
+        <form.SubmitButton size="large" label="Create organisation" />
+      </form.AppForm>
+    </AuthPage>
+  );
+}
+
+const styles = StyleSheet.create({ timeZone: { flex: 3 }, currency: { flex: 2 } });

@@ -1,0 +1,68 @@
+import { redeemCodeSchema } from '@fleet/contract/auth';
+import { revalidateLogic } from '@tanstack/react-form';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useAppForm } from '../../ui/form';
+import { Text } from '../../ui/text';
+import { NEW_PASSWORD_INPUT_PROPS, OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
+import { useFormSubmission } from '../forms/use-form-submission';
+import { useRedeemCodeMutation } from './auth-hooks';
+import { AuthErrorBanner, AuthPage } from './auth-page';
+
+const INVITATION_TEXTS = {
+  title: 'Enter your code',
+  subtitle: 'Use the 8-digit code from your e-mail or from your admin, and choose a password.',
+  help: 'A code works once, for 24 hours. Your admin can send you a new invitation.',
+};
+
+const RESET_TEXTS = {
+  title: 'Check your e-mail',
+  subtitle: 'If this address has an account, an 8-digit code is on its way.',
+  help: 'Nothing yet? Look in your spam folder, or ask whoever runs your server for a code.',
+};
+
+export function RedeemCodeScreen(): ReactElement {
+  const { email = '', purpose } = useLocalSearchParams<{ email?: string; purpose?: 'reset' }>();
+  const { help, ...pageTexts } = purpose === 'reset' ? RESET_TEXTS : INVITATION_TEXTS;
+  const redeemCode = useRedeemCodeMutation();
+  const { submit, error } = useFormSubmission();
+  const form = useAppForm({
+    defaultValues: { email, oneTimeCode: '', password: '' },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: redeemCodeSchema },
+    onSubmit: ({ value, formApi }) => submit(formApi, () => redeemCode.mutateAsync(redeemCodeSchema.parse(value))),
+  });
+
+  return (
+    <AuthPage {...pageTexts}>
+      <AuthErrorBanner error={error} />
+      <form.AppField name="email">{(field) => <field.TextField {...OWN_EMAIL_INPUT_PROPS} />}</form.AppField>
+      <form.AppField name="oneTimeCode">
+        {(field) => (
+          <field.TextField
+            label="One-time code"
+            placeholder="8 digits"
+            inputMode="numeric"
+            autoComplete="one-time-code"
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="password">
+        {(field) => (
+          <field.PasswordField
+            {...NEW_PASSWORD_INPUT_PROPS}
+            label="New password"
+            enterKeyHint="go"
+            onSubmitEditing={() => void form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <form.AppForm>
+        <form.SubmitButton size="large" label="Set password and sign in" />
+      </form.AppForm>
+      <Text variant="secondary" color="textMuted" align="center">
+        {help}
+      </Text>
+    </AuthPage>
+  );
+}

@@ -1,0 +1,84 @@
+import { loginSchema } from '@fleet/contract/auth';
+import { revalidateLogic } from '@tanstack/react-form';
+import { useRouter } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useSession } from '../../session/session-hooks';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { useAppForm } from '../../ui/form';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
+import { useFormSubmission } from '../forms/use-form-submission';
+import { useSignInMutation } from './auth-hooks';
+import { AuthErrorBanner, AuthPage } from './auth-page';
+
+export function SignInScreen(): ReactElement {
+  const router = useRouter();
+  const signIn = useSignInMutation();
+  const { submit, error } = useFormSubmission();
+  const wasRevoked = useStore(useSession().store, (state) => state.wasRevoked);
+  const form = useAppForm({
+    defaultValues: { email: '', password: '' },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: loginSchema },
+    onSubmit: ({ value, formApi }) => submit(formApi, () => signIn.mutateAsync(loginSchema.parse(value))),
+  });
+
+  function openWithEmail(pathname: '/forgot-password' | '/redeem-code'): void {
+    router.push({ pathname, params: { email: form.getFieldValue('email') } });
+  }
+
+  return (
+    <AuthPage isSignIn title="Sign in" subtitle="For managers and drivers.">
+      {wasRevoked && error === undefined && <Banner title="Your session has ended. Sign in again." />}
+      <AuthErrorBanner error={error} />
+      <form.AppField name="email">{(field) => <field.TextField {...OWN_EMAIL_INPUT_PROPS} />}</form.AppField>
+      <Column>
+        <form.AppField name="password">
+          {(field) => (
+            <field.PasswordField
+              label="Password"
+              autoComplete="current-password"
+              enterKeyHint="go"
+              onSubmitEditing={() => void form.handleSubmit()}
+            />
+          )}
+        </form.AppField>
+        <Row justify="flex-end">
+          <Button
+            variant="link"
+            size="small"
+            label="Forgot password?"
+            onPress={() => openWithEmail('/forgot-password')}
+          />
+        </Row>
+      </Column>
+      <Column gap="sm">
+        <form.AppForm>
+          <form.SubmitButton size="large" label="Sign in" />
+        </form.AppForm>
+        <Button
+          variant="secondary"
+          size="large"
+          icon={KeyRound}
+          label="I have a code"
+          onPress={() => openWithEmail('/redeem-code')}
+        />
+      </Column>
+      <Row isWrapping justify="center" gap="xs">
+        <Text variant="secondary" color="textMuted">
+          Setting up a new fleet?
+        </Text>
+        <Button
+          variant="link"
+          size="small"
+          label="Create organisation"
+          onPress={() => router.push('/create-organisation')}
+        />
+      </Row>
+    </AuthPage>
+  );
+}

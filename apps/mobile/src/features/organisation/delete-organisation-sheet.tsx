@@ -1,0 +1,51 @@
+import { deleteOrganisationSchema } from '@fleet/contract/organisations';
+import { revalidateLogic } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../session/session-hooks';
+import { useAppForm } from '../../ui/form';
+import { Text } from '../../ui/text';
+import { showSuccessToast } from '../../ui/toast';
+import { FormSheet } from '../forms/form-sheet';
+import { useFormSubmission } from '../forms/use-form-submission';
+import { useDeleteOrganisationMutation } from './organisation-hooks';
+
+export function DeleteOrganisationSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { organisation } = useAccount();
+  const deleteOrganisation = useDeleteOrganisationMutation();
+  const { submit, error } = useFormSubmission({ invalid_password: 'password' });
+  const form = useAppForm({
+    defaultValues: { name: '', password: '' },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: deleteOrganisationSchema },
+    onSubmit: ({ value, formApi }) =>
+      submit(formApi, async () => {
+        await deleteOrganisation.mutateAsync(deleteOrganisationSchema.parse(value));
+        showSuccessToast(`${organisation.name} is deleted`);
+      }),
+  });
+
+  return (
+    <FormSheet
+      isDestructive
+      form={form}
+      title="Delete organisation?"
+      submitLabel="Delete organisation"
+      error={error}
+      onClose={onClose}
+    >
+      <Text>
+        You’re the only admin, so deleting your account deletes the whole organisation: every account, trip, proof and
+        document. This can’t be undone.
+      </Text>
+      <Text color="textMuted">To leave and keep the organisation, first make someone else an admin in Team.</Text>
+      <form.AppField name="name">
+        {(field) => (
+          <field.TextField label={`Type “${organisation.name}” to confirm`} autoCapitalize="none" autoCorrect={false} />
+        )}
+      </form.AppField>
+      <form.AppField name="password">
+        {(field) => <field.PasswordField label="Your password" autoComplete="current-password" />}
+      </form.AppField>
+    </FormSheet>
+  );
+}

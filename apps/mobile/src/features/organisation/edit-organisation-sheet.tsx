@@ -1,0 +1,67 @@
+import {
+  distanceUnitSchema,
+  updateOrganisationSchema,
+  type UpdateOrganisationInput,
+} from '@fleet/contract/organisations';
+import { revalidateLogic } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../session/session-hooks';
+import { useAppForm } from '../../ui/form';
+import { showSuccessToast } from '../../ui/toast';
+import { FormSheet } from '../forms/form-sheet';
+import { NAME_INPUT_PROPS } from '../forms/input-props';
+import { useFormSubmission } from '../forms/use-form-submission';
+import { useIsCurrencyLocked, useUpdateOrganisationMutation } from './organisation-hooks';
+import { DISTANCE_UNIT_LABELS, listCurrencyOptions, listTimeZoneOptions } from './organisation-options';
+
+const DISTANCE_UNIT_OPTIONS = distanceUnitSchema.options.map((value) => ({
+  value,
+  label: DISTANCE_UNIT_LABELS[value],
+}));
+
+export function EditOrganisationSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { name, timeZone, currency, distanceUnit } = useAccount().organisation;
+  const isCurrencyLocked = useIsCurrencyLocked();
+  const updateOrganisation = useUpdateOrganisationMutation();
+  const { submit, error } = useFormSubmission({ currency_locked: 'currency' });
+  const defaultValues: UpdateOrganisationInput = { name, timeZone, currency, distanceUnit };
+  const form = useAppForm({
+    defaultValues,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: updateOrganisationSchema },
+    onSubmit: ({ value, formApi }) =>
+      submit(formApi, async () => {
+        await updateOrganisation.mutateAsync(updateOrganisationSchema.parse(value));
+        showSuccessToast('Changes saved');
+        onClose();
+      }),
+  });
+
+  return (
+    <FormSheet form={form} title="Edit organisation" submitLabel="Save" error={error} onClose={onClose}>
+      <form.AppField name="name">{(field) => <field.TextField {...NAME_INPUT_PROPS} label="Name" />}</form.AppField>
+      <form.AppField name="timeZone">
+        {(field) => (
+          <field.SelectField
+            label="Time zone"
+            hint="Every time, day and report uses it."
+            options={listTimeZoneOptions(timeZone)}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="currency">
+        {(field) => (
+          <field.SelectField
+            label="Currency"
+            hint={isCurrencyLocked ? 'Fixed, because you have trips in it.' : 'Fixed once you create a trip.'}
+            isDisabled={isCurrencyLocked}
+            options={listCurrencyOptions()}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="distanceUnit">
+        {(field) => <field.SegmentedField label="Distances" options={DISTANCE_UNIT_OPTIONS} />}
+      </form.AppField>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useDriverSignOutWarning, useOutboxEntries } from '../../outbox/outbox-hooks';
+import { AboutSection } from './about-section';
+import { AccountSection } from './account-section';
+import { NotificationsOffBanner } from './notifications-off-banner';
+import { ProfileCard } from './profile-card';
+import { SettingsPage } from './settings-section';
+
+const UNSENT_WORK_MESSAGE =
+  'This phone holds work that hasn’t been uploaded. Let it upload first, so that no proof is lost.';
+
+export function DriverSettingsScreen(): ReactElement {
+  const signOutWarning = useDriverSignOutWarning();
+  const hasUnsentWork = useOutboxEntries().length > 0;
+
+  return (
+    <SettingsPage>
+      <NotificationsOffBanner />
+      <ProfileCard />
+      <AccountSection
+        signOutMessage={signOutWarning ?? 'You’ll need your password to sign in again.'}
+        deletionBlocker={hasUnsentWork ? UNSENT_WORK_MESSAGE : undefined}
+      />
+      <AboutSection />
+    </SettingsPage>
+  );
+}

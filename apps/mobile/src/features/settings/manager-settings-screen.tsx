@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useAccount } from '../../session/session-hooks';
+import { useLayoutSize } from '../../ui/layout-size';
+import { Column } from '../../ui/stack';
+import { useIsLastAdmin } from '../users/user-hooks';
+import { AboutSection } from './about-section';
+import { AccountSection } from './account-section';
+import { AlertSettingsSection } from './alert-settings-section';
+import { NotificationsOffBanner } from './notifications-off-banner';
+import { OrganisationSection } from './organisation-section';
+import { ProfileCard } from './profile-card';
+import { SettingsPage } from './settings-section';
+
+export function ManagerSettingsScreen(): ReactElement {
+  const isAdmin = useAccount().user.role === 'admin';
+  const isLastAdmin = useIsLastAdmin();
+  const isExpanded = useLayoutSize() === 'expanded';
+  const columnFlex = isExpanded ? 1 : undefined;
+
+  return (
+    <SettingsPage>
+      <NotificationsOffBanner />
+      <Column gap="lg" style={isExpanded && { flexDirection: 'row' }}>
+        <Column gap="lg" flex={columnFlex}>
+          <ProfileCard />
+          <AlertSettingsSection />
+          <AccountSection signOutMessage="This device will stop getting alerts." isLastAdmin={isLastAdmin} />
+        </Column>
+        <Column gap="lg" flex={columnFlex}>
+          {isAdmin && <OrganisationSection />}
+          <AboutSection />
+        </Column>
+      </Column>
+    </SettingsPage>
+  );
+}

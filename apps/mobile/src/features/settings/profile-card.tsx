@@ -1,0 +1,34 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { joinDetails } from '../../format/text';
+import { useAccount } from '../../session/session-hooks';
+import { Avatar } from '../../ui/avatar';
+import { IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { ROLE_LABELS } from '../users/role-labels';
+import { EditProfileSheet } from './edit-profile-sheet';
+
+export function ProfileCard(): ReactElement {
+  const { user, organisation } = useAccount();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={user.name} tone="info" size={56} />
+        <Column flex={1}>
+          <Text variant="subheading">{user.name}</Text>
+          <Text variant="secondary" color="textMuted">
+            {joinDetails(ROLE_LABELS[user.role], organisation.name)}
+          </Text>
+          <Text variant="secondary" color="textMuted" numberOfLines={1}>
+            {user.email}
+          </Text>
+        </Column>
+        <IconButton icon={Pencil} label="Edit profile" onPress={() => setIsEditing(true)} />
+      </Row>
+      {isEditing && <EditProfileSheet onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}

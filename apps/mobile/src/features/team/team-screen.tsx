@@ -1,0 +1,63 @@
+import { Redirect, useRouter } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { getErrorMessage } from '../../api/error-messages';
+import { useIsOnline } from '../../realtime/use-is-online';
+import { useAccount } from '../../session/session-hooks';
+import { Button } from '../../ui/button';
+import { TableSkeleton } from '../../ui/data-table';
+import { DetailLayout } from '../../ui/detail-layout';
+import { ErrorState } from '../../ui/empty-state';
+import { ScreenHeader } from '../../ui/screen';
+import { InviteSheet } from '../invitations/invite-sheet';
+import { useTeamQuery } from '../users/user-hooks';
+import { MemberPanel } from './member-panel';
+import { TeamTable } from './team-table';
+
+export function TeamScreen(): ReactElement {
+  const router = useRouter();
+  const { user } = useAccount();
+  const isOnline = useIsOnline();
+  const teamQuery = useTeamQuery();
+  const [selectedId, setSelectedId] = useState<string>();
+  const [isInviting, setIsInviting] = useState(false);
+  const selectedMember = teamQuery.data?.find(({ id }) => id === selectedId);
+  const closePanel = (): void => setSelectedId(undefined);
+
+  function renderContent(): ReactElement {
+    if (teamQuery.isPending) return <TableSkeleton />;
+    if (teamQuery.isLoadingError)
+      return <ErrorState message={getErrorMessage(teamQuery.error)} onRetry={teamQuery.refetch} />;
+    return (
+      <TeamTable
+        members={teamQuery.data}
+        selectedId={selectedId}
+        onSelect={setSelectedId}
+        onRefresh={teamQuery.refetch}
+      />
+    );
+  }
+
+  if (user.role !== 'admin') return <Redirect href="/settings" />;
+  return (
+    <DetailLayout
+      detail={selectedMember && <MemberPanel key={selectedId} member={selectedMember} onClose={closePanel} />}
+      onCloseDetail={closePanel}
+    >
+      <ScreenHeader
+        title="Team"
+        onBack={() => router.dismissTo('/settings')}
+        actions={
+          <Button
+            icon={UserPlus}
+            label="Invite a teammate"
+            isDisabled={!isOnline}
+            onPress={() => setIsInviting(true)}
+          />
+        }
+      />
+      {renderContent()}
+      {isInviting && <InviteSheet invitee="team" onClose={() => setIsInviting(false)} />}
+    </DetailLayout>
+  );
+}
