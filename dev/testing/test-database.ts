@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
+import { glob, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createDatabase } from '@fleet/server/database/database';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '@fleet/server/database/migrate';
@@ -13,38 +13,48 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-/** Changes whenever a migration changes. */
-export async function getMigrationsHash(): Promise<string> {
+/** A database that is built once and then cloned. */
+export interface DatabaseTemplate {
+  /** Changes whenever the content changes. */
+  name: string;
+  /** Adds content to the migrated database. */
+  fill?: (databaseUrl: string) => Promise<void>;
+}
+
+/** A hash of the migrations and of the files that match `additionalPatterns`. */
+export async function hashTemplateSources(...additionalPatterns: string[]): Promise<string> {
   const hash = createHash('sha256');
-  for (const fileName of await readdir(MIGRATIONS_DIRECTORY)) {
-    hash.update(await readFile(path.join(MIGRATIONS_DIRECTORY, fileName)));
-  }
+  const filePaths = await Array.fromAsync(glob([path.join(MIGRATIONS_DIRECTORY, '*'), ...additionalPatterns]));
+  for (const filePath of filePaths.toSorted()) hash.update(await readFile(filePath));
   return hash.digest('hex').slice(0, 12);
 }
 
 /** Builds the template under a temporary name, so that an interrupted run leaves no incomplete template. */
-async function createTemplate(client: pg.Client, templateName: string): Promise<void> {
-  const temporaryName = `${templateName}_incomplete`;
+async function createTemplate(client: pg.Client, { name, fill }: DatabaseTemplate): Promise<void> {
+  const temporaryName = `${name}_incomplete`;
+  const databaseUrl = getDatabaseUrl(temporaryName);
   await dropDatabase(client, temporaryName);
   await client.query(`create database ${temporaryName}`);
 
   const logger = createLogger('error');
-  const database = createDatabase(getDatabaseUrl(temporaryName), logger);
+  const database = createDatabase(databaseUrl, logger);
   await migrateDatabase(database).finally(() => database.destroy());
-  const jobQueue = await createJobQueue(getDatabaseUrl(temporaryName), logger).start();
+  const jobQueue = await createJobQueue(databaseUrl, logger).start();
   await jobQueue.stop();
+  await fill?.(databaseUrl);
 
-  await client.query(`alter database ${temporaryName} rename to ${templateName}`);
+  await client.query(`alter database ${temporaryName} rename to ${name}`);
 }
 
-/** Clones a migrated template database. */
-export async function createTestDatabase(): Promise<TestDatabase> {
-  const templateName = `fleet_template_${await getMigrationsHash()}`;
+/** Clones `template`, by default a migrated, empty database. */
+export async function createTestDatabase(template?: DatabaseTemplate): Promise<TestDatabase> {
+  template ??= { name: `fleet_template_${await hashTemplateSources()}` };
+  const { name: templateName, fill } = template;
   const databaseName = `fleet_test_${randomUUID().replaceAll('-', '')}`;
 
   await withAdminClient(async (client) => {
     await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
-    if (!(await hasDatabase(client, templateName))) await createTemplate(client, templateName);
+    if (!(await hasDatabase(client, templateName))) await createTemplate(client, { name: templateName, fill });
     await client.query('select pg_advisory_unlock(hashtext($1))', [templateName]);
     await client.query(`create database ${databaseName} template ${templateName}`);
   });

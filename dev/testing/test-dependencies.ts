@@ -11,26 +11,23 @@ import type { FakeClock } from '../fakes/fake-clock.ts';
 import { createFakeEmailSender, type FakeEmailSender } from '../fakes/fake-email-sender.ts';
 import { fakeGeocoder } from '../fakes/fake-geocoder.ts';
 import { createFakePushSender, type FakePushSender } from '../fakes/fake-push-sender.ts';
-import { createTestDatabase } from './test-database.ts';
+import { createTestDatabase, type DatabaseTemplate } from './test-database.ts';
 
-export interface TestDependencies extends Dependencies {
+export interface FakeDependencies extends Dependencies {
   clock: FakeClock;
   emailSender: FakeEmailSender;
   pushSender: FakePushSender;
+}
+
+export interface TestDependencies extends FakeDependencies {
   /** Deletes the database and the storage directory. */
   deleteData(): Promise<void>;
 }
 
-/** A new database and storage directory, with fakes for the clock and the external services. */
-export async function createTestDependencies(
-  clock: FakeClock,
-  { environment }: { environment?: NodeJS.ProcessEnv } = {},
-): Promise<TestDependencies> {
-  const testDatabase = await createTestDatabase();
+/** The real database and file storage that `environment` names, with fakes for the clock and the external services. */
+export function createFakeDependencies(clock: FakeClock, environment: NodeJS.ProcessEnv): FakeDependencies {
   const config = parseConfig({
-    DATABASE_URL: testDatabase.url,
     TOKEN_SECRET: 'test-token-secret-of-at-least-32-characters',
-    STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'fleet-storage-')),
     PUBLIC_URL: 'http://localhost',
     LOG_LEVEL: 'error',
     ...environment,
@@ -47,9 +44,25 @@ export async function createTestDependencies(
     pushSender: createFakePushSender(),
     geocoder: fakeGeocoder,
     fileStorage: createDiskFileStorage(config.STORAGE_DIRECTORY),
+  };
+}
+
+/** Fake dependencies on a new database and storage directory. */
+export async function createTestDependencies(
+  clock: FakeClock,
+  { environment, template }: { environment?: NodeJS.ProcessEnv; template?: DatabaseTemplate } = {},
+): Promise<TestDependencies> {
+  const testDatabase = await createTestDatabase(template);
+  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'fleet-storage-'));
+  return {
+    ...createFakeDependencies(clock, {
+      DATABASE_URL: testDatabase.url,
+      STORAGE_DIRECTORY: storageDirectory,
+      ...environment,
+    }),
     async deleteData() {
       await testDatabase.drop();
-      await rm(config.STORAGE_DIRECTORY, { recursive: true });
+      await rm(storageDirectory, { recursive: true });
     },
   };
 }

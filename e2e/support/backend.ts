@@ -1,12 +1,15 @@
+import { cp } from 'node:fs/promises';
 import { allowPreviewOrigin } from '@fleet/dev/allow-preview-origin';
 import { createRunningClock } from '@fleet/dev/fakes/running-clock';
+import { DEMO_TIME, getDemoTemplate } from '@fleet/dev/testing/demo-template';
 import { createTestDependencies, type TestDependencies } from '@fleet/dev/testing/test-dependencies';
+import { createGazetteerGeocoder } from '@fleet/server/adapters/gazetteer-geocoder';
 import { startApplication } from '@fleet/server/application';
 import type { Dependencies } from '@fleet/server/dependencies';
 import getPort from 'get-port';
 
 /** 10:23 on Tuesday in Montevideo. The server's clock starts here, and the app follows it. */
-export const START_TIME = '2027-01-12T13:23:00.000Z';
+export const START_TIME = DEMO_TIME;
 
 /** The real server on its own database, in the test's process. Factories and services accept it. */
 export interface Backend extends TestDependencies {
@@ -15,15 +18,25 @@ export interface Backend extends TestDependencies {
 }
 
 export interface BackendOptions {
+  /** Starts with the demo fleet and the real geocoder. Nothing moves: the simulator does not run. */
+  hasDemoData?: boolean;
   /** Replaces fakes, for example with the gazetteer geocoder. */
   createAdapters?: (dependencies: Dependencies) => Partial<Dependencies>;
 }
 
-export async function startBackend({ createAdapters }: BackendOptions): Promise<Backend> {
+export async function startBackend({ hasDemoData, createAdapters }: BackendOptions): Promise<Backend> {
   const port = await getPort();
   const apiUrl = `http://127.0.0.1:${port}`;
   const clock = createRunningClock(START_TIME);
-  const dependencies = await createTestDependencies(clock, { environment: { PUBLIC_URL: apiUrl } });
+  const template = hasDemoData ? await getDemoTemplate() : undefined;
+  const dependencies = await createTestDependencies(clock, { environment: { PUBLIC_URL: apiUrl }, template });
+  if (template) {
+    const { database, config } = dependencies;
+    await cp(template.storageDirectory, config.STORAGE_DIRECTORY, { recursive: true });
+    dependencies.geocoder = createGazetteerGeocoder(database, config.DATABASE_URL);
+  }
+  // Building a template takes a while.
+  await clock.setTime(START_TIME);
   Object.assign(dependencies, createAdapters?.(dependencies));
 
   const application = await startApplication(dependencies);

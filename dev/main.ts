@@ -1,0 +1,100 @@
+// The dev entry point: the real server with fake push and e-mail, demo data, Metro, the preview and the simulator.
+import { parseArgs, styleText } from 'node:util';
+import { prepareDatabase, startApplication } from '@fleet/server/application';
+import type { Dependencies } from '@fleet/server/dependencies';
+import { hasOrganisations } from '@fleet/server/features/organisations/organisation-queries';
+import { createSetupCode } from '@fleet/server/features/organisations/setup-code-service';
+import { createProductionDependencies } from '@fleet/server/production-dependencies';
+import closeWithGrace from 'close-with-grace';
+import getPort from 'get-port';
+import { allowPreviewOrigin } from './allow-preview-origin.ts';
+import { DatabaseUnreachableError } from './database-admin.ts';
+import { DEMO_ADMIN, DEMO_DRIVER } from './demo/demo-fleet.ts';
+import { loadRoadNetwork } from './demo/road-network.ts';
+import { seedDemo } from './demo/seed-demo.ts';
+import { startSimulator } from './demo/simulator/simulator.ts';
+import { createDevDatabaseIfAbsent, deleteDevData, getDevConfig } from './dev-environment.ts';
+import { createFakeEmailSender } from './fakes/fake-email-sender.ts';
+import { startFakeExpoApi } from './fakes/fake-expo-api.ts';
+import { buildPreviewBundle, startMetro } from './metro.ts';
+
+const METRO_PORT = 8081;
+const PREVIEW_PORT = 8082;
+
+const { values: options } = parseArgs({ options: { lan: { type: 'boolean' }, reset: { type: 'boolean' } } });
+const shutdown = new AbortController();
+process.on('exit', () => shutdown.abort());
+
+function printSummary(addresses: { previewUrl: string; apiUrl: string; metroPort: number }, setupCode: string): void {
+  console.log(`
+  ${styleText('bold', 'Fleet Dispatch Manager is running.')} Press Ctrl-C to stop it.
+
+  Preview     ${styleText('cyan', addresses.previewUrl)}  (each tab has its own sign-in)
+  API         ${addresses.apiUrl}
+  Metro       port ${addresses.metroPort}${options.lan ? '' : '  (for a phone on this network: npm run dev -- --lan)'}
+
+  Manager     ${DEMO_ADMIN.email}   ${DEMO_ADMIN.password}
+  Driver      ${DEMO_DRIVER.email}  ${DEMO_DRIVER.password}
+  Setup code  ${setupCode}  (creates an organisation of your own)
+`);
+}
+
+async function startDev(): Promise<void> {
+  if (options.reset) await deleteDevData();
+  await createDevDatabaseIfAbsent();
+  const config = await getDevConfig(options.lan ?? false);
+  const apiUrl = `http://localhost:${config.PORT}`;
+  const expoApi = await startFakeExpoApi();
+  const dependencies: Dependencies = {
+    ...createProductionDependencies(config),
+    pushSender: expoApi.pushSender,
+    emailSender: createFakeEmailSender(({ to, subject, text }) =>
+      console.log(`E-mail to ${to}: ${subject}\n${text}\n`),
+    ),
+  };
+
+  console.log('Building the preview. The first build takes a minute or two.');
+  const [metroPort, previewPort] = [await getPort({ port: METRO_PORT }), await getPort({ port: PREVIEW_PORT })];
+  const previewUrl = `http://localhost:${previewPort}`;
+  const previewEnvironment = { EXPO_PUBLIC_API_URL: apiUrl, EXPO_PUBLIC_PUSH_URL: expoApi.url };
+  startMetro(
+    'apps/mobile',
+    ['--dev-client', '--port', String(metroPort)],
+    { EXPO_PUBLIC_API_URL: apiUrl },
+    shutdown.signal,
+  );
+  startMetro('dev/preview', ['--web', '--port', String(previewPort)], previewEnvironment, shutdown.signal);
+
+  const roadNetwork = await loadRoadNetwork();
+  async function seedIfEmpty(): Promise<void> {
+    await prepareDatabase(dependencies);
+    if (await hasOrganisations(dependencies.database)) return;
+    console.log('Seeding the demo fleet with 30 days of trips.');
+    await seedDemo(dependencies, roadNetwork);
+  }
+
+  async function startServer(): Promise<void> {
+    await seedIfEmpty();
+    const application = await startApplication(dependencies);
+    closeWithGrace(async ({ err }) => {
+      if (err) console.error(err);
+      shutdown.abort();
+      await application.stop();
+    });
+    await allowPreviewOrigin(application.server);
+    await application.server.listen({ host: config.HOST, port: config.PORT });
+    await startSimulator(apiUrl, roadNetwork, shutdown.signal).catch((error: unknown) => {
+      console.warn(`The simulator did not start (${String(error)}). npm run dev -- --reset restores the demo.`);
+    });
+  }
+
+  await Promise.all([startServer(), buildPreviewBundle(previewUrl)]);
+  printSummary({ previewUrl, apiUrl, metroPort }, await createSetupCode(dependencies));
+}
+
+try {
+  await startDev();
+} catch (error) {
+  console.error(error instanceof DatabaseUnreachableError ? error.message : error);
+  process.exit(1);
+}
