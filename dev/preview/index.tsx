@@ -1,7 +1,9 @@
 import '@expo/metro-runtime';
 import './preview.css';
+import type { Coordinates } from '@fleet/domain/geo';
+import { getNextStopKind, getStopCoordinates } from '@fleet/domain/trip-stops';
 import { App } from '@fleet/mobile/app';
-import { createServices } from '@fleet/mobile/services/create-services';
+import { createServices, type Services } from '@fleet/mobile/services/create-services';
 import { registerRootComponent } from 'expo';
 import type { PreviewOptions } from './preview-globals';
 import { createPreviewDevice } from './preview-platform';
@@ -14,13 +16,20 @@ function applySafeAreaInsets({ safeAreaInsets }: PreviewOptions): void {
   document.body.style.setProperty('--safe-area-insets', `${top}px ${right}px ${bottom}px ${left}px`);
 }
 
+function findNextStop({ session, getDriverServices }: Services): Coordinates | undefined {
+  const user = session.store.getState().account?.user;
+  const trip = user?.role === 'driver' ? getDriverServices(user.id).shift.findActiveTrip() : undefined;
+  return trip && getStopCoordinates(trip, getNextStopKind(trip.state));
+}
+
 async function startPreview(options: PreviewOptions): Promise<void> {
-  const { platform, controls } = await createPreviewDevice(options);
+  const { platform, controls, setDestinationSource } = await createPreviewDevice(options);
   const services = createServices(platform);
   if (options.initialSession && !sessionStorage.getItem(INITIAL_SESSION_KEY)) {
     sessionStorage.setItem(INITIAL_SESSION_KEY, 'true');
     await services.session.signIn(options.initialSession);
   }
+  setDestinationSource(() => findNextStop(services));
   window.previewControls = controls;
   applySafeAreaInsets(options);
   registerRootComponent(() => <App platform={platform} services={services} />);

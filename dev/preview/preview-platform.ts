@@ -5,7 +5,7 @@ import { createFileSources } from './fakes/file-sources';
 import { openFileStore } from './fakes/file-store';
 import { keyboard } from './fakes/keyboard';
 import { createLinks } from './fakes/links';
-import { createLocation } from './fakes/location';
+import { createLocation, type DestinationSource } from './fakes/location';
 import { createNetwork } from './fakes/network';
 import { createNotifications } from './fakes/notifications';
 import { createKeyValueStore, openDatabase } from './fakes/storage';
@@ -19,7 +19,7 @@ import type { PreviewControls, PreviewOptions } from './preview-globals';
 interface PreviewDevice {
   platform: Platform;
   controls: PreviewControls;
-  setDestination: ReturnType<typeof createLocation>['setDestination'];
+  setDestinationSource: (findDestination: DestinationSource) => void;
 }
 
 export async function createPreviewDevice(options: PreviewOptions): Promise<PreviewDevice> {
@@ -63,6 +63,6 @@ export async function createPreviewDevice(options: PreviewOptions): Promise<Prev
       listOpenedUrls: links.listOpenedUrls,
       listSharedTexts: transfers.listSharedTexts,
     },
-    setDestination: location.setDestination,
+    setDestinationSource: location.setDestinationSource,
   };
 }

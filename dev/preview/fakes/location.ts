@@ -19,9 +19,11 @@ const stateSchema = z.object({
 });
 type LocationState = z.infer<typeof stateSchema>;
 
+export type DestinationSource = () => Coordinates | undefined;
+
 interface FakeLocation {
   service: LocationService;
-  setDestination: (destination: Coordinates | undefined) => void;
+  setDestinationSource: (findDestination: DestinationSource) => void;
   controls: Pick<
     PreviewControls,
     'setPosition' | 'setLocationPermission' | 'setLocationServicesEnabled' | 'interruptTracking'
@@ -31,7 +33,7 @@ interface FakeLocation {
 /** As on a phone, the permission and the tracking registration outlive a restart of the app. */
 export function createLocation(options: PreviewOptions): FakeLocation {
   let state = loadState(options);
-  let destination: Coordinates | undefined;
+  let findDestination: DestinationSource | undefined;
   let fixHandler: LocationFixHandler | undefined;
 
   function updateState(changes: Partial<LocationState>): void {
@@ -59,6 +61,7 @@ export function createLocation(options: PreviewOptions): FakeLocation {
   function emitFix(): void {
     if (!state.isTracking || !state.areServicesEnabled || !hasPermission()) return;
     const previousPosition = state.position;
+    const destination = findDestination?.();
     if (destination && !state.isParked) updateState({ position: moveToward(previousPosition, destination) });
     void fixHandler?.([createFix(previousPosition)]);
   }
@@ -89,8 +92,8 @@ export function createLocation(options: PreviewOptions): FakeLocation {
       stopTracking: async () => updateState({ isTracking: false }),
       isTracking: async () => state.isTracking,
     },
-    setDestination(nextDestination) {
-      destination = nextDestination;
+    setDestinationSource(source) {
+      findDestination = source;
     },
     controls: {
       setPosition(position) {

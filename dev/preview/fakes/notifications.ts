@@ -9,7 +9,8 @@ const POLL_INTERVAL_MS = 1000;
 const TOKEN_KEY = 'push.token';
 const RECEIVED_COUNT_KEY = 'push.receivedCount';
 
-const messagesSchema = z.array(z.object({ title: z.string(), body: z.string(), data: z.unknown() }));
+const messageSchema = z.object({ title: z.string(), body: z.string(), data: z.unknown() });
+const pollResponseSchema = z.object({ messages: z.array(messageSchema) });
 
 /** Polls the fake Expo push API for this tab's token, and shows each message as a banner that can be tapped. */
 export function createNotifications(network: FakeNetwork, options: PreviewOptions): Notifications {
@@ -27,9 +28,9 @@ export function createNotifications(network: FakeNetwork, options: PreviewOption
     const token = sessionStorage.getItem(TOKEN_KEY);
     if (!token) return;
     const receivedCount = Number(sessionStorage.getItem(RECEIVED_COUNT_KEY));
-    const query = new URLSearchParams({ token, after: String(receivedCount) });
+    const query = new URLSearchParams({ to: token, after: String(receivedCount) });
     const response = await network.fetch(new Request(`${pushUrl}/messages?${query}`));
-    const messages = messagesSchema.parse(await response.json());
+    const { messages } = pollResponseSchema.parse(await response.json());
     sessionStorage.setItem(RECEIVED_COUNT_KEY, String(receivedCount + messages.length));
     for (const { title, body, data } of messages) showSystemBanner({ title, body, onPress: () => handleTap(data) });
   }

@@ -1,4 +1,4 @@
-import type { MapLineProps } from '@fleet/mobile/platform/map';
+import { DOT_SPACING, type MapLineProps } from '@fleet/mobile/platform/map';
 import type { GeoJSONSource } from 'maplibre-gl';
 import { useEffect, useId } from 'react';
 import { useMap } from './map-context';
@@ -23,7 +23,7 @@ export function MapLine({ coordinates, color, width, isDotted = false }: MapLine
   useEffect(() => {
     map.setPaintProperty(id, 'line-color', color);
     map.setPaintProperty(id, 'line-width', width);
-    map.setPaintProperty(id, 'line-dasharray', isDotted ? [0, 2.2] : undefined);
+    map.setPaintProperty(id, 'line-dasharray', isDotted ? [0, DOT_SPACING] : undefined);
   }, [map, id, color, width, isDotted]);
 
   useEffect(() => {

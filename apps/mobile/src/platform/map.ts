@@ -4,6 +4,9 @@ import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 /** Apple Maps skips a marker animation that is shorter than this. */
 export const MARKER_GLIDE_MS = 1000;
 
+/** The distance between the dots of a dotted line, in line widths. */
+export const DOT_SPACING = 2.2;
+
 export interface MapCamera {
   center: Coordinates;
   /** The world is `512 * 2 ** zoom` points wide: 11 shows a city and 15 a few streets. */

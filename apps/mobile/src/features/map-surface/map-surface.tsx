@@ -1,8 +1,15 @@
 import type { Coordinates } from '@fleet/domain/geo';
-import { createContext, use, useImperativeHandle, useRef, useState } from 'react';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
-import type { LayoutChangeEvent } from 'react-native';
+import {
+  createContext,
+  use,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type {
   MapCamera,
   MapLineProps,
@@ -13,8 +20,10 @@ import type {
   MapViewport,
 } from '../../platform/map';
 import { usePlatform } from '../../platform/platform-context';
-import { getCameraBounds, getFittingCamera, getPaddedCamera } from '../../platform/map-projection';
-import type { MapSize } from '../../platform/map-projection';
+import { getCameraBounds, getFittingCamera, getPaddedCamera, type MapSize } from '../../platform/map-projection';
+import { GridLine } from './grid/grid-line';
+import { GridMapView } from './grid/grid-map-view';
+import { GridMarker } from './grid/grid-marker';
 
 export type MapLayer = 'streets' | 'grid';
 
@@ -52,8 +61,11 @@ const DEFAULT_FIT_MAX_ZOOM = 15;
 const FIT_MARGIN = 40;
 const MIN_FIT_LENGTH = 48;
 
-const MapProviderContext = createContext<MapProvider | undefined>(undefined);
+const GRID_MAP: MapProvider = { View: GridMapView, Marker: GridMarker, Line: GridLine };
 
+const MapProviderContext = createContext(GRID_MAP);
+
+/** Shows the platform's street map, or the grid when there is none, it fails to load, or `layer` asks for it. */
 export function MapSurface({
   ref,
   initialCamera,
@@ -64,18 +76,20 @@ export function MapSurface({
   onGestureStart,
   onViewportChange,
   children,
-}: MapSurfaceProps): ReactElement | null {
+}: MapSurfaceProps): ReactElement {
   const { streetMap } = usePlatform();
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const windowSize = useWindowDimensions();
   const [camera, setCamera] = useState(initialCamera);
-  const [, setHasLoadFailed] = useState(false);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const viewRef = useRef<MapViewHandle>(null);
   const readyProviderRef = useRef<MapProvider>(undefined);
   const sizeRef = useRef<MapSize>(windowSize);
   /** The last requested camera. It is resolved again after a resize, until a gesture replaces it. */
   const requestRef = useRef<CameraResolver>(undefined);
-  const provider = streetMap;
+  // Choosing the grid and then the streets again retries the street map.
+  if (layer === 'grid' && hasLoadFailed) setHasLoadFailed(false);
+  const provider = layer === 'streets' && streetMap && !hasLoadFailed ? streetMap : GRID_MAP;
 
   function applyRequest(isAnimated: boolean): void {
     if (readyProviderRef.current !== provider || !requestRef.current) return;
@@ -112,7 +126,6 @@ export function MapSurface({
     },
   }));
 
-  if (!provider || !layer) return null;
   return (
     <View style={styles.surface} onLayout={handleLayout}>
       <MapProviderContext value={provider}>
@@ -142,19 +155,13 @@ export function MapSurface({
 }
 
 export function MapMarker(props: MapMarkerProps): ReactElement {
-  const { Marker } = useMapProvider();
+  const { Marker } = use(MapProviderContext);
   return <Marker {...props} />;
 }
 
 export function MapLine(props: MapLineProps): ReactElement | null {
-  const { Line } = useMapProvider();
+  const { Line } = use(MapProviderContext);
   return props.coordinates.length < 2 ? null : <Line {...props} />;
-}
-
-function useMapProvider(): MapProvider {
-  const provider = use(MapProviderContext);
-  if (!provider) throw new Error('MapMarker and MapLine must be descendants of MapSurface');
-  return provider;
 }
 
 function getFitArea(size: MapSize, padding: MapPadding): MapSize {

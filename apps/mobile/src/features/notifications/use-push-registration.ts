@@ -9,7 +9,7 @@ import { useNotificationPermission } from './use-notification-permission';
 
 const RETRY_DELAY_MS = MINUTE_MS;
 
-/** Asks for the permission once, and registers this device's push token for the signed-in user. */
+/** Asks for the permission, and registers this device's push token for the signed-in user. */
 export function usePushRegistration(): void {
   const { notifications } = usePlatform();
   const api = useApi();
@@ -17,10 +17,12 @@ export function usePushRegistration(): void {
   const isOnline = useIsOnline();
   const { permission, enable } = useNotificationPermission();
   const requestPermission = useEffectEvent(enable);
+  // Android reports `denied` before the first prompt, and `blocked` after the second refusal.
+  const canPrompt = permission === 'undetermined' || permission === 'denied';
 
   useEffect(() => {
-    if (permission === 'undetermined') void requestPermission();
-  }, [permission]);
+    if (canPrompt) void requestPermission();
+  }, [canPrompt]);
 
   useEffect(() => {
     if (permission !== 'granted' || !isOnline) return;

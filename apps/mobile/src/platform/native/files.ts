@@ -1,28 +1,38 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
-import type { FilePicker, LocalFiles, PickResult } from '../files';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FilePicker, LocalFile, LocalFiles, PickResult } from '../files';
 
 export function getDocumentFile(path: string): File {
   return new File(Paths.document, path);
 }
 
-/** Returns a file in the document directory that does not exist yet. `extension` includes its dot. */
-export function allocateDocumentFile(extension: string): File {
-  return getDocumentFile(randomUUID() + extension);
+/** Creates a directory in the document directory for one file, so that the file can keep its name. */
+export function createFileDirectory(): Directory {
+  const directory = new Directory(Paths.document, randomUUID());
+  directory.create();
+  return directory;
+}
+
+export function toLocalFile(file: File): LocalFile {
+  return {
+    path: `${file.parentDirectory.name}/${file.name}`,
+    name: file.name,
+    mimeType: file.type,
+    sizeBytes: file.size,
+  };
 }
 
 /** The system can delete a picker's temporary file at any time, so the app keeps its own copy. */
 export async function keepPickedFile(source: File): Promise<PickResult> {
-  const copy = allocateDocumentFile(source.extension);
-  try {
-    await source.copy(copy);
-  } catch {
-    return { status: 'failed', reason: 'unknown' };
-  }
-  return {
-    status: 'picked',
-    file: { path: copy.name, name: source.name, mimeType: source.type, sizeBytes: copy.size },
-  };
+  const directory = createFileDirectory();
+  // The name of an Android `content:` URI is an opaque id. Copying to a directory restores the display name.
+  const [copy] = await source.copy(directory).then(
+    () => directory.list(),
+    () => [],
+  );
+  if (copy instanceof File) return { status: 'picked', file: toLocalFile(copy) };
+  directory.delete();
+  return { status: 'failed', reason: 'unknown' };
 }
 
 export const files: LocalFiles = {
@@ -30,7 +40,7 @@ export const files: LocalFiles = {
   exists: (path) => getDocumentFile(path).exists,
   async remove(path) {
     const file = getDocumentFile(path);
-    if (file.exists) file.delete();
+    if (file.exists) file.parentDirectory.delete();
   },
 };
 

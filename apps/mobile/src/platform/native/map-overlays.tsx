@@ -2,11 +2,10 @@ import type { Coordinates } from '@fleet/domain/geo';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import { Marker, Polyline, type LatLng, type MapMarker as NativeMarker } from 'react-native-maps';
-import { MARKER_GLIDE_MS, type MapLineProps, type MapMarkerProps } from '../map';
+import { DOT_SPACING, MARKER_GLIDE_MS, type MapLineProps, type MapMarkerProps } from '../map';
 
 /** Google-only; Apple centres a marker by default. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const DOT_SPACING = 2.2;
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };

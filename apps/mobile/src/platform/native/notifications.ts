@@ -17,9 +17,10 @@ async function createChannels(): Promise<void> {
 }
 
 function toPermission(response: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (response.granted) return 'granted';
+  if (response.status === ExpoNotifications.PermissionStatus.GRANTED) return 'granted';
   if (response.status === ExpoNotifications.PermissionStatus.UNDETERMINED) return 'undetermined';
-  return response.canAskAgain ? 'denied' : 'blocked';
+  // On Android, `granted` with the status `denied` means that notifications are switched off in the settings.
+  return response.canAskAgain && !response.granted ? 'denied' : 'blocked';
 }
 
 export function createNotifications(): Notifications {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { create } from 'zustand';
 import { SIGNATURE_STROKE_WIDTH, type SignatureDrawing, type SignatureEncoder } from '../files';
-import { allocateDocumentFile } from './files';
+import { createFileDirectory, toLocalFile } from './files';
 
 interface RenderRequest {
   drawing: SignatureDrawing;
@@ -20,9 +20,9 @@ export const signatureEncoder: SignatureEncoder = {
     useRenderQueue.setState((queue) => queue.slice(1), true);
     if (!base64) throw new Error(`toDataURL returned no image: width=${drawing.width} height=${drawing.height}`);
 
-    const file = allocateDocumentFile('.png');
+    const file = createFileDirectory().createFile('signature.png', 'image/png');
     await file.write(base64, { encoding: 'base64' });
-    return { path: file.name, name: 'signature.png', mimeType: 'image/png', sizeBytes: file.size };
+    return toLocalFile(file);
   },
 };
 
