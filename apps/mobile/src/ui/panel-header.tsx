@@ -9,6 +9,8 @@ import { spacing } from './tokens';
 interface PanelHeaderProps {
   title: string;
   subtitle?: string | null;
+  /** Follows the subtitle, for example a badge. */
+  subtitleAccessory?: ReactNode;
   onBack?: () => void;
   onClose?: () => void;
   leading?: ReactNode;
@@ -20,6 +22,7 @@ interface PanelHeaderProps {
 export function PanelHeader({
   title,
   subtitle,
+  subtitleAccessory,
   onBack,
   onClose,
   leading,
@@ -34,11 +37,14 @@ export function PanelHeader({
         <Text role="heading" variant="heading" numberOfLines={3}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="textMuted" numberOfLines={3}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <View style={styles.subtitleLine}>
+          {subtitle ? (
+            <Text variant="secondary" color="textMuted" numberOfLines={3} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {subtitleAccessory}
+        </View>
       </View>
       {trailing}
       {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
@@ -55,5 +61,13 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
   },
+  subtitleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  subtitle: { flexShrink: 1 },
   texts: { flex: 1 },
 });

@@ -1,0 +1,1 @@
+export { DriversScreen as default } from '../../features/driver-directory/drivers-screen';

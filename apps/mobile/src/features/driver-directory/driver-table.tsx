@@ -1,0 +1,149 @@
+import type { Driver } from '@fleet/contract/drivers';
+import { getPerformance, sumTripTotals, type Performance } from '@fleet/domain/performance';
+import type { ReactElement, ReactNode } from 'react';
+import { getErrorMessage } from '../../api/error-messages';
+import type { Formatter } from '../../format/formatter';
+import { formatCount, joinDetails } from '../../format/text';
+import { useFormat } from '../../format/use-format';
+import { Avatar } from '../../ui/avatar';
+import { Banner } from '../../ui/banner';
+import { DataTable, TableSkeleton } from '../../ui/data-table';
+import { RowContent } from '../../ui/list-row';
+import { ScreenToolbar } from '../../ui/screen';
+import { Column } from '../../ui/stack';
+import type { TableColumn } from '../../ui/table-columns';
+import { Text } from '../../ui/text';
+import { DRIVER_STATUS_ORDER, DRIVER_STATUS_TONES } from '../drivers/driver-labels';
+import { DriverStatusBadge } from '../drivers/driver-status-badge';
+import {
+  AVERAGE_DELIVERY_COLUMN,
+  createMoneyColumn,
+  FAILED_COLUMN,
+  ON_TIME_COLUMN,
+  TRIPS_COLUMN,
+} from '../reports/performance-columns';
+import { NO_VALUE } from '../reports/report-format';
+import { useDriverReportQuery, useRecentDateRange } from '../reports/report-hooks';
+
+interface DriverRow extends Performance {
+  driver: Driver;
+}
+
+const NO_TRIPS_PERFORMANCE = getPerformance(sumTripTotals([]));
+
+function DriverIdentity({
+  driver,
+  detail,
+  trailing,
+}: {
+  driver: Driver;
+  detail?: string | false;
+  trailing?: ReactNode;
+}): ReactElement {
+  return (
+    <RowContent
+      leading={<Avatar name={driver.name} tone={DRIVER_STATUS_TONES[driver.status]} />}
+      title={driver.name}
+      titleColor={driver.active ? 'text' : 'textMuted'}
+      subtitle={joinDetails(driver.vehiclePlate ?? 'No vehicle', detail)}
+      trailing={trailing}
+    />
+  );
+}
+
+function getStatusRank({ driver }: DriverRow): number {
+  if (!driver.active) return DRIVER_STATUS_ORDER.length + 1;
+  return driver.isInvitationPending ? DRIVER_STATUS_ORDER.length : DRIVER_STATUS_ORDER.indexOf(driver.status);
+}
+
+/** Without a report, the figures show a dash: 0 would be a wrong value. */
+function createColumns(format: Formatter, hasReport: boolean): TableColumn<DriverRow>[] {
+  const figureColumns: TableColumn<DriverRow>[] = [
+    TRIPS_COLUMN,
+    ON_TIME_COLUMN,
+    AVERAGE_DELIVERY_COLUMN,
+    FAILED_COLUMN,
+    createMoneyColumn('Earnings', (row) => row.earningsMinor, format),
+  ];
+  return [
+    {
+      id: 'name',
+      header: 'Driver',
+      renderCell: ({ driver }) => <DriverIdentity driver={driver} />,
+      getSortValue: ({ driver }) => driver.name,
+    },
+    {
+      id: 'status',
+      header: 'Status',
+      width: 92,
+      renderCell: ({ driver }) => <DriverStatusBadge driver={driver} />,
+      getSortValue: getStatusRank,
+    },
+    ...figureColumns.map((column) => (hasReport ? column : { ...column, renderCell: () => NO_VALUE })),
+  ];
+}
+
+interface DriverTableProps {
+  drivers: Driver[];
+  dayCount: number;
+  selectedDriverId: string | undefined;
+  onSelect: (driverId: string) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function DriverTable({
+  drivers,
+  dayCount,
+  selectedDriverId,
+  onSelect,
+  onRefresh,
+}: DriverTableProps): ReactElement {
+  const format = useFormat();
+  const reportQuery = useDriverReportQuery(useRecentDateRange(dayCount));
+  const hasReport = reportQuery.data !== undefined;
+  const performanceByDriverId = new Map(reportQuery.data?.items.map((item) => [item.driverId, item]));
+  const rows = drivers.map((driver): DriverRow => ({
+    ...(performanceByDriverId.get(driver.id) ?? NO_TRIPS_PERFORMANCE),
+    driver,
+  }));
+
+  function renderCompactRow({ driver, tripCount, earningsMinor }: DriverRow): ReactElement {
+    const trailing = (
+      <Column align="flex-end" gap="xs">
+        <DriverStatusBadge driver={driver} />
+        <Text variant="secondary" weight="medium" isTabular>
+          {hasReport ? format.formatMoney(earningsMinor) : NO_VALUE}
+        </Text>
+      </Column>
+    );
+    return <DriverIdentity driver={driver} detail={hasReport && formatCount(tripCount, 'trip')} trailing={trailing} />;
+  }
+
+  if (reportQuery.isPending) return <TableSkeleton />;
+  return (
+    <>
+      {reportQuery.isLoadingError && (
+        <ScreenToolbar>
+          <Banner
+            tone="warning"
+            title="Couldn't load trips and earnings"
+            message={getErrorMessage(reportQuery.error)}
+            action={{ label: 'Retry', onPress: () => void reportQuery.refetch() }}
+            style={{ flex: 1 }}
+          />
+        </ScreenToolbar>
+      )}
+      <DataTable
+        title={formatCount(rows.length, 'driver')}
+        rows={rows}
+        columns={createColumns(format, hasReport)}
+        getRowId={(row) => row.driver.id}
+        renderCompactRow={renderCompactRow}
+        initialSort={{ columnId: TRIPS_COLUMN.id, isDescending: true }}
+        selectedRowId={selectedDriverId}
+        onRowPress={(row) => onSelect(row.driver.id)}
+        onRefresh={() => Promise.all([onRefresh(), reportQuery.refetch()])}
+      />
+    </>
+  );
+}

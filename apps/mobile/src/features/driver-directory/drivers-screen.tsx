@@ -1,0 +1,125 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/error-messages';
+import { matchesSearch } from '../../format/text';
+import { useIsOnline } from '../../realtime/use-is-online';
+import { useAccount } from '../../session/session-hooks';
+import { Button, type ButtonProps } from '../../ui/button';
+import { TableSkeleton } from '../../ui/data-table';
+import { DetailLayout } from '../../ui/detail-layout';
+import { EmptyState, ErrorState, NoResultsState } from '../../ui/empty-state';
+import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { SearchField } from '../../ui/text-field';
+import { useDriver, useDriversQuery } from '../drivers/driver-hooks';
+import { InviteSheet } from '../invitations/invite-sheet';
+import { DAY_COUNT_BY_PERIOD, PERIOD_OPTIONS, type RecentPeriod } from '../reports/periods';
+import { DriverProfile } from './driver-profile';
+import { DriverTable } from './driver-table';
+
+function selectDriver(id: string | undefined): void {
+  router.setParams({ id });
+}
+
+export function DriversScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const isAdmin = useAccount().user.role === 'admin';
+  const isOnline = useIsOnline();
+  const driversQuery = useDriversQuery();
+  const selectedDriver = useDriver(id);
+  const [period, setPeriod] = useState<RecentPeriod>('week');
+  const [query, setQuery] = useState('');
+  const [isInviting, setIsInviting] = useState(false);
+  const deferredQuery = useDeferredValue(query);
+
+  const isFleetEmpty = driversQuery.data?.length === 0;
+  const inviteButton: ButtonProps = {
+    label: 'Invite a driver',
+    icon: UserPlus,
+    isDisabled: !isOnline,
+    onPress: () => setIsInviting(true),
+  };
+
+  function renderContent(): ReactElement {
+    if (driversQuery.isPending) return <TableSkeleton />;
+    if (driversQuery.isLoadingError) {
+      return (
+        <ErrorState
+          title="Couldn't load the drivers"
+          message={getErrorMessage(driversQuery.error)}
+          onRetry={driversQuery.refetch}
+        />
+      );
+    }
+    if (isFleetEmpty) return <NoDriversState inviteButton={isAdmin ? inviteButton : undefined} />;
+
+    const drivers = driversQuery.data.filter(({ name, email, phone, vehiclePlate }) =>
+      matchesSearch(deferredQuery, [name, email, phone, vehiclePlate]),
+    );
+    if (drivers.length === 0) {
+      return <NoResultsState message="Search by name, plate, phone or e-mail." onClear={() => setQuery('')} />;
+    }
+    return (
+      <DriverTable
+        drivers={drivers}
+        dayCount={DAY_COUNT_BY_PERIOD[period]}
+        selectedDriverId={id}
+        onSelect={selectDriver}
+        onRefresh={driversQuery.refetch}
+      />
+    );
+  }
+
+  const profile = selectedDriver && (
+    <DriverProfile
+      key={selectedDriver.id}
+      driver={selectedDriver}
+      period={period}
+      onPeriodChange={setPeriod}
+      onClose={() => selectDriver(undefined)}
+    />
+  );
+
+  return (
+    <DetailLayout detail={profile} onCloseDetail={() => selectDriver(undefined)}>
+      <ScreenHeader title="Drivers" actions={isAdmin && !isFleetEmpty && <Button {...inviteButton} />} />
+      {!isFleetEmpty && (
+        <ScreenToolbar>
+          <SearchField label="Search drivers" value={query} onChangeText={setQuery} style={styles.search} />
+          <SegmentedControl
+            label="Period"
+            options={PERIOD_OPTIONS}
+            value={period}
+            onChange={setPeriod}
+            style={styles.period}
+          />
+        </ScreenToolbar>
+      )}
+      {renderContent()}
+      {isInviting && <InviteSheet invitee="driver" onClose={() => setIsInviting(false)} />}
+    </DetailLayout>
+  );
+}
+
+function NoDriversState({ inviteButton }: { inviteButton: ButtonProps | undefined }): ReactElement {
+  if (!inviteButton)
+    return <EmptyState icon={Users} title="No drivers yet" message="Ask an admin to invite your drivers." />;
+  return (
+    <EmptyState
+      icon={Users}
+      tone="info"
+      title="Invite your first driver"
+      message="They get a code by e-mail, sign in on their phone, and appear on your map when their shift starts."
+      action={inviteButton}
+    />
+  );
+}
+
+// Side by side, the search field takes the free width. On separate lines, each fills its line.
+const styles = StyleSheet.create({
+  search: { flexGrow: 100, flexBasis: 260 },
+  period: { flexGrow: 1, flexShrink: 1 },
+});
