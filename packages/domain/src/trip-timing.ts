@@ -4,7 +4,7 @@ import { hasGoodsOnBoard, type TripState } from './trip-state.ts';
 import { getNextStopKind, getStopCoordinates, type TripStops } from './trip-stops.ts';
 
 /** A trip without a known driver position is at risk this long before its pickup deadline. */
-export const RISK_MARGIN_MS = 15 * MINUTE_MS;
+const RISK_MARGIN_MS = 15 * MINUTE_MS;
 
 export interface TimedTrip extends TripStops {
   state: TripState;

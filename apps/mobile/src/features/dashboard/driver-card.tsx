@@ -11,19 +11,17 @@ import { StyleSheet } from 'react-native';
 import { formatAge } from '../../format/durations';
 import { useFormat } from '../../format/use-format';
 import { useDriverPosition } from '../../realtime/position-hooks';
-import { useIsOnline } from '../../realtime/use-is-online';
 import { useNow } from '../../session/use-now';
 import { Avatar } from '../../ui/avatar';
-import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { RowContent } from '../../ui/list-row';
 import { Row } from '../../ui/stack';
 import { StatGroup, type Stat } from '../../ui/stat-group';
 import { spacing } from '../../ui/tokens';
-import { useClearIssueMutation } from '../drivers/driver-hooks';
 import { DRIVER_STATUS_TONES, formatVehicle } from '../drivers/driver-labels';
 import { DriverStatusBadge } from '../drivers/driver-status-badge';
+import { IssueBanner } from '../drivers/issue-banner';
 import { useCallPhone } from '../drivers/use-call-phone';
 import { NO_VALUE } from '../reports/report-format';
 import { formatArrival, getLiveTiming, PUNCTUALITY_COLORS } from './trip-urgency';
@@ -60,24 +58,6 @@ function LiveStats({ driver, trip }: Omit<DriverCardProps, 'onClose'>): ReactEle
       : { label: 'Battery', value: battery === null ? NO_VALUE : `${battery}%` },
   ];
   return <StatGroup stats={stats} />;
-}
-
-function IssueBanner({ driverId, reason }: { driverId: string; reason: string }): ReactElement {
-  const isOnline = useIsOnline();
-  const clearIssue = useClearIssueMutation();
-  return (
-    <Banner
-      tone="danger"
-      title={reason}
-      action={{
-        label: 'Clear',
-        accessibilityLabel: 'Clear issue',
-        isDisabled: !isOnline,
-        isLoading: clearIssue.isPending,
-        onPress: () => clearIssue.mutate(driverId),
-      }}
-    />
-  );
 }
 
 export function DriverCard({ driver, trip, onClose }: DriverCardProps): ReactElement {

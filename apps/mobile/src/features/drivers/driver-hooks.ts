@@ -56,15 +56,23 @@ export function useDriver(driverId: string | null | undefined): Driver | undefin
 
 function useDriverMutation<Input>(
   mutationFn: (input: Input) => Promise<Driver>,
+  { isErrorHandled = false } = {},
 ): UseMutationResult<Driver, Error, Input> {
   const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: (driver) => cacheDrivers(queryClient, [driver.id], [driver]) });
+  return useMutation({
+    mutationFn,
+    onSuccess: (driver) => cacheDrivers(queryClient, [driver.id], [driver]),
+    meta: { isErrorHandled },
+  });
 }
 
+/** The caller shows the error. */
 export function useFlagIssueMutation(): UseMutationResult<Driver, Error, { driverId: string; reason: string }> {
   const api = useApi();
-  return useDriverMutation(({ driverId, reason }) =>
-    unwrap(api.POST('/drivers/{id}/issue', { params: { path: { id: driverId } }, body: { reason } })),
+  return useDriverMutation(
+    ({ driverId, reason }) =>
+      unwrap(api.POST('/drivers/{id}/issue', { params: { path: { id: driverId } }, body: { reason } })),
+    { isErrorHandled: true },
   );
 }
 

@@ -1,0 +1,1 @@
+export { DispatchAllPanel as default } from '../../../features/dispatch-all/dispatch-all-panel';

@@ -1,0 +1,72 @@
+import type { PlannedAssignment } from '@fleet/contract/dispatch-plans';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../api/error-messages';
+import { formatCount } from '../../format/text';
+import { usePlatform } from '../../platform/platform-context';
+import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { PanelHeader } from '../../ui/panel-header';
+import { ListSkeleton } from '../../ui/skeleton';
+import { Column } from '../../ui/stack';
+import { showSuccessToast } from '../../ui/toast';
+import { closePanel } from '../map/close-panel';
+import { BatchFailures } from './batch-failures';
+import { useDispatchBatchMutation, useDispatchPlanQuery } from './dispatch-plan-hooks';
+import { PlanReview } from './plan-review';
+
+function EmptyPlan({ waitingCount, onRetry }: { waitingCount: number; onRetry: () => void }): ReactElement {
+  const action = { label: 'Check again', icon: RotateCw, variant: 'secondary', onPress: onRetry } as const;
+  if (waitingCount === 0) {
+    const message = 'No unassigned trip has a pickup window that opens within the hour.';
+    return <EmptyState icon={CalendarClock} title="Nothing to dispatch yet" message={message} action={action} />;
+  }
+  const message = `${formatCount(waitingCount, 'trip is', 'trips are')} waiting for a driver to become free.`;
+  return <EmptyState icon={UserX} title="No driver is available" message={message} action={action} />;
+}
+
+function PlanContent(): ReactElement {
+  const { haptics } = usePlatform();
+  const planQuery = useDispatchPlanQuery();
+  const dispatchBatch = useDispatchBatchMutation();
+
+  function planAgain(): void {
+    dispatchBatch.reset();
+    void planQuery.refetch();
+  }
+
+  function confirmPlan(pairs: PlannedAssignment[]): void {
+    dispatchBatch.mutate(pairs, {
+      onSuccess: ({ dispatchedTripIds, failures }) => {
+        haptics.play(failures.length === 0 ? 'success' : 'warning');
+        if (failures.length > 0) return;
+        showSuccessToast(`${formatCount(dispatchedTripIds.length, 'trip')} dispatched`);
+        closePanel();
+      },
+    });
+  }
+
+  if (planQuery.isPending || planQuery.isFetching) return <ListSkeleton />;
+  if (planQuery.isError) {
+    return <ErrorState title="Couldn't make a plan" message={getErrorMessage(planQuery.error)} onRetry={planAgain} />;
+  }
+
+  const plan = planQuery.data;
+  if (plan.assignments.length === 0)
+    return <EmptyPlan waitingCount={plan.unassignedTripIds.length} onRetry={planAgain} />;
+  if (dispatchBatch.isSuccess && dispatchBatch.data.failures.length > 0) {
+    return <BatchFailures assignments={plan.assignments} result={dispatchBatch.data} onPlanAgain={planAgain} />;
+  }
+  const isDispatching = dispatchBatch.isPending || dispatchBatch.isSuccess;
+  return <PlanReview plan={plan} isDispatching={isDispatching} onConfirm={confirmPlan} />;
+}
+
+export function DispatchAllPanel(): ReactElement {
+  return (
+    <Column flex={1}>
+      <PanelHeader title="Dispatch all" subtitle="Pickups that open within the hour" onBack={closePanel} />
+      <PlanContent />
+    </Column>
+  );
+}
