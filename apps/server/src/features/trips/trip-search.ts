@@ -1,17 +1,13 @@
 import type { Trip } from '@fleet/contract/trips';
-import { normalizeText } from '../gazetteer/address-words.ts';
+import { normalizeText, splitQueryWords } from '../gazetteer/address-words.ts';
 
-const TRIGRAM_LENGTH = 3;
-
+/** Includes the reference without its leading zeros, so that `398` finds `T-000398`. */
 export function buildSearchText(trip: Pick<Trip, 'ref' | 'customerName' | 'pickupAddress' | 'dropoffAddress'>): string {
-  return ` ${normalizeText([trip.ref, trip.customerName, trip.pickupAddress, trip.dropoffAddress].join(' '))}`;
+  const shortRef = trip.ref.replace(/^T-0*/, '');
+  return ` ${normalizeText([trip.ref, shortRef, trip.customerName, trip.pickupAddress, trip.dropoffAddress].join(' '))}`;
 }
 
-/**
- * One LIKE pattern per word. Normalised words contain no wildcard. A word shorter than a trigram matches only the
- * start of a word, because the index cannot find it anywhere else.
- */
+/** One LIKE pattern per word, which matches the start of a stored word. Normalised words contain no wildcard. */
 export function buildSearchPatterns(search: string): string[] {
-  const words = normalizeText(search).split(' ').filter(Boolean);
-  return words.map((word) => (word.length < TRIGRAM_LENGTH ? `% ${word}%` : `%${word}%`));
+  return splitQueryWords(search).map((word) => `% ${word}%`);
 }

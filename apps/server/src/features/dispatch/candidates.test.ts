@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { KNOWN_ADDRESSES } from '@fleet/dev/fakes/fake-geocoder';
+import { createAvailableDriver, createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
+import { startTestServer, TEST_START_TIME } from '@fleet/dev/testing/test-server';
+import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
+import { MINUTE_MS } from '@fleet/domain/time';
+import { expect, it } from 'vitest';
+
+const testServer = await startTestServer();
+const { sendRequest, clock, database } = testServer;
+
+async function getCandidates(admin, trip) {
+  return (await sendRequest(admin, 'GET', `/trips/${trip.id}/candidates`)).body;
+}
+
+async function insertCurrentDocument({ orgId, userId }, type, expiresOn) {
+  const approval = { approvedAt: TEST_START_TIME, isCurrent: true, createdBy: userId, createdAt: TEST_START_TIME };
+  const document = { orgId, driverId: userId, type, number: 'A1', expiresOn, fileKeys: [], ...approval };
+  await database.insertInto('documents').values(document).execute();
+}
+
+it('ranks by distance and estimates the arrival at 30 km/h', async () => {
+  const admin = await createAdmin(testServer);
+  const farDriver = await createAvailableDriver(testServer, admin.orgId, { position: KNOWN_ADDRESSES.farDriver });
+  const nearDriver = await createAvailableDriver(testServer, admin.orgId);
+
+  const { eligible } = await getCandidates(admin, await createTrip(testServer, admin));
+
+  expect(eligible).toMatchObject([
+    { driverId: nearDriver.userId, distanceKm: 2.004, etaMinutes: expect.closeTo(4.008) },
+    { driverId: farDriver.userId, distanceKm: 7.994 },
+  ]);
+});
+
+it("breaks a tie with today's trip count", async () => {
+  const { admin, driver, trip } = await createFleetWithTrip(testServer);
+  const restedDriver = await createAvailableDriver(testServer, admin.orgId);
+  await createTrip(testServer, admin, { driver, state: 'delivered' });
+  await createTrip(testServer, admin, {
+    driver: restedDriver,
+    state: 'delivered',
+    deliveredAt: '2027-01-11T02:59:00Z',
+  });
+
+  expect((await getCandidates(admin, trip)).eligible).toMatchObject([
+    { driverId: restedDriver.userId, tripCountToday: 0 },
+    { driverId: driver.userId, tripCountToday: 1 },
+  ]);
+});
+
+it('lists the nearest 50 of a larger fleet', async () => {
+  const { admin, driver, trip } = await createFleetWithTrip(testServer);
+  const farOptions = { position: KNOWN_ADDRESSES.farDriver };
+  await Promise.all(Array.from({ length: 55 }, () => createAvailableDriver(testServer, admin.orgId, farOptions)));
+
+  const { eligible } = await getCandidates(admin, trip);
+
+  expect(eligible).toHaveLength(50);
+  expect(eligible[0].driverId).toBe(driver.userId);
+});
+
+it('ranks a driver who declined the trip last', async () => {
+  const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'assigned' });
+  await createAvailableDriver(testServer, admin.orgId, { position: KNOWN_ADDRESSES.farDriver });
+  await sendRequest(driver, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type: 'declined' });
+
+  expect((await getCandidates(admin, trip)).eligible).toMatchObject([
+    { previousOfferOutcome: null },
+    { driverId: driver.userId, previousOfferOutcome: 'declined' },
+  ]);
+});
+
+it.each([
+  ['assigned', 'offer_pending'],
+  ['picked_up', 'on_trip'],
+])('lists the driver of a trip in state %s as %s', async (state, reason) => {
+  const { admin } = await createFleetWithTrip(testServer, { state });
+
+  expect(await getCandidates(admin, await createTrip(testServer, admin))).toMatchObject({
+    eligible: [],
+    ineligible: [{ reason }],
+  });
+});
+
+it('lists a driver with an open issue as ineligible', async () => {
+  const admin = await createAdmin(testServer);
+  await createAvailableDriver(testServer, admin.orgId, { issueReason: 'Flat tyre' });
+
+  expect((await getCandidates(admin, await createTrip(testServer, admin))).ineligible).toMatchObject([
+    { reason: 'issue' },
+  ]);
+});
+
+it('lists a driver whose fix is 5 minutes old as ineligible', async () => {
+  const { admin, trip } = await createFleetWithTrip(testServer);
+  await clock.advance(5 * MINUTE_MS);
+
+  expect((await getCandidates(admin, trip)).ineligible).toMatchObject([{ reason: 'stale_location' }]);
+});
+
+it('lists a driver with an expired license even off shift', async () => {
+  const admin = await createAdmin(testServer);
+  await insertCurrentDocument(await createDriver(testServer, admin.orgId), 'driver_license', '2027-01-10');
+
+  const { ineligible } = await getCandidates(admin, await createTrip(testServer, admin));
+
+  expect(ineligible).toMatchObject([{ reason: 'license_expired', licenseExpiresOn: '2027-01-10' }]);
+});
+
+it('accepts a license on its last day', async () => {
+  const { admin, driver, trip } = await createFleetWithTrip(testServer);
+  await insertCurrentDocument(driver, 'driver_license', '2027-01-11');
+
+  expect((await getCandidates(admin, trip)).eligible).toMatchObject([{ warnings: [] }]);
+});
+
+it('warns of a missing license and expired insurance', async () => {
+  const { admin, driver, trip } = await createFleetWithTrip(testServer);
+  await insertCurrentDocument(driver, 'insurance', '2027-01-10');
+
+  expect((await getCandidates(admin, trip)).eligible).toMatchObject([
+    { warnings: ['license_missing', 'insurance_expired'] },
+  ]);
+});
+
+it("omits off-shift drivers and other organisations' drivers", async () => {
+  await createFleetWithTrip(testServer);
+  const admin = await createAdmin(testServer);
+  await createAvailableDriver(testServer, admin.orgId, { isOnShift: false });
+
+  expect(await getCandidates(admin, await createTrip(testServer, admin))).toEqual({ eligible: [], ineligible: [] });
+});
+
+it("is a 404 for another organisation's trip", async () => {
+  const { trip } = await createFleetWithTrip(testServer);
+
+  expect(await getCandidates(await createAdmin(testServer), trip)).toMatchObject({ errorCode: 'not_found' });
+});
