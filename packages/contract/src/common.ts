@@ -3,16 +3,24 @@ import { z } from 'zod';
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-// PostgreSQL rejects year 0000, which ISO 8601 allows.
-const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
+// ISO 8601 allows years and offsets that PostgreSQL rejects.
+const EARLIEST_SUPPORTED_MS = Date.UTC(1900, 0, 1);
+const LATEST_SUPPORTED_MS = Date.UTC(3000, 0, 1) - 1;
+const SUPPORTED_OFFSET_PATTERN = /(Z|[+-](0\d|1[0-4]):\d\d)$/;
+const MAX_TIMESTAMP_LENGTH = '2027-01-11T10:00:00.000000000+00:00'.length;
 const UNSUPPORTED_YEAR_MESSAGE = 'Enter a year from 1900 to 2999';
+
+function isInSupportedYear(isoText: string): boolean {
+  const epochMs = Date.parse(isoText);
+  return epochMs >= EARLIEST_SUPPORTED_MS && epochMs <= LATEST_SUPPORTED_MS;
+}
 
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine((value) => SUPPORTED_YEAR_PATTERN.test(value), UNSUPPORTED_YEAR_MESSAGE);
-export const localDateSchema = z.iso
-  .date('Choose a date')
-  .refine((value) => SUPPORTED_YEAR_PATTERN.test(value), UNSUPPORTED_YEAR_MESSAGE);
+  .refine((value) => value.length <= MAX_TIMESTAMP_LENGTH, 'Use at most 9 fractional digits')
+  .refine((value) => SUPPORTED_OFFSET_PATTERN.test(value), 'Use a UTC offset of less than 15 hours')
+  .refine(isInSupportedYear, UNSUPPORTED_YEAR_MESSAGE);
+export const localDateSchema = z.iso.date('Choose a date').refine(isInSupportedYear, UNSUPPORTED_YEAR_MESSAGE);
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
