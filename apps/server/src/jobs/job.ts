@@ -44,7 +44,8 @@ export async function startWorkers(dependencies: Dependencies, jobs: Job[]): Pro
   const { jobQueue, logger } = dependencies;
   for (const job of jobs) {
     // A delayed job sends no notification when it becomes due, so workers also poll.
-    const options = { notifyPollingIntervalSeconds: 2, localConcurrency: job.cron ? 1 : WORKER_CONCURRENCY };
+    const localConcurrency = job.cron ? 1 : WORKER_CONCURRENCY;
+    const options = { notifyPollingIntervalSeconds: 2, burstWhenBatchFull: true, localConcurrency };
     await jobQueue.work(job.queueName, options, async (batch) => {
       try {
         for (const { data } of batch) await job.run(dependencies, data);
