@@ -34,13 +34,13 @@ export interface Formatter {
 
 const DAY_NAME_BY_OFFSET: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-const UNITS = {
+export const DISTANCE_UNITS = {
   km: { lengthM: 1000, speedSymbol: 'km/h', minorUnit: { symbol: 'm', lengthM: 1 } },
   mi: { lengthM: 1609.344, speedSymbol: 'mph', minorUnit: { symbol: 'ft', lengthM: 0.3048 } },
 } as const;
 
 function formatDistance(distanceM: number, distanceUnit: DistanceUnit): string {
-  const { lengthM, minorUnit } = UNITS[distanceUnit];
+  const { lengthM, minorUnit } = DISTANCE_UNITS[distanceUnit];
   const minorUnitCount = Math.round(distanceM / minorUnit.lengthM);
   if (minorUnitCount < 1000) return `${minorUnitCount} ${minorUnit.symbol}`;
 
@@ -49,7 +49,7 @@ function formatDistance(distanceM: number, distanceUnit: DistanceUnit): string {
 }
 
 function formatSpeed(speedKmh: number, distanceUnit: DistanceUnit): string {
-  const { lengthM, speedSymbol } = UNITS[distanceUnit];
+  const { lengthM, speedSymbol } = DISTANCE_UNITS[distanceUnit];
   return `${Math.round((speedKmh * 1000) / lengthM)} ${speedSymbol}`;
 }
 
