@@ -34,7 +34,7 @@ function estimateArrival(trip: TimedTrip, driverPosition: Coordinates | null, no
 }
 
 /** The goods cannot leave the pickup before the window opens. */
-function estimateDelivery(trip: TimedTrip, nextStopArrivalAt: Instant): Instant {
+export function estimateDelivery(trip: TimedTrip, nextStopArrivalAt: Instant): Instant {
   if (hasGoodsOnBoard(trip.state)) return nextStopArrivalAt;
   const departureAt = new Date(Math.max(toEpochMs(nextStopArrivalAt), toEpochMs(trip.windowStart)));
   return addTravelTime(departureAt, getStopCoordinates(trip, 'pickup'), getStopCoordinates(trip, 'dropoff'));

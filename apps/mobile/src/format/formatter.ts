@@ -1,4 +1,4 @@
-import type { DistanceUnit, Organisation } from '@fleet/contract/organisations';
+import type { Organisation } from '@fleet/contract/organisations';
 import {
   countDaysBetween,
   formatInstant,
@@ -7,9 +7,9 @@ import {
   type DateRange,
   type LocalDate,
 } from '@fleet/domain/calendar';
+import { formatDistance, formatSpeed } from '@fleet/domain/distance-format';
 import { formatMoney } from '@fleet/domain/money';
 import type { Instant } from '@fleet/domain/time';
-import { formatNumber } from './text';
 
 /** Formats values in the organisation's time zone, currency and distance unit. */
 export interface Formatter {
@@ -33,25 +33,6 @@ export interface Formatter {
 }
 
 const DAY_NAME_BY_OFFSET: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-
-export const DISTANCE_UNITS = {
-  km: { lengthM: 1000, speedSymbol: 'km/h', minorUnit: { symbol: 'm', lengthM: 1 } },
-  mi: { lengthM: 1609.344, speedSymbol: 'mph', minorUnit: { symbol: 'ft', lengthM: 0.3048 } },
-} as const;
-
-function formatDistance(distanceM: number, distanceUnit: DistanceUnit): string {
-  const { lengthM, minorUnit } = DISTANCE_UNITS[distanceUnit];
-  const minorUnitCount = Math.round(distanceM / minorUnit.lengthM);
-  if (minorUnitCount < 1000) return `${minorUnitCount} ${minorUnit.symbol}`;
-
-  const unitCount = distanceM / lengthM;
-  return `${unitCount < 100 ? unitCount.toFixed(1) : formatNumber(Math.round(unitCount))} ${distanceUnit}`;
-}
-
-function formatSpeed(speedKmh: number, distanceUnit: DistanceUnit): string {
-  const { lengthM, speedSymbol } = DISTANCE_UNITS[distanceUnit];
-  return `${Math.round((speedKmh * 1000) / lengthM)} ${speedSymbol}`;
-}
 
 export function createFormatter(
   { timeZone, currency, distanceUnit }: Pick<Organisation, 'timeZone' | 'currency' | 'distanceUnit'>,

@@ -1,7 +1,7 @@
 import type { paths } from '@fleet/contract/api-paths';
 import type { TripPath } from '@fleet/contract/pings';
 import type { CreateTripInput, Trip, TripDetail, TripEventInput, TripFields } from '@fleet/contract/trips';
-import { SECOND_MS } from '@fleet/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@fleet/domain/time';
 import {
   keepPreviousData,
   skipToken,
@@ -26,6 +26,8 @@ import {
 } from './trip-cache';
 
 const LIVE_PATH_REFETCH_INTERVAL_MS = 10 * SECOND_MS;
+/** The signed links of a trip's proofs expire after 15 minutes. */
+const DETAIL_REFETCH_INTERVAL_MS = 10 * MINUTE_MS;
 
 export type TripListFilters = Omit<NonNullable<paths['/trips']['get']['parameters']['query']>, 'cursor'>;
 
@@ -37,6 +39,7 @@ export function useTripQuery(tripId: string | null | undefined): UseQueryResult<
   return useQuery({
     queryKey: getTripQueryKey(tripId),
     queryFn: tripId ? () => unwrap(api.GET('/trips/{id}', { params: { path: { id: tripId } } })) : skipToken,
+    refetchInterval: DETAIL_REFETCH_INTERVAL_MS,
   });
 }
 
@@ -83,9 +86,12 @@ export function useCurrentTripsQuery(): UseQueryResult<Trip[]> {
   });
 }
 
-function useTripMutation<Input>(mutationFn: (input: Input) => Promise<TripDetail>): TripMutation<Input> {
+export function useTripMutation<Input>(
+  mutationFn: (input: Input) => Promise<TripDetail>,
+  { isErrorHandled = false } = {},
+): TripMutation<Input> {
   const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: (trip) => cacheTrip(queryClient, trip) });
+  return useMutation({ mutationFn, onSuccess: (trip) => cacheTrip(queryClient, trip), meta: { isErrorHandled } });
 }
 
 export function useCreateTripMutation(): TripMutation<CreateTripInput> {
@@ -100,12 +106,16 @@ export function useUpdateTripMutation(): TripMutation<{ tripId: string; fields: 
   );
 }
 
-/** Cancels a trip or flags an issue on it. */
+/** Cancels a trip or flags an issue on it. The caller shows the error. */
 export function useTripEventMutation(): TripMutation<{ tripId: string } & Pick<TripEventInput, 'type' | 'note'>> {
   const api = useApi();
   const { createId } = usePlatform();
-  return useTripMutation(({ tripId, type, note }) =>
-    unwrap(api.POST('/trips/{id}/events', { params: { path: { id: tripId } }, body: { id: createId(), type, note } })),
+  return useTripMutation(
+    ({ tripId, type, note }) =>
+      unwrap(
+        api.POST('/trips/{id}/events', { params: { path: { id: tripId } }, body: { id: createId(), type, note } }),
+      ),
+    { isErrorHandled: true },
   );
 }
 
