@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { createTextSchema } from './common.ts';
 
+export const MAX_ADDRESS_LENGTH = 200;
+
 /** An empty `query` lists the organisation's most used addresses. */
-export const geocodeQuerySchema = z.object({ query: createTextSchema(200) });
+export const geocodeQuerySchema = z.object({ query: createTextSchema(MAX_ADDRESS_LENGTH) });
 
 export const geocodeResultSchema = z.object({
   label: z.string(),

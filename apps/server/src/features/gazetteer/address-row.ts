@@ -3,6 +3,8 @@ import { parseCoordinate } from '../geocoding/coordinates.ts';
 import type { AddressRecord } from './address-file.ts';
 
 const MAX_FIELD_LENGTH = 150;
+// A spreadsheet can write the house number 1360 as "1,360" or "1360.0".
+const SPREADSHEET_NUMBER_PATTERN = /^(\d+)(?:[.,](\d{3}))?(?:[.,]0)?$/;
 
 export interface AddressRow extends Coordinates {
   street: string;
@@ -26,7 +28,7 @@ export function parseAddressRow(record: AddressRecord): AddressRow | undefined {
   const lng = parseCoordinate(getText(record, 'lon'), 'lng');
   const texts = {
     street: getText(record, 'street'),
-    houseNumber: getText(record, 'number'),
+    houseNumber: getText(record, 'number').replace(SPREADSHEET_NUMBER_PATTERN, '$1$2'),
     city: getText(record, 'city'),
     businessName: getText(record, 'name'),
   };

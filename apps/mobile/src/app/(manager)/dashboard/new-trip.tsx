@@ -1,0 +1,1 @@
+export { NewTripPanel as default } from '../../../features/trip-editor/new-trip-panel';

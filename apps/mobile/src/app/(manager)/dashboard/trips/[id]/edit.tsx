@@ -1,0 +1,1 @@
+export { EditTripPanel as default } from '../../../../../features/trip-editor/edit-trip-panel';

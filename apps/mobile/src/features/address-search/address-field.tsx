@@ -1,0 +1,114 @@
+import { MAX_ADDRESS_LENGTH, type GeocodeResult } from '@fleet/contract/geocoding';
+import type { StopKind } from '@fleet/domain/trip-stops';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useEffectEvent, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../ui/banner';
+import { Icon } from '../../ui/icon';
+import { TextField, type TextInputHandle } from '../../ui/text-field';
+import { sizes, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { STOP_ICONS, STOP_LABELS } from '../trips/trip-labels';
+import { useAddressSearch } from './address-hooks';
+import { AddressSuggestions } from './address-suggestions';
+import { chooseResult, findPin, type Stop } from './stop';
+import type { StopEditor } from './use-stop-editor';
+
+const APPROXIMATE_PIN_TITLES = {
+  street: 'The pin is only near this address',
+  locality: 'The pin is at the town centre',
+};
+
+interface AddressFieldProps {
+  ref?: Ref<TextInputHandle | null>;
+  kind: StopKind;
+  editor: StopEditor;
+  error?: string;
+  onChoose?: (result: GeocodeResult) => void;
+}
+
+function findOnlyExactResult(results: GeocodeResult[] = []): GeocodeResult | undefined {
+  const exactResults = results.filter((result) => result.isExact);
+  return exactResults.length === 1 ? exactResults[0] : undefined;
+}
+
+export function AddressField({ ref, kind, editor, error, onChoose }: AddressFieldProps): ReactElement {
+  const stop = editor.stops[kind];
+  const pin = findPin(stop);
+  const hasText = stop.address.trim() !== '';
+  const isSearching = editor.searchedKind === kind;
+  const search = useAddressSearch(stop.address, isSearching || (hasText && !pin));
+  const firstResult = hasText && search.isCurrent && isSearching ? search.query.data?.[0] : undefined;
+  const exactResult = !pin && search.isCurrent ? findOnlyExactResult(search.query.data) : undefined;
+
+  const pinAutomatically = useEffectEvent(({ lat, lng }: GeocodeResult) => {
+    const { address } = stop;
+    const automaticPin: Stop['pin'] = { coordinates: { lat, lng }, precision: 'address', address, isAutomatic: true };
+    editor.changeStop(kind, { address, pin: automaticPin });
+  });
+
+  useEffect(() => {
+    if (exactResult) pinAutomatically(exactResult);
+  }, [exactResult]);
+
+  function choose(result: GeocodeResult): void {
+    editor.changeStop(kind, chooseResult(stop.address, result));
+    editor.finish();
+    onChoose?.(result);
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        ref={ref}
+        label={STOP_LABELS[kind]}
+        placeholder="Search an address"
+        icon={STOP_ICONS[kind]}
+        value={stop.address}
+        error={error}
+        maxLength={MAX_ADDRESS_LENGTH}
+        autoCorrect={false}
+        autoComplete="off"
+        onFocus={() => editor.startSearch(kind)}
+        onChangeText={(address) => {
+          editor.changeStop(kind, { ...stop, address });
+          editor.startSearch(kind);
+        }}
+        {...(firstResult && (!pin || pin.isAutomatic) && { onSubmitEditing: () => choose(firstResult) })}
+        trailing={
+          pin?.precision === 'address' && (
+            <Touchable aria-label="Adjust pin" onPress={() => editor.startPlacing(kind)} style={styles.pinButton}>
+              <Icon icon={CircleCheck} color="success" />
+            </Touchable>
+          )
+        }
+      />
+      {isSearching && (
+        <AddressSuggestions
+          search={search}
+          hasText={hasText}
+          onChoose={choose}
+          onPlacePin={() => editor.startPlacing(kind)}
+        />
+      )}
+      {!isSearching && pin && pin.precision !== 'address' && (
+        <Banner
+          tone="warning"
+          title={APPROXIMATE_PIN_TITLES[pin.precision]}
+          action={{ label: 'Adjust pin', onPress: () => editor.startPlacing(kind) }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  pinButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -spacing.md,
+  },
+});

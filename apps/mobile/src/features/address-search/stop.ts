@@ -1,0 +1,51 @@
+import type { GeocodeResult } from '@fleet/contract/geocoding';
+import type { Coordinates } from '@fleet/domain/geo';
+import { matchesSearch } from '../../format/text';
+
+export interface StopPin {
+  coordinates: Coordinates;
+  precision: GeocodeResult['precision'];
+  /** The address text when the pin was set. */
+  address: string;
+  /** Set from an exact match of the typed text, without a choice by the user. */
+  isAutomatic?: boolean;
+}
+
+/** The value of an address field. Read the pin with `findPin`. */
+export interface Stop {
+  address: string;
+  pin: StopPin | null;
+}
+
+export const EMPTY_STOP: Stop = { address: '', pin: null };
+
+export function createStop(
+  address: string,
+  { lat, lng }: Coordinates,
+  precision: StopPin['precision'] = 'address',
+): Stop {
+  return { address, pin: { coordinates: { lat, lng }, precision, address } };
+}
+
+/** The pin, unless the text now names another address. Appending a detail such as ", floor 2" keeps it. */
+export function findPin({ address, pin }: Stop): StopPin | undefined {
+  if (!pin || !address.startsWith(pin.address)) return undefined;
+  const addedText = address.slice(pin.address.length);
+  if (pin.isAutomatic || pin.precision !== 'address') return addedText.trim() === '' ? pin : undefined;
+  return pin.address === '' || !/^\w/.test(addedText) ? pin : undefined;
+}
+
+/** An approximate result keeps the typed text, unless its label says all that the text does. */
+export function chooseResult(typedText: string, result: GeocodeResult): Stop {
+  const usesLabel = result.precision === 'address' || matchesSearch(typedText, [result.label]);
+  return createStop(usesLabel ? result.label : typedText.trim(), result, result.precision);
+}
+
+export function movePin(stop: Stop, coordinates: Coordinates): Stop {
+  return createStop(stop.address, coordinates);
+}
+
+export function findStopError(stop: Stop): string | undefined {
+  if (stop.address.trim() === '') return 'Enter an address';
+  return findPin(stop) ? undefined : 'Choose an address from the list, or place a pin';
+}

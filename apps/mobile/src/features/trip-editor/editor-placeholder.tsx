@@ -1,0 +1,43 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/error-messages';
+import { ErrorState } from '../../ui/empty-state';
+import { PanelHeader } from '../../ui/panel-header';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
+import { Column } from '../../ui/stack';
+import { radii, sizes, spacing } from '../../ui/tokens';
+import { closePanel } from '../map/close-panel';
+
+const SKELETON_LABEL_WIDTHS = [52, 64, 104, 72, 120, 40];
+
+/** The editor's header above content that replaces its form. */
+export function EditorPlaceholder({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Column flex={1}>
+      <PanelHeader title={title} onBack={closePanel} />
+      {children}
+    </Column>
+  );
+}
+
+export function LoadingEditor({ title, query }: { title: string; query: UseQueryResult }): ReactElement {
+  return (
+    <EditorPlaceholder title={title}>
+      {query.isError ? (
+        <ErrorState title="Couldn't load the trip" message={getErrorMessage(query.error)} onRetry={query.refetch} />
+      ) : (
+        <SkeletonGroup style={styles.skeleton}>
+          {SKELETON_LABEL_WIDTHS.map((width) => (
+            <Column key={width} gap="sm">
+              <Skeleton width={width} />
+              <Skeleton height={sizes.input} radius={radii.control} />
+            </Column>
+          ))}
+        </SkeletonGroup>
+      )}
+    </EditorPlaceholder>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.lg, paddingHorizontal: spacing.xl } });

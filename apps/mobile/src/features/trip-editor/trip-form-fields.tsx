@@ -1,0 +1,150 @@
+import type { GeocodeResult } from '@fleet/contract/geocoding';
+import { PROOF_REQUIREMENTS } from '@fleet/domain/proof';
+import { useStore } from '@tanstack/react-form';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useFormat } from '../../format/use-format';
+import { useAccount } from '../../session/session-hooks';
+import { findFieldError } from '../../ui/form';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import type { TextInputHandle } from '../../ui/text-field';
+import { AddressField } from '../address-search/address-field';
+import { PROOF_REQUIREMENT_LABELS } from '../trips/trip-labels';
+import { DeliverByField } from './deliver-by-field';
+import { PickupWindowField } from './pickup-window-field';
+import type { TripForm } from './use-trip-form';
+
+export const PROOF_OPTIONS = PROOF_REQUIREMENTS.map((value) => ({ value, label: PROOF_REQUIREMENT_LABELS[value] }));
+
+function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row gap="md" align="flex-start">
+      {children}
+    </Row>
+  );
+}
+
+function StopFields({ form, stopEditor }: TripForm): ReactElement {
+  const dropoffRef = useRef<TextInputHandle>(null);
+
+  function continueAfterPickup({ precision }: GeocodeResult): void {
+    if (precision === 'address' && stopEditor.stops.dropoff.address === '') dropoffRef.current?.focus();
+    else Keyboard.dismiss();
+  }
+
+  function fillCustomer({ usage }: GeocodeResult): void {
+    Keyboard.dismiss();
+    const { customerName, customerPhone } = form.state.values;
+    if (!usage?.customerName || customerName !== '' || customerPhone !== '') return;
+    form.setFieldValue('customerName', usage.customerName);
+    form.setFieldValue('customerPhone', usage.customerPhone ?? '');
+  }
+
+  return (
+    <>
+      <form.Field name="pickup">
+        {({ state }) => (
+          <AddressField
+            kind="pickup"
+            editor={stopEditor}
+            error={findFieldError(state.meta.errors)}
+            onChoose={continueAfterPickup}
+          />
+        )}
+      </form.Field>
+      <form.Field name="dropoff">
+        {({ state }) => (
+          <AddressField
+            ref={dropoffRef}
+            kind="dropoff"
+            editor={stopEditor}
+            error={findFieldError(state.meta.errors)}
+            onChoose={fillCustomer}
+          />
+        )}
+      </form.Field>
+    </>
+  );
+}
+
+function TimeFields({ form }: Pick<TripForm, 'form'>): ReactElement {
+  const { formatDateTime } = useFormat();
+  const windowEnd = useStore(form.store, ({ values }) => values.window?.end);
+  const deadline = useStore(form.store, ({ values }) => values.deliverBy ?? values.window?.end);
+
+  return (
+    <Column gap="xs">
+      <FieldRow>
+        <form.Field name="window">
+          {({ state, handleChange }) => (
+            <PickupWindowField
+              value={state.value}
+              error={findFieldError(state.meta.errors)}
+              onChange={handleChange}
+              style={styles.wideField}
+            />
+          )}
+        </form.Field>
+        <form.Field name="deliverBy">
+          {({ state, handleChange }) => (
+            <DeliverByField
+              value={state.value}
+              windowEnd={windowEnd}
+              error={findFieldError(state.meta.errors)}
+              onChange={handleChange}
+              style={styles.field}
+            />
+          )}
+        </form.Field>
+      </FieldRow>
+      {deadline && (
+        <Text variant="caption" color="textMuted">
+          On time means delivered by {formatDateTime(deadline)}.
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** Every field of a trip. Render it inside a `FormScrollView`. */
+export function TripFormFields({ form, stopEditor }: TripForm): ReactElement {
+  const { currency } = useAccount().organisation;
+  // Suggestions stay open on blur, because a press on one of them blurs the field first.
+  const inputProps = { onFocus: stopEditor.finish, style: styles.field };
+
+  return (
+    <>
+      <StopFields form={form} stopEditor={stopEditor} />
+      <TimeFields form={form} />
+      <FieldRow>
+        <form.AppField name="customerName">
+          {(field) => (
+            <field.TextField {...inputProps} label="Customer" autoCapitalize="words" style={styles.wideField} />
+          )}
+        </form.AppField>
+        <form.AppField name="customerPhone">
+          {(field) => <field.TextField {...inputProps} label="Phone" placeholder="Optional" inputMode="tel" />}
+        </form.AppField>
+      </FieldRow>
+      <form.AppField name="proofRequired">
+        {(field) => <field.SegmentedField label="Proof of delivery" options={PROOF_OPTIONS} />}
+      </form.AppField>
+      <FieldRow>
+        <form.AppField name="fee">
+          {(field) => <field.MoneyField {...inputProps} label="Fee" currency={currency} />}
+        </form.AppField>
+        <form.AppField name="driverPay">
+          {(field) => <field.MoneyField {...inputProps} label="Driver pay" currency={currency} />}
+        </form.AppField>
+      </FieldRow>
+      <form.AppField name="notes">
+        {(field) => (
+          <field.TextField multiline label="Notes" placeholder="For the driver, optional" onFocus={stopEditor.finish} />
+        )}
+      </form.AppField>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flex: 1 }, wideField: { flex: 1.3 } });
