@@ -30,8 +30,13 @@ export interface DriverServices {
   sendQueuedIfDue: () => Promise<void>;
 }
 
+export type DriverPlatform = Pick<
+  Platform,
+  'apiUrl' | 'fetch' | 'uploader' | 'createId' | 'database' | 'files' | 'signatureEncoder' | 'location' | 'battery'
+>;
+
 interface DriverServicesOptions {
-  platform: Platform;
+  platform: DriverPlatform;
   clock: ServerClock;
   transport: Transport;
   credentials: Credentials;

@@ -3,17 +3,32 @@ import { shiftSchema, type Shift } from '@fleet/contract/shifts';
 import { tripSchema, type Trip, type TripEventInput } from '@fleet/contract/trips';
 import { uploadResultSchema } from '@fleet/contract/uploads';
 import type { ApiClient } from '../api/api-client';
+import { isDefinitiveRejection } from '../api/api-error';
 import { unwrapValidated } from '../api/unwrap';
 import type { OutboxItem } from './outbox-item';
 
-/** Receives the server's state from an acknowledgement, before the item leaves the outbox. */
-interface AcknowledgementHandlers {
+/** Receives the server's state before an item stops being pending, so that the displayed trip never moves back. */
+interface ShiftUpdater {
+  refresh: () => Promise<void>;
   applyTrip: (trip: Trip) => void;
   applyIssue: (shift: Shift) => void;
 }
 
 export function postTripEvent(api: ApiClient, tripId: string, event: TripEventInput): Promise<Trip> {
   return unwrapValidated(api.POST('/trips/{id}/events', { params: { path: { id: tripId } }, body: event }), tripSchema);
+}
+
+async function sendTripEvent(
+  api: ApiClient,
+  item: Extract<OutboxItem, { kind: 'trip_event' }>,
+  shift: ShiftUpdater,
+): Promise<void> {
+  try {
+    shift.applyTrip(await postTripEvent(api, item.trip.id, { id: item.id, ...item.fields }));
+  } catch (error) {
+    if (isDefinitiveRejection(error)) await shift.refresh();
+    throw error;
+  }
 }
 
 async function sendDocument(api: ApiClient, item: Extract<OutboxItem, { kind: 'document' }>): Promise<void> {
@@ -27,13 +42,13 @@ async function sendDocument(api: ApiClient, item: Extract<OutboxItem, { kind: 'd
 }
 
 /** Resolves only once the server has acknowledged `item`. */
-export async function sendItem(api: ApiClient, item: OutboxItem, handlers: AcknowledgementHandlers): Promise<void> {
+export async function sendItem(api: ApiClient, item: OutboxItem, shift: ShiftUpdater): Promise<void> {
   switch (item.kind) {
     case 'trip_event':
-      return handlers.applyTrip(await postTripEvent(api, item.trip.id, { id: item.id, ...item.fields }));
+      return sendTripEvent(api, item, shift);
     case 'issue': {
       const body = { id: item.id, ...item.fields };
-      return handlers.applyIssue(await unwrapValidated(api.POST('/shift/issues', { body }), shiftSchema));
+      return shift.applyIssue(await unwrapValidated(api.POST('/shift/issues', { body }), shiftSchema));
     }
     case 'proof': {
       const fields = { id: item.id, tripId: item.trip.id, ...item.fields };

@@ -3,7 +3,7 @@ import { createApiClient, type ApiClient } from '../api/api-client';
 import { createServerClock, type ServerClock } from '../api/server-clock';
 import { createTransport } from '../api/transport';
 import { migrateDatabase } from '../database/migrate';
-import { createDriverServices, type DriverServices } from '../driver/driver-services';
+import { createDriverServices, type DriverPlatform, type DriverServices } from '../driver/driver-services';
 import type { Platform } from '../platform/platform';
 import { createAuthRequests } from '../session/auth-requests';
 import { createSessionManager, type SessionManager } from '../session/session-manager';
@@ -20,7 +20,7 @@ export interface Services {
 }
 
 /** The entry point calls this once, at module scope. */
-export function createServices(platform: Platform): Services {
+export function createServices(platform: DriverPlatform & Pick<Platform, 'secureStorage' | 'keyValueStore'>): Services {
   migrateDatabase(platform.database);
   const clock = createServerClock(platform.keyValueStore);
   const transport = createTransport(clock);

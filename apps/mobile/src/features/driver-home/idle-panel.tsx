@@ -1,7 +1,6 @@
 import type { Shift } from '@fleet/contract/shifts';
 import type { Trip } from '@fleet/contract/trips';
 import { useSelector } from '@xstate/react';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,8 +15,8 @@ import { RejectionBanner } from '../driver-outbox/sync-banner';
 import { MapPanel } from '../driver-shell/map-layout';
 import type { ShiftActor } from '../driver-shift/use-shift-actor';
 import { IssueSheet } from '../driver-trip/problem-sheets';
-import { useNotificationPermission } from '../notifications/use-notification-permission';
 import { useOwnTodayPerformanceQuery } from '../reports/report-hooks';
+import { NotificationsOffBanner } from '../settings/notifications-off-banner';
 import { EndedTripBanner, WithdrawnTripBanner } from './trip-notices';
 
 const UNKNOWN_VALUE = '–';
@@ -43,7 +42,6 @@ function getHeadline(shift: Shift, isOnline: boolean): { title: string; message:
 
 export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): ReactElement {
   const isOnline = useIsOnline();
-  const notificationPermission = useNotificationPermission();
   const isBusy = useSelector(shiftActor, (snapshot) => snapshot.hasTag('busy'));
   const [isIssueSheetOpen, setIsIssueSheetOpen] = useState(false);
   const isOnShift = shift.shiftStartedAt !== null;
@@ -78,14 +76,7 @@ export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): Rea
       <RejectionBanner />
       {shift.issueReason ? <Banner tone="danger" title="Problem reported" message={shift.issueReason} /> : null}
       <TodayStats vehiclePlate={shift.vehiclePlate} />
-      {notificationPermission.isDenied && (
-        <Banner
-          tone="warning"
-          icon={BellOff}
-          title="Turn on notifications, or you may miss a trip"
-          onPress={() => void notificationPermission.enable()}
-        />
-      )}
+      <NotificationsOffBanner />
       {isIssueSheetOpen && <IssueSheet onClose={() => setIsIssueSheetOpen(false)} />}
     </MapPanel>
   );

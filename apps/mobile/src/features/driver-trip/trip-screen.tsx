@@ -21,6 +21,7 @@ import { useDriverScene } from '../driver-shell/use-driver-scene';
 import { ShiftDialog } from '../driver-shift/shift-dialog';
 import { TrackingBanner } from '../driver-shift/tracking-banner';
 import { useShiftActor } from '../driver-shift/use-shift-actor';
+import { useCallPhone } from '../drivers/use-call-phone';
 import { NextStopSummary } from './next-stop-summary';
 import { ProblemButton } from './problem-sheets';
 import { StepButton } from './step-button';
@@ -70,16 +71,12 @@ export function TripScreen(): ReactElement {
 
 function TripShortcuts({ trip }: { trip: Trip }): ReactElement {
   const { links } = usePlatform();
+  const callPhone = useCallPhone();
   const { customerPhone } = trip;
 
   async function openDirections(): Promise<void> {
     const isOpened = await links.openDirections(getStopCoordinates(trip, getNextStopKind(trip.state)));
     if (!isOpened) showErrorToast('This phone has no maps app to navigate with.');
-  }
-
-  async function callCustomer(phone: string): Promise<void> {
-    const isOpened = await links.openUrl(`tel:${phone.replaceAll(/[^\d+]/g, '')}`);
-    if (!isOpened) showErrorToast(`This device can't make calls. The number is ${phone}.`);
   }
 
   return (
@@ -96,7 +93,7 @@ function TripShortcuts({ trip }: { trip: Trip }): ReactElement {
           variant="secondary"
           icon={Phone}
           label="Call"
-          onPress={() => void callCustomer(customerPhone)}
+          onPress={() => callPhone(customerPhone)}
           style={styles.shortcut}
         />
       ) : null}
