@@ -3681,6 +3681,275 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/trip-imports/template.csv": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a CSV file to fill with trips */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trip-imports/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Read a CSV or XLSX file as trips, without saving them. `mapping` and `defaults` are JSON */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "multipart/form-data": {
+                        /** Format: binary */
+                        file: string;
+                        mapping?: {
+                            [key: string]: ("pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "date") | null;
+                        };
+                        defaults?: {
+                            pickupAddress?: string;
+                            pickupLat?: number;
+                            pickupLng?: number;
+                            dropoffAddress?: string;
+                            dropoffLat?: number;
+                            dropoffLng?: number;
+                            /** Format: date-time */
+                            windowStart?: string;
+                            /** Format: date-time */
+                            windowEnd?: string;
+                            deliverBy?: string | null;
+                            customerName?: string;
+                            customerPhone?: string | null;
+                            notes?: string | null;
+                            /** @enum {string} */
+                            proofRequired?: "photo" | "signature" | "both";
+                            feeMinor?: number;
+                            driverPayMinor?: number;
+                            /** @enum {string} */
+                            dateOrder?: "day_first" | "month_first";
+                            /** @enum {string} */
+                            decimalSeparator?: "." | ",";
+                        };
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            columns: {
+                                name: string;
+                                example: string;
+                                field: ("pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "date") | null;
+                            }[];
+                            rows: {
+                                rowNumber: number;
+                                trip: {
+                                    pickupAddress?: string;
+                                    pickupLat?: number;
+                                    pickupLng?: number;
+                                    dropoffAddress?: string;
+                                    dropoffLat?: number;
+                                    dropoffLng?: number;
+                                    /** Format: date-time */
+                                    windowStart?: string;
+                                    /** Format: date-time */
+                                    windowEnd?: string;
+                                    deliverBy?: string | null;
+                                    customerName?: string;
+                                    customerPhone?: string;
+                                    notes?: string;
+                                    /** @enum {string} */
+                                    proofRequired?: "photo" | "signature" | "both";
+                                    feeMinor?: number;
+                                    driverPayMinor?: number;
+                                    /** Format: uuid */
+                                    id: string;
+                                };
+                                errors: {
+                                    /** @enum {string} */
+                                    field: "pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor";
+                                    message: string;
+                                    isMissing: boolean;
+                                }[];
+                                suggestions: {
+                                    pickup?: {
+                                        label: string;
+                                        lat: number;
+                                        lng: number;
+                                        /** @enum {string} */
+                                        precision: "address" | "street" | "locality";
+                                        area: string | null;
+                                        isExact: boolean;
+                                        usage?: {
+                                            useCount: number;
+                                            customerName: string | null;
+                                            customerPhone: string | null;
+                                        };
+                                    };
+                                    dropoff?: {
+                                        label: string;
+                                        lat: number;
+                                        lng: number;
+                                        /** @enum {string} */
+                                        precision: "address" | "street" | "locality";
+                                        area: string | null;
+                                        isExact: boolean;
+                                        usage?: {
+                                            useCount: number;
+                                            customerName: string | null;
+                                            customerPhone: string | null;
+                                        };
+                                    };
+                                };
+                                isImported: boolean;
+                            }[];
+                            ambiguousDate: {
+                                text: string;
+                                /** Format: date */
+                                dayFirst: string;
+                                /** Format: date */
+                                monthFirst: string;
+                            } | null;
+                            ambiguousAmount: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trip-imports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create up to 5,000 trips, all or none */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        trips: {
+                            pickupAddress: string;
+                            pickupLat: number;
+                            pickupLng: number;
+                            dropoffAddress: string;
+                            dropoffLat: number;
+                            dropoffLng: number;
+                            /** Format: date-time */
+                            windowStart: string;
+                            /** Format: date-time */
+                            windowEnd: string;
+                            deliverBy?: string | null;
+                            customerName: string;
+                            customerPhone?: string | null;
+                            notes?: string | null;
+                            /** @enum {string} */
+                            proofRequired: "photo" | "signature" | "both";
+                            feeMinor: number;
+                            driverPayMinor: number;
+                            /** Format: uuid */
+                            id?: string;
+                        }[];
+                        mapping?: {
+                            [key: string]: ("pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "date") | null;
+                        };
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            importedCount: number;
+                            skippedCount: number;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/trips": {
         parameters: {
             query?: never;
