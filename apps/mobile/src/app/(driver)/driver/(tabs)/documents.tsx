@@ -1,0 +1,1 @@
+export { DriverDocumentsScreen as default } from '../../../../features/driver-documents/driver-documents-screen';

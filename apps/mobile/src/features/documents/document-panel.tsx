@@ -1,0 +1,132 @@
+import type { DocumentDetail } from '@fleet/contract/documents';
+import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
+import { router } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { hasErrorCode } from '../../api/api-error';
+import { getErrorMessage } from '../../api/error-messages';
+import { Avatar } from '../../ui/avatar';
+import { Banner } from '../../ui/banner';
+import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { IconTile } from '../../ui/icon';
+import { useContentInsets } from '../../ui/insets';
+import { ListRow } from '../../ui/list-row';
+import { PanelHeader } from '../../ui/panel-header';
+import { SectionHeader } from '../../ui/section-header';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
+import { Column, Divider } from '../../ui/stack';
+import { radii, spacing } from '../../ui/tokens';
+import { DocumentActions } from './document-actions';
+import { DocumentBadge } from './document-badge';
+import { DocumentFacts } from './document-facts';
+import { useDocumentQuery, useOwnerDocumentsQuery } from './document-hooks';
+import { DOCUMENT_TYPE_ICONS, OWNER_TYPE_LABELS } from './document-labels';
+import { DocumentRow } from './document-row';
+import { FileGrid } from './file-grid';
+
+interface DocumentPanelProps {
+  documentId: string;
+  /** `undefined` closes the panel. */
+  onSelect: (documentId: string | undefined) => void;
+}
+
+export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): ReactElement {
+  const { data: document, error, refetch } = useDocumentQuery(documentId);
+  const insets = useContentInsets();
+  const closePanel = (): void => onSelect(undefined);
+
+  if (!document || hasErrorCode(error, 'not_found')) {
+    return (
+      <>
+        <PanelHeader title="Document" onClose={closePanel} />
+        <MissingDocumentState error={error} onRetry={refetch} />
+      </>
+    );
+  }
+
+  const { type, ownerType, ownerId, ownerName } = document;
+  return (
+    <ScrollView
+      role="region"
+      aria-label="Document"
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+    >
+      <PanelHeader
+        leading={<IconTile icon={DOCUMENT_TYPE_ICONS[type]} size={56} />}
+        title={DOCUMENT_TYPE_LABELS[type]}
+        subtitle={ownerName}
+        subtitleAccessory={<DocumentBadge document={document} />}
+        onClose={closePanel}
+      />
+      <Column gap="lg" style={styles.summary}>
+        <DocumentActions document={document} onSelect={onSelect} />
+        <DocumentNotice document={document} />
+        <DocumentFacts document={document} />
+        <FileGrid files={document.files} />
+      </Column>
+      <Divider />
+      <ListRow
+        leading={ownerType === 'driver' ? <Avatar name={ownerName} /> : <IconTile icon={Truck} />}
+        title={ownerName}
+        subtitle={OWNER_TYPE_LABELS[ownerType]}
+        hasChevron
+        onPress={() => router.navigate(ownerType === 'driver' ? `/drivers?id=${ownerId}` : `/vehicles?id=${ownerId}`)}
+      />
+      {type !== 'other' && <OtherVersions document={document} />}
+    </ScrollView>
+  );
+}
+
+function MissingDocumentState({ error, onRetry }: { error: Error | null; onRetry: () => unknown }): ReactElement {
+  if (hasErrorCode(error, 'not_found')) return <EmptyState icon={FileX} title="This document was deleted" />;
+  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  return (
+    <SkeletonGroup style={[styles.summary, { gap: spacing.lg }]}>
+      <Skeleton height={44} radius={radii.control} />
+      <Skeleton height={64} radius={radii.control} />
+      <Skeleton height={220} radius={radii.control} />
+    </SkeletonGroup>
+  );
+}
+
+function DocumentNotice({ document }: { document: DocumentDetail }): ReactElement | null {
+  const { approvalStatus, state, type, ownerType } = document;
+  if (approvalStatus === 'pending') {
+    return (
+      <Banner
+        title="Uploaded by the driver"
+        message="It counts once you approve it. Check the details against the files."
+      />
+    );
+  }
+  if (approvalStatus === 'replaced') {
+    return <Banner tone="neutral" title="A newer document replaced this one" />;
+  }
+  if (state === 'expired' && type === 'driver_license' && ownerType === 'driver') {
+    return <Banner tone="danger" title="This driver can’t be dispatched until the license is renewed" />;
+  }
+  return null;
+}
+
+/** The owner's other documents of the same type: pending and current ones, then the history from newest to oldest. */
+function OtherVersions({ document }: { document: DocumentDetail }): ReactElement | null {
+  const { id, ownerId, type } = document;
+  const { data: liveDocuments = [] } = useOwnerDocumentsQuery(ownerId, { type });
+  const { data: replacedDocuments = [] } = useOwnerDocumentsQuery(ownerId, { type, approvalStatus: 'replaced' });
+  const versions = [...replacedDocuments, ...liveDocuments].filter((version) => version.id !== id).reverse();
+  if (versions.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Other versions" />
+      {versions.map((version) => (
+        <DocumentRow key={version.id} document={version} title={`No. ${version.number}`} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,94 @@
+import type { DocumentFilter } from '@fleet/contract/documents';
+import { router, useLocalSearchParams } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { getErrorMessage } from '../../api/error-messages';
+import { useIsOnline } from '../../realtime/use-is-online';
+import { Button, type ButtonProps } from '../../ui/button';
+import { TableSkeleton } from '../../ui/data-table';
+import { DetailLayout } from '../../ui/detail-layout';
+import { EmptyState, ErrorState, NoResultsState } from '../../ui/empty-state';
+import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
+import { SearchField } from '../../ui/text-field';
+import { DocumentFilterBar } from './document-filter-bar';
+import { useDocumentsQuery } from './document-hooks';
+import { DocumentPanel } from './document-panel';
+import { AddDocumentSheet } from './document-sheets';
+import { DocumentTable } from './document-table';
+
+function selectDocument(id: string | undefined): void {
+  router.setParams({ id });
+}
+
+export function DocumentsScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const isOnline = useIsOnline();
+  const [filter, setFilter] = useState<DocumentFilter>({});
+  const [searchText, setSearchText] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const search = useDeferredValue(searchText.trim()) || undefined;
+  const documentsQuery = useDocumentsQuery({ ...filter, search });
+
+  const isFiltered = [searchText, search, ...Object.values(filter)].some(Boolean);
+  const hasNoDocuments = !isFiltered && !documentsQuery.isPlaceholderData && documentsQuery.data?.length === 0;
+  const addButton: ButtonProps = {
+    label: 'Add a document',
+    icon: Plus,
+    isDisabled: !isOnline,
+    onPress: () => setIsAdding(true),
+  };
+
+  function clearFilters(): void {
+    setFilter({});
+    setSearchText('');
+  }
+
+  function renderContent(): ReactElement {
+    if (documentsQuery.isPending) return <TableSkeleton />;
+    if (documentsQuery.isLoadingError) {
+      const message = getErrorMessage(documentsQuery.error);
+      return <ErrorState title="Couldn't load the documents" message={message} onRetry={documentsQuery.refetch} />;
+    }
+    if (hasNoDocuments) {
+      const message = 'Keep licenses and insurance here, and get an alert 30 days before each one expires.';
+      return <EmptyState icon={FileText} tone="info" title="No documents yet" message={message} action={addButton} />;
+    }
+    if (documentsQuery.data.length === 0) {
+      return <NoResultsState message="Search by driver, plate or number, or remove a filter." onClear={clearFilters} />;
+    }
+    return (
+      <DocumentTable
+        rows={documentsQuery.data}
+        selectedRowId={id}
+        onRowPress={(document) => selectDocument(document.id)}
+        isLoadingMore={documentsQuery.isFetchingNextPage}
+        onEndReached={() => void (documentsQuery.hasNextPage && documentsQuery.fetchNextPage({ cancelRefetch: false }))}
+        onRefresh={documentsQuery.refetch}
+      />
+    );
+  }
+
+  return (
+    <DetailLayout
+      detail={id ? <DocumentPanel key={id} documentId={id} onSelect={selectDocument} /> : undefined}
+      onCloseDetail={() => selectDocument(undefined)}
+    >
+      <ScreenHeader title="Documents" actions={!hasNoDocuments && <Button {...addButton} />} />
+      {!hasNoDocuments && (
+        <ScreenToolbar>
+          <SearchField
+            label="Search documents"
+            maxLength={80}
+            value={searchText}
+            onChangeText={setSearchText}
+            style={{ flexGrow: 1, flexBasis: 240 }}
+          />
+          <DocumentFilterBar filter={filter} onChange={setFilter} />
+        </ScreenToolbar>
+      )}
+      {renderContent()}
+      {isAdding && <AddDocumentSheet onClose={() => setIsAdding(false)} onSaved={selectDocument} />}
+    </DetailLayout>
+  );
+}

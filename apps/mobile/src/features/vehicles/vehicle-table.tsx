@@ -1,0 +1,92 @@
+import { vehicleStatusSchema, type Vehicle } from '@fleet/contract/vehicles';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { formatCount, joinDetails } from '../../format/text';
+import { Badge } from '../../ui/badge';
+import { DataTable } from '../../ui/data-table';
+import { IconTile } from '../../ui/icon';
+import { RowContent } from '../../ui/list-row';
+import type { TableColumn } from '../../ui/table-columns';
+import { Text } from '../../ui/text';
+import { ExpiryBadge } from '../documents/document-badge';
+import { formatCapacity, VEHICLE_STATUS_BADGES } from './vehicle-labels';
+
+function formatDriverNames({ drivers }: Vehicle): string {
+  return drivers.map(({ name }) => name).join(', ');
+}
+
+const COLUMNS: TableColumn<Vehicle>[] = [
+  {
+    id: 'vehicle',
+    header: 'Vehicle',
+    flex: 1.4,
+    renderCell: ({ plate, makeModel }) => (
+      <RowContent leading={<IconTile icon={Truck} />} title={plate} subtitle={makeModel} />
+    ),
+    getSortValue: ({ plate }) => plate,
+  },
+  {
+    id: 'drivers',
+    header: 'Driver',
+    renderCell: (vehicle) => formatDriverNames(vehicle) || <Text color="textMuted">Unassigned</Text>,
+    getSortValue: (vehicle) => formatDriverNames(vehicle) || null,
+  },
+  {
+    id: 'status',
+    header: 'Status',
+    width: 104,
+    renderCell: ({ status }) => <Badge {...VEHICLE_STATUS_BADGES[status]} />,
+    getSortValue: ({ status }) => vehicleStatusSchema.options.indexOf(status),
+  },
+  {
+    id: 'documents',
+    header: 'Documents',
+    width: 112,
+    renderCell: ({ documentsExpireOn }) =>
+      documentsExpireOn ? <ExpiryBadge expiresOn={documentsExpireOn} /> : <Text color="textMuted">None</Text>,
+    getSortValue: ({ documentsExpireOn }) => documentsExpireOn,
+  },
+  {
+    id: 'capacity',
+    header: 'Capacity',
+    width: 96,
+    align: 'right',
+    minTableWidth: 690,
+    renderCell: ({ capacityKg }) => formatCapacity(capacityKg),
+    getSortValue: ({ capacityKg }) => capacityKg,
+  },
+];
+
+function renderCompactRow(vehicle: Vehicle): ReactElement {
+  return (
+    <RowContent
+      leading={<IconTile icon={Truck} />}
+      title={vehicle.plate}
+      subtitle={joinDetails(vehicle.makeModel, formatDriverNames(vehicle))}
+      trailing={<Badge {...VEHICLE_STATUS_BADGES[vehicle.status]} />}
+    />
+  );
+}
+
+interface VehicleTableProps {
+  vehicles: Vehicle[];
+  selectedVehicleId: string | undefined;
+  onSelect: (vehicleId: string) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function VehicleTable({ vehicles, selectedVehicleId, onSelect, onRefresh }: VehicleTableProps): ReactElement {
+  return (
+    <DataTable
+      title={formatCount(vehicles.length, 'vehicle')}
+      rows={vehicles}
+      columns={COLUMNS}
+      getRowId={({ id }) => id}
+      renderCompactRow={renderCompactRow}
+      initialSort={{ columnId: 'vehicle', isDescending: false }}
+      selectedRowId={selectedVehicleId}
+      onRowPress={({ id }) => onSelect(id)}
+      onRefresh={onRefresh}
+    />
+  );
+}
