@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { PushNotifications } from '../features/notifications/push-notifications';
+import { AccountSync } from '../features/settings/account-hooks';
 import { useSessionStatus } from '../session/session-hooks';
 import { useTheme } from '../ui/theme';
 import { OverlayHost } from './overlay-host';
@@ -32,7 +33,12 @@ export function RootLayout(): ReactElement {
           </Stack.Protected>
         </Stack>
       </OverlayHost>
-      {sessionStatus !== 'signed_out' && <PushNotifications />}
+      {sessionStatus !== 'signed_out' && (
+        <>
+          <AccountSync />
+          <PushNotifications />
+        </>
+      )}
     </ThemeProvider>
   );
 }

@@ -23,7 +23,9 @@ async function renderMap(props = {}, options = {}) {
 }
 
 function resizeMap(width: number, height: number) {
-  return fireEvent(screen.getByLabelText('Street map'), 'layout', { nativeEvent: { layout: { width, height } } });
+  return fireEvent(screen.getByLabelText('Street map').parent, 'layout', {
+    nativeEvent: { layout: { width, height } },
+  });
 }
 
 describe('camera', () => {

@@ -5,10 +5,14 @@ import { SignatureCanvas, signatureEncoder } from './signature-encoder';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 const mockToDataUrl = jest.fn();
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
-  __esModule: true,
-  default: { toDataURL: (_handle, _options, callback) => callback(mockToDataUrl()) },
-}));
+jest.mock('react-native-svg', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
+  function MockSvg({ ref }) {
+    useImperativeHandle(ref, () => ({ toDataURL: (callback) => callback(mockToDataUrl()) }));
+    return null;
+  }
+  return { __esModule: true, default: MockSvg, Path: 'Path', Rect: 'Rect' };
+});
 
 /** Resolves with the file, or with the error. */
 async function encodeSignature() {

@@ -57,19 +57,20 @@ export function GridMapView(props: MapViewProps): ReactElement {
 
   useEffect(() => handleReady(), []);
 
-  const cameraGesture = {
-    enabled: isInteractive,
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(onGestureStart);
-    },
-    onDeactivate: () => {
-      'worklet';
-      scheduleOnRN(reportFrame, frame.get());
-    },
-  };
+  function startGesture(): void {
+    'worklet';
+    scheduleOnRN(onGestureStart);
+  }
+
+  function endGesture(): void {
+    'worklet';
+    scheduleOnRN(reportFrame, frame.get());
+  }
+
   const pan = usePanGesture({
-    ...cameraGesture,
+    enabled: isInteractive,
+    onActivate: startGesture,
+    onDeactivate: endGesture,
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
@@ -79,7 +80,9 @@ export function GridMapView(props: MapViewProps): ReactElement {
     },
   });
   const pinch = usePinchGesture({
-    ...cameraGesture,
+    enabled: isInteractive,
+    onActivate: startGesture,
+    onDeactivate: endGesture,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const zoom = clamp(frame.get().zoom + Math.log2(scaleChange), MIN_ZOOM, MAX_ZOOM);

@@ -1,7 +1,7 @@
+import { DISTANCE_UNITS } from '@fleet/domain/distance-format';
 import { getDistanceM } from '@fleet/domain/geo';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DISTANCE_UNITS } from '../../../format/formatter';
 import { useFormat } from '../../../format/use-format';
 import type { MapCamera, MapPadding } from '../../../platform/map';
 import { getCoordinatesAtOffset } from '../../../platform/map-projection';
