@@ -52,6 +52,9 @@ export function DataTable<Row extends RowData>(props: DataTableProps<Row>): Reac
   const isCompact = useLayoutSize() === 'compact' || tableWidth < MIN_COLUMNS_WIDTH;
   const visibleColumns = columns.filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth);
 
+  // A new order restarts the list at its first row, unless the column headers would scroll away with it.
+  const listKey = header ? undefined : JSON.stringify(sort);
+
   const tableHeader = (
     <View style={styles.header}>
       {isCompact ? (
@@ -82,6 +85,7 @@ export function DataTable<Row extends RowData>(props: DataTableProps<Row>): Reac
     <View style={styles.container} onLayout={(event) => setContainerWidth(event.nativeEvent.layout.width)}>
       {!header && <View style={{ paddingHorizontal: gutter }}>{tableHeader}</View>}
       <FlashList
+        key={listKey}
         data={rows}
         keyExtractor={getRowId}
         renderItem={renderRow}

@@ -3,8 +3,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Power from 'lucide-react-native/icons/power';
+import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../realtime/use-is-online';
+import { useAccount } from '../../session/session-hooks';
 import { ActionMenu, type MenuAction } from '../../ui/action-menu';
 import { Button } from '../../ui/button';
 import { requestConfirmation } from '../../ui/confirm';
@@ -14,15 +16,17 @@ import { useEndDriverShiftMutation } from '../drivers/driver-hooks';
 import { useCallPhone } from '../drivers/use-call-phone';
 import { EditUserSheet } from '../users/edit-user-sheet';
 import { useUserActions } from '../users/use-user-actions';
+import { AssignVehicleSheet } from '../vehicles/assign-vehicle-sheet';
 import { FlagIssueSheet } from './flag-issue-sheet';
 
 export function DriverActions({ driver }: { driver: Driver }): ReactElement {
   const user = { ...driver, role: 'driver' } as const;
+  const isAdmin = useAccount().user.role === 'admin';
   const isOnline = useIsOnline();
   const callPhone = useCallPhone();
   const endShift = useEndDriverShiftMutation();
   const userActions = useUserActions(user);
-  const [openSheet, setOpenSheet] = useState<'edit' | 'issue'>();
+  const [openSheet, setOpenSheet] = useState<'edit' | 'vehicle' | 'issue'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const { phone } = driver;
 
@@ -37,6 +41,10 @@ export function DriverActions({ driver }: { driver: Driver }): ReactElement {
   }
 
   const actions: MenuAction[] = [];
+  if (isAdmin && driver.active) {
+    const label = driver.vehicleId === null ? 'Assign a vehicle' : 'Change vehicle';
+    actions.push({ label, icon: Truck, isDisabled: !isOnline, onPress: () => setOpenSheet('vehicle') });
+  }
   if (driver.active && !driver.isInvitationPending && driver.issueReason === null) {
     actions.push({ label: 'Flag an issue', icon: Flag, isDisabled: !isOnline, onPress: () => setOpenSheet('issue') });
   }
@@ -66,6 +74,7 @@ export function DriverActions({ driver }: { driver: Driver }): ReactElement {
       />
       <ActionMenu title={driver.name} actions={[...actions, ...userActions.actions]} />
       {openSheet === 'edit' && <EditUserSheet user={user} onClose={closeSheet} />}
+      {openSheet === 'vehicle' && <AssignVehicleSheet driver={driver} onClose={closeSheet} />}
       {openSheet === 'issue' && <FlagIssueSheet driver={driver} onClose={closeSheet} />}
       {userActions.sheet}
     </Row>

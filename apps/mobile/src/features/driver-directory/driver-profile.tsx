@@ -16,8 +16,10 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { Column, Divider, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { OwnerDocuments } from '../documents/owner-documents';
 import { DRIVER_STATUS_TONES, formatVehicle } from '../drivers/driver-labels';
 import { DriverStatusBadge } from '../drivers/driver-status-badge';
+import { IssueBanner } from '../drivers/issue-banner';
 import { DAY_COUNT_BY_PERIOD, PERIOD_OPTIONS, type RecentPeriod } from '../reports/periods';
 import { DriverActions } from './driver-actions';
 import { DriverPerformance } from './driver-performance';
@@ -55,6 +57,7 @@ export function DriverProfile({ driver, period, onPeriodChange, onClose }: Drive
         <DriverPerformance key={period} driverId={driver.id} dayCount={DAY_COUNT_BY_PERIOD[period]} />
       </Column>
       <Divider />
+      <OwnerDocuments ownerType="driver" ownerId={driver.id} />
       <SectionHeader title="Contact" />
       <ContactLine icon={Mail} text={driver.email} />
       {driver.phone !== null && <ContactLine icon={Phone} text={driver.phone} />}
@@ -66,6 +69,7 @@ function DriverNotices({ driver }: { driver: Driver }): ReactElement {
   const { openTripId } = driver;
   return (
     <>
+      {driver.issueReason !== null && <IssueBanner driverId={driver.id} reason={driver.issueReason} />}
       {driver.isInvitationPending && (
         <Banner tone="warning" icon={Mail} title="Hasn’t used their invitation code yet" />
       )}

@@ -4,6 +4,7 @@ import { ConnectionBar } from '../../realtime/connection-bar';
 import { RealtimeProvider } from '../../realtime/realtime-provider';
 import { ConsumedInsetsContext } from '../../ui/insets';
 import { useLayoutSize } from '../../ui/layout-size';
+import { useUnreadAlertCount } from '../alerts/alert-hooks';
 import { BottomTabs } from './bottom-tabs';
 import { MANAGER_DESTINATIONS } from './destinations';
 import { Rail } from './rail';
@@ -38,6 +39,6 @@ function ManagerTabs(): ReactElement {
 }
 
 function ManagerTabBar(props: BottomTabBarProps): ReactElement {
-  const items = listTabItems(props, MANAGER_DESTINATIONS);
+  const items = listTabItems(props, MANAGER_DESTINATIONS, { alerts: useUnreadAlertCount() });
   return useLayoutSize() === 'compact' ? <BottomTabs items={items} /> : <Rail items={items} />;
 }
