@@ -75,13 +75,12 @@ async function startDev(): Promise<void> {
 
   async function startServer(): Promise<void> {
     await seedIfEmpty();
-    const application = await startApplication(dependencies);
+    const application = await startApplication(dependencies, allowPreviewOrigin);
     closeWithGrace(async ({ err }) => {
       if (err) console.error(err);
       shutdown.abort();
       await application.stop();
     });
-    await allowPreviewOrigin(application.server);
     await application.server.listen({ host: config.HOST, port: config.PORT });
     await startSimulator(apiUrl, roadNetwork, shutdown.signal).catch((error: unknown) => {
       console.warn(`The simulator did not start (${String(error)}). npm run dev -- --reset restores the demo.`);

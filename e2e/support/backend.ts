@@ -39,8 +39,7 @@ export async function startBackend({ hasDemoData, createAdapters }: BackendOptio
   await clock.setTime(START_TIME);
   Object.assign(dependencies, createAdapters?.(dependencies));
 
-  const application = await startApplication(dependencies);
-  await allowPreviewOrigin(application.server);
+  const application = await startApplication(dependencies, allowPreviewOrigin);
   await application.server.listen({ host: '127.0.0.1', port });
   const stopJobClock = clock.driveJobClock();
 

@@ -1,4 +1,4 @@
-import { buildServer } from './build-server.ts';
+import { buildServer, type ServerExtension } from './build-server.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import type { Dependencies } from './dependencies.ts';
 import type { Server } from './http/server.ts';
@@ -19,10 +19,10 @@ export async function prepareDatabase(dependencies: Dependencies): Promise<void>
   await createQueues(dependencies, ALL_JOBS);
 }
 
-export async function startApplication(dependencies: Dependencies): Promise<Application> {
+export async function startApplication(dependencies: Dependencies, extension?: ServerExtension): Promise<Application> {
   await prepareDatabase(dependencies);
   await startWorkers(dependencies, ALL_JOBS);
-  const server = await buildServer(dependencies);
+  const server = await buildServer(dependencies, extension);
 
   return {
     server,

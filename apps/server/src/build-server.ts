@@ -16,7 +16,10 @@ import { registerRoutes } from './routes.ts';
 
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
 
-export async function buildServer(dependencies: Dependencies): Promise<Server> {
+/** Registers hooks that run before authorization. */
+export type ServerExtension = (server: Server) => Promise<void>;
+
+export async function buildServer(dependencies: Dependencies, extension?: ServerExtension): Promise<Server> {
   const { config, clock } = dependencies;
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const server = Fastify({
@@ -34,6 +37,7 @@ export async function buildServer(dependencies: Dependencies): Promise<Server> {
     done();
   });
 
+  await extension?.(server);
   await server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await server.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 20 } });
   await server.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
