@@ -29,7 +29,7 @@ export function listTimeZones(): string[] {
 }
 
 export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
-  return moment.tz(instant, timeZone).utcOffset();
+  return moment.tz(new Date(instant), timeZone).utcOffset();
 }
 
 export function getLocalDate(instant: Instant, timeZone: string): LocalDate {
@@ -38,7 +38,7 @@ export function getLocalDate(instant: Instant, timeZone: string): LocalDate {
 
 /** `pattern` uses Moment's format tokens, for example `HH:mm`. */
 export function formatInstant(instant: Instant, timeZone: string, pattern: string): string {
-  return moment.tz(instant, timeZone).format(pattern);
+  return moment.tz(new Date(instant), timeZone).format(pattern);
 }
 
 /** `pattern` uses Moment's format tokens, for example `D MMM YYYY`. */
