@@ -9,6 +9,10 @@ import { Button } from '../../ui/button';
 import { PanelHeader } from '../../ui/panel-header';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { spacing } from '../../ui/tokens';
+import { useUnreadAlertCount } from '../alerts/alert-hooks';
+import { AlertList } from '../alerts/alert-list';
+import { useDueDocumentCount } from '../documents/document-hooks';
+import { ExpiringDocumentList } from '../documents/expiring-document-list';
 import { formatRate } from '../reports/report-format';
 import { useTodaySummaryQuery } from '../reports/report-hooks';
 import { FleetScene } from './fleet-scene';
@@ -27,8 +31,8 @@ export function DashboardPanel(): ReactElement {
   const { organisation } = useAccount();
   const isOnline = useIsOnline();
   const todaySummary = useTodaySummary();
-  const unreadAlertCount = 0;
-  const expiringDocumentCount = 0;
+  const unreadAlertCount = useUnreadAlertCount();
+  const expiringDocumentCount = useDueDocumentCount();
   const [tab, setTab] = useState<DashboardTab>('trips');
   const [selectedDriverId, setSelectedDriverId] = useState<string>();
 
@@ -60,6 +64,8 @@ export function DashboardPanel(): ReactElement {
         style={styles.tabs}
       />
       {tab === 'trips' && <TripsTab selectedDriverId={selectedDriverId} />}
+      {tab === 'alerts' && <AlertList />}
+      {tab === 'expiring' && <ExpiringDocumentList />}
     </View>
   );
 }

@@ -27,7 +27,7 @@ interface PinFrameProps {
 export function PinFrame({ size, label, children }: PinFrameProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, Boolean(label) && styles.labelledFrame]}>
+    <View aria-hidden style={[styles.frame, Boolean(label) && styles.labelledFrame]}>
       <View style={[styles.pin, { width: size, height: size }]}>{children}</View>
       {label ? (
         <View style={styles.label}>
