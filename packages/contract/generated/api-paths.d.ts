@@ -3808,7 +3808,7 @@ export interface paths {
                                 };
                                 errors: {
                                     /** @enum {string} */
-                                    field: "pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor";
+                                    field: "pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "row";
                                     message: string;
                                     isMissing: boolean;
                                 }[];
