@@ -29,6 +29,10 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
 
 const MAX_DISPLAYED_COUNT = 99;
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
 /** The red unread count. Renders nothing for 0. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
@@ -41,7 +45,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
         maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
         style={styles.countLabel}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

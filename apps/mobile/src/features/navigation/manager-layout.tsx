@@ -26,7 +26,7 @@ function ManagerTabs(): ReactElement {
   return (
     <ConsumedInsetsContext value={{ ...consumedInsets, bottom: isCompact }}>
       <Tabs
-        backBehavior="history"
+        backBehavior="initialRoute"
         screenOptions={{ headerShown: false, tabBarPosition: isCompact ? 'bottom' : 'left' }}
         tabBar={(props) => <ManagerTabBar {...props} />}
       >

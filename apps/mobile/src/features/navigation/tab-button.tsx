@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { CountBadge } from '../../ui/badge';
+import { CountBadge, formatBadgeCount } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { FIXED_SHAPE_MAX_FONT_SCALE, type ColorName } from '../../ui/tokens';
@@ -19,16 +19,11 @@ export function TabButton({ item, color, style }: TabButtonProps): ReactElement 
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
+      aria-label={unreadCount > 0 ? `${label}, ${formatBadgeCount(unreadCount)} unread` : label}
       onPress={onPress}
       style={[styles.button, style]}
     >
-      <View>
-        <Icon icon={icon} size={22} color={color} />
-        <View style={styles.badge}>
-          <CountBadge count={unreadCount} />
-        </View>
-      </View>
+      <Icon icon={icon} size={22} color={color} />
       <Text
         variant="caption"
         weight={isSelected ? 'semibold' : 'medium'}
@@ -39,12 +34,15 @@ export function TabButton({ item, color, style }: TabButtonProps): ReactElement 
       >
         {label}
       </Text>
+      <View style={styles.badge}>
+        <CountBadge count={unreadCount} />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', gap: 3 },
-  badge: { position: 'absolute', top: -6, left: 13, width: 48, alignItems: 'flex-start' },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 2 },
   label: { fontSize: 11 },
 });
