@@ -2,7 +2,8 @@ import type { DocumentFilter } from '@fleet/contract/documents';
 import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
 import { getErrorMessage } from '../../api/error-messages';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button, type ButtonProps } from '../../ui/button';
@@ -17,6 +18,8 @@ import { DocumentPanel } from './document-panel';
 import { AddDocumentSheet } from './document-sheets';
 import { DocumentTable } from './document-table';
 
+const SEARCH_DELAY_MS = 200;
+
 function selectDocument(id: string | undefined): void {
   router.setParams({ id });
 }
@@ -27,7 +30,7 @@ export function DocumentsScreen(): ReactElement {
   const [filter, setFilter] = useState<DocumentFilter>({});
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const search = useDeferredValue(searchText.trim()) || undefined;
+  const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DELAY_MS);
   const documentsQuery = useDocumentsQuery({ ...filter, search });
 
   const isFiltered = [searchText, search, ...Object.values(filter)].some(Boolean);
