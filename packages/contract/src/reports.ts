@@ -14,6 +14,7 @@ export const dateRangeSchema = z
   .refine(({ startDate, endDate }) => countDaysBetween(startDate, endDate) < MAX_REPORT_DAY_COUNT, {
     path: ['endDate'],
     error: 'Choose a period of at most 10 years',
+    when: ({ issues }) => issues.length === 0,
   });
 
 export const earningsQuerySchema = dateRangeSchema.safeExtend(pageQuerySchema.shape);

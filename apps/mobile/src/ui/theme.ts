@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { Appearance, StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from './tokens';
 
 export interface Theme {
@@ -9,8 +10,16 @@ export interface Theme {
 const LIGHT_THEME: Theme = { isDark: false, colors: lightColors };
 const DARK_THEME: Theme = { isDark: true, colors: darkColors };
 
+function getSystemTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+// One listener feeds every component, so they all change in the same render.
+const useThemeStore = create(getSystemTheme);
+Appearance.addChangeListener(() => useThemeStore.setState(getSystemTheme(), true));
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useThemeStore();
 }
 
 /** Builds the styles of both themes once, and returns a hook that selects those of the current theme. */

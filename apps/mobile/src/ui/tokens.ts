@@ -100,5 +100,6 @@ export type Tone = 'success' | 'info' | 'danger' | 'warning' | 'neutral';
 /** Values for the `boxShadow` style. */
 export const shadows = {
   raised: '0 1px 3px rgba(17, 24, 39, 0.14)',
-  floating: '0 1px 2px rgba(17, 24, 39, 0.08), 0 6px 20px rgba(17, 24, 39, 0.12)',
+  // The 1-point ring separates the surface from a dark background, where a shadow is invisible.
+  floating: '0 0 0 1px rgba(155, 165, 181, 0.18), 0 1px 2px rgba(17, 24, 39, 0.06), 0 6px 20px rgba(17, 24, 39, 0.12)',
 } as const;

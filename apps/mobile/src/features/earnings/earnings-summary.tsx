@@ -29,7 +29,7 @@ export function EarningsSummary({
   selectedDate,
   onSelectDate,
 }: EarningsSummaryProps): ReactElement {
-  const { today, formatDay, formatMoney } = useFormat();
+  const { formatDay, formatMoney } = useFormat();
   const { days } = performance;
   const selectedDay = days.find((day) => day.date === selectedDate);
   const bars = days.map(({ date, earningsMinor }) => ({
@@ -54,7 +54,7 @@ export function EarningsSummary({
           label="Earnings by day"
           bars={bars}
           height={CHART_HEIGHT}
-          highlightedKey={selectedDay?.date ?? today}
+          highlightedKey={(selectedDay ?? days.at(-1))?.date}
           onBarPress={(date) => onSelectDate(date === selectedDate ? undefined : date)}
         />
       )}

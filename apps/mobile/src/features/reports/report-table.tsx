@@ -5,6 +5,7 @@ import { getErrorMessage } from '../../api/error-messages';
 import type { Formatter } from '../../format/formatter';
 import { formatCount, formatNumber, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
+import { Avatar } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
 import { DataTable } from '../../ui/data-table';
 import { RowContent } from '../../ui/list-row';
@@ -30,11 +31,17 @@ function createColumns(breakdown: Breakdown, format: Formatter): TableColumn<Rep
     {
       id: 'name',
       header: breakdown === 'driver' ? 'Driver' : 'Customer',
-      renderCell: (row) => <RowContent title={row.name} subtitle={row.active === false ? 'Deactivated' : null} />,
+      renderCell: (row) => (
+        <RowContent
+          leading={breakdown === 'driver' && <Avatar name={row.name} size={32} />}
+          title={row.name}
+          subtitle={row.active === false ? 'Deactivated' : null}
+        />
+      ),
       getSortValue: (row) => row.name,
     },
     TRIPS_COLUMN,
-    { ...ON_TIME_COLUMN, minTableWidth: 680 },
+    { ...ON_TIME_COLUMN, minTableWidth: 780 },
     FAILED_COLUMN,
     createMoneyColumn('Fees', (row) => row.feeMinor, format),
     createMoneyColumn('Driver pay', (row) => row.earningsMinor, format),
