@@ -6,6 +6,7 @@ import { formatNumber, joinDetails } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Button } from '../../ui/button';
+import { useLayoutSize } from '../../ui/layout-size';
 import { PanelHeader } from '../../ui/panel-header';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { spacing } from '../../ui/tokens';
@@ -22,9 +23,11 @@ type DashboardTab = 'trips' | 'alerts' | 'expiring';
 
 function useTodaySummary(): string {
   const { data: summary } = useTodaySummaryQuery();
+  const isNarrowPanel = useLayoutSize() === 'medium';
   if (!summary) return 'Today';
   if (summary.tripCount === 0) return 'No deliveries yet today';
-  return joinDetails(`${formatNumber(summary.tripCount)} delivered today`, `${formatRate(summary.onTimeRate)} on time`);
+  const deliveries = `${formatNumber(summary.tripCount)} ${isNarrowPanel ? 'today' : 'delivered today'}`;
+  return joinDetails(deliveries, `${formatRate(summary.onTimeRate)} on time`);
 }
 
 export function DashboardPanel(): ReactElement {

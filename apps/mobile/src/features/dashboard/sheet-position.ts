@@ -6,7 +6,7 @@ export type SheetHeights = Record<SheetPosition, number>;
 const SHEET_POSITIONS: readonly SheetPosition[] = ['collapsed', 'half', 'full'];
 
 /** Shows the handle and a panel's header. */
-const COLLAPSED_HEIGHT = 96;
+const COLLAPSED_HEIGHT = 92;
 const HALF_HEIGHT_FRACTION = 0.58;
 
 export function getSheetHeights(fullHeight: number): SheetHeights {

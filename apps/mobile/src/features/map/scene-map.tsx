@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapCamera, MapPadding, MapViewport } from '../../platform/map';
+import { useLayoutSize } from '../../ui/layout-size';
 import { spacing } from '../../ui/tokens';
 import { MapSurface, type MapLayer, type MapSurfaceHandle } from '../map-surface/map-surface';
 import { FleetLayer, SceneDriverLayer } from './driver-layers';
@@ -10,13 +11,13 @@ import { MapControls } from './map-controls';
 import type { MapScene } from './map-scene';
 import { SceneLines } from './scene-lines';
 import { StopMarker } from './stop-marker';
-import { useSceneCamera } from './use-scene-camera';
+import { NO_PADDING, useSceneCamera } from './use-scene-camera';
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 1 };
-const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** The height that a fit keeps free for an overlay. */
-const OVERLAY_HEIGHT = 64;
+/** The space that a fit keeps free, in addition to the surface's own margin. */
+const TOP_OVERLAY_HEIGHT = 64;
+const CONTROLS_WIDTH = 32;
 /** The height that overlays keep free for the map's legal notice. */
 const LEGAL_NOTICE_HEIGHT = 28;
 
@@ -33,13 +34,19 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
   const surfaceRef = useRef<MapSurfaceHandle>(null);
   const [layer, setLayer] = useState<MapLayer>('streets');
   const [viewport, setViewport] = useState<MapViewport>();
+  const [bottomOverlayHeight, setBottomOverlayHeight] = useState(0);
+  const isNarrow = useLayoutSize() !== 'expanded';
+  const bottomOverlayInset = bottomOverlay ? bottomOverlayHeight + LEGAL_NOTICE_HEIGHT : 0;
   const camera = useSceneCamera(surfaceRef, scene, {
-    coveredHeight: padding.top + padding.bottom,
+    viewport,
     fitPadding: {
-      ...padding,
-      top: padding.top + (topOverlay ? OVERLAY_HEIGHT : 0),
-      bottom: padding.bottom + (bottomOverlay ? OVERLAY_HEIGHT : 0),
+      top: padding.top + (topOverlay ? TOP_OVERLAY_HEIGHT : 0),
+      right: padding.right + (hasControls ? CONTROLS_WIDTH : 0),
+      bottom: padding.bottom + bottomOverlayInset,
+      left: padding.left,
     },
+    // On a wide map the bottom overlay covers only a corner, which is no reason to move the camera.
+    coveredHeight: padding.top + padding.bottom + (isNarrow ? bottomOverlayInset : 0),
   });
   const unclusteredDriverIds = drivers.map(({ driverId }) => driverId);
 
@@ -77,8 +84,15 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
 
       <View style={[styles.overlays, padding]}>
         <View style={styles.topOverlay}>{topOverlay}</View>
-        <View style={styles.bottomRow}>
-          <View style={styles.bottomOverlay}>{bottomOverlay}</View>
+        <View style={[styles.bottomGroup, isNarrow ? styles.stacked : styles.sideBySide]}>
+          {bottomOverlay && (
+            <View
+              style={[styles.bottomOverlay, isNarrow ? styles.fullWidth : styles.remainingWidth]}
+              onLayout={({ nativeEvent }) => setBottomOverlayHeight(nativeEvent.layout.height)}
+            >
+              {bottomOverlay}
+            </View>
+          )}
           {hasControls && <MapControls layer={layer} onLayerChange={setLayer} onFit={camera.fitScene} />}
         </View>
       </View>
@@ -96,6 +110,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   topOverlay: { alignItems: 'flex-start', pointerEvents: 'box-none' },
-  bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg, pointerEvents: 'box-none' },
-  bottomOverlay: { flex: 1, pointerEvents: 'box-none' },
+  bottomGroup: { alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
+  stacked: { flexDirection: 'column-reverse' },
+  sideBySide: { flexDirection: 'row', justifyContent: 'flex-end' },
+  bottomOverlay: { pointerEvents: 'box-none' },
+  fullWidth: { alignSelf: 'stretch' },
+  remainingWidth: { flex: 1 },
 });

@@ -1,13 +1,25 @@
 import type { Coordinates } from '@fleet/domain/geo';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { MapPadding } from '../../platform/map';
+import type { MapPadding, MapViewport } from '../../platform/map';
+import { getCoordinatesAtOffset, getWorldSize, projectCoordinates } from '../../platform/map-projection';
 import { usePositionStore } from '../../realtime/position-hooks';
 import type { PositionStore } from '../../realtime/position-store';
 import type { MapSurfaceHandle } from '../map-surface/map-surface';
 import type { MapScene } from './map-scene';
 
 const CLUSTER_MAX_ZOOM = 18;
+const SELECTED_PIN_MARGIN = 40;
+
+export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
+interface SceneCameraOptions {
+  viewport: MapViewport | undefined;
+  /** The edges that a fit keeps free. */
+  fitPadding: MapPadding;
+  /** A change fits the scene again. */
+  coveredHeight: number;
+}
 
 interface SceneCamera {
   fitScene: () => void;
@@ -26,6 +38,11 @@ function listScenePoints(scene: MapScene, positionStore: PositionStore): Coordin
   ];
 }
 
+function getHeightAboveBottomEdge(point: Coordinates, { bounds, zoom }: MapViewport): number {
+  const bottomEdge = projectCoordinates({ lat: bounds.south, lng: point.lng });
+  return (bottomEdge.y - projectCoordinates(point).y) * getWorldSize(zoom);
+}
+
 /**
  * Fits the scene when its `cameraKey`, its number of points or the covered area changes. The camera never moves
  * during a gesture, and after one it stays where the user left it until the next `cameraKey`.
@@ -33,7 +50,7 @@ function listScenePoints(scene: MapScene, positionStore: PositionStore): Coordin
 export function useSceneCamera(
   surfaceRef: RefObject<MapSurfaceHandle | null>,
   scene: MapScene,
-  { coveredHeight, fitPadding }: { coveredHeight: number; fitPadding: MapPadding },
+  { viewport, fitPadding, coveredHeight }: SceneCameraOptions,
 ): SceneCamera {
   const positionStore = usePositionStore();
   const isMotionReduced = useReducedMotion();
@@ -70,6 +87,24 @@ export function useSceneCamera(
   useEffect(() => {
     if (pointCount > 0) fitUnlessMovedByUser();
   }, [scene.cameraKey, pointCount, coveredHeight]);
+
+  // The card that opens for a selected driver must not cover that driver's pin.
+  const selectedDriverId = scene.bottomOverlay
+    ? scene.drivers?.find(({ isSelected }) => isSelected)?.driverId
+    : undefined;
+  const revealDriver = useEffectEvent((driverId: string) => {
+    const position = positionStore.findPosition(driverId);
+    if (!position || !viewport || stateRef.current.isGestureActive) return;
+    const overlap = fitPadding.bottom + SELECTED_PIN_MARGIN - getHeightAboveBottomEdge(position, viewport);
+    if (overlap <= 0) return;
+    if (!stateRef.current.isMovedByUser) return fitScene();
+    const center = getCoordinatesAtOffset(viewport, 0, overlap);
+    surfaceRef.current?.centerOn(center, { isAnimated: !isMotionReduced, padding: NO_PADDING });
+  });
+
+  useEffect(() => {
+    if (selectedDriverId) revealDriver(selectedDriverId);
+  }, [selectedDriverId, fitPadding.bottom]);
 
   return {
     fitScene,
