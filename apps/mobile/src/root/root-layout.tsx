@@ -8,8 +8,17 @@ import { useSessionStatus } from '../session/session-hooks';
 import { useTheme } from '../ui/theme';
 import { OverlayHost } from './overlay-host';
 
+const ALLOWED_ROUTE_GROUPS = {
+  loading: '(auth)',
+  signed_out: '(auth)',
+  admin: '(manager)',
+  manager: '(manager)',
+  driver: '(driver)',
+};
+
 export function RootLayout(): ReactElement {
   const sessionStatus = useSessionStatus();
+  const allowedGroup = ALLOWED_ROUTE_GROUPS[sessionStatus];
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationColors = { ...baseTheme.colors, background: colors.background, card: colors.surface };
@@ -22,15 +31,11 @@ export function RootLayout(): ReactElement {
       <OverlayHost>
         <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
           <Stack.Screen name="index" />
-          <Stack.Protected guard={sessionStatus === 'signed_out'}>
-            <Stack.Screen name="(auth)" />
-          </Stack.Protected>
-          <Stack.Protected guard={sessionStatus === 'admin' || sessionStatus === 'manager'}>
-            <Stack.Screen name="(manager)" />
-          </Stack.Protected>
-          <Stack.Protected guard={sessionStatus === 'driver'}>
-            <Stack.Screen name="(driver)" />
-          </Stack.Protected>
+          {['(auth)', '(manager)', '(driver)'].map((group) => (
+            <Stack.Protected key={group} guard={group === allowedGroup} redirectTo={allowedGroup}>
+              <Stack.Screen name={group} />
+            </Stack.Protected>
+          ))}
         </Stack>
       </OverlayHost>
       {sessionStatus !== 'signed_out' && (
