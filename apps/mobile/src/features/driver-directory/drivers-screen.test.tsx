@@ -4,6 +4,7 @@ import { buildDriver, TEST_DRIVER_ID } from '../../../testing/driver-factories';
 import { createErrorResponse, createPage } from '../../../testing/fake-api';
 import { renderScreen } from '../../../testing/render-screen';
 import { buildDriverPerformance, buildRevenue } from '../../../testing/report-factories';
+import { pressButton } from '../../../testing/user-actions';
 import { DriversScreen } from './drivers-screen';
 
 type Options = Parameters<typeof renderScreen>[1];
@@ -22,10 +23,6 @@ function renderDrivers(drivers: Driver[], options: Options = {}) {
 
 function renderProfile(driver: Partial<Driver> = {}, options: Options = {}) {
   return renderDrivers([buildDriver(driver)], { url: `/drivers?id=${TEST_DRIVER_ID}`, ...options });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('the table', () => {

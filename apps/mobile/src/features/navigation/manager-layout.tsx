@@ -26,12 +26,12 @@ function ManagerTabs(): ReactElement {
   return (
     <ConsumedInsetsContext value={{ ...consumedInsets, bottom: isCompact }}>
       <Tabs
-        backBehavior="initialRoute"
         screenOptions={{ headerShown: false, tabBarPosition: isCompact ? 'bottom' : 'left' }}
         tabBar={(props) => <ManagerTabBar {...props} />}
       >
         {MANAGER_DESTINATIONS.map(({ routeName }) => (
-          <Tabs.Screen key={routeName} name={routeName} />
+          // A hidden tab stops its effects and queries. The Dashboard does not, so that its map need not load again.
+          <Tabs.Screen key={routeName} name={routeName} activityEnabled={routeName !== 'dashboard'} />
         ))}
       </Tabs>
     </ConsumedInsetsContext>

@@ -11,8 +11,8 @@ import {
 } from '@tanstack/react-query';
 import { unwrap } from '../../api/unwrap';
 import { useFormat } from '../../format/use-format';
-import { usePlatform } from '../../platform/platform-context';
-import { useAccount, useApi, useSession } from '../../session/session-hooks';
+import { useAccount, useApi } from '../../session/session-hooks';
+import { useShareDownload } from '../../session/use-share-download';
 
 /** The last `dayCount` local dates, including today. It moves on at midnight. */
 export function useRecentDateRange(dayCount: number): DateRange {
@@ -81,17 +81,13 @@ export function useEarningsQuery(driverId: string, range: DateRange): UseInfinit
 
 /** Downloads the CSV file and opens the share sheet. */
 export function useExportMutation(range: DateRange): UseMutationResult<void, Error, 'pay' | 'trips'> {
-  const { apiUrl, sharing } = usePlatform();
-  const session = useSession();
+  const shareDownload = useShareDownload();
   return useMutation({
-    mutationFn: async (kind) => {
-      const accessToken = await session.getAccessToken();
-      await sharing.shareDownload({
-        url: `${apiUrl}/reports/${kind}.csv?startDate=${range.startDate}&endDate=${range.endDate}`,
-        headers: { authorization: `Bearer ${accessToken ?? ''}` },
+    mutationFn: (kind) =>
+      shareDownload({
+        path: `/reports/${kind}.csv?startDate=${range.startDate}&endDate=${range.endDate}`,
         fileName: `${kind}_${range.startDate}_${range.endDate}.csv`,
         mimeType: 'text/csv',
-      });
-    },
+      }),
   });
 }
