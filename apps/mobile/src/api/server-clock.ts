@@ -1,4 +1,6 @@
 import { SECOND_MS } from '@fleet/domain/time';
+import { createStore } from 'zustand/vanilla';
+import type { Unsubscribe } from '../platform/device';
 import type { KeyValueStore } from '../platform/storage';
 
 const OFFSET_KEY = 'server-clock-offset-ms';
@@ -19,30 +21,37 @@ export interface ServerClock {
   /** Restores the last measured offset, which is the only one available after a start without a network. */
   load: () => Promise<void>;
   addSample: (sample: TimeSample) => Promise<void>;
+  onOffsetChange: (listener: () => void) => Unsubscribe;
 }
 
 export function createServerClock(keyValueStore: KeyValueStore): ServerClock {
-  let offsetMs: number | undefined;
+  const offsetStore = createStore<number | undefined>(() => undefined);
+
+  function getOffsetMs(): number {
+    return offsetStore.getState() ?? 0;
+  }
 
   function toServerTime(deviceTimeMs: number): Date {
-    return new Date(deviceTimeMs + (offsetMs ?? 0));
+    return new Date(deviceTimeMs + getOffsetMs());
   }
 
   return {
     toServerTime,
     now: () => toServerTime(Date.now()),
+    onOffsetChange: offsetStore.subscribe,
 
     async load() {
       const storedOffsetMs = Number(await keyValueStore.getItem(OFFSET_KEY));
-      offsetMs ??= storedOffsetMs;
+      offsetStore.setState((offsetMs) => offsetMs ?? storedOffsetMs);
     },
 
     async addSample({ serverTimeMs, sentAtMs, receivedAtMs }) {
       // An offset that is consistent with the sample is kept, so that latency does not make the clock jitter.
-      const deviceTimeMs = serverTimeMs - (offsetMs ?? 0);
+      const deviceTimeMs = serverTimeMs - getOffsetMs();
       if (deviceTimeMs >= sentAtMs - OFFSET_TOLERANCE_MS && deviceTimeMs <= receivedAtMs + OFFSET_TOLERANCE_MS) return;
 
-      offsetMs = Math.round(serverTimeMs - (sentAtMs + receivedAtMs) / 2);
+      const offsetMs = Math.round(serverTimeMs - (sentAtMs + receivedAtMs) / 2);
+      offsetStore.setState(offsetMs);
       await keyValueStore.setItem(OFFSET_KEY, String(offsetMs));
     },
   };

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@fleet/domain/time';
 import { isEqual, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Credentials } from '../api/api-client';
-import { ApiError, hasErrorCode } from '../api/api-error';
+import { ApiError, createNetworkError, hasErrorCode, isDefinitiveRejection } from '../api/api-error';
 import type { Unsubscribe } from '../platform/device';
 import type { AuthRequests } from './auth-requests';
 import type { SessionStorage, Tokens } from './session-storage';
@@ -69,9 +69,10 @@ export function createSessionManager(storage: SessionStorage, authRequests: Auth
 
   async function rotateTokens(currentTokens: Tokens): Promise<void> {
     const session = await authRequests.rotateRefreshToken(currentTokens.refreshToken).catch(async (error: unknown) => {
-      if (hasErrorCode(error, 'invalid_refresh_token') && tokens === currentTokens)
-        await endSession(currentTokens, true);
-      throw error;
+      const isRevoked = hasErrorCode(error, 'invalid_refresh_token');
+      if (isRevoked && tokens === currentTokens) await endSession(currentTokens, true);
+      // The caller's own request was not refused, so the error must not look like a definitive rejection of it.
+      throw isDefinitiveRejection(error) ? createNetworkError(error) : error;
     });
     if (tokens !== currentTokens) return;
 

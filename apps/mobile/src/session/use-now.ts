@@ -4,14 +4,19 @@ import { useServices } from '../services/services-context';
 
 const DEFAULT_INTERVAL_MS = 15 * SECOND_MS;
 
-/** The server's time. The component renders again every `intervalMs`. */
+/** The server's time. The component renders again every `intervalMs`, and when the clock offset changes. */
 export function useNow(intervalMs: number = DEFAULT_INTERVAL_MS): Date {
   const { clock } = useServices();
   const [now, setNow] = useState(clock.now);
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), intervalMs);
-    return () => clearInterval(timer);
+    const update = (): void => setNow(clock.now());
+    const timer = setInterval(update, intervalMs);
+    const unsubscribe = clock.onOffsetChange(update);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, [clock, intervalMs]);
 
   return now;

@@ -11,6 +11,7 @@ import { Button, IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/stack';
 import { StatGroup } from '../../ui/stat-group';
 import { Text } from '../../ui/text';
+import { ExpiringDocumentBanner } from '../documents/expiring-document-banner';
 import { RejectionBanner } from '../driver-outbox/sync-banner';
 import { MapPanel } from '../driver-shell/map-layout';
 import type { ShiftActor } from '../driver-shift/use-shift-actor';
@@ -76,6 +77,7 @@ export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): Rea
       <RejectionBanner />
       {shift.issueReason ? <Banner tone="danger" title="Problem reported" message={shift.issueReason} /> : null}
       <TodayStats vehiclePlate={shift.vehiclePlate} />
+      <ExpiringDocumentBanner />
       <NotificationsOffBanner />
       {isIssueSheetOpen && <IssueSheet onClose={() => setIsIssueSheetOpen(false)} />}
     </MapPanel>

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../testing/fake-api';
+import { pressButton, renderDriverApp } from '../../../testing/render-driver-app';
+import { TEST_USER_ID } from '../../../testing/session-factories';
+import { TEST_TRIP_ID } from '../../../testing/trip-factories';
+
+async function renderWithPhoto(uploadResponse: Response) {
+  const result = await renderDriverApp({ url: '/driver/outbox', api: { 'POST /uploads': uploadResponse } });
+  const { file } = await result.platform.imagePicker.pickImage('camera');
+  const fields = { kind: 'photo', capturedAt: '2027-01-11T12:45:00.000Z' };
+  const photo = { kind: 'proof', id: randomUUID(), trip: { id: TEST_TRIP_ID, ref: 'T-000415' }, fields, file };
+  await act(() => result.services.getDriverServices(TEST_USER_ID).outbox.enqueue([photo]));
+  return result;
+}
+
+it('says when nothing is waiting', async () => {
+  await renderDriverApp({ url: '/driver/outbox' });
+
+  expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+});
+
+it('lists a waiting photo with its trip and time', async () => {
+  await renderWithPhoto(createErrorResponse(503, 'service_unavailable'));
+
+  expect(await screen.findByText('Saved, waiting to upload')).toBeOnTheScreen();
+  expect(screen.getByText('T-000415 · 09:45')).toBeOnTheScreen();
+});
+
+it('says why a photo was refused', async () => {
+  await renderWithPhoto(createErrorResponse(413, 'payload_too_large'));
+
+  expect(await screen.findByText('That file is too large.')).toBeOnTheScreen();
+});
+
+it('uploads a refused photo on request', async () => {
+  const { api } = await renderWithPhoto(createErrorResponse(413, 'payload_too_large'));
+  await screen.findByText('Not accepted');
+  api.setHandlers({ 'POST /uploads': { fileKey: 'file-key' } });
+
+  await pressButton('Try again: Photo');
+
+  expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+});
+
+it('asks before it deletes a refused photo', async () => {
+  const { device } = await renderWithPhoto(createErrorResponse(413, 'payload_too_large'));
+
+  await pressButton('Delete: Photo');
+
+  expect(await screen.findByText('Delete this photo?')).toBeOnTheScreen();
+  expect(device.files.size).toBe(1);
+});

@@ -1,0 +1,88 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { listBodies } from '../../../testing/driver-device';
+import { pressButton, renderDriverApp } from '../../../testing/render-driver-app';
+import { buildOwnTrip } from '../../../testing/shift-factories';
+
+async function renderProof(proofRequired, device = {}) {
+  const openTrip = buildOwnTrip('at_dropoff', { proofRequired });
+  const result = await renderDriverApp({ url: '/driver/trip', shift: { openTrip }, device });
+  await pressButton('Add proof of delivery');
+  return result;
+}
+
+async function drawStroke(length: number) {
+  const pad = screen.getByRole('img', { name: /Signature pad/ });
+  await fireEvent(pad, 'responderGrant', { nativeEvent: { pageX: 60, pageY: 500, locationX: 40, locationY: 80 } });
+  await fireEvent(pad, 'responderMove', { nativeEvent: { pageX: 60 + length, pageY: 500 } });
+  await fireEvent(pad, 'responderRelease');
+}
+
+it('blocks the delivery without the required signature', async () => {
+  const { api } = await renderProof('both');
+  await pressButton('Take photo');
+
+  await pressButton('Delivered');
+
+  expect(screen.getByText('Signature required')).toBeOnTheScreen();
+  expect(api.listRequests('POST /trips/{id}/events')).toEqual([]);
+});
+
+it('does not take a stray touch for a signature', async () => {
+  await renderProof('signature');
+  await drawStroke(3);
+
+  await pressButton('Delivered');
+
+  expect(screen.getByText('Signature required')).toBeOnTheScreen();
+});
+
+it('uploads both proofs with the recipient and the source', async () => {
+  const { api } = await renderProof('both');
+  await pressButton('From gallery');
+  await userEvent.type(screen.getByLabelText('Received by'), 'Ana Méndez ');
+  await drawStroke(120);
+
+  await pressButton('Delivered');
+
+  await screen.findByText('Waiting for a trip');
+  expect(listBodies(api, 'POST /uploads')).toMatchObject([
+    { kind: 'photo', source: 'gallery', recipientName: 'Ana Méndez', lat: '-34.9057' },
+    { kind: 'signature', recipientName: 'Ana Méndez' },
+  ]);
+});
+
+it('finishes a delivery without signal', async () => {
+  const { platform } = await renderProof('photo');
+  await act(() => platform.setOnline(false));
+  await pressButton('Take photo');
+
+  await pressButton('Delivered');
+
+  expect(await screen.findByText('Saved, waiting to upload')).toBeOnTheScreen();
+});
+
+it('offers the gallery when the camera is denied', async () => {
+  await renderProof('photo', { pickResult: { status: 'failed', reason: 'permission_denied' } });
+
+  await pressButton('Take photo');
+
+  expect(await screen.findByText('You can choose a photo from the gallery instead.')).toBeOnTheScreen();
+});
+
+it('deletes the file of a removed photo', async () => {
+  const { device } = await renderProof('photo');
+  await pressButton('Take photo');
+
+  await pressButton('Remove Photo 1');
+
+  expect(device.files.size).toBe(0);
+});
+
+it('clears the signature', async () => {
+  await renderProof('signature');
+  await drawStroke(120);
+
+  await pressButton('Clear signature');
+
+  expect(screen.getByRole('img', { name: 'Signature pad, empty' })).toBeOnTheScreen();
+});

@@ -1,0 +1,16 @@
+import { getDriver } from '@fleet/server/features/drivers/driver-queries';
+import { createDriverOnTrip, pressButton } from '../support/driver-app.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+test('ending the shift during a trip is refused with an explanation', async ({ backend, openApp }) => {
+  const { driver } = await createDriverOnTrip(backend, { state: 'picked_up' });
+  const page = await openApp({ user: driver });
+
+  await page.getByRole('switch', { name: 'On shift' }).click();
+
+  await expect(page.getByText("You can't end your shift during a trip.")).toBeVisible();
+  await pressButton(page, 'OK');
+  await expect(page.getByRole('switch', { name: 'On shift' })).toBeChecked();
+  const { status } = await getDriver(backend.database, { orgId: driver.orgId, driverId: driver.userId });
+  expect(status).toBe('on_trip');
+});

@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
+import { dispatchTrip } from '@fleet/server/features/dispatch/dispatch-service';
+import { recordTripEvent } from '@fleet/server/features/trips/trip-event-service';
+import type { Page } from '@playwright/test';
+import { captureState } from '../support/capture.ts';
+import { DRIVER_DEVICES } from '../support/devices.ts';
+import {
+  allowLocation,
+  createDriverOnTrip,
+  drawSignature,
+  pressButton,
+  setAirplaneMode,
+  takePhoto,
+} from '../support/driver-app.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+const PHONE = {
+  position: { lat: -34.9075, lng: -56.2005 },
+  safeAreaInsets: { top: 32, right: 0, bottom: 16, left: 0 },
+};
+const TRIP = {
+  proofRequired: 'both',
+  notes: 'Ring 3B. Keep the box upright.',
+  deliverBy: '2027-01-12T15:00:00Z',
+} as const;
+
+async function captureWithText(page: Page, name: string, text: string | RegExp): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureState(page, `driver/${name}`, DRIVER_DEVICES);
+}
+
+test('shift and offer', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend);
+  const driver = await createDriver(backend, admin.orgId);
+  await createTrip(backend, admin, { driver, state: 'delivered' });
+  const page = await openApp({ user: driver, ...PHONE });
+  await captureWithText(page, 'off-shift', 'Ready when you are');
+
+  await pressButton(page, 'Start shift');
+  await captureWithText(page, 'disclosure', 'Only on shift');
+  await pressButton(page, 'Continue');
+  await captureWithText(page, 'waiting', 'CR');
+
+  await page.getByRole('tab', { name: 'Earnings' }).click();
+  const trip = await createTrip(backend, admin, TRIP);
+  await dispatchTrip(backend, admin, { tripId: trip.id, driverId: driver.userId });
+  await captureWithText(page, 'offer', 'Accept');
+  await setAirplaneMode(page, true);
+  await captureWithText(page, 'offer-offline', 'You need signal to accept or decline.');
+});
+
+test('trip and proof', async ({ backend, openApp }) => {
+  const { admin, driver, trip } = await createDriverOnTrip(backend, { state: 'accepted', ...TRIP });
+  const page = await openApp({ user: driver, ...PHONE });
+  await captureWithText(page, 'tracking-problem', 'Location access is off');
+  await allowLocation(page);
+  await page.getByRole('switch', { name: 'On shift' }).click();
+  await captureWithText(page, 'shift-lock', 'Finish your trip first');
+  await pressButton(page, 'OK');
+  await pressButton(page, 'Continue trip');
+  await captureWithText(page, 'to-pickup', 'Arrived at pickup');
+
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Arrived at pickup');
+  await pressButton(page, 'Picked up');
+  await captureWithText(page, 'to-dropoff-offline', 'Arrived at drop-off');
+
+  await pressButton(page, 'Arrived at drop-off');
+  await pressButton(page, 'Add proof of delivery');
+  await pressButton(page, 'Delivered');
+  await captureWithText(page, 'proof-validation', 'Signature required');
+  await takePhoto(page);
+  await page.getByLabel('Received by').fill('Ana Méndez');
+  await drawSignature(page);
+  await captureWithText(page, 'proof', 'Added');
+
+  await pressButton(page, 'Delivered');
+  await captureWithText(page, 'delivered-offline', 'Saved, waiting to upload');
+  await pressButton(page, /Saved, waiting to upload/);
+  await captureWithText(page, 'uploads-waiting', 'Waiting for signal');
+
+  await recordTripEvent(backend, admin, trip.id, { id: randomUUID(), type: 'cancelled' });
+  await setAirplaneMode(page, false);
+  await expect(page.getByText('Upload now')).toHaveCount(0);
+  await captureWithText(page, 'uploads-rejected', 'Not accepted');
+  await pressButton(page, 'Dismiss');
+  await captureWithText(page, 'uploads-empty', 'Everything is uploaded');
+});
+
+test('long text and problems', async ({ backend, openApp }) => {
+  const { admin, driver, trip } = await createDriverOnTrip(backend, {
+    state: 'picked_up',
+    dropoffAddress: 'Bulevar General José Gervasio Artigas 1825, Torre Norte, piso 14, apartamento 1402',
+    customerName: 'Cooperativa Nacional de Productores de Leche y Derivados SA',
+    notes: 'Use the service entrance on the side street, and ask the guard for the freight lift. '.repeat(3),
+    windowStart: '2027-01-12T12:00:00Z',
+    deliverBy: '2027-01-12T13:10:00Z',
+  });
+  const page = await openApp({ user: driver, ...PHONE });
+  await allowLocation(page);
+  await pressButton(page, 'Continue trip');
+  await captureWithText(page, 'trip-long-text', 'Arrived at drop-off');
+
+  await pressButton(page, 'Problem');
+  await captureWithText(page, 'problem-menu', "What's wrong?");
+  await pressButton(page, "Can't complete the trip");
+  await pressButton(page, 'End trip as failed');
+  await captureWithText(page, 'fail-validation', 'Give a reason');
+
+  await recordTripEvent(backend, admin, trip.id, { id: randomUUID(), type: 'cancelled' });
+  await expect(page.getByText('Give a reason')).toHaveCount(0);
+  await captureWithText(page, 'trip-cancelled', /was cancelled/);
+  await pressButton(page, 'Got it');
+  await pressButton(page, 'Report a problem');
+  await page.getByRole('checkbox', { name: 'Flat tyre' }).click();
+  await captureWithText(page, 'report-problem', 'Send to dispatch');
+  await pressButton(page, 'Send to dispatch');
+  await captureWithText(page, 'issue-open', 'Trips are paused');
+});
+
+test('permissions denied', async ({ backend, openApp }) => {
+  const { driver } = await createDriverOnTrip(backend, { state: 'at_dropoff' });
+  const page = await openApp({ user: driver, ...PHONE, locationPermission: 'blocked', cameraPermission: 'denied' });
+  await pressButton(page, /Location access is off/);
+  await pressButton(page, 'Continue');
+  await captureWithText(page, 'location-denied', 'Open settings');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Continue trip');
+  await pressButton(page, 'Add proof of delivery');
+  await pressButton(page, 'Take photo');
+  await captureWithText(page, 'camera-denied', 'Camera access is off');
+});
+
+test('loading and error', async ({ backend, openApp }) => {
+  const driver = await createDriver(backend, (await createAdmin(backend)).orgId);
+  const page = await openApp({ user: driver, ...PHONE, beforeLoad: (page) => page.route('**/shift', () => undefined) });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureState(page, 'driver/loading', DRIVER_DEVICES);
+
+  await page.route('**/shift', (route) => route.abort());
+  await captureWithText(page, 'error', "Couldn't load your shift");
+});
