@@ -125,6 +125,9 @@ export const tripDetailSchema = tripSchema
   .meta({ id: 'TripDetail' });
 export type TripDetail = z.infer<typeof tripDetailSchema>;
 
+export const tripNoteSchema = createTextSchema(500);
+export const MISSING_REASON_MESSAGE = 'Give a reason';
+
 /** The body of `POST /trips/{id}/events`. Repeating an `id` changes nothing. */
 export const tripEventInputSchema = z
   .object({
@@ -143,11 +146,11 @@ export const tripEventInputSchema = z
     at: timestampSchema.optional(),
     lat: latitudeSchema.nullish(),
     lng: longitudeSchema.nullish(),
-    note: createTextSchema(500).nullish(),
+    note: tripNoteSchema.nullish(),
   })
   .refine((event) => Boolean(event.note) || (event.type !== 'failed' && event.type !== 'issue'), {
     path: ['note'],
-    error: 'Give a reason',
+    error: MISSING_REASON_MESSAGE,
   });
 export type TripEventInput = z.infer<typeof tripEventInputSchema>;
 

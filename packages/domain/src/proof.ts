@@ -11,3 +11,11 @@ export function listRequiredProofKinds(requirement: ProofRequirement): ProofKind
 export function listMissingProofKinds(requirement: ProofRequirement, capturedKinds: readonly ProofKind[]): ProofKind[] {
   return listRequiredProofKinds(requirement).filter((kind) => !capturedKinds.includes(kind));
 }
+
+/** The name on the last proof that the delivering driver captured with one. */
+export function findRecipientName(
+  proofs: readonly { driverId: string; recipientName: string | null }[],
+  driverId: string | null,
+): string | undefined {
+  return proofs.findLast((proof) => proof.driverId === driverId && proof.recipientName)?.recipientName ?? undefined;
+}

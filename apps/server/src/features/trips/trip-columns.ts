@@ -1,11 +1,9 @@
 import type { CreateTripInput, TripFields } from '@fleet/contract/trips';
 import { uniq } from 'es-toolkit';
 import type { NewTripRow } from './trip-queries.ts';
-import { buildSearchText } from './trip-search.ts';
+import { buildSearchText, formatTripRef } from './trip-search.ts';
 
 type TripColumns = Required<TripFields>;
-
-const REF_DIGIT_COUNT = 6;
 
 const FIELD_LABELS: [field: keyof TripFields, label: string][] = [
   ['pickupAddress', 'pickup'],
@@ -42,7 +40,7 @@ export function buildNewTripRow(
   tripNumber: number,
   origin: Pick<NewTripRow, 'orgId' | 'createdBy' | 'createdAt'>,
 ): NewTripRow {
-  const ref = `T-${String(tripNumber).padStart(REF_DIGIT_COUNT, '0')}`;
+  const ref = formatTripRef(tripNumber);
   const searchText = buildSearchText({ ...fields, ref });
   return { ...toTripColumns(fields), ...origin, id, previousTripId, ref, searchText, state: 'unassigned' };
 }

@@ -2,6 +2,7 @@ import { isFinalState, type TripState } from '@fleet/domain/trip-state';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { selectTrips, type TripRow } from './trip-queries.ts';
+import type { TripSearch } from './trip-search.ts';
 
 export interface TripFilter {
   ids?: string[];
@@ -14,8 +15,7 @@ export interface TripFilter {
   /** Exclusive. */
   maxWindowStart?: string;
   hasUnreviewedProof?: boolean;
-  /** LIKE patterns that must all match `search_text`. */
-  searchPatterns: string[];
+  search: TripSearch;
   after?: Pick<TripRow, 'windowStart' | 'ref'>;
   limit: number;
 }
@@ -32,7 +32,8 @@ export function listTripRows(database: Database, orgId: string, filter: TripFilt
   if (minWindowStart) query = query.where('windowStart', '>=', minWindowStart);
   if (maxWindowStart) query = query.where('windowStart', '<', maxWindowStart);
   if (hasUnreviewedProof !== undefined) query = query.where('hasUnreviewedProof', '=', hasUnreviewedProof);
-  for (const pattern of filter.searchPatterns) query = query.where('searchText', 'like', pattern);
+  if (filter.search.ref) query = query.where('ref', '=', filter.search.ref);
+  for (const pattern of filter.search.patterns) query = query.where('searchText', 'like', pattern);
   if (after) query = query.where(sql<boolean>`(window_start, ref) < (${after.windowStart}, ${after.ref})`);
   return query.orderBy('windowStart', 'desc').orderBy('ref', 'desc').limit(filter.limit).execute();
 }

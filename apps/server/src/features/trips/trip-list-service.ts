@@ -9,7 +9,7 @@ import { parseCursor, toPage } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getOrganisation } from '../organisations/organisation-queries.ts';
 import { listTripRows, listUnreviewedTripRows, type TripFilter } from './trip-list-queries.ts';
-import { buildSearchPatterns } from './trip-search.ts';
+import { parseTripSearch } from './trip-search.ts';
 import { redactTrip } from './trip-visibility.ts';
 
 const REVIEW_QUEUE_LIMIT = 200;
@@ -43,7 +43,7 @@ export async function listTrips(
     endedAfter: scope === 'recent' ? addMilliseconds(clock.now(), -DAY_MS).toISOString() : undefined,
     ...(await getWindowStartBounds(database, actor.orgId, query)),
     hasUnreviewedProof: query.hasUnreviewedProof,
-    searchPatterns: buildSearchPatterns(query.search ?? ''),
+    search: parseTripSearch(query.search ?? ''),
     after: parseCursor(cursor, sortKeySchema),
     limit: limit + 1,
   });

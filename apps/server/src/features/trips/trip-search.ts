@@ -1,13 +1,30 @@
 import type { Trip } from '@fleet/contract/trips';
 import { normalizeText, splitQueryWords } from '../gazetteer/address-words.ts';
 
+const REF_DIGIT_COUNT = 6;
+
+export function formatTripRef(tripNumber: number): string {
+  return `T-${String(tripNumber).padStart(REF_DIGIT_COUNT, '0')}`;
+}
+
 /** Includes the reference without its leading zeros, so that `398` finds `T-000398`. */
 export function buildSearchText(trip: Pick<Trip, 'ref' | 'customerName' | 'pickupAddress' | 'dropoffAddress'>): string {
   const shortRef = trip.ref.replace(/^T-0*/, '');
   return ` ${normalizeText([trip.ref, shortRef, trip.customerName, trip.pickupAddress, trip.dropoffAddress].join(' '))}`;
 }
 
-/** One LIKE pattern per word, which matches the start of a stored word. Normalised words contain no wildcard. */
-export function buildSearchPatterns(search: string): string[] {
-  return splitQueryWords(search).map((word) => `% ${word}%`);
+export interface TripSearch {
+  ref?: string;
+  /** LIKE patterns that must all match `search_text`. */
+  patterns: string[];
+}
+
+/**
+ * A reference such as `T-398` finds exactly that trip. In any other text, each word must start a stored word.
+ * Normalised words contain no wildcard.
+ */
+export function parseTripSearch(search: string): TripSearch {
+  const tripNumber = Number(/^t[- ]?(\d+)$/i.exec(search)?.[1]);
+  if (tripNumber > 0) return { ref: formatTripRef(tripNumber), patterns: [] };
+  return { patterns: splitQueryWords(search).map((word) => `% ${word}%`) };
 }

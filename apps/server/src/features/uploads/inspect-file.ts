@@ -12,15 +12,15 @@ export interface InspectedFile {
 }
 
 const MAX_PIXEL_COUNT = 64_000_000;
-const THUMBNAIL_SIZE = 640;
+const THUMBNAIL_SIZE = 800;
 // The difference between the darkest and the lightest value, of 255, that JPEG noise stays under.
 const MIN_CONTRAST = 16;
 
 /** Decodes the whole image, so it throws for a truncated one. */
-export function resizeToJpeg(image: Buffer, maxSize: number): Promise<Buffer> {
+function createThumbnail(image: Buffer): Promise<Buffer> {
   return (
     sharp(image, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXEL_COUNT })
-      .resize(maxSize, maxSize, { fit: 'inside', withoutEnlargement: true })
+      .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: 'inside', withoutEnlargement: true })
       // JPEG has no transparency, and the default background is black.
       .flatten({ background: 'white' })
       .jpeg()
@@ -40,7 +40,7 @@ export async function inspectFile(content: Buffer): Promise<InspectedFile> {
     return { content, extension, contentType };
   }
   try {
-    return { content, extension, contentType, thumbnail: await resizeToJpeg(content, THUMBNAIL_SIZE) };
+    return { content, extension, contentType, thumbnail: await createThumbnail(content) };
   } catch (error) {
     const message = `the image is corrupt, truncated or larger than ${MAX_PIXEL_COUNT} pixels`;
     throw new ApplicationError('invalid_file', message, { cause: error });
