@@ -1,0 +1,1 @@
+export { TripDetailPanel as default } from '../../../../../features/trip-detail/trip-detail-panel';

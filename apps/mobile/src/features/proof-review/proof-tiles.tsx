@@ -1,0 +1,108 @@
+import type { Proof } from '@fleet/contract/proofs';
+import { Image } from 'expo-image';
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { joinDetails } from '../../format/text';
+import { useFormat } from '../../format/use-format';
+import { usePlatform } from '../../platform/platform-context';
+import { Icon } from '../../ui/icon';
+import { ImageViewer } from '../../ui/image-viewer';
+import { Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { createStyles } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { PROOF_REQUIREMENT_LABELS } from '../trips/trip-labels';
+
+interface ProofTileProps {
+  proof: Proof;
+  isLarge: boolean;
+  onPress: () => void;
+}
+
+function ProofTile({ proof, isLarge, onPress }: ProofTileProps): ReactElement {
+  const styles = useStyles();
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const { kind, thumbnailUrl } = proof;
+  const isPdf = thumbnailUrl === null;
+  const isSignature = kind === 'signature';
+
+  return (
+    <Touchable
+      aria-label={isPdf ? 'Open PDF' : `View ${kind}`}
+      onPress={onPress}
+      style={[styles.tile, isLarge && styles.largeTile, isLarge && isSignature && styles.largeSignatureTile]}
+    >
+      {isPdf || failedUrl === thumbnailUrl ? (
+        <>
+          <Icon icon={isPdf ? FileText : ImageOff} color="textMuted" />
+          <Text variant="caption" color="textMuted">
+            {isPdf ? 'PDF' : "Couldn't load"}
+          </Text>
+        </>
+      ) : (
+        <Image
+          // The signed link changes with every response, but the file never does.
+          source={{ uri: thumbnailUrl, cacheKey: `${proof.fileKey}:thumbnail` }}
+          accessibilityLabel=""
+          contentFit={isSignature || isLarge ? 'contain' : 'cover'}
+          onError={() => setFailedUrl(thumbnailUrl)}
+          style={[StyleSheet.absoluteFill, isSignature && styles.paper]}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+/** Thumbnails that open full screen. A PDF opens in the system's viewer. */
+export function ProofTiles({ proofs, isLarge = false }: { proofs: Proof[]; isLarge?: boolean }): ReactElement {
+  const { links } = usePlatform();
+  const { formatDateTime } = useFormat();
+  const [viewedIndex, setViewedIndex] = useState<number>();
+  const imageProofs = proofs.filter(({ thumbnailUrl }) => thumbnailUrl !== null);
+
+  function openProof(proof: Proof): void {
+    if (imageProofs.includes(proof)) setViewedIndex(imageProofs.indexOf(proof));
+    else void links.openUrl(proof.url);
+  }
+
+  return (
+    <Row isWrapping gap={isLarge ? 'md' : 'sm'}>
+      {proofs.map((proof) => (
+        <ProofTile key={proof.id} proof={proof} isLarge={isLarge} onPress={() => openProof(proof)} />
+      ))}
+      {viewedIndex !== undefined && (
+        <ImageViewer
+          images={imageProofs.map(({ url, thumbnailUrl, kind, recipientName, capturedAt }) => ({
+            url,
+            thumbnailUrl,
+            title: PROOF_REQUIREMENT_LABELS[kind],
+            caption: joinDetails(recipientName && `Received by ${recipientName}`, formatDateTime(capturedAt)),
+          }))}
+          initialIndex={viewedIndex}
+          onClose={() => setViewedIndex(undefined)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    width: '48.8%',
+    aspectRatio: 1.6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceMuted,
+  },
+  largeTile: { width: '100%', aspectRatio: 4 / 3, borderRadius: radii.card },
+  largeSignatureTile: { aspectRatio: 3.2 },
+  paper: { backgroundColor: colors.white },
+}));
