@@ -1,5 +1,4 @@
 import type { Shift } from '@fleet/contract/shifts';
-import { screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from './render-screen';
 import { createShiftHandlers } from './shift-factories';
 
@@ -8,9 +7,4 @@ type Options = NonNullable<Parameters<typeof renderApp>[0]> & { shift?: Partial<
 /** Renders the real routes for a driver whose server state is `shift`. */
 export function renderDriverApp({ shift, api, ...options }: Options = {}): ReturnType<typeof renderApp> {
   return renderApp({ role: 'driver', url: '/driver', api: { ...createShiftHandlers(shift), ...api }, ...options });
-}
-
-/** Waits until the button is enabled. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }

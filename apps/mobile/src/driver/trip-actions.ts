@@ -4,15 +4,13 @@ import type { ApiClient } from '../api/api-client';
 import type { ServerClock } from '../api/server-clock';
 import { runInTransaction } from '../database/transaction';
 import type { Outbox } from '../outbox/outbox';
-import type { OutboxItem } from '../outbox/outbox-item';
+import type { OutboxItem, QueuedEventType } from '../outbox/outbox-item';
 import { postTripEvent } from '../outbox/send-item';
 import type { Platform } from '../platform/platform';
 import type { Tracker } from '../tracking/tracker';
 import type { Capture, ProofDraft, ProofDrafts } from './proof-drafts';
 import type { ShiftStore } from './shift-store';
 import { canApplyEvent, type TripStep } from './trip-machine';
-
-type EventFields = Extract<OutboxItem, { kind: 'trip_event' }>['fields'];
 
 export interface TripActions {
   /** Needs a connection. */
@@ -41,16 +39,21 @@ interface TripActionsOptions {
 export function createTripActions(options: TripActionsOptions): TripActions {
   const { platform, api, clock, shift, outbox, proofDrafts, tracker } = options;
 
-  function createEventFields(type: EventFields['type'], note?: string): EventFields {
+  function getTimeAndPosition(): { at: string; lat?: number; lng?: number } {
     const fix = tracker.findRecentFix();
-    return { type, note, at: clock.now().toISOString(), lat: fix?.lat, lng: fix?.lng };
+    return { at: clock.now().toISOString(), lat: fix?.lat, lng: fix?.lng };
   }
 
-  function createEventItem({ id, ref }: Trip, type: EventFields['type'], note?: string): OutboxItem {
-    return { kind: 'trip_event', id: platform.createId(), trip: { id, ref }, fields: createEventFields(type, note) };
+  function createEventItem({ id, ref }: Trip, type: QueuedEventType, note?: string): OutboxItem {
+    return {
+      kind: 'trip_event',
+      id: platform.createId(),
+      trip: { id, ref },
+      fields: { type, note, ...getTimeAndPosition() },
+    };
   }
 
-  function canRecord(trip: Trip, type: EventFields['type']): boolean {
+  function canRecord(trip: Trip, type: QueuedEventType): boolean {
     const activeTrip = shift.findActiveTrip();
     return activeTrip?.id === trip.id && canApplyEvent(activeTrip.state, type);
   }
@@ -77,7 +80,9 @@ export function createTripActions(options: TripActionsOptions): TripActions {
 
   return {
     async answerOffer(trip, answer) {
-      shift.applyTrip(await postTripEvent(api, trip.id, { id: platform.createId(), ...createEventFields(answer) }));
+      shift.applyTrip(
+        await postTripEvent(api, trip.id, { id: platform.createId(), type: answer, ...getTimeAndPosition() }),
+      );
     },
 
     recordStep(trip, step) {

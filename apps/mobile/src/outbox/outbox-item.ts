@@ -18,13 +18,17 @@ export const proofFieldsSchema = proofUploadFieldsSchema
   .omit({ id: true, tripId: true })
   .extend({ isLocationMocked: z.boolean().optional() });
 
+/** Answers to an offer are not queued, because they need a connection. */
+const queuedEventTypeSchema = tripEventInputSchema.shape.type.exclude(['accepted', 'declined', 'cancelled']);
+export type QueuedEventType = z.infer<typeof queuedEventTypeSchema>;
+
 /** One write to the server. Each `id` is client-generated, so sending an item twice changes nothing. */
 export const outboxItemSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('trip_event'),
     id: idSchema,
     trip: tripReferenceSchema,
-    fields: z.object(tripEventInputSchema.shape).omit({ id: true }),
+    fields: z.object(tripEventInputSchema.shape).omit({ id: true }).extend({ type: queuedEventTypeSchema }),
   }),
   z.object({
     kind: z.literal('proof'),

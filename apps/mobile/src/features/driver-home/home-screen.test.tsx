@@ -1,8 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { listBodies } from '../../../testing/driver-device';
 import { createErrorResponse, neverRespond } from '../../../testing/fake-api';
-import { pressButton, renderDriverApp } from '../../../testing/render-driver-app';
+import { renderDriverApp } from '../../../testing/render-driver-app';
 import { buildOwnTrip, buildShift, OFF_SHIFT } from '../../../testing/shift-factories';
+import { pressButton } from '../../../testing/user-actions';
 
 const OFFER = buildOwnTrip('assigned', { offerExpiresAt: '2027-01-11T13:02:38.000Z' });
 

@@ -52,7 +52,7 @@ function LoadedHome({ shift }: { shift: Shift }): ReactElement {
     <>
       <ShiftCard shift={shift} actor={shiftActor} />
       <TrackingBanner actor={shiftActor} />
-      <SyncBanner />
+      {openTrip?.state !== 'assigned' && <SyncBanner />}
     </>
   );
 

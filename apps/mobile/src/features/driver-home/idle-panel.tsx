@@ -11,6 +11,7 @@ import { Button, IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/stack';
 import { StatGroup } from '../../ui/stat-group';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { ExpiringDocumentBanner } from '../documents/expiring-document-banner';
 import { RejectionBanner } from '../driver-outbox/sync-banner';
 import { MapPanel } from '../driver-shell/map-layout';
@@ -55,23 +56,29 @@ export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): Rea
       isDisabled={!isOnline}
       isLoading={isBusy}
       onPress={() => shiftActor.send({ type: 'start' })}
-      style={styles.button}
+      style={styles.fill}
     />
   );
 
   return (
     <MapPanel actions={isOnShift ? undefined : startButton}>
-      <Row gap="md" align="flex-start">
-        <Column flex={1}>
-          <Text role="heading" variant="heading">
+      <Column>
+        <Row gap="md">
+          <Text role="heading" variant="heading" style={styles.fill}>
             {title}
           </Text>
-          <Text color="textMuted">{message}</Text>
-        </Column>
-        {isOnShift && !shift.issueReason && (
-          <IconButton icon={TriangleAlert} label="Report a problem" onPress={() => setIsIssueSheetOpen(true)} />
-        )}
-      </Row>
+          {isOnShift && !shift.issueReason && (
+            <IconButton
+              size="small"
+              icon={TriangleAlert}
+              label="Report a problem"
+              onPress={() => setIsIssueSheetOpen(true)}
+              style={styles.reportButton}
+            />
+          )}
+        </Row>
+        <Text color="textMuted">{message}</Text>
+      </Column>
       <WithdrawnTripBanner />
       {endedTrip && <EndedTripBanner trip={endedTrip} />}
       <RejectionBanner />
@@ -98,4 +105,4 @@ function TodayStats({ vehiclePlate }: Pick<Shift, 'vehiclePlate'>): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, reportButton: { marginTop: -spacing.sm } });

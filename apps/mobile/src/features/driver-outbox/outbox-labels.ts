@@ -1,23 +1,23 @@
-import type { TripEventInput } from '@fleet/contract/trips';
+import type { ProofKind } from '@fleet/domain/proof';
 import Camera from 'lucide-react-native/icons/camera';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import FileText from 'lucide-react-native/icons/file-text';
-import Route from 'lucide-react-native/icons/route';
+import Flag from 'lucide-react-native/icons/flag';
+import Package from 'lucide-react-native/icons/package';
+import PackageCheck from 'lucide-react-native/icons/package-check';
 import Signature from 'lucide-react-native/icons/signature';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ProofKind } from '@fleet/domain/proof';
-import type { OutboxItem } from '../../outbox/outbox-item';
+import type { OutboxItem, QueuedEventType } from '../../outbox/outbox-item';
 import type { IconComponent } from '../../ui/icon';
 
-export const EVENT_LABELS: Record<TripEventInput['type'], string> = {
-  accepted: 'Accepted',
-  declined: 'Declined',
-  at_pickup: 'Arrived at pickup',
-  picked_up: 'Picked up',
-  at_dropoff: 'Arrived at drop-off',
-  delivered: 'Delivered',
-  failed: 'Not completed',
-  cancelled: 'Cancelled',
-  issue: 'Problem report',
+export const DRIVER_EVENTS: Record<QueuedEventType, { label: string; icon: IconComponent }> = {
+  at_pickup: { label: 'Arrived at pickup', icon: Package },
+  picked_up: { label: 'Picked up', icon: PackageCheck },
+  at_dropoff: { label: 'Arrived at drop-off', icon: Flag },
+  delivered: { label: 'Delivered', icon: CircleCheck },
+  failed: { label: 'Not completed', icon: CircleX },
+  issue: { label: 'Problem report', icon: TriangleAlert },
 };
 
 export const PROOF_KIND_LABELS: Record<ProofKind, string> = { photo: 'Photo', signature: 'Signature' };
@@ -34,14 +34,14 @@ export function describeItem(item: OutboxItem): ItemDescription {
   switch (item.kind) {
     case 'trip_event': {
       const { type, at } = item.fields;
-      return { icon: type === 'issue' ? TriangleAlert : Route, title: EVENT_LABELS[type], detail: item.trip.ref, at };
+      return { icon: DRIVER_EVENTS[type].icon, title: DRIVER_EVENTS[type].label, detail: item.trip.ref, at };
     }
     case 'proof': {
       const { kind, capturedAt } = item.fields;
       return { icon: PROOF_KIND_ICONS[kind], title: PROOF_KIND_LABELS[kind], detail: item.trip.ref, at: capturedAt };
     }
     case 'issue':
-      return { icon: TriangleAlert, title: EVENT_LABELS.issue, detail: item.fields.reason };
+      return { icon: TriangleAlert, title: DRIVER_EVENTS.issue.label, detail: item.fields.reason };
     case 'document':
       return { icon: FileText, title: 'Document', detail: item.fields.number };
   }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../testing/fake-api';
-import { pressButton, renderDriverApp } from '../../../testing/render-driver-app';
+import { renderDriverApp } from '../../../testing/render-driver-app';
 import { TEST_USER_ID } from '../../../testing/session-factories';
 import { TEST_TRIP_ID } from '../../../testing/trip-factories';
+import { pressButton } from '../../../testing/user-actions';
 
 async function renderWithPhoto(uploadResponse: Response) {
   const result = await renderDriverApp({ url: '/driver/outbox', api: { 'POST /uploads': uploadResponse } });

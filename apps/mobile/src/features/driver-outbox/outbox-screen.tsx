@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -13,6 +14,7 @@ import { useOutboxEntries } from '../../outbox/outbox-hooks';
 import { listItemFiles } from '../../outbox/outbox-item';
 import type { OutboxEntry } from '../../outbox/outbox-queries';
 import { useIsOnline } from '../../realtime/use-is-online';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -31,16 +33,29 @@ const MIN_DISPLAYED_PING_COUNT = 2;
 
 export function OutboxScreen(): ReactElement {
   const insets = useContentInsets();
+  const isOnline = useIsOnline();
   const [pendingEntries, rejectedEntries] = partition(useOutboxEntries(), (entry) => entry.rejectionCode === null);
   const pingCount = useStore(useDriverServices().pingQueue.store, ({ count }) =>
     count >= MIN_DISPLAYED_PING_COUNT ? count : 0,
   );
   const isWaiting = pendingEntries.length > 0 || pingCount > 0;
+  const isTripLost = rejectedEntries.some(
+    ({ rejectionCode }) => rejectionCode === 'trip_cancelled' || rejectionCode === 'trip_reassigned',
+  );
 
   return (
     <Screen>
       <ScreenHeader title="Uploads" onBack={() => router.back()} />
       <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+        {isWaiting && !isOnline && (
+          <Banner
+            tone="warning"
+            icon={CloudOff}
+            title="Waiting for signal"
+            message="These upload by themselves. You can keep working."
+          />
+        )}
+        {isTripLost && <Banner title="Dispatch still gets any proof you added." />}
         {rejectedEntries.length > 0 && <RejectedSection entries={rejectedEntries} />}
         {isWaiting && <PendingSection entries={pendingEntries} pingCount={pingCount} />}
         {!isWaiting && rejectedEntries.length === 0 && (
@@ -52,7 +67,7 @@ export function OutboxScreen(): ReactElement {
           />
         )}
       </ScrollView>
-      {isWaiting && <UploadFooter />}
+      {isWaiting && isOnline && <UploadFooter />}
     </Screen>
   );
 }
@@ -102,7 +117,6 @@ function PendingSection({ entries, pingCount }: { entries: OutboxEntry[]; pingCo
 
 function UploadFooter(): ReactElement {
   const { sendQueued } = useDriverServices();
-  const isOnline = useIsOnline();
   const upload = useMutation({
     mutationFn: sendQueued,
     onSuccess: (isSent) => {
@@ -114,10 +128,8 @@ function UploadFooter(): ReactElement {
     <FooterBar>
       <Button
         size="large"
-        variant={isOnline ? 'primary' : 'secondary'}
         icon={CloudUpload}
-        label={isOnline ? 'Upload now' : 'Waiting for signal'}
-        isDisabled={!isOnline}
+        label="Upload now"
         isLoading={upload.isPending}
         onPress={upload.mutate}
         style={styles.button}

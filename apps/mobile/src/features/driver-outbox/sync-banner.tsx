@@ -10,6 +10,7 @@ import { listPendingItems } from '../../outbox/outbox';
 import { useOutboxEntries } from '../../outbox/outbox-hooks';
 import { useConnectionStatus } from '../../realtime/realtime-provider';
 import { Banner } from '../../ui/banner';
+import { shadows } from '../../ui/tokens';
 import { useIsLasting } from './use-is-lasting';
 
 /** A step that is sent at once, or a socket that is replaced, does not flash a banner. */
@@ -25,17 +26,13 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
   const pendingCount = listPendingItems(useOutboxEntries()).length;
   const isUploadSlow = useIsLasting(pendingCount > 0, BANNER_DELAY_MS);
   const isReconnectSlow = useIsLasting(connectionStatus === 'reconnecting', BANNER_DELAY_MS);
-  const props = { style, onPress: pendingCount > 0 ? openOutbox : undefined };
+  const props = { style: [{ boxShadow: shadows.raised }, style], onPress: pendingCount > 0 ? openOutbox : undefined };
 
   if (connectionStatus === 'offline') {
-    return (
-      <Banner tone="warning" icon={CloudOff} title="No signal. Your progress is saved on this phone." {...props} />
-    );
+    return <Banner tone="warning" icon={CloudOff} title="No signal. Your progress is saved." {...props} />;
   }
   if (isReconnectSlow) {
-    return (
-      <Banner tone="warning" icon={CloudOff} title="Reconnecting. Your progress is saved on this phone." {...props} />
-    );
+    return <Banner tone="warning" icon={CloudOff} title="Reconnecting. Your progress is saved." {...props} />;
   }
   return isUploadSlow ? (
     <Banner icon={CloudUpload} title={`Uploading ${formatCount(pendingCount, 'item')}`} {...props} />

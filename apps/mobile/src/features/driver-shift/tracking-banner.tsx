@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useDriverServices } from '../../driver/driver-context';
 import { Banner } from '../../ui/banner';
+import { shadows } from '../../ui/tokens';
 import { LOCATION_PROBLEM_TEXTS } from './location-problem-texts';
 import type { ShiftActor } from './use-shift-actor';
 
@@ -18,5 +19,13 @@ export function TrackingBanner({ actor }: { actor: ShiftActor }): ReactElement |
           message: 'Tap to restart it. Open sky helps, and so does turning off battery saver.',
         }
       : { title: LOCATION_PROBLEM_TEXTS[problem].title, message: "Dispatch can't see you. Tap to fix it." };
-  return <Banner tone="danger" icon={MapPinOff} {...texts} onPress={() => actor.send({ type: 'start' })} />;
+  return (
+    <Banner
+      tone="danger"
+      icon={MapPinOff}
+      {...texts}
+      style={{ boxShadow: shadows.raised }}
+      onPress={() => actor.send({ type: 'start' })}
+    />
+  );
 }

@@ -28,13 +28,7 @@ export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
   return (
     <Column gap="xs">
       <Row gap="md">
-        <Text
-          variant="secondary"
-          weight="semibold"
-          color={isLate ? 'danger' : 'textMuted'}
-          isTabular
-          style={styles.status}
-        >
+        <Text variant="secondary" weight="semibold" color={isLate ? 'danger' : 'textMuted'} style={styles.status}>
           {joinDetails(
             TRIP_STATE_LABELS[trip.state],
             isDriving && fix && formatDistance(getDistanceM(fix, getStopCoordinates(trip, stopKind))),

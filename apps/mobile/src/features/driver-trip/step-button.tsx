@@ -6,7 +6,7 @@ import { useDriverServices } from '../../driver/driver-context';
 import { findNextStep, type TripStep } from '../../driver/trip-machine';
 import { usePlatform } from '../../platform/platform-context';
 import { Button } from '../../ui/button';
-import { EVENT_LABELS } from '../driver-outbox/outbox-labels';
+import { DRIVER_EVENTS } from '../driver-outbox/outbox-labels';
 
 /** A step cannot be undone, so a double tap must not record the following one. */
 const STEP_COOLDOWN_MS = 700;
@@ -34,7 +34,7 @@ export function StepButton({ trip }: { trip: Trip }): ReactElement | null {
   return (
     <Button
       size="large"
-      label={nextStep === 'delivered' ? 'Add proof of delivery' : EVENT_LABELS[nextStep]}
+      label={nextStep === 'delivered' ? 'Add proof of delivery' : DRIVER_EVENTS[nextStep].label}
       isDisabled={isCoolingDown}
       onPress={() => takeStep(nextStep)}
       style={styles.button}

@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { listBodies } from '../../../testing/driver-device';
-import { pressButton, renderDriverApp } from '../../../testing/render-driver-app';
+import { renderDriverApp } from '../../../testing/render-driver-app';
 import { buildOwnTrip, buildShift } from '../../../testing/shift-factories';
+import { pressButton } from '../../../testing/user-actions';
 
 const EVENTS = 'POST /trips/{id}/events';
 
@@ -11,12 +12,16 @@ async function renderTrip(state, overrides = {}) {
   return result;
 }
 
+async function pressWhenEnabled(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
 it('sends the steps in order', async () => {
   const { api } = await renderTrip('accepted');
 
-  await pressButton('Arrived at pickup');
-  await pressButton('Picked up');
-  await pressButton('Arrived at drop-off');
+  await pressWhenEnabled('Arrived at pickup');
+  await pressWhenEnabled('Picked up');
+  await pressWhenEnabled('Arrived at drop-off');
 
   expect(listBodies(api, EVENTS).map(({ type }) => type)).toEqual(['at_pickup', 'picked_up', 'at_dropoff']);
 });
@@ -25,7 +30,7 @@ it('ignores the second tap of a double tap', async () => {
   const { api } = await renderTrip('accepted');
 
   await pressButton('Arrived at pickup');
-  await userEvent.press(screen.getByRole('button', { name: 'Picked up' }));
+  await pressButton('Picked up');
 
   expect(api.listRequests(EVENTS)).toHaveLength(1);
 });
@@ -37,7 +42,7 @@ it('advances without signal', async () => {
   await pressButton('Picked up');
 
   expect(screen.getByRole('heading', { name: 'Avenida Brasil 2890' })).toBeOnTheScreen();
-  expect(screen.getByText('No signal. Your progress is saved on this phone.')).toBeOnTheScreen();
+  expect(screen.getByText('No signal. Your progress is saved.')).toBeOnTheScreen();
 });
 
 it('shows the distance to the next stop and its deadline', async () => {

@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDriverServices } from '../../driver/driver-context';
 import type { ProofDraft } from '../../driver/proof-drafts';
 import type { ImageSource, LocalFile, PickResult } from '../../platform/files';
@@ -19,6 +19,8 @@ import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const MAX_PHOTO_COUNT = 4;
+/** Leaves room for the signature pad on a small phone. */
+const TILE_TO_WINDOW_HEIGHT_RATIO = 0.17;
 
 type PickFailure = Extract<PickResult, { status: 'failed' }>['reason'];
 
@@ -34,6 +36,7 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
   const { proofDrafts, tripActions } = useDriverServices();
   const [failure, setFailure] = useState<PickFailure>();
   const [viewedIndex, setViewedIndex] = useState<number>();
+  const tileSize = { minHeight: useWindowDimensions().height * TILE_TO_WINDOW_HEIGHT_RATIO };
   const { trip, photos } = draft;
   const images = photos.map(({ file }, index) => ({ file, url: files.getUri(file.path), title: `Photo ${index + 1}` }));
 
@@ -58,13 +61,13 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
     <Column gap="sm">
       <Row gap="sm" align="stretch" isWrapping>
         {images.map(({ file, url, title }, index) => (
-          <View key={file.path} style={styles.photo}>
+          <View key={file.path} style={[styles.photo, tileSize]}>
             <Touchable
               aria-label={`View ${title}`}
               onPress={() => setViewedIndex(index)}
               style={StyleSheet.absoluteFill}
             >
-              <Image source={url} alt={title} contentFit="cover" style={StyleSheet.absoluteFill} />
+              <Image source={url} accessibilityLabel={title} contentFit="cover" style={StyleSheet.absoluteFill} />
             </Touchable>
             <IconButton
               size="small"
@@ -77,7 +80,7 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
           </View>
         ))}
         {photos.length < MAX_PHOTO_COUNT && (
-          <View style={photos.length === 0 ? styles.sourceRow : styles.sourceColumn}>
+          <View style={[photos.length === 0 ? styles.sourceRow : styles.sourceColumn, tileSize]}>
             <SourceTile
               icon={Camera}
               label="Take photo"
@@ -131,26 +134,23 @@ function SourceTile({ icon, label, isInvalid, onPress }: SourceTileProps): React
   );
 }
 
-const TILE_HEIGHT = 148;
-
 const useStyles = createStyles(({ colors }) => ({
   photo: {
     flexGrow: 1,
     flexBasis: '40%',
-    minHeight: TILE_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
   remove: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-  sourceRow: { flex: 1, flexDirection: 'row', gap: spacing.sm, minHeight: TILE_HEIGHT },
-  sourceColumn: { width: 112, gap: spacing.sm, minHeight: TILE_HEIGHT },
+  sourceRow: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  sourceColumn: { width: 112, gap: spacing.sm },
   sourceTile: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    padding: spacing.sm,
+    gap: 2,
+    padding: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
     borderStyle: 'dashed',

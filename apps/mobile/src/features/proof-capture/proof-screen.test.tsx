@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { listBodies } from '../../../testing/driver-device';
-import { pressButton, renderDriverApp } from '../../../testing/render-driver-app';
+import { renderDriverApp } from '../../../testing/render-driver-app';
 import { buildOwnTrip } from '../../../testing/shift-factories';
+import { pressButton } from '../../../testing/user-actions';
 
 async function renderProof(proofRequired, device = {}) {
   const openTrip = buildOwnTrip('at_dropoff', { proofRequired });

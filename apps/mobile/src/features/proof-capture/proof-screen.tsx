@@ -8,8 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useDriverServices } from '../../driver/driver-context';
-import { listMissingKinds, selectDraft } from '../../driver/proof-drafts';
-import { useFormat } from '../../format/use-format';
+import { listMissingKinds, selectDraft, type ProofDraft } from '../../driver/proof-drafts';
 import type { SignatureDrawing } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
 import { Badge } from '../../ui/badge';
@@ -35,28 +34,30 @@ export function ProofScreen(): ReactElement {
 }
 
 function ProofForm({ trip }: { trip: Trip }): ReactElement {
-  const { haptics } = usePlatform();
-  const { formatMoney } = useFormat();
+  const { haptics, connectivity } = usePlatform();
   const { proofDrafts, tripActions } = useDriverServices();
-  const draft = selectDraft(
-    useStore(proofDrafts.store, (state) => state.drafts),
-    trip,
-  );
+  const drafts = useStore(proofDrafts.store, (state) => state.drafts);
+  // The stored draft is deleted at delivery, while the screen is still visible during its transition.
+  const [submittedDraft, setSubmittedDraft] = useState<ProofDraft>();
+  const draft = submittedDraft ?? selectDraft(drafts, trip);
   const [isValidated, setIsValidated] = useState(false);
   const [isSigning, setIsSigning] = useState(false);
   const missingKinds = listMissingKinds(draft, trip.proofRequired);
 
   const delivery = useMutation({
     mutationFn: () => tripActions.endTrip(trip, 'delivered'),
+    onError: () => setSubmittedDraft(undefined),
     onSuccess: () => {
       haptics.play('success');
-      showSuccessToast('Delivered', { description: `You earned ${formatMoney(trip.driverPayMinor)}` });
+      // Without signal, Home shows that the delivery is waiting to upload.
+      if (connectivity.isOnline()) showSuccessToast(`${trip.ref} delivered`);
     },
   });
 
   function deliver(): void {
     setIsValidated(missingKinds.length > 0);
     if (missingKinds.length > 0) return haptics.play('error');
+    setSubmittedDraft(draft);
     delivery.mutate();
   }
 
