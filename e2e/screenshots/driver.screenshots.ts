@@ -105,7 +105,7 @@ test('long text and problems', async ({ backend, openApp }) => {
 
   await pressButton(page, 'Problem');
   await captureWithText(page, 'problem-menu', "What's wrong?");
-  await pressButton(page, "Can't complete the trip");
+  await pressButton(page, /Can't complete the trip/);
   await pressButton(page, 'End trip as failed');
   await captureWithText(page, 'fail-validation', 'Give a reason');
 

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@fleet/domain/time';
 import createClient, { type Client } from 'openapi-fetch';
 import type { z } from 'zod';
 import type { LocalFile } from '../platform/files';
-import type { Platform } from '../platform/platform';
+import type { HeadlessPlatform } from '../platform/headless-platform';
 import { hasErrorCode } from './api-error';
 import { findResponseError, parseResponse, type HttpResponse } from './http-response';
 import type { Transport } from './transport';
@@ -28,7 +28,7 @@ export interface ApiClient extends Client<paths> {
 }
 
 interface ApiClientOptions {
-  platform: Pick<Platform, 'apiUrl' | 'fetch' | 'uploader'>;
+  platform: Pick<HeadlessPlatform, 'apiUrl' | 'fetch' | 'uploader'>;
   transport: Transport;
   credentials: Credentials;
   timeoutMs?: number;

@@ -5,7 +5,7 @@ import type { Transport } from '../api/transport';
 import { createOutbox, type Outbox } from '../outbox/outbox';
 import { createRetryWorker } from '../outbox/retry-worker';
 import { sendItem } from '../outbox/send-item';
-import type { Platform } from '../platform/platform';
+import type { HeadlessPlatform } from '../platform/headless-platform';
 import { createPingQueue, type PingQueue } from '../tracking/ping-queue';
 import { createPingRecorder } from '../tracking/ping-recorder';
 import { createTracker, type Tracker } from '../tracking/tracker';
@@ -30,13 +30,8 @@ export interface DriverServices {
   sendQueuedIfDue: () => Promise<void>;
 }
 
-export type DriverPlatform = Pick<
-  Platform,
-  'apiUrl' | 'fetch' | 'uploader' | 'createId' | 'database' | 'files' | 'signatureEncoder' | 'location' | 'battery'
->;
-
 interface DriverServicesOptions {
-  platform: DriverPlatform;
+  platform: HeadlessPlatform;
   clock: ServerClock;
   transport: Transport;
   credentials: Credentials;

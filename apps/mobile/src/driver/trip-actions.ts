@@ -6,7 +6,7 @@ import { runInTransaction } from '../database/transaction';
 import type { Outbox } from '../outbox/outbox';
 import type { OutboxItem, QueuedEventType } from '../outbox/outbox-item';
 import { postTripEvent } from '../outbox/send-item';
-import type { Platform } from '../platform/platform';
+import type { HeadlessPlatform } from '../platform/headless-platform';
 import type { Tracker } from '../tracking/tracker';
 import type { Capture, ProofDraft, ProofDrafts } from './proof-drafts';
 import type { ShiftStore } from './shift-store';
@@ -27,7 +27,7 @@ export interface TripActions {
 }
 
 interface TripActionsOptions {
-  platform: Pick<Platform, 'createId' | 'database' | 'signatureEncoder'>;
+  platform: Pick<HeadlessPlatform, 'createId' | 'database' | 'signatureEncoder'>;
   api: ApiClient;
   clock: ServerClock;
   shift: ShiftStore;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, isDefinitiveRejection } from '../api/api-error';
-import type { Platform } from '../platform/platform';
+import type { HeadlessPlatform } from '../platform/headless-platform';
 import { listItemFiles, type OutboxItem } from './outbox-item';
 import { deleteEntry, insertEntries, listEntries, setRejectionCode, type OutboxEntry } from './outbox-queries';
 import { createRetryWorker, type RetryWorker } from './retry-worker';
@@ -18,7 +18,7 @@ export interface Outbox {
 }
 
 interface OutboxOptions {
-  platform: Pick<Platform, 'database' | 'files'>;
+  platform: Pick<HeadlessPlatform, 'database' | 'files'>;
   ownerId: string;
   sendItem: (item: OutboxItem) => Promise<void>;
 }

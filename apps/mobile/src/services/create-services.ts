@@ -3,8 +3,8 @@ import { createApiClient, type ApiClient } from '../api/api-client';
 import { createServerClock, type ServerClock } from '../api/server-clock';
 import { createTransport } from '../api/transport';
 import { migrateDatabase } from '../database/migrate';
-import { createDriverServices, type DriverPlatform, type DriverServices } from '../driver/driver-services';
-import type { Platform } from '../platform/platform';
+import { createDriverServices, type DriverServices } from '../driver/driver-services';
+import type { HeadlessPlatform } from '../platform/headless-platform';
 import { createAuthRequests } from '../session/auth-requests';
 import { createSessionManager, type SessionManager } from '../session/session-manager';
 import { createSessionStorage } from '../session/session-storage';
@@ -20,7 +20,7 @@ export interface Services {
 }
 
 /** The entry point calls this once, at module scope. */
-export function createServices(platform: DriverPlatform & Pick<Platform, 'secureStorage' | 'keyValueStore'>): Services {
+export function createServices(platform: HeadlessPlatform): Services {
   migrateDatabase(platform.database);
   const clock = createServerClock(platform.keyValueStore);
   const transport = createTransport(clock);

@@ -1,7 +1,7 @@
 import { sessionSchema, type Session } from '@fleet/contract/auth';
 import { parseResponse, type HttpResponse } from '../api/http-response';
 import type { Transport } from '../api/transport';
-import type { Platform } from '../platform/platform';
+import type { HeadlessPlatform } from '../platform/headless-platform';
 
 /** The requests that carry a refresh token. They bypass the API client, which depends on the session. */
 export interface AuthRequests {
@@ -9,7 +9,10 @@ export interface AuthRequests {
   revokeRefreshToken: (refreshToken: string) => Promise<void>;
 }
 
-export function createAuthRequests(platform: Pick<Platform, 'apiUrl' | 'fetch'>, transport: Transport): AuthRequests {
+export function createAuthRequests(
+  platform: Pick<HeadlessPlatform, 'apiUrl' | 'fetch'>,
+  transport: Transport,
+): AuthRequests {
   function postRefreshToken(path: string, refreshToken: string): Promise<HttpResponse> {
     const init = {
       method: 'POST',

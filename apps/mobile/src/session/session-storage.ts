@@ -1,6 +1,6 @@
 import { accountSchema, type Account } from '@fleet/contract/auth';
 import { z } from 'zod';
-import type { Platform } from '../platform/platform';
+import type { HeadlessPlatform } from '../platform/headless-platform';
 
 const TOKENS_KEY = 'session-tokens';
 
@@ -32,7 +32,7 @@ function parseStoredValue<Value>(text: string | null, schema: z.ZodType<Value>):
 export function createSessionStorage({
   secureStorage,
   keyValueStore,
-}: Pick<Platform, 'secureStorage' | 'keyValueStore'>): SessionStorage {
+}: Pick<HeadlessPlatform, 'secureStorage' | 'keyValueStore'>): SessionStorage {
   return {
     async read() {
       const tokens = parseStoredValue(await secureStorage.getItem(TOKENS_KEY), tokensSchema);

@@ -4,7 +4,7 @@ import type { ServerClock } from '../api/server-clock';
 import type { DriverServices } from '../driver/driver-services';
 import { findShiftOwnerId } from '../driver/shift-queries';
 import type { LocationFixHandler } from '../platform/location';
-import type { Platform } from '../platform/platform';
+import type { HeadlessPlatform } from '../platform/headless-platform';
 import type { SessionManager } from '../session/session-manager';
 
 /** Android ends a background task after 15 s. */
@@ -13,7 +13,7 @@ const NETWORK_TIMEOUT_MS = 12 * SECOND_MS;
 const SHIFT_REFRESH_INTERVAL_MS = MINUTE_MS;
 
 interface LocationTaskOptions {
-  platform: Pick<Platform, 'database' | 'location'>;
+  platform: Pick<HeadlessPlatform, 'database' | 'location'>;
   clock: ServerClock;
   session: SessionManager;
   getDriverServices: (driverId: string) => DriverServices;

@@ -4,7 +4,7 @@ import { Mutex, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ShiftStore } from '../driver/shift-store';
 import type { LocationFix } from '../platform/location';
-import type { Platform } from '../platform/platform';
+import type { HeadlessPlatform } from '../platform/headless-platform';
 import { findLocationProblem, type LocationProblem } from './location-problem';
 import type { PingRecorder, ValidFix } from './ping-recorder';
 
@@ -33,7 +33,7 @@ function isValidFix(fix: LocationFix): fix is ValidFix {
 }
 
 export function createTracker(
-  { location, battery }: Pick<Platform, 'location' | 'battery'>,
+  { location, battery }: Pick<HeadlessPlatform, 'location' | 'battery'>,
   shift: ShiftStore,
   recordPing: PingRecorder,
 ): Tracker {

@@ -17,9 +17,9 @@ import { RejectionBanner } from '../driver-outbox/sync-banner';
 import { MapPanel } from '../driver-shell/map-layout';
 import type { ShiftActor } from '../driver-shift/use-shift-actor';
 import { IssueSheet } from '../driver-trip/problem-sheets';
+import { EndedTripBanner, WithdrawnTripBanner } from '../driver-trip/trip-notices';
 import { useOwnTodayPerformanceQuery } from '../reports/report-hooks';
 import { NotificationsOffBanner } from '../settings/notifications-off-banner';
-import { EndedTripBanner, WithdrawnTripBanner } from './trip-notices';
 
 const UNKNOWN_VALUE = '–';
 

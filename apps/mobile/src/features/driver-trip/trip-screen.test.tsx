@@ -76,7 +76,7 @@ it('keeps the screen awake', async () => {
 it('needs a reason to fail the trip', async () => {
   await renderTrip('picked_up');
   await pressButton('Problem');
-  await pressButton("Can't complete the trip");
+  await pressButton(/Can't complete the trip/);
 
   await pressButton('End trip as failed');
 
@@ -86,7 +86,7 @@ it('needs a reason to fail the trip', async () => {
 it('fails the trip with a reason and returns to Home', async () => {
   const { api } = await renderTrip('picked_up');
   await pressButton('Problem');
-  await pressButton("Can't complete the trip");
+  await pressButton(/Can't complete the trip/);
   await userEvent.type(await screen.findByLabelText('Reason'), 'Gate locked');
 
   await pressButton('End trip as failed');

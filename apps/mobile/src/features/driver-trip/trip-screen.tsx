@@ -25,6 +25,7 @@ import { useCallPhone } from '../drivers/use-call-phone';
 import { NextStopSummary } from './next-stop-summary';
 import { ProblemButton } from './problem-sheets';
 import { StepButton } from './step-button';
+import { WithdrawnTripBanner } from './trip-notices';
 import { useTripUntilEnded } from './use-trip-until-ended';
 
 export function TripScreen(): ReactElement {
@@ -52,6 +53,7 @@ export function TripScreen(): ReactElement {
       {trip && (
         <MapPanel actions={<StepButton trip={trip} />}>
           <NextStopSummary trip={trip} />
+          <WithdrawnTripBanner />
           <RejectionBanner />
           {trip.notes ? (
             <Card variant="muted" style={styles.notes}>
