@@ -1,6 +1,9 @@
+import type { Coordinates } from '@fleet/domain/geo';
 import type { StopKind } from '@fleet/domain/trip-stops';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useHomeLocation } from '../dashboard/use-home-location';
 import type { MapScene, SceneStop } from '../map/map-scene';
 import { useAddressSearch } from './address-hooks';
 import { PinPrompt } from './pin-prompt';
@@ -9,6 +12,7 @@ import { findPin, movePin, type Stop } from './stop';
 const STOP_KINDS = ['pickup', 'dropoff'] as const;
 const PLACING_ZOOM_BY_PRECISION = { address: 17, street: 16, locality: 13 };
 const OVERVIEW_MAX_ZOOM = 15;
+const FALLBACK_MAX_ZOOM = 12;
 
 /** What the address fields and the map share. */
 export interface StopEditor {
@@ -24,19 +28,26 @@ export interface StopEditor {
   scene: MapScene;
 }
 
+/** Where the map opens before any pin exists: the most used addresses, or else the organisation's city. */
+function useFallbackPoints(isEnabled: boolean): Coordinates[] {
+  const usedAddresses = useAddressSearch('', isEnabled).query.data;
+  const homeLocation = useHomeLocation({ isEnabled: isEnabled && usedAddresses?.length === 0 });
+  return usedAddresses?.length ? usedAddresses : compact([homeLocation]);
+}
+
 export function useStopEditor(stops: StopEditor['stops'], changeStop: StopEditor['changeStop']): StopEditor {
   const [activity, setActivity] = useState<{ searchedKind?: StopKind; placedKind?: StopKind }>({});
   const [hasMovedPin, setHasMovedPin] = useState(false);
   const { searchedKind, placedKind } = activity;
   const pinnedKinds = STOP_KINDS.filter((kind) => findPin(stops[kind]));
-  const usedAddresses = useAddressSearch('', pinnedKinds.length === 0).query.data;
+  const fallbackPoints = useFallbackPoints(pinnedKinds.length === 0);
   const placedPin = placedKind && findPin(stops[placedKind]);
 
   function finish(): void {
     setActivity({});
   }
 
-  function placePin(kind: StopKind, coordinates: SceneStop['coordinates']): void {
+  function placePin(kind: StopKind, coordinates: Coordinates): void {
     changeStop(kind, movePin(stops[kind], coordinates));
     setHasMovedPin(true);
   }
@@ -51,8 +62,8 @@ export function useStopEditor(stops: StopEditor['stops'], changeStop: StopEditor
 
   const overviewScene: MapScene = {
     cameraKey: ['stops', ...pinnedKinds.map((kind) => stops[kind].pin?.address)].join(),
-    cameraPoints: points.length > 0 ? points : usedAddresses,
-    cameraMaxZoom: OVERVIEW_MAX_ZOOM,
+    cameraPoints: points.length > 0 ? points : fallbackPoints,
+    cameraMaxZoom: points.length > 0 ? OVERVIEW_MAX_ZOOM : FALLBACK_MAX_ZOOM,
     stops: sceneStops,
     lines: points.length === 2 ? [{ id: 'stop-to-stop', kind: 'estimate', points }] : [],
   };

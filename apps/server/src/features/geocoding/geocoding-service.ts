@@ -2,11 +2,14 @@ import type { Page } from '@fleet/contract/common';
 import type { GeocodeResult } from '@fleet/contract/geocoding';
 import { getDistanceM, type Coordinates } from '@fleet/domain/geo';
 import { limitAsync, partition, uniq, uniqBy } from 'es-toolkit';
+import timeZoneMetadata from 'moment-timezone/data/meta/latest.json' with { type: 'json' };
 import type { Actor } from '../../actor.ts';
 import type { Geocoder } from '../../adapters/geocoder.ts';
+import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { normalizeText, splitQueryWords } from '../gazetteer/address-words.ts';
 import { buildAllWordsQuery } from '../gazetteer/search-terms.ts';
+import { getOrganisation } from '../organisations/organisation-queries.ts';
 import { parseCoordinatePair } from './coordinates.ts';
 import {
   findFleetPosition,
@@ -33,6 +36,15 @@ function toSavedResult(address: SavedAddress, isExact: boolean): GeocodeResult {
     isExact,
     usage: { useCount, customerName, customerPhone },
   };
+}
+
+/** Before the organisation has any address or driver position, the principal city of its time zone. */
+async function findSearchCenter(database: Database, orgId: string): Promise<Coordinates | undefined> {
+  const fleetPosition = await findFleetPosition(database, orgId);
+  if (fleetPosition) return fleetPosition;
+  const zoneByName: Partial<Record<string, { lat: number; long: number }>> = timeZoneMetadata.zones;
+  const zone = zoneByName[(await getOrganisation(database, orgId)).timeZone];
+  return zone && { lat: zone.lat, lng: zone.long };
 }
 
 async function searchText(geocoder: Geocoder, text: string, near: Coordinates | undefined): Promise<GeocodeResult[]> {
@@ -62,7 +74,7 @@ export async function geocodeTexts(
   orgId: string,
   texts: string[],
 ): Promise<Map<string, GeocodeResult[]>> {
-  const near = await findFleetPosition(database, orgId);
+  const near = await findSearchCenter(database, orgId);
   const search = limitAsync(
     async (text: string) => ({ text, results: await searchText(geocoder, text, near) }),
     BATCH_CONCURRENCY,

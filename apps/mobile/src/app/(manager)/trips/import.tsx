@@ -1,0 +1,1 @@
+export { TripImportScreen as default } from '../../../features/trip-import/trip-import-screen';

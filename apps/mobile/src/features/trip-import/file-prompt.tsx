@@ -1,0 +1,82 @@
+import { MAX_IMPORT_ROW_COUNT } from '@fleet/contract/trip-imports';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import Download from 'lucide-react-native/icons/download';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { formatNumber } from '../../format/text';
+import { useIsOnline } from '../../realtime/use-is-online';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { IconTile } from '../../ui/icon';
+import { RowContent } from '../../ui/list-row';
+import { useScreenGutter } from '../../ui/screen';
+import { Row } from '../../ui/stack';
+import { spacing } from '../../ui/tokens';
+import { useTemplateMutation } from './trip-import-hooks';
+
+const FACTS = [
+  {
+    icon: Columns3,
+    title: 'Keep your own columns',
+    subtitle: 'They are matched by name, and your corrections are remembered.',
+  },
+  {
+    icon: MapPinCheck,
+    title: 'Addresses are checked',
+    subtitle: 'You confirm any address, date or amount that is unclear.',
+  },
+  {
+    icon: ShieldCheck,
+    title: 'Review before saving',
+    subtitle: 'Nothing is saved until you import. Repeated rows are flagged.',
+  },
+];
+
+export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): ReactElement {
+  const gutter = useScreenGutter();
+  const isOnline = useIsOnline();
+  const templateMutation = useTemplateMutation();
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal: gutter, paddingBottom: gutter }]}>
+      <Card isFlush style={styles.prompt}>
+        <EmptyState
+          icon={FileSpreadsheet}
+          tone="info"
+          title="Start from a spreadsheet"
+          message={`A CSV or XLSX file with one trip per row, up to ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows and 5 MB.`}
+        >
+          <Row isWrapping gap="sm" justify="center">
+            <Button icon={Upload} label="Choose a file" isDisabled={!isOnline} onPress={onChooseFile} />
+            <Button
+              variant="secondary"
+              icon={Download}
+              label="Get the template"
+              isDisabled={!isOnline}
+              isLoading={templateMutation.isPending}
+              onPress={templateMutation.mutate}
+            />
+          </Row>
+        </EmptyState>
+      </Card>
+      <Row isWrapping gap="md" align="stretch">
+        {FACTS.map(({ icon, ...texts }) => (
+          <Card key={texts.title} style={styles.fact}>
+            <RowContent {...texts} maxLineCount={0} leading={<IconTile icon={icon} />} />
+          </Card>
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md },
+  prompt: { flexGrow: 1 },
+  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});

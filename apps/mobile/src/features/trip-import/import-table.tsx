@@ -1,0 +1,120 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatCount, joinDetails } from '../../format/text';
+import { useFormat } from '../../format/use-format';
+import { Badge } from '../../ui/badge';
+import { DataTable } from '../../ui/data-table';
+import { RowContent } from '../../ui/list-row';
+import type { TableColumn } from '../../ui/table-columns';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/tokens';
+import { describeError, getErrorSubject } from './import-labels';
+import type { ReviewedRow, RowStatus } from './reviewed-rows';
+
+const NO_VALUE = '–';
+
+const BADGE_BY_STATUS: Record<RowStatus, { label: string; tone: Tone }> = {
+  ready: { label: 'Ready', tone: 'success' },
+  problem: { label: 'To fix', tone: 'danger' },
+  imported: { label: 'Already imported', tone: 'neutral' },
+  excluded: { label: 'Left out', tone: 'neutral' },
+};
+
+/** The missing values share one line, because the banner above the table already offers to fill them. */
+function RowErrors({ row: { status, errors } }: { row: ReviewedRow }): ReactElement | null {
+  if (status !== 'problem') return null;
+  const missingSubjects = errors.filter(({ isMissing }) => isMissing).map(getErrorSubject);
+  const lines = errors.filter(({ isMissing }) => !isMissing).map(describeError);
+  if (missingSubjects.length > 0) lines.push(`Missing: ${missingSubjects.join(', ').toLowerCase()}`);
+  return (
+    <View>
+      {lines.map((line) => (
+        <Text key={line} variant="secondary" color="danger" numberOfLines={2}>
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface ImportTableProps {
+  rows: ReviewedRow[];
+  header: ReactNode;
+  selectedRowNumber: number | undefined;
+  onRowPress: (row: ReviewedRow) => void;
+}
+
+export function ImportTable({ rows, header, selectedRowNumber, onRowPress }: ImportTableProps): ReactElement {
+  const { formatTimeRange, formatMoney } = useFormat();
+
+  function formatWindow({ trip: { windowStart, windowEnd } }: ReviewedRow): string | undefined {
+    return windowStart && windowEnd && formatTimeRange(windowStart, windowEnd);
+  }
+
+  const columns: TableColumn<ReviewedRow>[] = [
+    {
+      id: 'row',
+      header: 'Row',
+      width: 40,
+      renderCell: ({ rowNumber }) => (
+        <Text color="textMuted" isTabular>
+          {rowNumber}
+        </Text>
+      ),
+    },
+    {
+      id: 'dropoff',
+      header: 'Drop-off',
+      flex: 2,
+      renderCell: (row) => (
+        <RowContent title={row.trip.dropoffAddress ?? 'No drop-off'} subtitle={row.trip.customerName}>
+          <RowErrors row={row} />
+        </RowContent>
+      ),
+    },
+    {
+      id: 'pickup',
+      header: 'Pickup',
+      flex: 1.2,
+      minTableWidth: 900,
+      renderCell: ({ trip }) => trip.pickupAddress ?? NO_VALUE,
+    },
+    { id: 'window', header: 'Pickup window', width: 170, renderCell: (row) => formatWindow(row) ?? NO_VALUE },
+    {
+      id: 'fee',
+      header: 'Fee',
+      width: 96,
+      align: 'right',
+      minTableWidth: 760,
+      renderCell: ({ trip }) => (trip.feeMinor === undefined ? NO_VALUE : formatMoney(trip.feeMinor)),
+    },
+    {
+      id: 'status',
+      header: 'Status',
+      width: 120,
+      align: 'right',
+      renderCell: ({ status }) => <Badge {...BADGE_BY_STATUS[status]} />,
+    },
+  ];
+
+  return (
+    <DataTable
+      title={formatCount(rows.length, 'row')}
+      header={header}
+      rows={rows}
+      columns={columns}
+      getRowId={({ rowNumber }) => String(rowNumber)}
+      selectedRowId={String(selectedRowNumber)}
+      onRowPress={onRowPress}
+      renderCompactRow={(row) => (
+        <RowContent
+          title={row.trip.dropoffAddress ?? 'No drop-off'}
+          subtitle={joinDetails(`Row ${row.rowNumber}`, row.trip.customerName, formatWindow(row))}
+          trailing={<Badge {...BADGE_BY_STATUS[row.status]} />}
+        >
+          <RowErrors row={row} />
+        </RowContent>
+      )}
+    />
+  );
+}

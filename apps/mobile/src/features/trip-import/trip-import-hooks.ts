@@ -1,0 +1,48 @@
+import {
+  importPreviewSchema,
+  type ColumnMapping,
+  type ImportDefaults,
+  type ImportPreview,
+  type ImportResult,
+  type ImportTripsInput,
+} from '@fleet/contract/trip-imports';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { unwrap } from '../../api/unwrap';
+import type { LocalFile } from '../../platform/files';
+import { useApi } from '../../session/session-hooks';
+import { useShareDownload } from '../../session/use-share-download';
+
+export interface PreviewRequest {
+  file: LocalFile;
+  mapping: ColumnMapping;
+  defaults: ImportDefaults;
+}
+
+/** A mutation, although it changes nothing: a query would upload the file again on every reconnection. */
+export function usePreviewMutation(): UseMutationResult<ImportPreview, Error, PreviewRequest> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: ({ file, mapping, defaults }) => {
+      const fields = { mapping: JSON.stringify(mapping), defaults: JSON.stringify(defaults) };
+      return api.upload('/trip-imports/preview', { file, fields }, importPreviewSchema);
+    },
+    meta: { isErrorHandled: true },
+  });
+}
+
+export function useImportMutation(): UseMutationResult<ImportResult, Error, ImportTripsInput> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => unwrap(api.POST('/trip-imports', { body })),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['trip'] }),
+  });
+}
+
+export function useTemplateMutation(): UseMutationResult<void, Error, void> {
+  const shareDownload = useShareDownload();
+  return useMutation({
+    mutationFn: () =>
+      shareDownload({ path: '/trip-imports/template.csv', fileName: 'trips.csv', mimeType: 'text/csv' }),
+  });
+}

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { formatCount, joinDetails } from '../../format/text';
+import { useIsOnline } from '../../realtime/use-is-online';
+import { Button } from '../../ui/button';
+import { confirmDiscard, requestConfirmation } from '../../ui/confirm';
+import { TableSkeleton } from '../../ui/data-table';
+import { DetailLayout } from '../../ui/detail-layout';
+import { useDiscardGuard } from '../../ui/discard-guard';
+import { ScreenHeader } from '../../ui/screen';
+import { FilePrompt } from './file-prompt';
+import { ImportSuccess, PreviewFailure } from './import-outcomes';
+import { ImportPanel, type PanelSelection } from './import-panel';
+import { ImportReview } from './import-review';
+import { listReadyTrips } from './reviewed-rows';
+import { useImportMutation } from './trip-import-hooks';
+import { useImportDraft, type ImportDraft } from './use-import-draft';
+
+function describeFile({ request, preview, isReading }: ImportDraft): string | undefined {
+  if (preview) return joinDetails(request?.file.name, formatCount(preview.rows.length, 'row'));
+  return isReading ? `Reading ${request?.file.name} and finding its addresses…` : request?.file.name;
+}
+
+function confirmOmission(problemCount: number): Promise<boolean> {
+  return requestConfirmation({
+    title: `Leave out ${formatCount(problemCount, 'row')}?`,
+    message: 'Rows that still need a fix are not imported. Choose the same file later to add only those.',
+    confirmLabel: 'Import the rest',
+    cancelLabel: 'Keep fixing',
+  });
+}
+
+export function TripImportScreen(): ReactElement {
+  const isOnline = useIsOnline();
+  const draft = useImportDraft();
+  const importMutation = useImportMutation();
+  const [selection, setSelection] = useState<PanelSelection>();
+  const [isPanelDirty, setIsPanelDirty] = useState(false);
+  const hasUnsavedWork = draft.hasDecisions || isPanelDirty;
+  useDiscardGuard(hasUnsavedWork);
+
+  function showPanel(nextSelection?: PanelSelection): void {
+    setIsPanelDirty(false);
+    setSelection(nextSelection);
+  }
+
+  async function requestPanel(nextSelection?: PanelSelection): Promise<void> {
+    if (nextSelection !== selection && (!isPanelDirty || (await confirmDiscard()))) showPanel(nextSelection);
+  }
+
+  async function changeFile(): Promise<void> {
+    if (hasUnsavedWork && !(await confirmDiscard())) return;
+    showPanel();
+    draft.clear();
+    await draft.chooseFile();
+  }
+
+  async function importReadyRows(): Promise<void> {
+    if (isPanelDirty && !(await confirmDiscard())) return;
+    const problemCount = draft.rows.filter(({ status }) => status === 'problem').length;
+    if (problemCount > 0 && !(await confirmOmission(problemCount))) return;
+    showPanel();
+    const input = { trips: listReadyTrips(draft.rows), mapping: draft.request?.mapping };
+    importMutation.mutate(input, { onSuccess: draft.clear });
+  }
+
+  function renderContent(): ReactElement {
+    if (importMutation.data) return <ImportSuccess result={importMutation.data} onRestart={importMutation.reset} />;
+    if (!draft.request) return <FilePrompt onChooseFile={() => void draft.chooseFile()} />;
+    if (!draft.preview) {
+      return draft.error ? <PreviewFailure draft={draft} error={draft.error} /> : <TableSkeleton hasAvatar={false} />;
+    }
+    return (
+      <ImportReview
+        draft={draft}
+        preview={draft.preview}
+        selection={selection}
+        isImporting={importMutation.isPending}
+        onSelect={(nextSelection) => void requestPanel(nextSelection)}
+        onImport={() => void importReadyRows()}
+      />
+    );
+  }
+
+  return (
+    <DetailLayout
+      onCloseDetail={() => void requestPanel()}
+      detail={
+        selection !== undefined && (
+          <ImportPanel
+            draft={draft}
+            selection={selection}
+            onFinish={showPanel}
+            onClose={() => void requestPanel()}
+            onDirtyChange={setIsPanelDirty}
+          />
+        )
+      }
+    >
+      <ScreenHeader
+        title="Import trips"
+        subtitle={describeFile(draft)}
+        onBack={() => router.dismissTo('/trips')}
+        actions={
+          draft.preview && (
+            <Button
+              variant="outline"
+              label="Change file"
+              isDisabled={!isOnline || importMutation.isPending}
+              onPress={() => void changeFile()}
+            />
+          )
+        }
+      />
+      {renderContent()}
+    </DetailLayout>
+  );
+}

@@ -1,0 +1,46 @@
+import { MAX_AMOUNT_MINOR } from '@fleet/contract/common';
+import type { ImportDefaults } from '@fleet/contract/trip-imports';
+import { getCurrencySymbol, parseMoney } from '@fleet/domain/money';
+import { memoize } from 'es-toolkit';
+import { quoteCell, type Cell, type Reading } from './cell.ts';
+
+type DecimalSeparator = NonNullable<ImportDefaults['decimalSeparator']>;
+
+const AMOUNT_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{2,3})*[, '’]\d{3})(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?$/,
+};
+
+const getSymbol = memoize(getCurrencySymbol);
+
+/** Removes the organisation's own currency code or symbol. Any other makes the amount invalid. */
+function stripCurrency(text: string, currency: string): string {
+  const upperCaseText = text.normalize('NFKC').toUpperCase();
+  return upperCaseText.replace(currency, '').replace(getSymbol(currency).toUpperCase(), '').trim();
+}
+
+function parseWithSeparator(text: string, separator: DecimalSeparator, currency: string): number | undefined {
+  const [match, whole = '', fraction = ''] = AMOUNT_PATTERNS[separator].exec(text) ?? [];
+  if (!match || whole + fraction === '') return undefined;
+  return parseMoney(`${whole.replace(/\D/g, '') || '0'}.${fraction.replace(/0+$/, '')}`, currency);
+}
+
+/** The digits of an amount such as "1,500", whose separator can mark thousands or decimals. */
+export function findAmbiguousAmount(cell: Cell, currency: string): string | undefined {
+  if (typeof cell === 'number') return undefined;
+  return /^[1-9]\d{0,2}[.,]\d{3}$/.exec(stripCurrency(cell, currency))?.[0];
+}
+
+/** In minor units. `decimalSeparator` decides an ambiguous amount only. */
+export function parseAmount(cell: Cell, currency: string, decimalSeparator?: DecimalSeparator): Reading<number> {
+  const text = stripCurrency(String(cell), currency);
+  let separators: DecimalSeparator[] = typeof cell === 'number' ? ['.'] : ['.', ','];
+  if (findAmbiguousAmount(cell, currency)) {
+    if (!decimalSeparator) return { problem: `${quoteCell(cell)} can mean two amounts` };
+    separators = [decimalSeparator];
+  }
+  const value = separators
+    .map((separator) => parseWithSeparator(text, separator, currency))
+    .find((amountMinor) => amountMinor !== undefined && amountMinor <= MAX_AMOUNT_MINOR);
+  return value === undefined ? { problem: `${quoteCell(cell)} isn't an amount in ${currency}` } : { value };
+}

@@ -1,0 +1,101 @@
+import { unzipSync, zipSync } from 'fflate';
+import { describe, expect, it } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
+import { readTable } from './read-table.ts';
+
+const SHEET_PATH = 'xl/worksheets/sheet1.xml';
+
+function read(content: string | Uint8Array) {
+  return readTable(Buffer.from(content), (name) => ['Address', 'Fee'].includes(name));
+}
+
+function createWorkbook(rows: unknown[][]): Promise<Buffer> {
+  return writeXlsxFile(rows).toBuffer();
+}
+
+async function editSheet(edit: (xml: string) => string) {
+  const files = unzipSync(await createWorkbook([['Address'], ['Rúa 1']]));
+  return zipSync({ ...files, [SHEET_PATH]: Buffer.from(edit(Buffer.from(files[SHEET_PATH]).toString())) });
+}
+
+describe('CSV', () => {
+  it.each([
+    ['commas', 'Address,Fee\n"Rúa 1, 2A","1,5"\n'],
+    ['semicolons', 'Address;Fee\nRúa 1, 2A;1,5\n'],
+    ['tabs', 'Address\tFee\nRúa 1, 2A\t1,5\n'],
+    ['a byte order mark and CRLF', '\uFEFFAddress;Fee\r\nRúa 1, 2A;1,5\r\n'],
+    ['a title and empty rows', 'Orders, north, Monday\n\nAddress;Fee\n;\nRúa 1, 2A;1,5\n\n'],
+    ['a repeated header', 'Address;Fee\nRúa 1, 2A;1,5\nAddress;Fee\n'],
+    ['padded cells', 'Address , Fee\n "Rúa 1, 2A", "1,5"\n'],
+  ])('reads a file with %s', async (_, content) => {
+    expect(await read(content)).toMatchObject({
+      columnNames: ['Address', 'Fee'],
+      rows: [{ cells: ['Rúa 1, 2A', '1,5'] }],
+    });
+  });
+
+  it('numbers rows as a spreadsheet does', async () => {
+    const { rows } = await read('Address,Fee\n"two\nlines",1\n\nRúa 2,2\n');
+
+    expect(rows.map((row) => row.rowNumber)).toEqual([2, 4]);
+  });
+
+  it('gives empty and repeated headers their own names', async () => {
+    expect((await read('Address,,Address\na,b,c')).columnNames).toEqual(['Address', 'Column 2', 'Address (3)']);
+  });
+
+  it('reads 5,000 rows', async () => {
+    expect((await read(`Address\n${'Rúa 1\n'.repeat(5000)}`)).rows).toHaveLength(5000);
+  });
+
+  it.each([
+    ['no_rows', ''],
+    ['no_rows', 'Address,Fee\n'],
+    ['not_utf8', Buffer.from('Address\nRúa 1', 'latin1')],
+    ['unclosed_quote', 'Address,Fee\n"Rúa 1,5\n'],
+    ['too_many_rows', `Address\n${'Rúa 1\n'.repeat(5001)}`],
+    ['too_many_columns', `Address${',x'.repeat(100)}\nRúa 1`],
+    ['too_large', 'x'.repeat(5 * 1024 * 1024 + 1)],
+  ])('rejects a file with the problem %s', async (problem, content) => {
+    await expect(read(content)).rejects.toThrow(new RegExp(`problem=${problem}$`));
+  });
+});
+
+describe('XLSX', () => {
+  it('reads text, numbers, dates and times', async () => {
+    const workbook = await createWorkbook([
+      ['Address', 'Phone', 'Fee', 'Date', 'Start', 'End'],
+      [
+        'Rúa 1',
+        '099123456',
+        0.1 + 0.2,
+        { value: new Date('2027-04-03T00:00Z'), format: 'dd/mm/yyyy' },
+        { value: new Date('2027-04-03T10:20Z'), format: 'dd/mm/yyyy hh:mm' },
+        { value: 0.5, format: 'hh:mm' },
+      ],
+    ]);
+
+    expect((await read(workbook)).rows).toEqual([
+      { rowNumber: 2, cells: ['Rúa 1', '099123456', 0.3, '2027-04-03', '2027-04-03 10:20:00', '12:00:00'] },
+    ]);
+  });
+
+  it('rejects a truncated workbook', async () => {
+    const workbook = await createWorkbook([['Address'], ['Rúa 1']]);
+
+    await expect(read(workbook.subarray(0, 300))).rejects.toThrow('problem=invalid_workbook');
+  });
+
+  it('rejects a workbook that unpacks to more than 25 MB', async () => {
+    const workbook = await editSheet((xml) => xml + ' '.repeat(26 * 1024 * 1024));
+
+    await expect(read(workbook)).rejects.toThrow('problem=too_large_unpacked');
+  });
+
+  it('rejects a workbook with a value in the last cell of the sheet', async () => {
+    const lastRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
+    const workbook = await editSheet((xml) => xml.replace('</sheetData>', `${lastRow}</sheetData>`));
+
+    await expect(read(workbook)).rejects.toThrow('problem=too_large_unpacked');
+  });
+});
