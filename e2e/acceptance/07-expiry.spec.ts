@@ -19,6 +19,7 @@ test('a license that expires in 5 days raises an alert, and blocks dispatch once
   await pressButton(page, /^Camila Rossi/);
   await fillDocumentForm(page, 'LC-4821937', '2027-01-17');
   await pressButton(page, 'Save');
+  await expect(documentPanel.getByText('Expiring', { exact: true })).toBeVisible();
   await expect(documentPanel.getByText('5 days left')).toBeVisible();
 
   await page

@@ -5,6 +5,7 @@ import { groupBy } from 'es-toolkit';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
@@ -43,7 +44,7 @@ export function AlertList(): ReactElement {
       return <ErrorState title="Couldn't load the alerts" message={message} onRetry={alertsQuery.refetch} />;
     }
     if (hasNoAlerts) {
-      const message = 'Deliveries, late trips, driver problems and expiring documents show up here as they happen.';
+      const message = 'Deliveries, late trips, driver problems and expiring documents show up here.';
       return <EmptyState icon={Bell} title="No alerts" message={message} />;
     }
     if (alertsQuery.data.length === 0) {
@@ -67,6 +68,7 @@ export function AlertList(): ReactElement {
       {!hasNoAlerts && (
         <Row justify="space-between" isWrapping style={styles.toolbar}>
           <Chip
+            icon={ListFilter}
             label="Needs attention"
             isSelected={isFiltered}
             onPress={() => setFilter(isFiltered ? 'all' : 'needs_attention')}

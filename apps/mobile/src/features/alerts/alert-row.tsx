@@ -55,9 +55,9 @@ export function AlertRow({ alert }: { alert: Alert }): ReactElement {
     <View style={styles.row}>
       <Touchable
         feedback="highlight"
-        aria-label={joinDetails(isUnread && 'Unread', alert.title, alert.body, time)}
+        aria-label={joinDetails(isUnread && 'Unread', alert.title, time, alert.body)}
         onPress={openRecord}
-        style={styles.content}
+        style={[styles.content, isUnread && styles.unreadContent]}
       >
         <IconTile icon={icon} tone={tone} />
         <Column flex={1}>
@@ -88,9 +88,9 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
-    paddingLeft: spacing.xl,
-    paddingRight: sizes.touchTarget + spacing.xs,
+    paddingHorizontal: spacing.xl,
   },
+  unreadContent: { paddingRight: sizes.touchTarget + spacing.xs },
   markRead: {
     position: 'absolute',
     top: 0,

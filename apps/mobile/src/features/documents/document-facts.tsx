@@ -1,16 +1,28 @@
 import type { FleetDocument } from '@fleet/contract/documents';
 import type { ReactElement } from 'react';
-import { StatGroup } from '../../ui/stat-group';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { formatFullDate } from './document-labels';
 
 export function DocumentFacts({ document }: { document: FleetDocument }): ReactElement {
   return (
-    <StatGroup
-      stats={[
-        { label: 'Number', value: document.number },
-        { label: 'Issued', value: formatFullDate(document.issuedOn) },
-        { label: 'Valid until', value: formatFullDate(document.expiresOn) },
-      ]}
-    />
+    <Card variant="muted" style={{ gap: spacing.sm }}>
+      <Fact label="Number" value={document.number} />
+      {document.issuedOn !== null && <Fact label="Issued" value={formatFullDate(document.issuedOn)} />}
+      <Fact label="Valid until" value={formatFullDate(document.expiresOn)} />
+    </Card>
+  );
+}
+
+function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Row gap="lg" align="flex-start">
+      <Text color="textMuted">{label}</Text>
+      <Text weight="semibold" align="right" style={{ flex: 1 }}>
+        {value}
+      </Text>
+    </Row>
   );
 }

@@ -107,10 +107,12 @@ function DocumentNotice({ document }: { document: DocumentDetail }): ReactElemen
   if (state === 'expired' && type === 'driver_license' && ownerType === 'driver') {
     return <Banner tone="danger" title="This driver can’t be dispatched until the license is renewed" />;
   }
+  if (state === 'expiring')
+    return <Banner tone="warning" title="Expiring" message="Ask for the renewed document before this one runs out." />;
   return null;
 }
 
-/** The owner's other documents of the same type: pending and current ones, then the history from newest to oldest. */
+/** The owner's other documents of the same type: pending and current ones first, then the history, latest expiry first. */
 function OtherVersions({ document }: { document: DocumentDetail }): ReactElement | null {
   const { id, ownerId, type } = document;
   const { data: liveDocuments = [] } = useOwnerDocumentsQuery(ownerId, { type });

@@ -8,9 +8,11 @@ import { ListRow } from '../../ui/list-row';
 import { DocumentBadge } from './document-badge';
 import { DOCUMENT_TYPE_ICONS, formatExpiry } from './document-labels';
 
-type DocumentRowProps = { document: FleetDocument } & Partial<ComponentProps<typeof ListRow>>;
+type DocumentRowProps = { document: FleetDocument } & Partial<
+  Pick<ComponentProps<typeof ListRow>, 'title' | 'subtitle'>
+>;
 
-/** By default it shows the type and the expiry date, and opens the manager's Documents screen. */
+/** Opens the document on the Documents screen. By default it shows the type and the expiry date. */
 export function DocumentRow({ document, ...rowProps }: DocumentRowProps): ReactElement {
   const { today } = useFormat();
   return (

@@ -22,21 +22,21 @@ export function ExpiringDocumentBanner({
   onPress = openDocumentsTab,
 }: ExpiringDocumentBannerProps): ReactElement | null {
   const { today } = useFormat();
-  const { data: documents } = useOwnerDocumentsQuery(useAccount().user.id);
-  const document = documents?.find(({ approvalStatus }) => approvalStatus === 'current');
+  const { data: documents = [] } = useOwnerDocumentsQuery(useAccount().user.id);
+  const document = documents.find(({ approvalStatus }) => approvalStatus === 'current');
   const state = document && getDocumentState(document.expiresOn, today);
   if (!state || state === 'valid') return null;
 
   const { type, expiresOn } = document;
   const name = type === 'other' ? `document ${document.number}` : DOCUMENT_TYPE_LABELS[type].toLowerCase();
+  const title = `Your ${name} ${describeExpiry(expiresOn, today)}`;
+  const icon = DOCUMENT_TYPE_ICONS[type];
+  const { tone } = DOCUMENT_STATE_BADGES[state];
+  if (documents.some((renewal) => renewal.type === type && renewal.approvalStatus === 'pending')) {
+    return <Banner tone={tone} icon={icon} title={title} message="Your renewal is waiting for approval." />;
+  }
+
   const isBlockingDispatch = state === 'expired' && type === 'driver_license';
-  return (
-    <Banner
-      tone={DOCUMENT_STATE_BADGES[state].tone}
-      icon={DOCUMENT_TYPE_ICONS[type]}
-      title={`Your ${name} ${describeExpiry(expiresOn, today)}`}
-      message={isBlockingDispatch ? 'You won’t get trips until a renewed one is approved.' : undefined}
-      onPress={() => onPress(document)}
-    />
-  );
+  const message = isBlockingDispatch ? 'You won’t get trips until a renewed one is approved.' : undefined;
+  return <Banner tone={tone} icon={icon} title={title} message={message} onPress={() => onPress(document)} />;
 }

@@ -59,7 +59,7 @@ export function FileGrid({ files, onRemove }: FileGridProps): ReactElement {
           {thumbnailUrl ? (
             <Image
               source={{ uri: thumbnailUrl, cacheKey: key }}
-              alt={title}
+              accessibilityLabel={title}
               contentFit="cover"
               style={StyleSheet.absoluteFill}
             />

@@ -28,6 +28,14 @@ it('explains that an expired license stops trips', async () => {
   expect(await screen.findByText('You won’t get trips until a renewed one is approved.')).toBeOnTheScreen();
 });
 
+it('stops asking for a renewal while one is in review', async () => {
+  const documents = [buildDocument(), buildDocument({ id: 'renewal', approvalStatus: 'pending' })];
+
+  await renderScreen(<DriverDocumentsScreen />, { role: 'driver', api: { 'GET /documents': createPage(documents) } });
+
+  expect(await screen.findByText('Your renewal is waiting for approval.')).toBeOnTheScreen();
+});
+
 it('queues a renewal without a connection, and keeps its file', async () => {
   const { platform, device } = await renderDocument();
   await pressButton(/^Your driver's license expires/);

@@ -1,7 +1,7 @@
 import type { FleetDocument } from '@fleet/contract/documents';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
 import { useAccount } from '../../session/session-hooks';
@@ -13,8 +13,8 @@ import { Screen, ScreenHeader, useScreenGutter } from '../../ui/screen';
 import { ListSkeleton } from '../../ui/skeleton';
 import { spacing } from '../../ui/tokens';
 import { useOwnerDocumentsQuery } from '../documents/document-hooks';
-import { DocumentRow } from '../documents/document-row';
 import { ExpiringDocumentBanner } from '../documents/expiring-document-banner';
+import { DocumentCard } from './document-card';
 import { OwnDocumentSheet } from './own-document-sheet';
 import { QueuedDocuments, useQueuedDocuments } from './queued-documents';
 import { UploadDocumentSheet } from './upload-document-sheet';
@@ -36,7 +36,7 @@ export function DriverDocumentsScreen(): ReactElement {
     void refetch({ cancelRefetch: false });
   }, [queuedCount, refetch]);
 
-  function renderDocuments(): ReactElement | null {
+  function renderDocuments(): ReactNode {
     if (documentsQuery.isPending) {
       return (
         <Card isFlush>
@@ -60,18 +60,9 @@ export function DriverDocumentsScreen(): ReactElement {
         <EmptyState icon={IdCard} tone="info" title="No documents yet" message={message} />
       );
     }
-    return (
-      <Card isFlush>
-        {documents.map((document, index) => (
-          <DocumentRow
-            key={document.id}
-            document={document}
-            hasDivider={index < documents.length - 1}
-            onPress={() => setOpenSheet({ kind: 'view', document })}
-          />
-        ))}
-      </Card>
-    );
+    return documents.map((document) => (
+      <DocumentCard key={document.id} document={document} onPress={() => setOpenSheet({ kind: 'view', document })} />
+    ));
   }
 
   return (

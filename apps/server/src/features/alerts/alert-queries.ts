@@ -5,6 +5,9 @@ import type { Actor } from '../../actor.ts';
 import type { Database } from '../../database/database.ts';
 import type { Alerts } from '../../database/generated/tables.d.ts';
 
+// Bounds the unread count's cost for a user who has switched off the most frequent kind.
+const MAX_SCANNED_ALERT_COUNT = 10_000;
+
 export interface AlertSortKey {
   createdAt: string;
   sequenceNumber: number;
@@ -37,7 +40,7 @@ export function listAlertRows(
     .select(['id', 'kind', 'refType', 'refId', 'title', 'body', 'needsAttention', 'createdAt', 'sequenceNumber'])
     .select(isRead.as('isRead'))
     .where('orgId', '=', orgId);
-  if (filter === 'needs_attention') query = query.where('needsAttention', 'is', true);
+  if (filter === 'needs_attention') query = query.where('needsAttention', '=', true);
   if (after) {
     query = query.where(sql<boolean>`(created_at, sequence_number) < (${after.createdAt}, ${after.sequenceNumber})`);
   }
@@ -49,13 +52,17 @@ export async function countUnreadAlerts(
   { orgId, userId }: Actor,
   kinds: AlertKind[],
 ): Promise<number> {
-  const rows = await database
+  const recentAlerts = database
     .selectFrom('alerts')
-    .select('id')
+    .select(['kind', 'readBy'])
     .where('orgId', '=', orgId)
     .where('sequenceNumber', '>', selectLastReadSequenceNumber(userId))
-    .where(sql<boolean>`kind = any(${kinds}) and ${userId} <> all(read_by)`)
     .orderBy('sequenceNumber', 'desc')
+    .limit(MAX_SCANNED_ALERT_COUNT);
+  const rows = await database
+    .selectFrom(recentAlerts.as('recentAlerts'))
+    .select('kind')
+    .where(sql<boolean>`kind = any(${kinds}) and ${userId} <> all(read_by)`)
     .limit(MAX_UNREAD_COUNT)
     .execute();
   return rows.length;

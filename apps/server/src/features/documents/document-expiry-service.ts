@@ -20,7 +20,7 @@ export async function evaluateExpiry(
   document: DocumentRow,
   today: LocalDate,
 ): Promise<void> {
-  const { id, orgId, expiresOn, ownerName, type, number } = document;
+  const { id, orgId, expiresOn, ownerName, type } = document;
   if (document.approvalStatus !== 'current') return;
   await updateDocumentRow(transaction, document, { nextAlertOn: findNextThresholdDate(expiresOn, today) ?? null });
   const threshold = findReachedThreshold(expiresOn, today);
@@ -33,7 +33,7 @@ export async function evaluateExpiry(
     refType: 'document',
     refId: id,
     title: `${ownerName}: ${summary}`,
-    body: `No. ${number} · valid until ${formatLocalDate(expiresOn, 'D MMM YYYY')}`,
+    body: `Valid until ${formatLocalDate(expiresOn, 'D MMM YYYY')}`,
     deduplicationKey: `document-expiry:${id}:${expiresOn}:${threshold}`,
   });
   if (isNewAlert) await notifyOwner(dependencies, transaction, document, summary, 'Upload the renewed document.');

@@ -14,7 +14,6 @@ export interface DocumentSortKey {
   id: string;
 }
 
-const ownerName = sql<string>`coalesce(users.name, vehicles.plate)`;
 const hasActiveOwner = sql<boolean>`coalesce(users.active, vehicles.status <> 'retired')`;
 const APPROVAL_CONDITIONS: Record<ApprovalStatus, Expression<boolean>> = {
   pending: sql`documents.approved_at is null`,
@@ -40,7 +39,7 @@ function selectDocuments(database: Database) {
       'documents.createdAt',
       sql<DocumentOwnerType>`case when documents.driver_id is null then 'vehicle' else 'driver' end`.as('ownerType'),
       sql<string>`coalesce(documents.driver_id, documents.vehicle_id)`.as('ownerId'),
-      ownerName.as('ownerName'),
+      sql<string>`coalesce(users.name, vehicles.plate)`.as('ownerName'),
       sql<ApprovalStatus>`case
         when ${APPROVAL_CONDITIONS.pending} then 'pending'
         when ${APPROVAL_CONDITIONS.current} then 'current'
@@ -59,6 +58,17 @@ function getStateConditions(today: LocalDate): Record<DocumentState, Expression<
     expiring: sql`documents.expires_on between ${today} and ${lastExpiringDate}`,
     valid: sql`documents.expires_on > ${lastExpiringDate}`,
   };
+}
+
+/** Matches each owner once instead of once per document. The subquery makes PostgreSQL normalise `search` once. */
+function buildSearchCondition(orgId: string, search: string): Expression<boolean> {
+  const matches = (column: string): Expression<boolean> =>
+    sql`strpos(lower(unaccent(${sql.ref(column)})), (select lower(unaccent(${search})))) > 0`;
+  return sql`(
+    ${matches('documents.number')}
+    or documents.driver_id in (select id from users where org_id = ${orgId} and ${matches('name')})
+    or documents.vehicle_id in (select id from vehicles where org_id = ${orgId} and ${matches('plate')})
+  )`;
 }
 
 export function findDocumentRow(database: Database, orgId: string, id: string): Promise<DocumentRow | undefined> {
@@ -82,10 +92,7 @@ export function listDocumentRows(
   if (ownerId) query = query.where(sql<boolean>`${ownerId} in (documents.driver_id, documents.vehicle_id)`);
   if (type) query = query.where('documents.type', '=', type);
   if (state) query = query.where(getStateConditions(today)[state]);
-  if (search) {
-    const searchText = sql`lower(unaccent(concat_ws(' ', ${ownerName}, documents.number)))`;
-    query = query.where(sql<boolean>`strpos(${searchText}, lower(unaccent(${search}))) > 0`);
-  }
+  if (search) query = query.where(buildSearchCondition(orgId, search));
   if (after)
     query = query.where(sql<boolean>`(documents.expires_on, documents.id) > (${after.expiresOn}, ${after.id})`);
   return query.limit(limit).execute();

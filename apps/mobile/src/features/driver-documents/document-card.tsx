@@ -1,0 +1,28 @@
+import type { FleetDocument } from '@fleet/contract/documents';
+import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
+import type { ReactElement } from 'react';
+import { formatCount } from '../../format/text';
+import { Card } from '../../ui/card';
+import { IconTile } from '../../ui/icon';
+import { RowContent } from '../../ui/list-row';
+import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { DocumentBadge } from '../documents/document-badge';
+import { DocumentFacts } from '../documents/document-facts';
+import { DOCUMENT_TYPE_ICONS } from '../documents/document-labels';
+
+export function DocumentCard({ document, onPress }: { document: FleetDocument; onPress: () => void }): ReactElement {
+  return (
+    <Touchable onPress={() => onPress()}>
+      <Card style={{ gap: spacing.md }}>
+        <RowContent
+          leading={<IconTile icon={DOCUMENT_TYPE_ICONS[document.type]} size={44} />}
+          title={DOCUMENT_TYPE_LABELS[document.type]}
+          subtitle={formatCount(document.fileKeys.length, 'file')}
+          trailing={<DocumentBadge document={document} />}
+        />
+        <DocumentFacts document={document} />
+      </Card>
+    </Touchable>
+  );
+}
