@@ -1,4 +1,5 @@
 import type { Driver } from '@fleet/contract/drivers';
+import type { DriverPosition } from '@fleet/contract/realtime';
 
 export const TEST_DRIVER_ID = '00000000-0000-4000-8000-000000000201';
 
@@ -25,6 +26,20 @@ export function buildDriver(overrides: Partial<Driver> = {}): Driver {
     speedKmh: 38,
     battery: 76,
     fixAt: '2027-01-11T12:59:57.000Z',
+    ...overrides,
+  };
+}
+
+/** A fix from the test's start. */
+export function buildPosition(overrides: Partial<DriverPosition> = {}): DriverPosition {
+  return {
+    driverId: TEST_DRIVER_ID,
+    lat: -34.9066,
+    lng: -56.1985,
+    heading: 90,
+    speedKmh: 38,
+    battery: 76,
+    fixAt: '2027-01-11T13:00:00.000Z',
     ...overrides,
   };
 }

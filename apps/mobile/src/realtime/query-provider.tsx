@@ -33,12 +33,14 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     if (!userId) return;
     const persistence = startCachePersistence(platform, caches, userId);
-    const unsubscribe = session.onSignOut(persistence.erase);
+    const unsubscribe = session.onSignOut(() => {
+      persistence.erase();
+      caches.queryClient.clear();
+      caches.positionStore.clear();
+    });
     return () => {
       unsubscribe();
       persistence.stop();
-      caches.queryClient.clear();
-      caches.positionStore.clear();
     };
   }, [platform, session, caches, userId]);
 

@@ -1,13 +1,12 @@
 import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, Pressable, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ConsumedInsetsContext, useContentInsets } from '../../ui/insets';
 import { useLayoutSize } from '../../ui/layout-size';
 import { createStyles } from '../../ui/theme';
 import { MOTION_DURATION_MS, radii, shadows, sizes, spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
 import { getNearestPosition, type SheetHeights, type SheetPosition } from './sheet-position';
 
 /** A flick settles where it would be after this long. */
@@ -66,13 +65,15 @@ export function PanelFrame({ heights, position, onPositionChange, children }: Pa
       </View>
       <GestureDetector gesture={pan}>
         <View style={[styles.handleArea, !isSheet && styles.hidden]}>
-          <Touchable
+          {/* The gesture library's Pressable, because a drag has to cancel the press. */}
+          <Pressable
+            role="button"
             aria-label={position === 'full' ? 'Show map' : 'Expand panel'}
             onPress={() => onPositionChange(position === 'half' ? 'full' : 'half')}
             style={styles.handleTarget}
           >
             <View style={styles.handle} />
-          </Touchable>
+          </Pressable>
         </View>
       </GestureDetector>
     </Animated.View>

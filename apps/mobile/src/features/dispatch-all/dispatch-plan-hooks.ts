@@ -45,6 +45,7 @@ export function useDispatchBatchMutation(): UseMutationResult<DispatchBatchResul
 
   return useMutation({
     mutationFn: dispatchPairs,
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: CURRENT_TRIPS_QUERY_KEY }),
+    // Awaited, so that the Dashboard never shows the dispatched trips as unassigned.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: CURRENT_TRIPS_QUERY_KEY }),
   });
 }

@@ -3,6 +3,7 @@ import { getDistanceM, type Coordinates } from '@fleet/domain/geo';
 import { SECOND_MS } from '@fleet/domain/time';
 import { keyBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { MapViewport } from '../../platform/map';
 import { usePositionSnapshot, usePositionStore } from '../../realtime/position-hooks';
 import { useDriversQuery } from '../drivers/driver-hooks';
@@ -47,12 +48,13 @@ export function FleetLayer({
   const positionsByDriverId = usePositionSnapshot(RECLUSTER_INTERVAL_MS);
   const positions = driverIds.flatMap((driverId) => positionsByDriverId.get(driverId) ?? []);
 
-  function openCluster(clusterDriverIds: string[]): void {
+  // A new function would render every memoised cluster marker again.
+  const openCluster = useLatestCallback((clusterDriverIds: string[]) => {
     const points = clusterDriverIds.flatMap((driverId) => positionStore.findPosition(driverId) ?? []);
     const isStack = points.every((point) => getDistanceM(point, points[0] ?? point) < STACK_RADIUS_M);
     if (isStack) onStackPress(clusterDriverIds);
     else onZoomRequest(points);
-  }
+  });
 
   return clusterFleet(positions, viewport).flatMap((cluster) => {
     const drivers = cluster.driverIds.flatMap((driverId) => driversById[driverId] ?? []);

@@ -1,0 +1,82 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildDriver, buildPosition } from '../../../testing/driver-factories';
+import { fakeStreetMap } from '../../../testing/fake-components';
+import { advanceTime, receiveMessage, renderDashboard } from '../../../testing/render-dashboard';
+import type { MapCamera, MapMarkerProps, MapProvider, MapViewProps } from '../../platform/map';
+import { RECLUSTER_INTERVAL_MS } from './driver-layers';
+
+const MARKER_LABEL_PATTERN = /^(Driver \d+ ·|Group of)/;
+
+/** Spreads the drivers over a square of about 11 km. */
+function buildFleet(driverCount: number) {
+  const columnCount = Math.ceil(Math.sqrt(driverCount));
+  return Array.from({ length: driverCount }, (_, index) =>
+    buildDriver({
+      id: `driver-${index}`,
+      name: `Driver ${index}`,
+      lat: -34.9 + (0.1 * Math.floor(index / columnCount)) / columnCount,
+      lng: -56.2 + (0.1 * (index % columnCount)) / columnCount,
+    }),
+  );
+}
+
+function createRecordingMap() {
+  const renderedLabels: string[] = [];
+  const cameras: MapCamera[] = [];
+  const streetMap: MapProvider = {
+    ...fakeStreetMap,
+    View: (props: MapViewProps) => (
+      <fakeStreetMap.View
+        {...props}
+        onCameraChange={(camera) => {
+          cameras.push(camera);
+          props.onCameraChange(camera);
+        }}
+      />
+    ),
+    Marker: (props: MapMarkerProps) => {
+      renderedLabels.push(props.accessibilityLabel);
+      return <fakeStreetMap.Marker {...props} />;
+    },
+  };
+  return { streetMap, renderedLabels, cameras };
+}
+
+it.each([11, 12.5, 13.5, 15])('mounts at most 300 markers for 2,000 drivers at zoom %d', async (zoom) => {
+  await renderDashboard({ drivers: buildFleet(2000) });
+  await screen.findAllByLabelText(MARKER_LABEL_PATTERN);
+
+  await fireEvent(screen.getByLabelText('Street map'), 'cameraChange', { center: { lat: -34.85, lng: -56.15 }, zoom });
+
+  expect(screen.getAllByLabelText(MARKER_LABEL_PATTERN).length).toBeLessThanOrEqual(300);
+});
+
+it('renders only the marker of the driver who moved', async () => {
+  const { streetMap, renderedLabels } = createRecordingMap();
+  const drivers = [...buildFleet(2000), buildDriver({ id: 'moving', name: 'Moving driver', lat: -34.85, lng: -56.05 })];
+  const { device } = await renderDashboard({ drivers }, { platform: { streetMap } });
+  await screen.findByLabelText('Moving driver · Available');
+  await advanceTime(RECLUSTER_INTERVAL_MS);
+  renderedLabels.length = 0;
+
+  const position = buildPosition({ driverId: 'moving', lat: -34.851, lng: -56.05 });
+  await receiveMessage(device, { type: 'positions', positions: [position] });
+  await advanceTime(3 * RECLUSTER_INTERVAL_MS);
+
+  expect(renderedLabels).toEqual(['Moving driver · Available']);
+});
+
+it('leaves the camera alone after a pan, when another driver starts a shift', async () => {
+  const { streetMap, cameras } = createRecordingMap();
+  const records = { drivers: [buildDriver()] };
+  const { device } = await renderDashboard(records, { platform: { streetMap } });
+  await screen.findByLabelText('Camila Rossi · Available');
+  await fireEvent(screen.getByLabelText('Street map'), 'gestureStart');
+  cameras.length = 0;
+
+  records.drivers.push(buildDriver({ id: 'second', lat: -34.8 }));
+  await receiveMessage(device, { type: 'changed', resource: 'driver', ids: ['second'] });
+  await screen.findByRole('checkbox', { name: '2 Available' });
+
+  expect(cameras).toEqual([]);
+});

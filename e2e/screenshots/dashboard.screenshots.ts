@@ -1,0 +1,101 @@
+import { DEMO_ADMIN } from '@fleet/dev/demo/demo-fleet';
+import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
+import { captureState } from '../support/capture.ts';
+import { MANAGER_DEVICES } from '../support/devices.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+const LIST_REQUEST_PATTERN = /\/(trips|drivers)\?/;
+const LONG_NAME = 'Maximiliano Alejandro Fernández de la Fuente y Etchegoyen Jr';
+
+test.describe('with demo data', () => {
+  test.use({ backendOptions: { hasDemoData: true } });
+
+  test('fleet', async ({ openApp }) => {
+    const page = await openApp({ user: DEMO_ADMIN });
+    await expect(page.getByText('Unassigned · 3')).toBeVisible();
+    await captureState(page, 'dashboard/filled', MANAGER_DEVICES);
+
+    await page.getByRole('button', { name: 'Andrés Vidal · On trip' }).click();
+    await expect(page.getByRole('button', { name: /^Open trip/ })).toBeVisible();
+    await captureState(page, 'dashboard/driver-card', MANAGER_DEVICES);
+  });
+
+  test('search', async ({ openApp }) => {
+    const page = await openApp({ user: DEMO_ADMIN });
+    await page.getByRole('button', { name: 'Search' }).click();
+    await captureState(page, 'dashboard/search', MANAGER_DEVICES);
+
+    await page.getByRole('searchbox').fill('zebra');
+    await captureState(page, 'dashboard/no-results', MANAGER_DEVICES);
+
+    await page.getByRole('searchbox').fill('julian');
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /Julián Mora/ })
+      .click();
+    await captureState(page, 'dashboard/driver-issue', MANAGER_DEVICES);
+  });
+
+  test('tabs', async ({ openApp }) => {
+    const page = await openApp({ user: DEMO_ADMIN });
+    const tabs = page.getByRole('tablist', { name: 'Dashboard lists' });
+    await tabs.getByRole('tab', { name: 'Alerts' }).click();
+    await captureState(page, 'dashboard/alerts', MANAGER_DEVICES);
+
+    await tabs.getByRole('tab', { name: 'Expiring' }).click();
+    await captureState(page, 'dashboard/expiring', MANAGER_DEVICES);
+  });
+
+  test('connection', async ({ openApp }) => {
+    const page = await openApp({
+      user: DEMO_ADMIN,
+      beforeLoad: (page) => page.routeWebSocket(/\/ws$/, (socket) => socket.close()),
+    });
+    await expect(page.getByText('Unassigned · 3')).toBeVisible();
+    await expect(page.getByText('Reconnecting')).toBeVisible();
+    await captureState(page, 'dashboard/reconnecting', MANAGER_DEVICES);
+
+    await page.context().setOffline(true);
+    await expect(page.getByText('Showing what was last known')).toBeVisible();
+    await captureState(page, 'dashboard/offline', MANAGER_DEVICES);
+  });
+});
+
+test('empty', async ({ backend, openApp }) => {
+  const page = await openApp({ user: await createAdmin(backend) });
+  await expect(page.getByText('Set up your fleet')).toBeVisible();
+  await captureState(page, 'dashboard/empty', MANAGER_DEVICES);
+});
+
+test('loading', async ({ backend, openApp }) => {
+  const page = await openApp({
+    user: await createAdmin(backend),
+    beforeLoad: (page) => page.route(LIST_REQUEST_PATTERN, () => undefined),
+  });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureState(page, 'dashboard/loading', MANAGER_DEVICES);
+});
+
+test('error', async ({ backend, openApp }) => {
+  const page = await openApp({
+    user: await createAdmin(backend),
+    beforeLoad: (page) => page.route(LIST_REQUEST_PATTERN, (route) => route.abort()),
+  });
+  await expect(page.getByText("Couldn't load trips")).toBeVisible();
+  await captureState(page, 'dashboard/error', MANAGER_DEVICES);
+});
+
+test('long text', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend, { name: 'Transportes y Logística Internacional del Río de la Plata SA' });
+  const position = { lat: -34.89, lng: -56.17 };
+  const driver = await createDriver(backend, admin.orgId, { name: LONG_NAME, isOnShift: true, position });
+  const customerName = 'Cooperativa de Productores Farmacéuticos del Centro y Cordón';
+  await createTrip(backend, admin, { customerName, windowEnd: '2027-01-12T13:30:00Z' });
+  await createTrip(backend, admin, { customerName, driver, state: 'assigned', windowEnd: '2027-01-12T13:10:00Z' });
+  await createTrip(backend, admin, { customerName, driver, state: 'failed' });
+
+  const page = await openApp({ user: admin });
+  await page.getByRole('button', { name: `${LONG_NAME} · Available` }).click();
+  await captureState(page, 'dashboard/long-text', MANAGER_DEVICES);
+});
