@@ -5,6 +5,7 @@ import { getNextStopKind, getStopCoordinates } from '@fleet/domain/trip-stops';
 import { App } from '@fleet/mobile/app';
 import { createServices, type Services } from '@fleet/mobile/services/create-services';
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import type { PreviewOptions } from './preview-globals';
 import { createPreviewDevice } from './preview-platform';
 
@@ -35,4 +36,6 @@ async function startPreview(options: PreviewOptions): Promise<void> {
   registerRootComponent(() => <App platform={platform} services={services} />);
 }
 
+// Hides inactive screens from focus and from assistive technology, as on a phone.
+enableScreens();
 void startPreview(window.previewOptions ?? {});

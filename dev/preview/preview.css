@@ -91,6 +91,15 @@ body > div[style*='safe-area-inset'] {
   pointer-events: none;
 }
 
+.marker-target {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  border: 0;
+  background: none;
+  cursor: pointer;
+}
+
 /* A marker's transform also changes while the camera moves, which must not be animated. */
 .maplibregl-map:not(.is-moving) .is-animated {
   transition: transform 1s linear;

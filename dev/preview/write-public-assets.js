@@ -1,11 +1,31 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { feature } = require('topojson-client');
-const topology = require('../geodata/basemap.topo.json');
+const world = require('world-atlas/countries-110m.json');
+const city = require('../geodata/basemap.topo.json');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, 'public', 'generated');
 const LIBRARY_FILES = ['maplibre-gl/dist/maplibre-gl-worker.mjs', 'sql.js/dist/sql-wasm-browser.wasm'];
-const BASEMAP_LAYERS = ['roads', 'water', 'waterways', 'green', 'places'];
+const CITY_LAYERS = ['roads', 'water', 'waterways', 'green', 'places'];
+
+function writeGeoJson(name, geoJson) {
+  fs.writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.json`), JSON.stringify(geoJson));
+}
+
+function isMappable(country) {
+  return country.properties.name !== 'Antarctica';
+}
+
+/** world-atlas lets a ring jump across the antimeridian, which a planar renderer draws as a band around the world. */
+function unwrapLongitudes(country) {
+  const { type, coordinates } = country.geometry;
+  for (const ring of type === 'Polygon' ? coordinates : coordinates.flat()) {
+    for (let index = 1; index < ring.length; index++) {
+      ring[index][0] -= 360 * Math.round((ring[index][0] - ring[index - 1][0]) / 360);
+    }
+  }
+  return country;
+}
 
 /** Writes the files that the preview loads by URL instead of from its bundle. */
 function writePublicAssets() {
@@ -13,10 +33,10 @@ function writePublicAssets() {
   for (const file of LIBRARY_FILES) {
     fs.copyFileSync(require.resolve(file), path.join(OUTPUT_DIRECTORY, path.basename(file)));
   }
-  for (const layer of BASEMAP_LAYERS) {
-    const geoJson = feature(topology, topology.objects[layer]);
-    fs.writeFileSync(path.join(OUTPUT_DIRECTORY, `${layer}.json`), JSON.stringify(geoJson));
-  }
+  for (const layer of CITY_LAYERS) writeGeoJson(layer, feature(city, city.objects[layer]));
+
+  const countries = feature(world, world.objects.countries);
+  writeGeoJson('countries', { ...countries, features: countries.features.filter(isMappable).map(unwrapLongitudes) });
 }
 
 module.exports = { writePublicAssets };

@@ -1,10 +1,42 @@
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
 const PALETTES = {
-  light: { land: '#F3F4F1', water: '#CFE0EE', park: '#DFEBD9', road: '#FFFFFF', casing: '#E3E5E2', label: '#7C8591' },
-  dark: { land: '#1A202B', water: '#0D1420', park: '#1B2926', road: '#343E50', casing: '#161B25', label: '#7F8A9C' },
+  light: {
+    land: '#F3F4F1',
+    water: '#CFE0EE',
+    park: '#DFEBD9',
+    road: '#FFFFFF',
+    casing: '#E3E5E2',
+    border: '#D5DAD8',
+    label: '#7C8591',
+  },
+  dark: {
+    land: '#1A202B',
+    water: '#0D1420',
+    park: '#1B2926',
+    road: '#343E50',
+    casing: '#161B25',
+    border: '#2A3241',
+    label: '#7F8A9C',
+  },
 };
-const SOURCE_NAMES = ['roads', 'water', 'waterways', 'green', 'places'];
+/** Below this zoom the map shows countries, and from it the one city that the basemap covers. */
+const CITY_MIN_ZOOM = 8;
+/** Continues the sea from the points where the coast leaves the basemap. */
+const OPEN_SEA_RING = [
+  [-56.33789, -34.8731],
+  [-56.336, -34.956],
+  [-55.988, -34.956],
+  [-55.98633, -34.85636],
+  [-55.7, -34.78],
+  [-54.5, -34.95],
+  [-54.5, -36.3],
+  [-57.2, -35.5],
+  [-57.6, -34.45],
+  [-56.5, -34.78],
+  [-56.33789, -34.8731],
+];
+const SOURCE_NAMES = ['countries', 'roads', 'water', 'waterways', 'green', 'places'];
 const IS_MAJOR_ROAD: ExpressionSpecification = ['in', ['get', 'class'], ['literal', ['trunk', 'primary', 'secondary']]];
 
 function getLineWidth(widthAtZoom11: number, widthAtZoom17: number): ExpressionSpecification {
@@ -15,8 +47,14 @@ function createLayers(colorScheme: 'light' | 'dark'): LayerSpecification[] {
   const palette = PALETTES[colorScheme];
   const labelPaint = { 'text-color': palette.label, 'text-halo-color': palette.land, 'text-halo-width': 1.2 };
 
-  return [
+  const cityLayers: LayerSpecification[] = [
     { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
+    {
+      id: 'open-sea',
+      type: 'fill',
+      source: 'open-sea',
+      paint: { 'fill-color': palette.water },
+    },
     { id: 'green', type: 'fill', source: 'green', paint: { 'fill-color': palette.park, 'fill-antialias': false } },
     { id: 'water', type: 'fill', source: 'water', paint: { 'fill-color': palette.water } },
     {
@@ -77,18 +115,31 @@ function createLayers(colorScheme: 'light' | 'dark'): LayerSpecification[] {
       paint: labelPaint,
     },
   ];
+  const worldLayers: LayerSpecification[] = [
+    { id: 'ocean', type: 'background', paint: { 'background-color': palette.water } },
+    { id: 'countries', type: 'fill', source: 'countries', paint: { 'fill-color': palette.land } },
+    { id: 'borders', type: 'line', source: 'countries', paint: { 'line-color': palette.border, 'line-width': 0.7 } },
+  ];
+
+  return [
+    ...worldLayers.map((layer) => ({ ...layer, maxzoom: CITY_MIN_ZOOM })),
+    ...cityLayers.map((layer) => ({ minzoom: CITY_MIN_ZOOM, ...layer })),
+  ];
 }
 
 /** The style has no `glyphs` URL, so labels are drawn with the fonts that the app has loaded. */
 export function createBasemapStyle(colorScheme: 'light' | 'dark'): StyleSpecification {
   return {
     version: 8,
-    sources: Object.fromEntries(
-      SOURCE_NAMES.map((name) => [
-        name,
-        { type: 'geojson', data: `${location.origin}/generated/${name}.json`, maxzoom: 15, buffer: 32 },
-      ]),
-    ),
+    sources: {
+      'open-sea': { type: 'geojson', data: { type: 'Polygon', coordinates: [OPEN_SEA_RING] } },
+      ...Object.fromEntries(
+        SOURCE_NAMES.map((name) => [
+          name,
+          { type: 'geojson', data: `${location.origin}/generated/${name}.json`, maxzoom: 15, buffer: 32 },
+        ]),
+      ),
+    },
     layers: createLayers(colorScheme),
   };
 }

@@ -11,7 +11,6 @@ export function MapMarker(props: MapMarkerProps): ReactElement {
   const [marker] = useState(() =>
     new Marker({ element: document.createElement('div'), subpixelPositioning: true }).setLngLat(coordinates),
   );
-  const isPressable = onPress !== undefined;
   const isDraggable = onDragEnd !== undefined;
 
   const handleClick = useEffectEvent((event: MouseEvent) => {
@@ -44,13 +43,20 @@ export function MapMarker(props: MapMarkerProps): ReactElement {
 
   useEffect(() => {
     const element = marker.getElement();
-    element.setAttribute('role', isPressable ? 'button' : 'img');
-    element.setAttribute('aria-label', accessibilityLabel);
     element.style.setProperty('z-index', String(zIndex));
-    element.style.setProperty('cursor', isPressable || isDraggable ? 'pointer' : 'inherit');
     element.classList.toggle('is-animated', isAnimated);
     marker.setDraggable(isDraggable);
-  }, [marker, accessibilityLabel, zIndex, isAnimated, isPressable, isDraggable]);
+  }, [marker, zIndex, isAnimated, isDraggable]);
 
-  return createPortal(children, marker.getElement());
+  return createPortal(
+    <>
+      <div aria-hidden>{children}</div>
+      {onPress ? (
+        <button className="marker-target" aria-label={accessibilityLabel} />
+      ) : (
+        <div className="marker-target" role="img" aria-label={accessibilityLabel} />
+      )}
+    </>,
+    marker.getElement(),
+  );
 }

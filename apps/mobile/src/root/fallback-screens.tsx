@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -9,8 +10,15 @@ import { createStyles } from '../ui/theme';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const styles = useStyles();
+  const queryClient = useQueryClient();
   // A crash in the first render would otherwise stay behind the splash screen.
   useEffect(() => SplashScreen.hide(), []);
+
+  async function restart(): Promise<void> {
+    // If cached data caused the crash, rendering it again would repeat the crash.
+    queryClient.removeQueries();
+    await retry();
+  }
 
   return (
     <EmptyState
@@ -18,7 +26,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
       tone="danger"
       title="Something went wrong"
       message="The app hit an unexpected problem. Everything you saved is safe."
-      action={{ label: 'Try again', icon: RotateCw, onPress: retry }}
+      action={{ label: 'Try again', icon: RotateCw, onPress: restart }}
       style={styles.screen}
     />
   );

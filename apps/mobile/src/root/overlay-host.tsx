@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
 import { ConfirmHost } from '../ui/confirm';
 import { useTheme } from '../ui/theme';
@@ -17,6 +18,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
       <Toaster
         theme={isDark ? 'dark' : 'light'}
         position="top-center"
+        animation={{ enter: FadeInUp, exit: FadeOutUp }}
         toastOptions={{
           toastContainerStyle: { width: '100%', maxWidth: MAX_TOAST_WIDTH, alignSelf: 'center' },
           style: {

@@ -9,7 +9,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type {
   MapCamera,
   MapLineProps,
@@ -21,6 +21,7 @@ import type {
 } from '../../platform/map';
 import { usePlatform } from '../../platform/platform-context';
 import { getCameraBounds, getFittingCamera, getPaddedCamera, type MapSize } from '../../platform/map-projection';
+import { useTheme } from '../../ui/theme';
 import { GridLine } from './grid/grid-line';
 import { GridMapView } from './grid/grid-map-view';
 import { GridMarker } from './grid/grid-marker';
@@ -78,7 +79,7 @@ export function MapSurface({
   children,
 }: MapSurfaceProps): ReactElement {
   const { streetMap } = usePlatform();
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useTheme().isDark ? 'dark' : 'light';
   const windowSize = useWindowDimensions();
   const [camera, setCamera] = useState(initialCamera);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);

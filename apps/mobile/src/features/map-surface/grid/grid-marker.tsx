@@ -43,14 +43,11 @@ export function GridMarker(props: MapMarkerProps): ReactElement {
   return (
     <GestureDetector gesture={drag}>
       <Animated.View style={[styles.marker, { zIndex }, positionStyle]}>
+        <View aria-hidden>{children}</View>
         {onPress ? (
-          <Pressable role="button" accessibilityLabel={accessibilityLabel} onPress={onPress}>
-            {children}
-          </Pressable>
+          <Pressable role="button" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill} onPress={onPress} />
         ) : (
-          <View accessible role="img" accessibilityLabel={accessibilityLabel}>
-            {children}
-          </View>
+          <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill} />
         )}
       </Animated.View>
     </GestureDetector>
