@@ -1,0 +1,45 @@
+import { KNOWN_ADDRESSES } from '@fleet/dev/fakes/fake-geocoder';
+import { createAdmin } from '@fleet/dev/testing/user-factories';
+import { expect, test } from '../support/fixtures.ts';
+import { fillFields, pressButton } from '../support/form-actions.ts';
+import { chooseCsvFile } from '../support/trip-import.ts';
+
+const { pickup, dropoff, farDriver } = KNOWN_ADDRESSES;
+
+const LINES = [
+  'Address;Customer;Date;Fee',
+  `${dropoff.label};Clínica Sur;03/04/2027;1,500`,
+  'Avenida Ita;Ferretería Malvín;03/04/2027;19,99',
+];
+
+test('imports a file after its questions are answered, and flags it the second time', async ({ backend, openApp }) => {
+  const page = await openApp({ user: await createAdmin(backend), path: '/trips/import' });
+  await chooseCsvFile(page, LINES);
+
+  await pressButton(page, '3 April');
+  await pressButton(page, '1500');
+  await pressButton(page, 'Fill in once');
+  await fillFields(page, { Pickup: '18 de julio' });
+  await pressButton(page, `${pickup.label}, Montevideo`);
+  await pressButton(page, 'Apply');
+  await expect(page.getByRole('button', { name: 'Import 1 trip' })).toBeEnabled();
+  await page.getByText(`Did you mean ${farDriver.label}?`).click();
+  await pressButton(page, 'Save row');
+  await pressButton(page, 'Import 2 trips');
+
+  await expect(page.getByRole('heading', { name: '2 trips imported' })).toBeVisible();
+  expect(await backend.database.selectFrom('trips').selectAll().orderBy('ref').execute()).toMatchObject([
+    {
+      pickupLat: pickup.lat,
+      dropoffLat: dropoff.lat,
+      feeMinor: 150_000,
+      windowStart: expect.stringMatching(/^2027-04-03/),
+    },
+    { pickupLat: pickup.lat, dropoffLat: farDriver.lat, feeMinor: 1999, dropoffAddress: farDriver.label },
+  ]);
+
+  await pressButton(page, 'Import another file');
+  await chooseCsvFile(page, LINES);
+  await pressButton(page, '3 April');
+  await expect(page.getByText('2 already imported')).toBeVisible();
+});
