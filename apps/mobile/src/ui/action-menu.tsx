@@ -4,6 +4,7 @@ import { IconButton, type ButtonProps } from './button';
 import { IconTile, type IconComponent } from './icon';
 import { ListRow } from './list-row';
 import { Sheet } from './sheet';
+import { spacing } from './tokens';
 
 export interface MenuAction {
   label: string;
@@ -35,12 +36,12 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
           title={action.label}
           titleColor={action.isDestructive ? 'danger' : 'text'}
           subtitle={action.description}
-          accessibilityLabel={action.label}
+
           leading={<IconTile icon={action.icon} tone={action.isDestructive ? 'danger' : undefined} />}
           hasDivider={false}
           isDisabled={action.isDisabled}
           onPress={() => runAction(action)}
-          style={{ paddingVertical: 8 }}
+          style={{ paddingVertical: spacing.sm }}
         />
       ))}
     </Sheet>

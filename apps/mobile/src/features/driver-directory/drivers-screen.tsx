@@ -1,3 +1,4 @@
+import type { Driver } from '@fleet/contract/drivers';
 import { router, useLocalSearchParams } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -24,6 +25,14 @@ function selectDriver(id: string | undefined): void {
   router.setParams({ id });
 }
 
+/** Filters at a low priority, so that typing stays responsive in a large fleet. */
+function useMatchingDrivers(drivers: Driver[] | undefined, query: string): Driver[] {
+  const deferredQuery = useDeferredValue(query);
+  return (drivers ?? []).filter(({ name, email, phone, vehiclePlate }) =>
+    matchesSearch(deferredQuery, [name, email, phone, vehiclePlate]),
+  );
+}
+
 export function DriversScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const isAdmin = useAccount().user.role === 'admin';
@@ -33,7 +42,7 @@ export function DriversScreen(): ReactElement {
   const [period, setPeriod] = useState<RecentPeriod>('week');
   const [query, setQuery] = useState('');
   const [isInviting, setIsInviting] = useState(false);
-  const deferredQuery = useDeferredValue(query);
+  const drivers = useMatchingDrivers(driversQuery.data, query);
 
   const isFleetEmpty = driversQuery.data?.length === 0;
   const inviteButton: ButtonProps = {
@@ -56,9 +65,6 @@ export function DriversScreen(): ReactElement {
     }
     if (isFleetEmpty) return <NoDriversState inviteButton={isAdmin ? inviteButton : undefined} />;
 
-    const drivers = driversQuery.data.filter(({ name, email, phone, vehiclePlate }) =>
-      matchesSearch(deferredQuery, [name, email, phone, vehiclePlate]),
-    );
     if (drivers.length === 0) {
       return <NoResultsState message="Search by name, plate, phone or e-mail." onClear={() => setQuery('')} />;
     }

@@ -1,7 +1,7 @@
 import type { DateRange } from '@fleet/domain/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+
 import { getErrorMessage } from '../../api/error-messages';
 import { useFormat } from '../../format/use-format';
 import { TableSkeleton } from '../../ui/data-table';
@@ -75,12 +75,12 @@ function Report({ range, onChooseDates }: { range: DateRange; onChooseDates: () 
 
   if (summaryQuery.isPending) {
     return (
-      <ScrollView>
+      <Column flex={1} style={{ overflow: 'hidden' }}>
         <Column style={{ paddingHorizontal: gutter, paddingBottom: spacing.xl }}>
           <ReportOverviewSkeleton />
         </Column>
         <TableSkeleton hasAvatar={false} />
-      </ScrollView>
+      </Column>
     );
   }
   if (summaryQuery.isLoadingError) {
