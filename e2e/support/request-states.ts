@@ -18,7 +18,7 @@ export function captureRequestStates({ name, role, path, apiPath }: RequestState
   test(`${name} while loading and after an error`, async ({ backend, openApp }) => {
     const devices = role === 'driver' ? DRIVER_DEVICES : MANAGER_DEVICES;
     const admin = await createAdmin(backend);
-    const loadingCaptured = Promise.withResolvers<void>();
+    const loadingCaptured: PromiseWithResolvers<void> = Promise.withResolvers();
     const isHeldRequest = (url: URL): boolean => url.origin === backend.apiUrl && url.pathname === apiPath;
     const failLater = (route: Route): Promise<void> => loadingCaptured.promise.then(() => route.abort());
     const page = await openApp({

@@ -5,7 +5,7 @@ export const vehicleStatusSchema = z.enum(['active', 'maintenance', 'retired']);
 export type VehicleStatus = z.infer<typeof vehicleStatusSchema>;
 
 export const vehicleFieldsSchema = z.object({
-  plate: createTextSchema(12).min(2, 'Use at least 2 characters'),
+  plate: createTextSchema(12).min(1, 'Enter the plate').min(2, 'Use at least 2 characters'),
   makeModel: createTextSchema(80).min(1, 'Enter the make and model'),
   capacityKg: z
     .int('Enter a whole number of kilograms')

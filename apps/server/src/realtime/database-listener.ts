@@ -27,7 +27,7 @@ export async function startDatabaseListener(
 ): Promise<DatabaseListener> {
   const stopController = new AbortController();
   const { signal } = stopController;
-  const firstAttempt = Promise.withResolvers<void>();
+  const firstAttempt: PromiseWithResolvers<void> = Promise.withResolvers();
 
   function handleNotification({ channel, payload = '' }: pg.Notification): void {
     try {

@@ -1,5 +1,5 @@
 import type { DriverPosition } from '@fleet/contract/realtime';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, omit } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Dependencies } from '../dependencies.ts';
 
@@ -25,7 +25,7 @@ export interface PositionPublisher {
 function toPayloads(positions: OrganisationPosition[]): string[] {
   return Object.entries(groupBy(positions, ({ orgId }) => orgId)).flatMap(([orgId, organisationPositions]) =>
     chunk(organisationPositions, MAX_POSITIONS_PER_PAYLOAD).map((rows) =>
-      JSON.stringify({ orgId, positions: rows.map(({ orgId: _, ...position }) => position) } satisfies PositionBatch),
+      JSON.stringify({ orgId, positions: rows.map((row) => omit(row, ['orgId'])) } satisfies PositionBatch),
     ),
   );
 }

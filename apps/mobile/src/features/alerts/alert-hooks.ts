@@ -23,7 +23,6 @@ export function useAlertsQuery(filter: AlertFilter): UseInfiniteQueryResult<Aler
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
-    placeholderData: keepPreviousData,
   });
 }
 

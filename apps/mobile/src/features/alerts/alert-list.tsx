@@ -118,6 +118,8 @@ function AlertsByDay({ alerts, isLoadingMore, onEndReached, onRefresh }: AlertsB
         renderItem={({ item }) =>
           typeof item === 'string' ? <SectionHeader title={formatDay(item)} /> : <AlertRow alert={item} />
         }
+        // A new alert does not move the rows of a scrolled list, and appears at once at the top of an unscrolled one.
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xl }}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListFooterComponent={isLoadingMore ? <ListSkeleton rowCount={1} /> : null}
         onEndReached={onEndReached}

@@ -1,4 +1,5 @@
 import { vehicleStatusSchema, type Vehicle } from '@fleet/contract/vehicles';
+import { sortBy } from 'es-toolkit';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { formatCount, joinDetails } from '../../format/text';
@@ -79,11 +80,11 @@ export function VehicleTable({ vehicles, selectedVehicleId, onSelect, onRefresh 
   return (
     <DataTable
       title={formatCount(vehicles.length, 'vehicle')}
-      rows={vehicles}
+      rows={sortBy(vehicles, ['plate'])}
       columns={COLUMNS}
       getRowId={({ id }) => id}
       renderCompactRow={renderCompactRow}
-      initialSort={{ columnId: 'vehicle', isDescending: false }}
+      initialSort={{ columnId: 'status', isDescending: false }}
       selectedRowId={selectedVehicleId}
       onRowPress={({ id }) => onSelect(id)}
       onRefresh={onRefresh}

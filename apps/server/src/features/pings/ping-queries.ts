@@ -29,8 +29,9 @@ export async function insertPings(database: Database, pings: PingRow[]): Promise
         "orgId" uuid, "driverId" uuid, "tripId" uuid, lat float8, lng float8, "accuracyM" float8,
         "recordedAt" timestamptz, "fixAt" timestamptz, heading real, "speedKmh" real, battery smallint
       )
-      -- A user who was deactivated or deleted after authentication must neither fail the batch nor get new rows.
-      where (select active from users where id = "driverId" for key share)
+      -- Omits a user who was deactivated or deleted after authentication, so that the batch cannot fail.
+      -- Only a deletion in progress conflicts with this lock, and waiting for it would delay every organisation.
+      where (select true from users where id = "driverId" and active for key share skip locked)
       order by "driverId", "recordedAt"
     ),
     stored as (

@@ -149,6 +149,19 @@ describe('group commit', () => {
     expect(await listStoredPings()).toMatchObject([{ driverId: driver.userId }]);
   });
 
+  it('does not wait for an organisation that is being deleted', async () => {
+    const { orgId } = await createAdmin(testServer);
+    const deletedDriver = await createDriver(testServer, orgId);
+
+    await database.transaction().execute(async (transaction) => {
+      await transaction.deleteFrom('organisations').where('id', '=', orgId).execute();
+      await sendRequest(deletedDriver, 'POST', '/pings', { pings: [buildPing(0)] });
+      await sendPings(buildPing(0));
+    });
+
+    expect(await listStoredPings()).toHaveLength(1);
+  });
+
   it('refuses pings with a retry delay while the queue is full', async () => {
     const pingWriter = createPingWriter(testServer);
     const queued = recordPings(testServer, pingWriter, driver, Array(MAX_QUEUED_PING_COUNT).fill(buildPing(0)));
