@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
   bar: { width: '100%', maxWidth: MAX_BAR_WIDTH, borderRadius: radii.pill, backgroundColor: colors.chartBar },
   denseBar: { borderRadius: 3 },
   highlightedBar: { backgroundColor: colors.info },
-  negativeBar: { backgroundColor: colors.dangerTint },
+  negativeBar: { backgroundColor: colors.danger, opacity: 0.35 },
   highlightedNegativeBar: { backgroundColor: colors.danger },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
   label: { flex: 1 },

@@ -8,15 +8,12 @@ import { useLayoutSize } from './layout-size';
 import { useRefreshProps } from './refresh-props';
 import { useScreenGutter } from './screen';
 import { ListSkeleton } from './skeleton';
-import { getCellStyle, useSortedRows, type TableColumn, type TableSort } from './table-columns';
+import { getCellStyle, getRequiredWidth, useSortedRows, type TableColumn, type TableSort } from './table-columns';
 import { ColumnHeaders, CompactHeader } from './table-header';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { radii, spacing } from './tokens';
 import { Touchable } from './touchable';
-
-/** Below this width, at the default text size, columns give way to compact rows. */
-const MIN_COLUMNS_WIDTH = 520;
 
 interface DataTableProps<Row> {
   /** Heads the compact rows, for example "12 drivers". */
@@ -49,8 +46,9 @@ export function DataTable<Row extends RowData>(props: DataTableProps<Row>): Reac
   const rows = useSortedRows(props.rows, columns, sort);
 
   const tableWidth = (containerWidth - 2 * gutter) / windowSize.fontScale;
-  const isCompact = useLayoutSize() === 'compact' || tableWidth < MIN_COLUMNS_WIDTH;
+
   const visibleColumns = columns.filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth);
+  const isCompact = useLayoutSize() === 'compact' || tableWidth < getRequiredWidth(visibleColumns);
 
   // A new order restarts the list at its first row, unless the column headers would scroll away with it.
   const listKey = header ? undefined : JSON.stringify(sort);

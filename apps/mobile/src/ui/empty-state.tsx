@@ -63,7 +63,7 @@ export function NoResultsState({
       icon={SearchX}
       title="No matches"
       message={message}
-      action={{ label: clearLabel, variant: 'secondary', onPress: onClear }}
+      action={{ label: clearLabel, variant: 'outline', onPress: onClear }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { PixelRatio, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createStyles } from './theme';
@@ -14,7 +14,7 @@ interface RowContentProps {
   titleAccessory?: ReactNode;
   subtitle?: string | null;
   subtitleColor?: ColorName;
-  /** Line limit of the title and of the subtitle. 0 removes the limit. */
+  /** Line limit of the title and of the subtitle at the default text size. 0 removes the limit. */
   maxLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -35,18 +35,19 @@ export function RowContent({
   children,
 }: RowContentProps): ReactElement {
   const styles = useStyles();
+  const numberOfLines = Math.ceil(maxLineCount * PixelRatio.getFontScale());
   return (
     <View style={styles.content}>
       {leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text weight="semibold" color={titleColor} numberOfLines={maxLineCount} style={styles.title}>
+          <Text weight="semibold" color={titleColor} numberOfLines={numberOfLines} style={styles.title}>
             {title}
           </Text>
           {titleAccessory}
         </View>
         {subtitle ? (
-          <Text variant="secondary" color={subtitleColor} numberOfLines={maxLineCount}>
+          <Text variant="secondary" color={subtitleColor} numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         ) : null}

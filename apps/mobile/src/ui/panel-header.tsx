@@ -34,12 +34,12 @@ export function PanelHeader({
       {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
       {leading}
       <View style={styles.texts}>
-        <Text role="heading" variant="heading" numberOfLines={3}>
+        <Text role="heading" variant="heading">
           {title}
         </Text>
         <View style={styles.subtitleLine}>
           {subtitle ? (
-            <Text variant="secondary" color="textMuted" numberOfLines={3} style={styles.subtitle}>
+            <Text variant="secondary" color="textMuted" style={styles.subtitle}>
               {subtitle}
             </Text>
           ) : null}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CountBadge } from './badge';
 import { Text } from './text';
 import { createStyles } from './theme';
@@ -35,8 +35,13 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   return (
-    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, isTextEnlarged && styles.wrappingTrack, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'text' : 'textMuted';
@@ -71,6 +76,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.track,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: TRACK_PADDING },
   segment: {
     flexGrow: 1,

@@ -6,8 +6,12 @@ import {
   type ColumnDef,
   type RowData,
 } from '@tanstack/react-table';
+import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
+import { spacing } from './tokens';
+
+const MIN_FLEXIBLE_COLUMN_WIDTH = 100;
 
 type SortValue = string | number;
 
@@ -59,6 +63,11 @@ export function useSortedRows<Row extends RowData>(
 export function getNextSort<Row>(sort: TableSort | undefined, column: TableColumn<Row>): TableSort {
   const isDescending = sort?.columnId === column.id ? !sort.isDescending : column.align === 'right';
   return { columnId: column.id, isDescending };
+}
+
+/** The width that the columns need when each flexible one has its minimum. */
+export function getRequiredWidth<Row>(columns: readonly TableColumn<Row>[]): number {
+  return sumBy(columns, ({ width = MIN_FLEXIBLE_COLUMN_WIDTH }) => width + spacing.md) + 2 * spacing.xl - spacing.md;
 }
 
 export function getCellStyle<Row>({ width, flex = 1, align }: TableColumn<Row>, fontScale: number): ViewStyle {

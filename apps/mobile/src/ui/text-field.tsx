@@ -19,7 +19,7 @@ import { useFocusNext } from './focus-order';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { createStyles, useTheme } from './theme';
-import { fontFamilies, sizes, spacing, typography } from './tokens';
+import { fontFamilies, MAX_FONT_SCALE, sizes, spacing, typography } from './tokens';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
@@ -59,7 +59,7 @@ function Input({
         ref={inputRef}
         editable={!isDisabled}
         {...(!inputProps.multiline && returnKeyProps)}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.info}
         onFocus={(event) => {

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from './theme';
-import { fontFamilies, typography, type ColorName, type FontWeight, type TextVariant } from './tokens';
+import { fontFamilies, MAX_FONT_SCALE, typography, type ColorName, type FontWeight, type TextVariant } from './tokens';
+
+/** Headings grow less than body text, as in the system's own text styles. */
+const MAX_FONT_SIZE = 44;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,7 +27,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -25,6 +25,8 @@ export const typography = {
 } as const;
 export type TextVariant = keyof typeof typography;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Upper bound of the system text scale for text inside a fixed-size shape, such as an avatar or a tab. */
 export const FIXED_SHAPE_MAX_FONT_SCALE = 1.2;
 

@@ -1,4 +1,5 @@
 import type { Driver } from '@fleet/contract/drivers';
+import type { DriverReport } from '@fleet/contract/reports';
 import { getPerformance, sumTripTotals, type Performance } from '@fleet/domain/performance';
 import type { ReactElement, ReactNode } from 'react';
 import { getErrorMessage } from '../../api/error-messages';
@@ -51,19 +52,24 @@ function DriverIdentity({
   );
 }
 
+function createRows(drivers: Driver[], report: DriverReport | undefined): DriverRow[] {
+  const performanceByDriverId = new Map(report?.items.map((item) => [item.driverId, item]));
+  return drivers.map((driver) => ({ ...(performanceByDriverId.get(driver.id) ?? NO_TRIPS_PERFORMANCE), driver }));
+}
+
 function getStatusRank({ driver }: DriverRow): number {
   if (!driver.active) return DRIVER_STATUS_ORDER.length + 1;
   return driver.isInvitationPending ? DRIVER_STATUS_ORDER.length : DRIVER_STATUS_ORDER.indexOf(driver.status);
 }
 
 /** Without a report, the figures show a dash: 0 would be a wrong value. */
-function createColumns(format: Formatter, hasReport: boolean): TableColumn<DriverRow>[] {
+function createColumns(rows: DriverRow[], format: Formatter, hasReport: boolean): TableColumn<DriverRow>[] {
   const figureColumns: TableColumn<DriverRow>[] = [
     TRIPS_COLUMN,
     ON_TIME_COLUMN,
     AVERAGE_DELIVERY_COLUMN,
     FAILED_COLUMN,
-    createMoneyColumn('Earnings', (row) => row.earningsMinor, format),
+    createMoneyColumn('Earnings', (row) => row.earningsMinor, rows, format),
   ];
   return [
     {
@@ -81,6 +87,16 @@ function createColumns(format: Formatter, hasReport: boolean): TableColumn<Drive
     },
     ...figureColumns.map((column) => (hasReport ? column : { ...column, renderCell: () => NO_VALUE })),
   ];
+}
+
+/** A hook of its own is memoised on its own, so selecting a row does not sort the table again. */
+function useTableModel(
+  drivers: Driver[],
+  report: DriverReport | undefined,
+): { rows: DriverRow[]; columns: TableColumn<DriverRow>[] } {
+  const format = useFormat();
+  const rows = createRows(drivers, report);
+  return { rows, columns: createColumns(rows, format, report !== undefined) };
 }
 
 interface DriverTableProps {
@@ -101,11 +117,7 @@ export function DriverTable({
   const format = useFormat();
   const reportQuery = useDriverReportQuery(useRecentDateRange(dayCount));
   const hasReport = reportQuery.data !== undefined;
-  const performanceByDriverId = new Map(reportQuery.data?.items.map((item) => [item.driverId, item]));
-  const rows = drivers.map((driver): DriverRow => ({
-    ...(performanceByDriverId.get(driver.id) ?? NO_TRIPS_PERFORMANCE),
-    driver,
-  }));
+  const { rows, columns } = useTableModel(drivers, reportQuery.data);
 
   function renderCompactRow({ driver, tripCount, earningsMinor }: DriverRow): ReactElement {
     const trailing = (
@@ -136,7 +148,7 @@ export function DriverTable({
       <DataTable
         title={formatCount(rows.length, 'driver')}
         rows={rows}
-        columns={createColumns(format, hasReport)}
+        columns={columns}
         getRowId={(row) => row.driver.id}
         renderCompactRow={renderCompactRow}
         initialSort={{ columnId: TRIPS_COLUMN.id, isDescending: true }}

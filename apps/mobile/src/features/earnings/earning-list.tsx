@@ -77,9 +77,7 @@ export function EarningList({ range, days, header, onRefresh }: EarningListProps
         </Card>
       );
     }
-    return (
-      <EmptyState icon={Wallet} title="No deliveries" message="Each trip you deliver appears here with its pay." />
-    );
+    return <EmptyState icon={Wallet} title="No deliveries" message="Your trips and their pay appear here." />;
   }
 
   return (

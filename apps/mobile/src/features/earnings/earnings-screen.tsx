@@ -1,4 +1,5 @@
 import type { LocalDate } from '@fleet/domain/calendar';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '../../api/error-messages';
 import { formatCount, joinDetails } from '../../format/text';
@@ -55,7 +56,7 @@ function PeriodEarnings({ dayCount }: { dayCount: number }): ReactElement {
   const performance = performanceQuery.data;
   const header = (
     <Column gap="md">
-      {!isOnline && <Banner tone="warning" title="No signal. Recent trips may be missing here." />}
+      {!isOnline && <Banner tone="warning" icon={CloudOff} title="No signal. New trips may be missing." />}
       <Card>
         {performance ? (
           <EarningsSummary

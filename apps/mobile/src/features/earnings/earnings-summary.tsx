@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { BarChart } from '../../ui/bar-chart';
+import { Button } from '../../ui/button';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { Column } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { radii, spacing } from '../../ui/tokens';
 import { getAxisDatePattern } from '../reports/periods';
@@ -41,14 +42,19 @@ export function EarningsSummary({
 
   return (
     <Column gap="md">
-      <Column>
-        <Text variant="secondary" weight="medium" color="textMuted">
-          {selectedDay ? joinDetails(formatDay(selectedDay.date), formatCount(selectedDay.tripCount, 'trip')) : caption}
-        </Text>
-        <Text variant={amountVariant} numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney((selectedDay ?? performance).earningsMinor)}
-        </Text>
-      </Column>
+      <Row gap="sm" align="flex-start">
+        <Column flex={1}>
+          <Text variant="secondary" weight="medium" color="textMuted">
+            {selectedDay
+              ? joinDetails(formatDay(selectedDay.date), formatCount(selectedDay.tripCount, 'trip'))
+              : caption}
+          </Text>
+          <Text variant={amountVariant} numberOfLines={1} adjustsFontSizeToFit>
+            {formatMoney((selectedDay ?? performance).earningsMinor)}
+          </Text>
+        </Column>
+        {selectedDay && <Button variant="link" size="small" label="All days" onPress={() => onSelectDate(undefined)} />}
+      </Row>
       {days.length > 1 && performance.tripCount > 0 && (
         <BarChart
           label="Earnings by day"

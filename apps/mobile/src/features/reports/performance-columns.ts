@@ -42,18 +42,24 @@ export const FAILED_COLUMN: TableColumn<Performance> = {
   getSortValue: (row) => row.failedCount,
 };
 
-/** The column's id is its header. */
+const MIN_MONEY_COLUMN_WIDTH = 104;
+const TABULAR_CHARACTER_WIDTH = 9.2;
+
+/** Wide enough for the longest amount in `rows`. The column's id is its header. */
 export function createMoneyColumn<Row>(
   header: string,
   getAmountMinor: (row: Row) => number,
-  format: Formatter,
+  rows: readonly Row[],
+  { formatMoney }: Formatter,
 ): TableColumn<Row> {
+  const largestMinor = rows.reduce((largest, row) => Math.max(largest, Math.abs(getAmountMinor(row))), 0);
+  const width = Math.max(MIN_MONEY_COLUMN_WIDTH, formatMoney(-largestMinor).length * TABULAR_CHARACTER_WIDTH);
   return {
     id: header,
     header,
-    width: 120,
+    width,
     align: 'right',
-    renderCell: (row) => format.formatMoney(getAmountMinor(row)),
+    renderCell: (row) => formatMoney(getAmountMinor(row)),
     getSortValue: getAmountMinor,
   };
 }

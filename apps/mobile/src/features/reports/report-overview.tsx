@@ -69,7 +69,7 @@ function MetricChart({ metric, days }: { metric: Metric; days: SummaryReport['da
 
   const bars = buckets.map((bucket) => {
     const dates = bucket.map((day) => day.date);
-    const [startDate = format.today] = dates;
+    const startDate = dates[0] ?? format.today;
     const value = metric.getValue(bucket);
     return {
       key: startDate,

@@ -26,7 +26,7 @@ const BREAKDOWN_OPTIONS = [
   { value: 'customer', label: 'By customer' },
 ] as const;
 
-function createColumns(breakdown: Breakdown, format: Formatter): TableColumn<ReportRow>[] {
+function createColumns(breakdown: Breakdown, rows: ReportRow[], format: Formatter): TableColumn<ReportRow>[] {
   return [
     {
       id: 'name',
@@ -43,9 +43,9 @@ function createColumns(breakdown: Breakdown, format: Formatter): TableColumn<Rep
     TRIPS_COLUMN,
     { ...ON_TIME_COLUMN, minTableWidth: 780 },
     FAILED_COLUMN,
-    createMoneyColumn('Fees', (row) => row.feeMinor, format),
-    createMoneyColumn('Driver pay', (row) => row.earningsMinor, format),
-    { ...createMoneyColumn<ReportRow>('Margin', (row) => row.marginMinor, format), minTableWidth: 640 },
+    createMoneyColumn('Fees', (row) => row.feeMinor, rows, format),
+    createMoneyColumn('Driver pay', (row) => row.earningsMinor, rows, format),
+    { ...createMoneyColumn('Margin', (row) => row.marginMinor, rows, format), minTableWidth: 640 },
   ];
 }
 
@@ -122,7 +122,7 @@ export function ReportTable({ range, overview, onRefresh }: ReportTableProps): R
       title={formatCount(rows.length, breakdown)}
       header={header}
       rows={rows}
-      columns={createColumns(breakdown, format)}
+      columns={createColumns(breakdown, rows, format)}
       getRowId={(row) => row.driverId ?? row.name}
       renderCompactRow={(row) => <CompactReportRow row={row} format={format} />}
       initialSort={{ columnId: 'Fees', isDescending: true }}
