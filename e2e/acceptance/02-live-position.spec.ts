@@ -1,7 +1,7 @@
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
 import { getDriver } from '@fleet/server/features/drivers/driver-queries';
-import { pressButton } from '../support/driver-app.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { pressButton } from '../support/form-actions.ts';
 
 const POSITION = { lat: -34.9012, lng: -56.1645 };
 

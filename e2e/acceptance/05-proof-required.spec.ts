@@ -1,6 +1,7 @@
 import { getTrip } from '@fleet/server/features/trips/trip-queries';
-import { createDriverOnTrip, drawSignature, pressButton, takePhoto } from '../support/driver-app.ts';
+import { createDriverOnTrip, drawSignature, takePhoto } from '../support/driver-app.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { pressButton } from '../support/form-actions.ts';
 
 test('a trip that needs both proofs is delivered only once it has the signature', async ({ backend, openApp }) => {
   const { driver, trip } = await createDriverOnTrip(backend, { state: 'assigned', proofRequired: 'both' });

@@ -1,6 +1,7 @@
 import { getDriver } from '@fleet/server/features/drivers/driver-queries';
-import { createDriverOnTrip, pressButton } from '../support/driver-app.ts';
+import { createDriverOnTrip } from '../support/driver-app.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { pressButton } from '../support/form-actions.ts';
 
 test('ending the shift during a trip is refused with an explanation', async ({ backend, openApp }) => {
   const { driver } = await createDriverOnTrip(backend, { state: 'picked_up' });

@@ -4,8 +4,9 @@ import { getElapsedMs, HOUR_MS, MINUTE_MS } from '@fleet/domain/time';
 import { recordTripEvent } from '@fleet/server/features/trips/trip-event-service';
 import { getTrip } from '@fleet/server/features/trips/trip-queries';
 import type { Page } from '@playwright/test';
-import { createDriverOnTrip, drawSignature, pressButton, setAirplaneMode, takePhoto } from '../support/driver-app.ts';
+import { createDriverOnTrip, drawSignature, setAirplaneMode, takePhoto } from '../support/driver-app.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { pressButton } from '../support/form-actions.ts';
 
 async function captureProofOffline(page: Page): Promise<void> {
   await pressButton(page, 'Continue trip');

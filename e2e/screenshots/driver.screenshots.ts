@@ -6,15 +6,9 @@ import { recordTripEvent } from '@fleet/server/features/trips/trip-event-service
 import type { Page } from '@playwright/test';
 import { captureState } from '../support/capture.ts';
 import { DRIVER_DEVICES } from '../support/devices.ts';
-import {
-  allowLocation,
-  createDriverOnTrip,
-  drawSignature,
-  pressButton,
-  setAirplaneMode,
-  takePhoto,
-} from '../support/driver-app.ts';
+import { allowLocation, createDriverOnTrip, drawSignature, setAirplaneMode, takePhoto } from '../support/driver-app.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { pressButton } from '../support/form-actions.ts';
 
 const PHONE = {
   position: { lat: -34.9075, lng: -56.2005 },

@@ -4,6 +4,7 @@ import type { TripRow } from '@fleet/server/features/trips/trip-queries';
 import { expect, type Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import type { Backend } from './backend.ts';
+import { pressButton } from './form-actions.ts';
 
 interface DriverOnTrip {
   admin: TestUser;
@@ -15,10 +16,6 @@ export async function createDriverOnTrip(backend: Backend, tripOptions: TripOpti
   const admin = await createAdmin(backend);
   const driver = await createDriver(backend, admin.orgId, { isOnShift: true });
   return { admin, driver, trip: await createTrip(backend, admin, { driver, ...tripOptions }) };
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<void> {

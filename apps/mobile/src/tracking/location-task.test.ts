@@ -92,6 +92,7 @@ it("ends within Android's 15 s when the server does not answer", async () => {
 
 it('stops tracking within a minute after a manager ends the shift', async () => {
   const { platform, api } = await createTrackingDevice();
+  await platform.location.emitFix();
   api.setHandlers({ 'GET /shift': buildShift(OFF_SHIFT) });
 
   await emitFixes(platform, { count: 1, intervalMs: MINUTE_MS });

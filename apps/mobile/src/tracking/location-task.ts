@@ -26,7 +26,7 @@ export function createLocationTask({
   session,
   getDriverServices,
 }: LocationTaskOptions): LocationFixHandler {
-  let shiftRefreshedAtMs = Date.now();
+  let shiftRefreshedAtMs = 0;
 
   async function findDriverId(): Promise<string | undefined> {
     try {

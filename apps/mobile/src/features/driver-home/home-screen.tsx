@@ -1,11 +1,10 @@
 import type { Shift } from '@fleet/contract/shifts';
 import type { Trip } from '@fleet/contract/trips';
 import { isInProgress, isOpenState } from '@fleet/domain/trip-state';
-import { router, useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
-import { useDriverServices } from '../../driver/driver-context';
 import { useLocalTrip, useShift, useShiftRefreshQuery } from '../../driver/driver-hooks';
 import { Button } from '../../ui/button';
 import { ErrorState } from '../../ui/empty-state';
@@ -21,25 +20,12 @@ import { useShiftActor } from '../driver-shift/use-shift-actor';
 import { NextStopSummary } from '../driver-trip/next-stop-summary';
 import { IdlePanel } from './idle-panel';
 import { OfferPanel } from './offer-panel';
+import { useResumeTripOnLaunch } from './use-resume-trip-on-launch';
 
 export function HomeScreen(): ReactElement {
   const shift = useShift();
   useResumeTripOnLaunch();
   return shift ? <LoadedHome shift={shift} /> : <LoadingHome />;
-}
-
-/** Reopens the trip, and its proof draft, that the app was showing when the system ended it. */
-function useResumeTripOnLaunch(): void {
-  const { shift, proofDrafts } = useDriverServices();
-  const isFocused = useIsFocused();
-
-  const resumeTrip = useEffectEvent(() => {
-    const trip = shift.findActiveTrip();
-    if (!trip || !isFocused) return;
-    router.push('/driver/trip');
-    if (proofDrafts.store.getState().drafts.some((draft) => draft.trip.id === trip.id)) router.push('/driver/proof');
-  });
-  useEffect(() => resumeTrip(), []);
 }
 
 function LoadedHome({ shift }: { shift: Shift }): ReactElement {

@@ -23,7 +23,8 @@ export function DriverLayout(): ReactElement {
 
   return (
     <RealtimeProvider>
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* On iOS, a back swipe from anywhere would take over map pans and signature strokes. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
     </RealtimeProvider>
   );
 }
