@@ -1,5 +1,6 @@
 import { forgotPasswordSchema } from '@fleet/contract/auth';
 import { addMilliseconds, HOUR_MS } from '@fleet/domain/time';
+import type { Email } from '../../adapters/email-sender.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob, type Queue } from '../../jobs/job-queue.ts';
 import { lockAttemptCounter, updateAttemptCounter } from './attempt-queries.ts';
@@ -27,17 +28,18 @@ export function requestPasswordReset({ database, clock, jobQueue }: Dependencies
 }
 
 /** Resolves to `undefined` unless `email` belongs to an active user who has a password. */
-export async function createResetCode({ database, clock }: Dependencies, email: string): Promise<string | undefined> {
+export async function createResetCode(
+  { database, clock }: Dependencies,
+  email: string,
+  deliver?: (oneTimeCode: string) => Promise<void>,
+): Promise<string | undefined> {
   const user = await findCredentials(database, email);
   if (!user?.active || !user.passwordHash) return undefined;
-  return issueOneTimeCode(database, user.userId, clock.now());
+  return issueOneTimeCode(database, user.userId, clock.now(), deliver);
 }
 
-/** Creates the code in the job, so that no job payload contains it. */
-export async function sendResetEmail(dependencies: Dependencies, { email }: { email: string }): Promise<void> {
-  const oneTimeCode = await createResetCode(dependencies, email);
-  if (!oneTimeCode) return;
-  await dependencies.emailSender.send({
+function composeResetEmail(email: string, oneTimeCode: string): Email {
+  return {
     to: email,
     subject: 'Reset your Fleet Dispatch password',
     text: [
@@ -45,5 +47,12 @@ export async function sendResetEmail(dependencies: Dependencies, { email }: { em
       'Enter it in the Fleet Dispatch app to choose a new password. It works once, for 24 hours.',
       'If you didn’t ask for a code, ignore this e-mail. Your password stays the same.',
     ].join('\n\n'),
-  });
+  };
+}
+
+/** Creates the code in the job, so that no job payload contains it. */
+export async function sendResetEmail(dependencies: Dependencies, { email }: { email: string }): Promise<void> {
+  await createResetCode(dependencies, email, (oneTimeCode) =>
+    dependencies.emailSender.send(composeResetEmail(email, oneTimeCode)),
+  );
 }

@@ -3,6 +3,7 @@ import { createEmail, invite, sendConcurrently, sendLogin, sendRedeemCode } from
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createAdmin } from '@fleet/dev/testing/user-factories';
 import { expect, it } from 'vitest';
+import { createResetCode, sendResetEmail } from './password-reset-service.ts';
 
 const testServer = await startTestServer();
 const { clock, emailSender, runDueJobs, sendRequest } = testServer;
@@ -90,4 +91,14 @@ it('does not replace the code of an unredeemed invitation', async () => {
   await requestReset(user.email);
 
   expect(await sendRedeemCode(testServer, user.email, oneTimeCode)).toMatchObject({ statusCode: 200 });
+});
+
+it('keeps an operator’s code valid when a later e-mail fails', async () => {
+  const { email } = await createAdmin(testServer);
+  const oneTimeCode = await createResetCode(testServer, email);
+  const dependencies = { ...testServer, emailSender: { send: () => Promise.reject(new Error('SMTP is down')) } };
+
+  await expect(sendResetEmail(dependencies, { email })).rejects.toThrow('SMTP is down');
+
+  expect(await sendRedeemCode(testServer, email, oneTimeCode)).toMatchObject({ statusCode: 200 });
 });

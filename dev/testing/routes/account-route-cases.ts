@@ -1,0 +1,55 @@
+import { logIn } from '@fleet/server/features/auth/login-service';
+import { createSetupCode } from '@fleet/server/features/organisations/setup-code-service';
+import { createEmail } from '../auth-requests.ts';
+import { TEST_PASSWORD as password } from '../user-factories.ts';
+import { ADMINS, PUBLIC, RECORD_ADMINS, RECORD_MANAGERS, SIGNED_IN } from './access-policies.ts';
+import type { RouteFixture } from './route-fixture.ts';
+import type { RouteCases, RouteRequest } from './route-request.ts';
+
+const ORGANISATION_FIELDS = { name: 'North Haul', timeZone: 'America/Chicago', currency: 'USD' };
+const CONTACT_DETAILS = { name: 'Mateo Silva', phone: '099 123 456' };
+
+async function buildRefreshRequest({ dependencies, admin }: RouteFixture): Promise<RouteRequest> {
+  const { refreshToken } = await logIn(dependencies, { email: admin.email, password });
+  return { body: { refreshToken } };
+}
+
+export const ACCOUNT_ROUTE_CASES: RouteCases = {
+  'POST /auth/login': [PUBLIC, ({ admin }) => ({ body: { email: admin.email, password } })],
+  'POST /auth/redeem-code': [
+    PUBLIC,
+    ({ invitee: { email, oneTimeCode } }) => ({ body: { email, oneTimeCode, password } }),
+  ],
+  'POST /auth/refresh': [PUBLIC, buildRefreshRequest],
+  'POST /auth/logout': [PUBLIC, buildRefreshRequest],
+  'POST /auth/forgot-password': [PUBLIC, ({ admin }) => ({ body: { email: admin.email } })],
+
+  'POST /organisations': [
+    PUBLIC,
+    async ({ dependencies }) => ({
+      body: {
+        ...ORGANISATION_FIELDS,
+        setupCode: await createSetupCode(dependencies),
+        admin: { name: 'Elena', email: createEmail(), password },
+      },
+    }),
+  ],
+  'GET /organisation': [ADMINS],
+  'PATCH /organisation': [ADMINS, () => ({ body: { ...ORGANISATION_FIELDS, distanceUnit: 'mi' } })],
+  'POST /organisation/deletion': [ADMINS, () => ({ body: { name: 'North Haul', password } })],
+
+  'GET /me': [SIGNED_IN],
+  'PATCH /me': [SIGNED_IN, () => ({ body: { ...CONTACT_DETAILS, alertPrefs: { documents: false } } })],
+  'POST /me/password': [SIGNED_IN, () => ({ body: { currentPassword: password, newPassword: password } })],
+  'POST /me/deletion': [SIGNED_IN, () => ({ body: { password } })],
+  'PUT /push-token': [SIGNED_IN, () => ({ body: { token: 'ExponentPushToken[device]' } })],
+  'DELETE /push-token': [SIGNED_IN],
+
+  'POST /invite': [ADMINS, () => ({ body: { ...CONTACT_DETAILS, email: createEmail(), role: 'driver' } })],
+  'POST /users/:id/invitation': [RECORD_ADMINS, ({ invitee }) => ({ param: invitee.id })],
+  'DELETE /users/:id/invitation': [RECORD_ADMINS, ({ invitee }) => ({ param: invitee.id })],
+  'GET /users': [ADMINS],
+  'PATCH /users/:id': [RECORD_MANAGERS, ({ driver }) => ({ param: driver.userId, body: CONTACT_DETAILS })],
+  'POST /users/:id/deactivate': [RECORD_ADMINS, ({ driver }) => ({ param: driver.userId })],
+  'POST /users/:id/reactivate': [RECORD_ADMINS, ({ driver }) => ({ param: driver.userId })],
+};
