@@ -1,5 +1,5 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon } from '../../ui/icon';
@@ -10,24 +10,25 @@ import { FIXED_SHAPE_MAX_FONT_SCALE, lightColors, radii, spacing } from '../../u
 import { CITY_COLORS, CityIllustration } from './city-illustration';
 
 const VIEW_BOX_BY_LAYOUT_SIZE: Record<LayoutSize, string> = {
-  compact: '-260 -190 520 270',
-  medium: '-430 -270 860 400',
+  compact: '-290 -205 580 340',
+  medium: '-430 -285 860 400',
   expanded: '-310 -370 620 760',
 };
 
 /** Darkens the illustration behind the text. */
 function EdgeFade({ hasHeadline }: { hasHeadline: boolean }): ReactElement {
+  const gradientId = useId();
   return (
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
-        <LinearGradient id="edge-fade" x1={0} y1={0} x2={0} y2={1}>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0.04} stopColor={CITY_COLORS.street} stopOpacity={0.9} />
-          <Stop offset={0.28} stopColor={CITY_COLORS.street} stopOpacity={0} />
-          <Stop offset={0.62} stopColor={CITY_COLORS.street} stopOpacity={0} />
+          <Stop offset={0.2} stopColor={CITY_COLORS.street} stopOpacity={0} />
+          <Stop offset={0.66} stopColor={CITY_COLORS.street} stopOpacity={0} />
           <Stop offset={0.86} stopColor={CITY_COLORS.street} stopOpacity={hasHeadline ? 0.95 : 0} />
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill="url(#edge-fade)" />
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
     </Svg>
   );
 }
@@ -37,7 +38,7 @@ export function AuthHero({ style }: { style: StyleProp<ViewStyle> }): ReactEleme
   const hasHeadline = layoutSize === 'expanded';
   return (
     <View style={[styles.hero, style]}>
-      <CityIllustration viewBox={VIEW_BOX_BY_LAYOUT_SIZE[layoutSize]} />
+      <CityIllustration viewBox={VIEW_BOX_BY_LAYOUT_SIZE[layoutSize]} hasAvailableDrivers={layoutSize !== 'compact'} />
       <EdgeFade hasHeadline={hasHeadline} />
       <Column flex={1} justify="space-between" padding={layoutSize === 'compact' ? 'lg' : 'xxxl'}>
         <Row gap="md">

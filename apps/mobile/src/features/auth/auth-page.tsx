@@ -28,8 +28,8 @@ interface AuthPageProps {
 function useHeroHeight(isSignIn: boolean): number | undefined {
   const layoutSize = useLayoutSize();
   const { height } = useWindowDimensions();
-  if (layoutSize === 'medium') return height * 0.32;
-  if (layoutSize === 'compact' && isSignIn) return height < SHORT_WINDOW_HEIGHT ? 150 : 220;
+  if (layoutSize === 'medium') return height * 0.28;
+  if (layoutSize === 'compact' && isSignIn) return height < SHORT_WINDOW_HEIGHT ? 156 : 220;
   return undefined;
 }
 

@@ -65,11 +65,16 @@ function StopPin({ point, children }: { point: GridPoint; children: ReactNode })
   );
 }
 
-/** Fills its parent with the part of the city that `viewBox` frames. */
-export function CityIllustration({ viewBox }: { viewBox: string }): ReactElement {
+interface CityIllustrationProps {
+  /** The part of the city that fills the parent. */
+  viewBox: string;
+  hasAvailableDrivers: boolean;
+}
+
+export function CityIllustration({ viewBox, hasAvailableDrivers }: CityIllustrationProps): ReactElement {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="xMidYMid slice">
+      <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="xMidYMin slice">
         {BLOCK_ROWS.map((row, index) => (
           <G key={index}>
             <Path d={row.parks} fill={CITY_COLORS.park} />
@@ -83,9 +88,13 @@ export function CityIllustration({ viewBox }: { viewBox: string }): ReactElement
           <Path d={DRIVEN_PATH} stroke={darkColors.info} strokeWidth={5} />
           <Path d={REMAINING_PATH} stroke={darkColors.info} strokeWidth={4} strokeDasharray="0.1 10" />
         </G>
-        <DriverPin point={[-3, -1.5]} initials="CR" tone="success" />
-        <DriverPin point={[-0.5, -3]} initials="MS" tone="success" />
-        <DriverPin point={[2, 3.4]} initials="AV" tone="success" />
+        {hasAvailableDrivers && (
+          <>
+            <DriverPin point={[-3, -1.5]} initials="CR" tone="success" />
+            <DriverPin point={[-0.5, -3]} initials="MS" tone="success" />
+            <DriverPin point={[2.5, 1]} initials="AV" tone="success" />
+          </>
+        )}
         <StopPin point={PICKUP}>
           <Path d="M0 -9L8 -4.5V4.5L0 9L-8 4.5V-4.5ZM-8 -4.5L0 0L8 -4.5M0 0V9" />
         </StopPin>

@@ -12,7 +12,7 @@ import { AuthErrorBanner, AuthPage } from './auth-page';
 const INVITATION_TEXTS = {
   title: 'Enter your code',
   subtitle: 'Use the 8-digit code from your e-mail or from your admin, and choose a password.',
-  help: 'A code works once, for 24 hours. Your admin can send you a new invitation.',
+  help: 'A code works once, for 24 hours. Your admin can send a new one.',
 };
 
 const RESET_TEXTS = {

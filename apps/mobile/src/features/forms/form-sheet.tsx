@@ -15,22 +15,25 @@ interface FormSheetProps {
   submitLabel: string;
   /** Also closes without asking, because the fields only confirm the action. */
   isDestructive?: boolean;
+  /** For a form that saves on the device. */
+  worksOffline?: boolean;
   /** The `error` of `useFormSubmission`. */
   error: unknown;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A sheet whose form needs a connection to submit. */
+/** A sheet with a form, its submit button, and its offline and error banners. */
 export function FormSheet({
   form,
   submitLabel,
   isDestructive = false,
+  worksOffline = false,
   error,
   children,
   ...sheetProps
 }: FormSheetProps): ReactElement {
-  const isOnline = useIsOnline();
+  const canSubmit = useIsOnline() || worksOffline;
   const isDirty = useIsFormDirty(form);
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
 
@@ -43,14 +46,14 @@ export function FormSheet({
           label={submitLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isLoading={isSubmitting}
-          isDisabled={!isOnline}
+          isDisabled={!canSubmit}
           onPress={() => void form.handleSubmit()}
           style={{ flex: 1 }}
         />
       }
     >
-      {!isOnline && <Banner tone="warning" icon={WifiOff} title="You’re offline. Reconnect to continue." />}
-      {isOnline && error !== undefined && <Banner tone="danger" title={getErrorMessage(error)} />}
+      {!canSubmit && <Banner tone="warning" icon={WifiOff} title="You’re offline. Reconnect to continue." />}
+      {canSubmit && error !== undefined && <Banner tone="danger" title={getErrorMessage(error)} />}
       {children}
     </Sheet>
   );

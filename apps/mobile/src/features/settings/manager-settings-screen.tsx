@@ -24,10 +24,10 @@ export function ManagerSettingsScreen(): ReactElement {
         <Column gap="lg" flex={columnFlex}>
           <ProfileCard />
           <AlertSettingsSection />
-          <AccountSection signOutMessage="This device will stop getting alerts." isLastAdmin={isLastAdmin} />
+          {isAdmin && <OrganisationSection />}
         </Column>
         <Column gap="lg" flex={columnFlex}>
-          {isAdmin && <OrganisationSection />}
+          <AccountSection signOutMessage="This device will stop getting alerts." isLastAdmin={isLastAdmin} />
           <AboutSection />
         </Column>
       </Column>

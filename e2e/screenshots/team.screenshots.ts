@@ -1,0 +1,38 @@
+import { createAdmin, createUser } from '@fleet/dev/testing/user-factories';
+import { captureState } from '../support/capture.ts';
+import { MANAGER_DEVICES } from '../support/devices.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { fillFields, pressButton } from '../support/form-actions.ts';
+import { captureRequestStates } from '../support/request-states.ts';
+
+const PATH = '/settings/team';
+
+test('team', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend);
+  await createUser(backend, admin.orgId, 'manager', { name: 'Bruno Paz', phone: '+598 99 123 456' });
+  await createUser(backend, admin.orgId, 'manager', { name: 'Paula Acosta', active: false });
+  await createUser(backend, admin.orgId, 'admin', {
+    name: 'María de los Ángeles Fernández de Córdoba y Álvarez de Toledo',
+  });
+  const page = await openApp({ user: admin, path: PATH });
+
+  await pressButton(page, 'Invite a teammate');
+  await fillFields(page, { Name: 'Irene Sosa', 'E-mail': admin.email });
+  await pressButton(page, 'Send invitation');
+  await expect(page.getByText('That e-mail address already has an account.')).toBeVisible();
+  await captureState(page, 'invitation/validation', MANAGER_DEVICES);
+
+  await fillFields(page, { 'E-mail': 'irene@northhaul.example' });
+  await pressButton(page, 'Send invitation');
+  await expect(page.getByText('One-time code', { exact: true })).toBeVisible();
+  await captureState(page, 'invitation/code', MANAGER_DEVICES);
+
+  await pressButton(page, 'Done');
+  await expect(page.getByText('Invited')).toBeVisible();
+  await captureState(page, 'team/filled', MANAGER_DEVICES);
+
+  await pressButton(page, /Bruno Paz/);
+  await captureState(page, 'team/member', MANAGER_DEVICES);
+});
+
+captureRequestStates({ name: 'team', role: 'admin', path: PATH, apiPath: '/users' });
