@@ -41,6 +41,7 @@ function useRouteSummary({ scene }: StopEditor): string {
   const [pickup, dropoff] = scene.stops ?? [];
   if (!pickup || !dropoff) return 'Choose the pickup and the drop-off';
   const distanceM = getDistanceM(pickup.coordinates, dropoff.coordinates);
+  if (distanceM === 0) return 'The pickup and the drop-off are the same';
   return joinDetails(formatDistance(distanceM), `about ${formatMinutes(getEtaMinutes(distanceM))}`);
 }
 

@@ -26,7 +26,7 @@ export interface TripFormValues {
 
 export type TripFormErrors = Partial<Record<keyof TripFormValues, string>>;
 
-export const FORM_FIELD_BY_TRIP_FIELD: Record<keyof TripFields, keyof TripFormValues> = {
+const FORM_FIELD_BY_TRIP_FIELD: Record<keyof TripFields, keyof TripFormValues> = {
   pickupAddress: 'pickup',
   pickupLat: 'pickup',
   pickupLng: 'pickup',

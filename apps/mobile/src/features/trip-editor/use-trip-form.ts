@@ -1,6 +1,5 @@
 import { tripFieldsSchema, type TripFields } from '@fleet/contract/trips';
 import { revalidateLogic, useStore } from '@tanstack/react-form';
-import { useState } from 'react';
 import { useAccount } from '../../session/session-hooks';
 import { useAppForm } from '../../ui/form';
 import { useStopEditor } from '../address-search/use-stop-editor';
@@ -14,14 +13,13 @@ const DEFAULT_SUBMIT_OPTIONS: SubmitOptions = { shouldDispatch: false };
 
 export type TripForm = ReturnType<typeof useTripForm>;
 
-/** Later changes of `initialValues` are ignored, so that a live update never replaces typed text. */
+/** The form follows changes of `defaultValues` until its first edit, so a live update never replaces typed text. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the form's type has 14 inferred parameters
 export function useTripForm(
-  initialValues: TripFormValues,
+  defaultValues: TripFormValues,
   onSubmit: (fields: TripFields, options: SubmitOptions) => void,
 ) {
   const { currency } = useAccount().organisation;
-  const [defaultValues] = useState(initialValues);
   const form = useAppForm({
     defaultValues,
     onSubmitMeta: DEFAULT_SUBMIT_OPTIONS,

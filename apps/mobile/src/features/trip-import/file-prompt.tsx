@@ -1,7 +1,5 @@
 import { MAX_IMPORT_ROW_COUNT } from '@fleet/contract/trip-imports';
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import Download from 'lucide-react-native/icons/download';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Upload from 'lucide-react-native/icons/upload';
@@ -11,12 +9,13 @@ import { formatNumber } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon';
 import { RowContent } from '../../ui/list-row';
 import { useScreenGutter } from '../../ui/screen';
-import { Row } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { ExampleSheet } from './example-sheet';
 import { useTemplateMutation } from './trip-import-hooks';
 
 const FACTS = [
@@ -44,25 +43,26 @@ export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): Reac
 
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal: gutter, paddingBottom: gutter }]}>
-      <Card isFlush style={styles.prompt}>
-        <EmptyState
-          icon={FileSpreadsheet}
-          tone="info"
-          title="Start from a spreadsheet"
-          message={`A CSV or XLSX file with one trip per row, up to ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows and 5 MB.`}
-        >
-          <Row isWrapping gap="sm" justify="center">
-            <Button icon={Upload} label="Choose a file" isDisabled={!isOnline} onPress={onChooseFile} />
-            <Button
-              variant="secondary"
-              icon={Download}
-              label="Get the template"
-              isDisabled={!isOnline}
-              isLoading={templateMutation.isPending}
-              onPress={templateMutation.mutate}
-            />
-          </Row>
-        </EmptyState>
+      <Card style={styles.prompt}>
+        <ExampleSheet />
+        <Column gap="xs">
+          <Text role="heading" variant="heading" align="center">
+            Start from a spreadsheet
+          </Text>
+          <Text color="textMuted" align="center">
+            A CSV or XLSX file with one trip per row, up to {formatNumber(MAX_IMPORT_ROW_COUNT)} rows and 5 MB.
+          </Text>
+        </Column>
+        <Row isWrapping gap="sm" justify="center">
+          <Button icon={Upload} label="Choose a file" isDisabled={!isOnline} onPress={onChooseFile} />
+          <Button
+            variant="secondary"
+            label="Get the template"
+            isDisabled={!isOnline}
+            isLoading={templateMutation.isPending}
+            onPress={templateMutation.mutate}
+          />
+        </Row>
       </Card>
       <Row isWrapping gap="md" align="stretch">
         {FACTS.map(({ icon, ...texts }) => (
@@ -77,6 +77,6 @@ export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): Reac
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
-  prompt: { flexGrow: 1 },
+  prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
   fact: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });

@@ -40,6 +40,7 @@ function ImportFooter({ draft, selection, isImporting, onImport }: ImportReviewP
     imported > 0 && `${formatNumber(imported)} already imported`,
     excluded > 0 && `${formatNumber(excluded)} left out`,
   );
+  const verb = isImporting ? 'Importing' : 'Import';
   const idleStatus = summary || 'Every row is ready';
 
   return (
@@ -53,7 +54,7 @@ function ImportFooter({ draft, selection, isImporting, onImport }: ImportReviewP
         </View>
         <Button
           variant={selection === undefined ? 'primary' : 'secondary'}
-          label={`${isImporting ? 'Importing' : 'Import'} ${formatCount(ready, 'trip')}`}
+          label={ready === 0 ? verb : `${verb} ${formatCount(ready, 'trip')}`}
           isLoading={isImporting}
           isDisabled={ready === 0 || !isOnline || draft.isReading || draft.error !== null}
           onPress={onImport}

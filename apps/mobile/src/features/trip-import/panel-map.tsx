@@ -9,10 +9,12 @@ import { SceneMap } from '../map/scene-map';
 export function PanelMap({ stopEditor: { scene, searchedKind } }: { stopEditor: StopEditor }): ReactElement | null {
   const styles = useStyles();
   if (searchedKind) return null;
+  // A label would be clipped at the edge of so small a map.
+  const stops = scene.stops?.map((stop) => ({ ...stop, label: undefined }));
   return (
     // A new size needs a new fit of the camera.
     <View key={String(scene.isPanelCollapsed)} style={[styles.frame, scene.isPanelCollapsed && styles.expanded]}>
-      <SceneMap scene={scene} hasControls={false} />
+      <SceneMap scene={{ ...scene, stops }} hasControls={false} />
     </View>
   );
 }

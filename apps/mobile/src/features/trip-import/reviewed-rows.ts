@@ -7,8 +7,8 @@ const STOP_KINDS = ['pickup', 'dropoff'] as const;
 
 export type RowStatus = 'ready' | 'problem' | 'imported' | 'excluded';
 
-/** What the manager decided for a row: a corrected trip, or to leave it out. */
-export type RowDecision = (TripFields & { id: string }) | 'excluded';
+/** What the manager decided for a row: a corrected trip, or to leave it out. An `id` imports the row again. */
+export type RowDecision = (TripFields & { id?: string }) | 'excluded';
 export type RowDecisions = Partial<Record<number, RowDecision>>;
 
 export interface ReviewedRow extends ImportRow {
@@ -59,6 +59,7 @@ export function reviewRows(rows: ImportRow[], decisions: RowDecisions): Reviewed
     if (decision) {
       const trip = {
         ...decision,
+        id: decision.id ?? row.trip.id,
         customerPhone: decision.customerPhone ?? undefined,
         notes: decision.notes ?? undefined,
       };

@@ -40,7 +40,7 @@ export function RowPanel({ row, onDecide, onClose, onDirtyChange }: RowPanelProp
       pickup: applySuggestion(row, 'pickup', values.pickup),
       dropoff: applySuggestion(row, 'dropoff', values.dropoff),
     },
-    (fields) => onDecide({ ...fields, id: row.isImported ? createId() : row.trip.id }),
+    (fields) => onDecide({ ...fields, id: row.isImported ? createId() : undefined }),
   );
   useDirtyReport(useIsFormDirty(form), onDirtyChange);
 

@@ -51,7 +51,6 @@ export function TripImportScreen(): ReactElement {
   async function changeFile(): Promise<void> {
     if (hasUnsavedWork && !(await confirmDiscard())) return;
     showPanel();
-    draft.clear();
     await draft.chooseFile();
   }
 

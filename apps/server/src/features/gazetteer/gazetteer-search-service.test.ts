@@ -29,6 +29,8 @@ describe('street addresses', () => {
     ['an abbreviation', 'Av. Brasil 2890', 'Avenida Brasil 2890'],
     ['no street type', 'brasil 2890', 'Avenida Brasil 2890'],
     ['a number suffix', 'defensa 2459 bis', 'Defensa 2459 BIS'],
+    ['an unusual number suffix', '3655 fdo dupard', 'Dupard 3655 FDO'],
+    ['a street of two letters', 'Yi 1611, Montevideo', 'Yi 1611'],
     ['a numbered street', 'pasaje 12 3507', 'Pasaje 12 3507'],
     ['a unit, city and country', 'Brasil 2890 apto 301, Montevideo, Uruguay', 'Avenida Brasil 2890'],
   ])('matches exactly with %s', async (_, text, label) => {

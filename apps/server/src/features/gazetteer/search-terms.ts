@@ -47,6 +47,8 @@ function isSelectiveWord(word: string): boolean {
 export function buildCandidateQuery(words: string[]): string {
   const nameWords = words.filter((word) => !isNumeric(word));
   const singleWords = nameWords.length === 1 ? nameWords : nameWords.filter(isSelectiveWord);
+  // As a prefix, a short word would match too many names.
+  const shortWords = nameWords.filter((word) => !isSelectiveWord(word) && !isGenericWord(word));
   const unselectivePairs = listAdjacentPairs(words).filter((pair) => !pair.some(isSelectiveWord));
-  return [...singleWords.map(buildWordQuery), ...unselectivePairs.map(buildAllWordsQuery)].join('|');
+  return [...singleWords.map(buildWordQuery), ...shortWords, ...unselectivePairs.map(buildAllWordsQuery)].join('|');
 }

@@ -12,6 +12,7 @@ export interface QueryParse {
   contextWords: string[];
   /** The house number's digits and every word after them, which can include a suffix such as `bis`. */
   numberWords: string[];
+  isNumberFirst?: boolean;
   cost: number;
 }
 
@@ -30,7 +31,13 @@ export function listQueryParses(words: string[]): QueryParse[] {
     const numberWords = [word, ...after];
     parses.push(
       { queryWords: before, contextWords: after, numberWords, cost: 0 },
-      { queryWords: after, contextWords: before, numberWords, cost: index === 0 ? 0 : INNER_NUMBER_COST },
+      {
+        queryWords: after,
+        contextWords: before,
+        numberWords,
+        isNumberFirst: true,
+        cost: index === 0 ? 0 : INNER_NUMBER_COST,
+      },
     );
   }
   return parses.filter((parse) => parse.queryWords.length > 0);
@@ -46,6 +53,14 @@ export function matchPlace(place: Place, parses: QueryParse[]): PlaceMatch | und
       return match ? [{ ...match, cost: match.cost + parse.cost, place, parse }] : [];
     });
   return minBy(matches, (match) => match.cost);
+}
+
+/** The match as it is once `suffixWords`, such as `bis`, are known to belong to the house number. */
+export function rematchWithoutSuffix(match: PlaceMatch, suffixWords: string[]): PlaceMatch {
+  if (suffixWords.length === 0) return match;
+  const { place, parse } = match;
+  const followingKey = parse.isNumberFirst ? 'queryWords' : 'contextWords';
+  return matchPlace(place, [{ ...parse, [followingKey]: parse[followingKey].slice(suffixWords.length) }]) ?? match;
 }
 
 export function formatStreetAddress(street: string, houseNumber: string, isNumberFirst: boolean): string {

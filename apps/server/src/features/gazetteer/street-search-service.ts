@@ -10,15 +10,19 @@ import {
 } from './gazetteer-search-queries.ts';
 import { getDistanceCost, type Candidate } from './ranking.ts';
 import { buildCandidateQuery, buildWordQuery } from './search-terms.ts';
-import { formatStreetAddress, listQueryParses, matchPlace, type PlaceMatch } from './street-match.ts';
+import {
+  formatStreetAddress,
+  listQueryParses,
+  matchPlace,
+  rematchWithoutSuffix,
+  type PlaceMatch,
+} from './street-match.ts';
 
 const MAX_STREET_COUNT = 16;
 const MAX_APPROXIMATE_STREET_COUNT = 3;
 
 const COST = {
   business: 0.1,
-  /** Per word: it cancels the cost that the name match gave to the suffix in "4057 bis". */
-  matchedSuffix: -0.21,
   otherSuffix: 0.25,
   numberPrefix: 0.3,
   unknownNumber: 0.6,
@@ -32,6 +36,7 @@ function toAddressCandidate(match: PlaceMatch, address: StreetAddress): Candidat
   // Only the last word of a query can be unfinished.
   if (!hasSameDigits && parse.numberWords.length > 1) return undefined;
 
+  const { cost, isExact, hasExtraWord } = isSameNumber ? rematchWithoutSuffix(match, addressWords.slice(1)) : match;
   const differenceCost = hasSameDigits ? COST.otherSuffix : COST.numberPrefix + addressWords.length / 100;
   return {
     result: {
@@ -40,10 +45,10 @@ function toAddressCandidate(match: PlaceMatch, address: StreetAddress): Candidat
       lng: address.lng,
       precision: 'address',
       area: place.area,
-      isExact: match.isExact && isSameNumber,
+      isExact: isExact && isSameNumber,
     },
-    cost: match.cost + (isSameNumber ? COST.matchedSuffix * (addressWords.length - 1) : differenceCost),
-    hasExtraWord: match.hasExtraWord,
+    cost: isSameNumber ? cost : cost + differenceCost,
+    hasExtraWord,
   };
 }
 
