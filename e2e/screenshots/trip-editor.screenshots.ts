@@ -72,7 +72,7 @@ test('edit', async ({ backend, openApp }) => {
 
 test('try again', async ({ backend, openApp }) => {
   const trip = await getTrip(backend, 'failed');
-  const response = Promise.withResolvers<void>();
+  const response = Promise.withResolvers();
   const page = await openApp({
     user: DEMO_ADMIN,
     path: `/dashboard/new-trip?retryOf=${trip.id}`,

@@ -24,7 +24,7 @@ test('choosing a file', async ({ openApp }) => {
   await expect(page.getByText('Start from a spreadsheet')).toBeVisible();
   await captureState(page, 'trip-import/empty', MANAGER_DEVICES);
 
-  const response = Promise.withResolvers<void>();
+  const response = Promise.withResolvers();
   await page.route('**/trip-imports/preview', (route) => response.promise.then(() => route.continue()));
   await chooseCsvFile(page, LINES.slice(0, 1));
   await captureState(page, 'trip-import/loading', MANAGER_DEVICES);

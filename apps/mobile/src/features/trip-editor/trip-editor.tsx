@@ -25,7 +25,7 @@ import { useCreateTripMutation, useDeleteTripMutation, useUpdateTripMutation } f
 import { TripFormFields } from './trip-form-fields';
 import { TripFormFooter } from './trip-form-footer';
 import type { TripFormValues } from './trip-form-values';
-import { useTripForm, type SubmitOptions } from './use-trip-form';
+import { useTripForm } from './use-trip-form';
 
 interface TripEditorProps {
   title: string;
@@ -54,7 +54,7 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
   const createMutation = useCreateTripMutation();
   const updateMutation = useUpdateTripMutation();
   const deleteMutation = useDeleteTripMutation();
-  const { form, stopEditor } = useTripForm(initialValues, (fields, options) => save(fields, options));
+  const { form, stopEditor } = useTripForm(initialValues);
   const releaseGuard = useDiscardGuard(useIsFormDirty(form));
   const routeSummary = useRouteSummary(stopEditor);
   useMapScene(stopEditor.scene);
@@ -63,7 +63,7 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
   const isSaving = createMutation.isPending || updateMutation.isPending;
   const isDisabled = !isOnline || isSaving || deleteMutation.isPending;
 
-  function save(fields: TripFields, { shouldDispatch }: SubmitOptions): void {
+  function save(fields: TripFields, shouldDispatch: boolean): void {
     function onSuccess({ id, ref }: TripDetail): void {
       releaseGuard();
       if (shouldDispatch) return router.replace(`/dashboard/trips/${id}/dispatch`);
@@ -78,7 +78,7 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
 
   function submit(shouldDispatch: boolean): void {
     stopEditor.finish();
-    void form.handleSubmit({ shouldDispatch });
+    void form.handleSubmit({ onValid: (fields) => save(fields, shouldDispatch) });
   }
 
   async function confirmDeletion({ id, ref, customerName }: TripDetail): Promise<void> {

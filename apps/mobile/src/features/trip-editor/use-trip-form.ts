@@ -5,24 +5,18 @@ import { useAppForm } from '../../ui/form';
 import { useStopEditor } from '../address-search/use-stop-editor';
 import { findFormErrors, toTripInput, type TripFormValues } from './trip-form-values';
 
-export interface SubmitOptions {
-  shouldDispatch: boolean;
-}
-
-const DEFAULT_SUBMIT_OPTIONS: SubmitOptions = { shouldDispatch: false };
+/** The argument of `form.handleSubmit`. */
+const SUBMIT_OPTIONS: { onValid?: (fields: TripFields) => void } = {};
 
 export type TripForm = ReturnType<typeof useTripForm>;
 
 /** The form follows changes of `defaultValues` until its first edit, so a live update never replaces typed text. */
-// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the form's type has 14 inferred parameters
-export function useTripForm(
-  defaultValues: TripFormValues,
-  onSubmit: (fields: TripFields, options: SubmitOptions) => void,
-) {
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the form's type can only be inferred
+export function useTripForm(defaultValues: TripFormValues) {
   const { currency } = useAccount().organisation;
   const form = useAppForm({
     defaultValues,
-    onSubmitMeta: DEFAULT_SUBMIT_OPTIONS,
+    onSubmitMeta: SUBMIT_OPTIONS,
     validationLogic: revalidateLogic(),
     validators: {
       onDynamic: ({ value }) => {
@@ -30,7 +24,7 @@ export function useTripForm(
         return fields && { fields };
       },
     },
-    onSubmit: ({ value, meta }) => onSubmit(tripFieldsSchema.parse(toTripInput(value, currency)), meta),
+    onSubmit: ({ value, meta }) => meta.onValid?.(tripFieldsSchema.parse(toTripInput(value, currency))),
   });
   const pickup = useStore(form.store, (state) => state.values.pickup);
   const dropoff = useStore(form.store, (state) => state.values.dropoff);

@@ -1,3 +1,4 @@
+import type { TripFields } from '@fleet/contract/trips';
 import type { StopKind } from '@fleet/domain/trip-stops';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -34,15 +35,16 @@ export function RowPanel({ row, onDecide, onClose, onDirtyChange }: RowPanelProp
   const { createId } = usePlatform();
   const values = toFormValues(row.trip, currency);
   const isImported = row.status === 'imported';
-  const { form, stopEditor } = useTripForm(
-    {
-      ...values,
-      pickup: applySuggestion(row, 'pickup', values.pickup),
-      dropoff: applySuggestion(row, 'dropoff', values.dropoff),
-    },
-    (fields) => onDecide({ ...fields, id: row.isImported ? createId() : undefined }),
-  );
+  const { form, stopEditor } = useTripForm({
+    ...values,
+    pickup: applySuggestion(row, 'pickup', values.pickup),
+    dropoff: applySuggestion(row, 'dropoff', values.dropoff),
+  });
   useDirtyReport(useIsFormDirty(form), onDirtyChange);
+
+  function saveRow(fields: TripFields): void {
+    onDecide({ ...fields, id: row.isImported ? createId() : undefined });
+  }
 
   return (
     <>
@@ -61,7 +63,7 @@ export function RowPanel({ row, onDecide, onClose, onDirtyChange }: RowPanelProp
         )}
         <Button
           label={isImported ? 'Import again' : 'Save row'}
-          onPress={() => void form.handleSubmit()}
+          onPress={() => void form.handleSubmit({ onValid: saveRow })}
           style={styles.button}
         />
       </TripFormFooter>
