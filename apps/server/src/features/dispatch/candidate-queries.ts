@@ -1,7 +1,7 @@
 import type { EligibleCandidate } from '@fleet/contract/dispatch';
 import { toInstantRange } from '@fleet/domain/calendar';
 import type { Coordinates } from '@fleet/domain/geo';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { selectEligibility, type EligibilityContext, type EligibilityRow } from './eligibility-queries.ts';
 
@@ -10,30 +10,56 @@ export interface CandidateRow
   isInsuranceExpired: boolean;
 }
 
+export interface CandidateSearch {
+  tripId: string;
+  pickup: Coordinates;
+  limit: number;
+}
+
+/** Increases with the great-circle distance between the row's `lat` and `lng` and `point`. */
+function selectHaversine(point: Coordinates): RawBuilder<number> {
+  return sql`
+    sin(radians(lat - ${point.lat}) / 2) ^ 2
+      + cos(radians(lat)) * cos(radians(${point.lat})) * sin(radians(lng - ${point.lng}) / 2) ^ 2`;
+}
+
+/** By last known position, whether or not the driver is eligible. */
+export async function listNearestDriverIds(
+  database: Database,
+  orgId: string,
+  point: Coordinates,
+  limit: number,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('driverPositions')
+    .select('driverId')
+    .where('orgId', '=', orgId)
+    .orderBy(selectHaversine(point))
+    .limit(limit)
+    .execute();
+  return rows.map(({ driverId }) => driverId);
+}
+
 /**
- * Preselects `limit` eligible and `limit` ineligible drivers near `pickup`, in no particular order.
+ * Preselects `limit` eligible and `limit` ineligible drivers near `pickup`, from `driverIds` or the whole fleet.
  * Equally distant eligible drivers are all kept, because their trip counts decide between them.
  */
 export async function listCandidateRows(
   database: Database,
   context: EligibilityContext,
-  { tripId, pickup, limit }: { tripId: string; pickup: Coordinates; limit: number },
+  { tripId, pickup, limit }: CandidateSearch,
+  driverIds?: string[],
 ): Promise<CandidateRow[]> {
   const { today, timeZone } = context;
   const { start, end } = toInstantRange({ startDate: today, endDate: today }, timeZone);
-  // Increases with the great-circle distance.
-  const haversine = sql`
-    sin(radians(lat - ${pickup.lat}) / 2) ^ 2
-      + cos(radians(lat)) * cos(radians(${pickup.lat})) * sin(radians(lng - ${pickup.lng}) / 2) ^ 2`;
-
   const { rows } = await sql<CandidateRow>`
     with previous_offers as (
       select distinct on (driver_id) driver_id, outcome from trip_offers
       where trip_id = ${tripId} and outcome in ('declined', 'expired')
       order by driver_id, offered_at desc
     ), drivers as (
-      select eligibility.*, previous_offers.outcome as previous_offer_outcome, ${haversine} as haversine
-      from (${selectEligibility(context)}) as eligibility left join previous_offers using (driver_id)
+      select eligibility.*, previous_offers.outcome as previous_offer_outcome, ${selectHaversine(pickup)} as haversine
+      from (${selectEligibility(context, driverIds)}) as eligibility left join previous_offers using (driver_id)
     ), nearest as (
       (select * from drivers where reason is null
         order by previous_offer_outcome is not null, haversine fetch first ${limit} rows with ties)

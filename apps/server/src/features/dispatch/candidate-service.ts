@@ -12,15 +12,16 @@ import type { Dependencies } from '../../dependencies.ts';
 import { getDriver, type DriverKey } from '../drivers/driver-queries.ts';
 import { getOrganisation } from '../organisations/organisation-queries.ts';
 import { getTrip, type TripRow } from '../trips/trip-queries.ts';
-import { listCandidateRows, type CandidateRow } from './candidate-queries.ts';
 import {
-  findEligibilityRow,
-  listEligibilityRows,
-  type EligibilityContext,
-  type EligibilityRow,
-} from './eligibility-queries.ts';
+  listCandidateRows,
+  listNearestDriverIds,
+  type CandidateRow,
+  type CandidateSearch,
+} from './candidate-queries.ts';
+import { listEligibilityRows, type EligibilityContext, type EligibilityRow } from './eligibility-queries.ts';
 
 const CANDIDATE_LIMIT = 50;
+const NEARBY_DRIVER_COUNT = 300;
 
 interface DriverEligibility {
   eligible: (EligibilityRow & Coordinates)[];
@@ -62,6 +63,20 @@ function rankCandidates(rows: (CandidateRow & Coordinates)[], pickup: Coordinate
     }));
 }
 
+/** In a large fleet, the nearby drivers almost always include the best one, so the others need not be evaluated. */
+async function searchCandidates(
+  database: Database,
+  context: EligibilityContext,
+  search: CandidateSearch,
+): Promise<CandidateRow[]> {
+  const nearbyDriverIds = await listNearestDriverIds(database, context.orgId, search.pickup, NEARBY_DRIVER_COUNT);
+  if (nearbyDriverIds.length === NEARBY_DRIVER_COUNT) {
+    const rows = await listCandidateRows(database, context, search, nearbyDriverIds);
+    if (rows.some((row) => isEligible(row) && row.previousOfferOutcome === null)) return rows;
+  }
+  return listCandidateRows(database, context, search);
+}
+
 /** Where a new driver collects the goods: at the pickup or, after it, at the current driver's last position. */
 export async function getGoodsPosition(database: Database, trip: TripRow): Promise<Coordinates> {
   const pickup = getStopCoordinates(trip, 'pickup');
@@ -70,7 +85,7 @@ export async function getGoodsPosition(database: Database, trip: TripRow): Promi
   return lat === null || lng === null ? pickup : { lat, lng };
 }
 
-/** The best 50 eligible drivers, best first, and 50 ineligible ones: expired licenses first, then the nearest. */
+/** Up to 50 eligible drivers, best first, and up to 50 ineligible ones: expired licenses first, then the nearest. */
 export async function listCandidates(
   dependencies: Dependencies,
   { orgId }: Actor,
@@ -79,7 +94,7 @@ export async function listCandidates(
   const { database } = dependencies;
   const pickup = await getGoodsPosition(database, await getTrip(database, { orgId, id: tripId }));
   const context = await getContext(dependencies, database, orgId);
-  const rows = await listCandidateRows(database, context, { tripId, pickup, limit: CANDIDATE_LIMIT });
+  const rows = await searchCandidates(database, context, { tripId, pickup, limit: CANDIDATE_LIMIT });
   return { eligible: rankCandidates(rows.filter(isEligible), pickup), ineligible: rows.filter(isIneligible) };
 }
 
@@ -99,7 +114,7 @@ export async function checkEligibility(
   driverKey: DriverKey,
 ): Promise<void> {
   const { orgId, driverId } = driverKey;
-  const row = await findEligibilityRow(transaction, await getContext(dependencies, transaction, orgId), driverId);
+  const [row] = await listEligibilityRows(transaction, await getContext(dependencies, transaction, orgId), [driverId]);
   if (row && isEligible(row)) return;
   const { status } = await getDriver(transaction, driverKey);
   throw new ApplicationError('driver_not_eligible', `driverId=${driverId} is not eligible: ${row?.reason ?? status}`);

@@ -1,23 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { KNOWN_ADDRESSES } from '@fleet/dev/fakes/fake-geocoder';
+import { createDocument } from '@fleet/dev/testing/document-factories';
 import { createAvailableDriver, createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
-import { startTestServer, TEST_START_TIME } from '@fleet/dev/testing/test-server';
+import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
 import { MINUTE_MS } from '@fleet/domain/time';
 import { expect, it } from 'vitest';
 
 const testServer = await startTestServer();
-const { sendRequest, clock, database } = testServer;
+const { sendRequest, clock } = testServer;
 
 async function getCandidates(admin, trip) {
   return (await sendRequest(admin, 'GET', `/trips/${trip.id}/candidates`)).body;
 }
 
-async function insertCurrentDocument({ orgId, userId }, type, expiresOn) {
-  const approval = { approvedAt: TEST_START_TIME, isCurrent: true, createdBy: userId, createdAt: TEST_START_TIME };
-  const document = { orgId, driverId: userId, type, number: 'A1', expiresOn, fileKeys: [], ...approval };
-  await database.insertInto('documents').values(document).execute();
+function createApprovedDocument(admin, driver, type, expiresOn) {
+  return createDocument(testServer, admin, { ownerId: driver.userId, type, expiresOn });
 }
 
 it('ranks by distance and estimates the arrival at 30 km/h', async () => {
@@ -58,6 +57,18 @@ it('lists the nearest 50 of a larger fleet', async () => {
 
   expect(eligible).toHaveLength(50);
   expect(eligible[0].driverId).toBe(driver.userId);
+});
+
+it('finds an eligible driver behind 300 nearer ineligible ones', async () => {
+  const admin = await createAdmin(testServer);
+  const farDriver = await createAvailableDriver(testServer, admin.orgId, { position: KNOWN_ADDRESSES.farDriver });
+  await Promise.all(
+    Array.from({ length: 300 }, () => createAvailableDriver(testServer, admin.orgId, { isOnShift: false })),
+  );
+
+  const { eligible } = await getCandidates(admin, await createTrip(testServer, admin));
+
+  expect(eligible).toMatchObject([{ driverId: farDriver.userId }]);
 });
 
 it('ranks a driver who declined the trip last', async () => {
@@ -101,7 +112,7 @@ it('lists a driver whose fix is 5 minutes old as ineligible', async () => {
 
 it('lists a driver with an expired license even off shift', async () => {
   const admin = await createAdmin(testServer);
-  await insertCurrentDocument(await createDriver(testServer, admin.orgId), 'driver_license', '2027-01-10');
+  await createApprovedDocument(admin, await createDriver(testServer, admin.orgId), 'driver_license', '2027-01-10');
 
   const { ineligible } = await getCandidates(admin, await createTrip(testServer, admin));
 
@@ -110,14 +121,14 @@ it('lists a driver with an expired license even off shift', async () => {
 
 it('accepts a license on its last day', async () => {
   const { admin, driver, trip } = await createFleetWithTrip(testServer);
-  await insertCurrentDocument(driver, 'driver_license', '2027-01-11');
+  await createApprovedDocument(admin, driver, 'driver_license', '2027-01-11');
 
   expect((await getCandidates(admin, trip)).eligible).toMatchObject([{ warnings: [] }]);
 });
 
 it('warns of a missing license and expired insurance', async () => {
   const { admin, driver, trip } = await createFleetWithTrip(testServer);
-  await insertCurrentDocument(driver, 'insurance', '2027-01-10');
+  await createApprovedDocument(admin, driver, 'insurance', '2027-01-10');
 
   expect((await getCandidates(admin, trip)).eligible).toMatchObject([
     { warnings: ['license_missing', 'insurance_expired'] },

@@ -23,9 +23,13 @@ export interface EligibilityRow extends Omit<IneligibleCandidate, 'reason'> {
 
 /**
  * The eligibility rule, in SQL so that ranking a large fleet transfers only the nearest drivers.
- * Selects an `EligibilityRow` for each active driver who is on shift or has an expired license.
+ * Selects an `EligibilityRow` for each active driver, among `driverIds` if given, who is on shift or has an expired
+ * license.
  */
-export function selectEligibility({ orgId, now, today }: EligibilityContext): RawBuilder<EligibilityRow> {
+export function selectEligibility(
+  { orgId, now, today }: EligibilityContext,
+  driverIds?: string[],
+): RawBuilder<EligibilityRow> {
   const staleFixTime = addMilliseconds(now, -STALE_FIX_AGE_MS).toISOString();
   return sql`
     select states.driver_id, users.name as driver_name, positions.lat, positions.lng, positions.fix_at,
@@ -45,19 +49,14 @@ export function selectEligibility({ orgId, now, today }: EligibilityContext): Ra
     left join documents as licenses
       on licenses.driver_id = states.driver_id and licenses.type = 'driver_license' and licenses.is_current
     where states.org_id = ${orgId} and users.active
+      and ${driverIds ? sql`states.driver_id = any(${driverIds})` : sql`true`}
       and (states.shift_started_at is not null or licenses.expires_on < ${today})`;
 }
 
-export async function listEligibilityRows(database: Database, context: EligibilityContext): Promise<EligibilityRow[]> {
-  return (await selectEligibility(context).execute(database)).rows;
-}
-
-/** Resolves to `undefined` for a driver who is off shift or deactivated. */
-export async function findEligibilityRow(
+export async function listEligibilityRows(
   database: Database,
   context: EligibilityContext,
-  driverId: string,
-): Promise<EligibilityRow | undefined> {
-  const query = sql<EligibilityRow>`select * from (${selectEligibility(context)}) as drivers where driver_id = ${driverId}`;
-  return (await query.execute(database)).rows[0];
+  driverIds?: string[],
+): Promise<EligibilityRow[]> {
+  return (await selectEligibility(context, driverIds).execute(database)).rows;
 }

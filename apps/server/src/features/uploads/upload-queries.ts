@@ -25,16 +25,6 @@ export function listUploads(database: Database, orgId: string, fileKeys: string[
     .execute();
 }
 
-export async function hasVehicle(database: Database, orgId: string, vehicleId: string): Promise<boolean> {
-  const vehicle = await database
-    .selectFrom('vehicles')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where('id', '=', vehicleId)
-    .executeTakeFirst();
-  return vehicle !== undefined;
-}
-
 /** Returns the file keys of the deleted rows. */
 export async function deleteOwnerUploadRows(transaction: Database, orgId: string, ownerId: string): Promise<string[]> {
   const rows = await transaction
