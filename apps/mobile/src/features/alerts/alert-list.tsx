@@ -37,6 +37,10 @@ export function AlertList(): ReactElement {
   const hasUnreadAlerts = unreadCount > 0 || alertsQuery.data?.some(({ isRead }) => !isRead);
   const hasNoAlerts = !isFiltered && alertsQuery.data?.length === 0;
 
+  function loadNextPage(): void {
+    if (alertsQuery.hasNextPage && !alertsQuery.isFetchingNextPage) void alertsQuery.fetchNextPage();
+  }
+
   function renderContent(): ReactElement {
     if (alertsQuery.isPending) return <ListSkeleton />;
     if (alertsQuery.isLoadingError) {
@@ -56,7 +60,7 @@ export function AlertList(): ReactElement {
         key={filter}
         alerts={alertsQuery.data}
         isLoadingMore={alertsQuery.isFetchingNextPage}
-        onEndReached={() => void (alertsQuery.hasNextPage && alertsQuery.fetchNextPage({ cancelRefetch: false }))}
+        onEndReached={loadNextPage}
         onRefresh={alertsQuery.refetch}
       />
     );

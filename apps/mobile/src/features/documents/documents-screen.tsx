@@ -47,6 +47,10 @@ export function DocumentsScreen(): ReactElement {
     setSearchText('');
   }
 
+  function loadNextPage(): void {
+    if (documentsQuery.hasNextPage && !documentsQuery.isFetchingNextPage) void documentsQuery.fetchNextPage();
+  }
+
   function renderContent(): ReactElement {
     if (documentsQuery.isPending) return <TableSkeleton />;
     if (documentsQuery.isLoadingError) {
@@ -66,7 +70,7 @@ export function DocumentsScreen(): ReactElement {
         selectedRowId={id}
         onRowPress={(document) => selectDocument(document.id)}
         isLoadingMore={documentsQuery.isFetchingNextPage}
-        onEndReached={() => void (documentsQuery.hasNextPage && documentsQuery.fetchNextPage({ cancelRefetch: false }))}
+        onEndReached={loadNextPage}
         onRefresh={documentsQuery.refetch}
       />
     );

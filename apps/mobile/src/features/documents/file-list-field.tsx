@@ -4,29 +4,15 @@ import Camera from 'lucide-react-native/icons/camera';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
-import type { PickFailureReason, PickResult } from '../../platform/files';
+import type { PickResult } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Row } from '../../ui/stack';
+import { spacing } from '../../ui/tokens';
+import { PickFailureBanner, type PickFailure } from '../file-picking/pick-failure-banner';
 import { isLocalFile, type DraftFile } from './document-draft';
 import { FileGrid } from './file-grid';
-
-type Failure = PickFailureReason | 'too_large';
-
-const FAILURE_TEXTS: Record<Failure, { title: string; message: string }> = {
-  permission_denied: { title: 'Camera access is off', message: 'You can choose a photo from the gallery instead.' },
-  camera_unavailable: {
-    title: "The camera isn't available",
-    message: 'You can choose a photo from the gallery instead.',
-  },
-  too_large: {
-    title: 'That file is larger than 10 MB',
-    message: 'Choose a smaller file, or take a photo of the document.',
-  },
-  unknown: { title: "That file couldn't be added", message: 'Try again, or choose another file.' },
-};
 
 interface FileListFieldProps {
   value: DraftFile[];
@@ -35,15 +21,14 @@ interface FileListFieldProps {
 }
 
 export function FileListField({ value, error, onChange }: FileListFieldProps): ReactElement {
-  const { imagePicker, filePicker, files: localFiles, links } = usePlatform();
-  const [failure, setFailure] = useState<Failure>();
+  const { imagePicker, filePicker, files: localFiles } = usePlatform();
+  const [failure, setFailure] = useState<PickFailure>();
 
   const sources = [
     { label: 'Camera', icon: Camera, pick: () => imagePicker.pickImage('camera') },
     { label: 'Gallery', icon: Images, pick: () => imagePicker.pickImage('gallery') },
     { label: 'PDF', icon: FileUp, pick: () => filePicker.pickFile(['application/pdf']) },
   ];
-  const settingsAction = { label: 'Open settings', onPress: () => void links.openSettings() };
 
   function addFile(result: PickResult): void {
     setFailure(result.status === 'failed' ? result.reason : undefined);
@@ -73,17 +58,11 @@ export function FileListField({ value, error, onChange }: FileListFieldProps): R
             label={label}
             isDisabled={value.length >= MAX_DOCUMENT_FILE_COUNT}
             onPress={() => void pick().then(addFile)}
-            style={{ flexGrow: 1, paddingHorizontal: 12 }}
+            style={{ flexGrow: 1, paddingHorizontal: spacing.md }}
           />
         ))}
       </Row>
-      {failure && (
-        <Banner
-          tone="warning"
-          {...FAILURE_TEXTS[failure]}
-          action={failure === 'permission_denied' ? settingsAction : undefined}
-        />
-      )}
+      {failure && <PickFailureBanner failure={failure} />}
     </Field>
   );
 }

@@ -1,8 +1,10 @@
 import type { FleetDocument } from '@fleet/contract/documents';
-import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
+import { describeExpiry, DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
+import { upperFirst } from 'es-toolkit';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/error-messages';
+import { useFormat } from '../../format/use-format';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -11,7 +13,6 @@ import { Sheet } from '../../ui/sheet';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { showSuccessToast } from '../../ui/toast';
 import { radii } from '../../ui/tokens';
-import { DocumentBadge } from '../documents/document-badge';
 import { DocumentFacts } from '../documents/document-facts';
 import { useDeleteDocumentMutation, useDocumentQuery } from '../documents/document-hooks';
 import { FileGrid } from '../documents/file-grid';
@@ -23,6 +24,7 @@ interface OwnDocumentSheetProps {
 }
 
 export function OwnDocumentSheet({ document, onRenew, onClose }: OwnDocumentSheetProps): ReactElement {
+  const { today } = useFormat();
   const isOnline = useIsOnline();
   const deleteDocument = useDeleteDocumentMutation();
   const isPending = document.approvalStatus === 'pending';
@@ -57,9 +59,15 @@ export function OwnDocumentSheet({ document, onRenew, onClose }: OwnDocumentShee
   );
 
   return (
-    <Sheet title={DOCUMENT_TYPE_LABELS[document.type]} footer={footer} onClose={onClose}>
+    <Sheet
+      title={DOCUMENT_TYPE_LABELS[document.type]}
+      subtitle={
+        isPending ? 'Waiting for a manager to approve it' : upperFirst(describeExpiry(document.expiresOn, today))
+      }
+      footer={footer}
+      onClose={onClose}
+    >
       {deleteDocument.error && <Banner tone="danger" title={getErrorMessage(deleteDocument.error)} />}
-      {isPending ? <Banner title="Waiting for a manager to approve it" /> : <DocumentBadge document={document} />}
       <DocumentFacts document={document} />
       <DocumentFiles documentId={document.id} />
     </Sheet>

@@ -7,6 +7,7 @@ import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
+import { spacing } from '../../ui/tokens';
 import { DOCUMENT_TYPE_ICONS } from '../documents/document-labels';
 
 type QueuedDocument = Extract<OutboxItem, { kind: 'document' }> & { isRejected: boolean };
@@ -24,12 +25,13 @@ export function QueuedDocuments({ documents }: { documents: QueuedDocument[] }):
       {documents.map(({ id, fields, isRejected }, index) => (
         <ListRow
           key={id}
-          leading={<IconTile icon={DOCUMENT_TYPE_ICONS[fields.type]} />}
+          leading={<IconTile icon={DOCUMENT_TYPE_ICONS[fields.type]} size={44} />}
           title={DOCUMENT_TYPE_LABELS[fields.type]}
           subtitle={isRejected ? 'The upload was refused' : 'Saved, waiting to upload'}
           trailing={isRejected ? <Badge tone="danger" label="Not sent" /> : <Badge label="Waiting" />}
           hasDivider={index < documents.length - 1}
           onPress={() => router.push('/driver/outbox')}
+          style={{ paddingHorizontal: spacing.lg }}
         />
       ))}
     </Card>
