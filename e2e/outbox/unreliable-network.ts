@@ -1,6 +1,5 @@
 import type { TestServer } from '@fleet/dev/testing/test-server';
 import { MINUTE_MS } from '@fleet/domain/time';
-import type { InjectOptions } from 'fastify';
 import { mapValues } from 'es-toolkit';
 
 /** Longer than the lifetime of an access token. */
@@ -16,7 +15,7 @@ export const FAULTS = [
   'kill_before_request',
   'kill_before_response',
 ] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 export interface NetworkState {
   isOnline: boolean;
@@ -33,9 +32,10 @@ export interface Connection {
   kill: () => void;
 }
 
+/** The driver's services send only GET and POST requests. */
 async function injectRequest({ server }: TestServer, request: Request): Promise<Response> {
   const response = await server.inject({
-    method: request.method as InjectOptions['method'],
+    method: request.method === 'GET' ? 'GET' : 'POST',
     url: new URL(request.url).pathname,
     headers: Object.fromEntries(request.headers),
     body: request.body ? Buffer.from(await request.arrayBuffer()) : undefined,

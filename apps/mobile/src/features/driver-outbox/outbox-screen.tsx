@@ -52,7 +52,7 @@ export function OutboxScreen(): ReactElement {
             tone="warning"
             icon={CloudOff}
             title="Waiting for signal"
-            message="These upload by themselves. You can keep working."
+            message="These will upload by themselves."
           />
         )}
         {isTripLost && <Banner title="Dispatch still gets any proof you added." />}
