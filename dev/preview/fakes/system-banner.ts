@@ -11,7 +11,6 @@ interface SystemBanner {
 export function showSystemBanner({ title, body, onPress }: SystemBanner): void {
   dismissSystemBanner();
   const banner = Object.assign(document.createElement('button'), { className: BANNER_CLASS });
-  banner.setAttribute('aria-label', `Notification: ${title}`);
   banner.append(Object.assign(document.createElement('strong'), { textContent: title }), body);
   banner.addEventListener('click', () => {
     banner.remove();

@@ -1,1 +1,1 @@
-export { HomeRedirect as default } from '../root/home-redirect';
+export { HomeRedirect as default } from '../root/home-route';

@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../testing/render-screen';
+import { buildSession } from '../../testing/session-factories';
 
 it.each([
   ['signed_out', '/', '/sign-in'],
@@ -12,6 +13,17 @@ it.each([
   ['manager', '/sign-in', '/dashboard'],
 ])('takes a user who is %s from %s to %s', async (role, url, expectedPath) => {
   const app = await renderApp({ role, url });
+
+  await waitFor(() => expect(app.getPathname()).toBe(expectedPath));
+});
+
+it.each([
+  ['manager', '/dashboard'],
+  ['driver', '/driver'],
+])('takes a %s to %s after signing in', async (role, expectedPath) => {
+  const app = await renderApp({ role: 'signed_out', url: '/sign-in' });
+
+  await act(() => app.services.session.signIn(buildSession({ role })));
 
   await waitFor(() => expect(app.getPathname()).toBe(expectedPath));
 });

@@ -6,19 +6,12 @@ import { PushNotifications } from '../features/notifications/push-notifications'
 import { AccountSync } from '../features/settings/account-hooks';
 import { useSessionStatus } from '../session/session-hooks';
 import { useTheme } from '../ui/theme';
+import { useHomeRoute } from './home-route';
 import { OverlayHost } from './overlay-host';
-
-const ALLOWED_ROUTE_GROUPS = {
-  loading: '(auth)',
-  signed_out: '(auth)',
-  admin: '(manager)',
-  manager: '(manager)',
-  driver: '(driver)',
-};
 
 export function RootLayout(): ReactElement {
   const sessionStatus = useSessionStatus();
-  const allowedGroup = ALLOWED_ROUTE_GROUPS[sessionStatus];
+  const homeRoute = useHomeRoute();
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationColors = { ...baseTheme.colors, background: colors.background, card: colors.surface };
@@ -32,7 +25,7 @@ export function RootLayout(): ReactElement {
         <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
           <Stack.Screen name="index" />
           {['(auth)', '(manager)', '(driver)'].map((group) => (
-            <Stack.Protected key={group} guard={group === allowedGroup} redirectTo={allowedGroup}>
+            <Stack.Protected key={group} guard={group === homeRoute.group} redirectTo="index">
               <Stack.Screen name={group} />
             </Stack.Protected>
           ))}

@@ -1,5 +1,5 @@
 import { recordReferenceSchema } from '@fleet/contract/alerts';
-import { router, useSegments } from 'expo-router';
+import { useRouter, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { usePlatform } from '../../platform/platform-context';
 import { useAccount } from '../../session/session-hooks';
@@ -9,6 +9,7 @@ import { getRecordHref } from './record-href';
 export function useNotificationTaps(): void {
   const { notifications } = usePlatform();
   const { role } = useAccount().user;
+  const router = useRouter();
   const [routeGroup] = useSegments();
   // Until then, the redirect to the role's home screen would replace the record.
   const hasReachedHome = routeGroup === '(manager)' || routeGroup === '(driver)';
@@ -19,5 +20,5 @@ export function useNotificationTaps(): void {
       const reference = recordReferenceSchema.safeParse(data);
       if (reference.success) router.navigate(getRecordHref(reference.data, role), { withAnchor: true });
     });
-  }, [notifications, role, hasReachedHome]);
+  }, [notifications, router, role, hasReachedHome]);
 }
