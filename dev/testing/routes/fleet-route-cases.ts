@@ -13,7 +13,7 @@ import {
 } from './access-policies.ts';
 import { createDocumentInput } from '../document-factories.ts';
 import type { RouteFixture } from './route-fixture.ts';
-import type { RouteCases, RouteRequest } from './route-request.ts';
+import { createCase, type RouteCases, type RouteRequest } from './route-request.ts';
 
 const DATE_RANGE = { startDate: '2027-01-01', endDate: '2027-01-11' };
 const DOCUMENT_DETAILS = { type: 'insurance', number: 'P-1', issuedOn: '2026-01-01', expiresOn: '2028-01-01' };
@@ -33,64 +33,58 @@ const nameDocument = ({ document }: RouteFixture): RouteRequest => ({ param: doc
 const nameRange = (): RouteRequest => ({ query: DATE_RANGE });
 
 export const FLEET_ROUTE_CASES: RouteCases = {
-  'GET /shift': [DRIVERS],
-  'POST /shift/start': [DRIVERS],
-  'POST /shift/end': [DRIVERS],
-  'POST /shift/issues': [DRIVERS, () => ({ body: { id: randomUUID(), reason: 'Flat tyre' } })],
-  'POST /pings': [DRIVERS, ({ openTripId }) => ({ body: { pings: [{ ...PING, tripId: openTripId }] } })],
+  'GET /shift': createCase(DRIVERS),
+  'POST /shift/start': createCase(DRIVERS),
+  'POST /shift/end': createCase(DRIVERS),
+  'POST /shift/issues': createCase(DRIVERS, () => ({ body: { id: randomUUID(), reason: 'Flat tyre' } })),
+  'POST /pings': createCase(DRIVERS, ({ openTripId }) => ({ body: { pings: [{ ...PING, tripId: openTripId }] } })),
 
-  'GET /drivers': [MANAGERS],
-  'GET /drivers/:id': [RECORD_MANAGERS, nameDriver],
-  'POST /drivers/:id/issue': [
-    RECORD_MANAGERS,
-    ({ driver }) => ({ param: driver.userId, body: { reason: 'Flat tyre' } }),
-  ],
-  'DELETE /drivers/:id/issue': [RECORD_MANAGERS, nameDriver],
-  'POST /drivers/:id/end-shift': [RECORD_MANAGERS, nameDriver],
-  'PUT /drivers/:id/vehicle': [
-    RECORD_ADMINS,
-    ({ driver, vehicleId }) => ({ param: driver.userId, body: { vehicleId } }),
-  ],
-  'GET /drivers/:id/performance': [RECORD_DRIVER_AND_MANAGERS, nameDriverAndRange],
-  'GET /drivers/:id/earnings': [RECORD_DRIVER_AND_MANAGERS, nameDriverAndRange],
+  'GET /drivers': createCase(MANAGERS),
+  'GET /drivers/:id': createCase(RECORD_MANAGERS, nameDriver),
+  'POST /drivers/:id/issue': createCase(RECORD_MANAGERS, ({ driver }) => ({
+    param: driver.userId,
+    body: { reason: 'Flat tyre' },
+  })),
+  'DELETE /drivers/:id/issue': createCase(RECORD_MANAGERS, nameDriver),
+  'POST /drivers/:id/end-shift': createCase(RECORD_MANAGERS, nameDriver),
+  'PUT /drivers/:id/vehicle': createCase(RECORD_ADMINS, ({ driver, vehicleId }) => ({
+    param: driver.userId,
+    body: { vehicleId },
+  })),
+  'GET /drivers/:id/performance': createCase(RECORD_DRIVER_AND_MANAGERS, nameDriverAndRange),
+  'GET /drivers/:id/earnings': createCase(RECORD_DRIVER_AND_MANAGERS, nameDriverAndRange),
 
-  'GET /vehicles': [MANAGERS],
-  'POST /vehicles': [ADMINS, () => ({ body: buildVehicleFields({ plate: 'SBT 4821' }) })],
-  'GET /vehicles/:id': [RECORD_MANAGERS, ({ vehicleId }) => ({ param: vehicleId })],
-  'PUT /vehicles/:id': [RECORD_ADMINS, ({ vehicleId }) => ({ param: vehicleId, body: buildVehicleFields() })],
+  'GET /vehicles': createCase(MANAGERS),
+  'POST /vehicles': createCase(ADMINS, () => ({ body: buildVehicleFields({ plate: 'SBT 4821' }) })),
+  'GET /vehicles/:id': createCase(RECORD_MANAGERS, ({ vehicleId }) => ({ param: vehicleId })),
+  'PUT /vehicles/:id': createCase(RECORD_ADMINS, ({ vehicleId }) => ({ param: vehicleId, body: buildVehicleFields() })),
 
-  'POST /uploads': [
-    RECORD_DRIVER_AND_MANAGERS,
-    async ({ driver }) => ({
-      body: { id: randomUUID(), ownerType: 'driver', ownerId: driver.userId },
-      file: await createPhoto(),
-    }),
-  ],
-  'GET /documents': [SIGNED_IN],
-  'GET /documents/due': [MANAGERS],
-  'POST /documents': [
-    RECORD_DRIVER_AND_MANAGERS,
-    async ({ dependencies, driver }, caller) => {
-      const uploader = caller?.orgId === driver.orgId && caller.role !== 'driver' ? caller : driver;
-      return { body: await createDocumentInput(dependencies, uploader, { ownerId: driver.userId }) };
-    },
-  ],
-  'GET /documents/:id': [RECORD_DRIVER_AND_MANAGERS, nameDocument],
-  'PUT /documents/:id': [
-    RECORD_DRIVER_AND_MANAGERS,
-    ({ document: { id, fileKeys } }) => ({ param: id, body: { ...DOCUMENT_DETAILS, fileKeys } }),
-  ],
-  'DELETE /documents/:id': [RECORD_DRIVER_AND_MANAGERS, nameDocument],
-  'POST /documents/:id/approve': [RECORD_MANAGERS, nameDocument],
+  'POST /uploads': createCase(RECORD_DRIVER_AND_MANAGERS, async ({ driver }) => ({
+    body: { id: randomUUID(), ownerType: 'driver', ownerId: driver.userId },
+    file: await createPhoto(),
+  })),
+  'GET /documents': createCase(SIGNED_IN),
+  'GET /documents/due': createCase(MANAGERS),
+  'POST /documents': createCase(RECORD_DRIVER_AND_MANAGERS, async ({ dependencies, driver }, caller) => {
+    const uploader = caller?.orgId === driver.orgId && caller.role !== 'driver' ? caller : driver;
+    return { body: await createDocumentInput(dependencies, uploader, { ownerId: driver.userId }) };
+  }),
+  'GET /documents/:id': createCase(RECORD_DRIVER_AND_MANAGERS, nameDocument),
+  'PUT /documents/:id': createCase(RECORD_DRIVER_AND_MANAGERS, ({ document: { id, fileKeys } }) => ({
+    param: id,
+    body: { ...DOCUMENT_DETAILS, fileKeys },
+  })),
+  'DELETE /documents/:id': createCase(RECORD_DRIVER_AND_MANAGERS, nameDocument),
+  'POST /documents/:id/approve': createCase(RECORD_MANAGERS, nameDocument),
 
-  'GET /alerts': [MANAGERS],
-  'GET /alerts/unread-count': [MANAGERS],
-  'POST /alerts/read-all': [MANAGERS],
-  'POST /alerts/:id/read': [RECORD_MANAGERS, ({ alertId }) => ({ param: alertId })],
+  'GET /alerts': createCase(MANAGERS),
+  'GET /alerts/unread-count': createCase(MANAGERS),
+  'POST /alerts/read-all': createCase(MANAGERS),
+  'POST /alerts/:id/read': createCase(RECORD_MANAGERS, ({ alertId }) => ({ param: alertId })),
 
-  'GET /reports/summary': [MANAGERS, nameRange],
-  'GET /reports/drivers': [MANAGERS, nameRange],
-  'GET /reports/customers': [MANAGERS, nameRange],
-  'GET /reports/pay.csv': [MANAGERS, nameRange],
-  'GET /reports/trips.csv': [MANAGERS, nameRange],
+  'GET /reports/summary': createCase(MANAGERS, nameRange),
+  'GET /reports/drivers': createCase(MANAGERS, nameRange),
+  'GET /reports/customers': createCase(MANAGERS, nameRange),
+  'GET /reports/pay.csv': createCase(MANAGERS, nameRange),
+  'GET /reports/trips.csv': createCase(MANAGERS, nameRange),
 };

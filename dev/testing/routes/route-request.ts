@@ -16,10 +16,14 @@ export interface RouteRequest {
 }
 
 /** Who may call a route, and a valid request for it. */
-type RouteCase = [
-  policy: AccessPolicy,
-  buildRequest?: (fixture: RouteFixture, caller: Actor | null) => RouteRequest | Promise<RouteRequest>,
-];
+interface RouteCase {
+  policy: AccessPolicy;
+  buildRequest: (fixture: RouteFixture, caller: Actor | null) => RouteRequest | Promise<RouteRequest>;
+}
+
+export function createCase(policy: AccessPolicy, buildRequest: RouteCase['buildRequest'] = () => ({})): RouteCase {
+  return { policy, buildRequest };
+}
 
 /** Keyed by method and route pattern, such as `GET /trips/:id`. */
 export type RouteCases = Record<string, RouteCase>;

@@ -24,14 +24,14 @@ interface CallResult {
   revealedIds: string[];
 }
 
-/** Calls the route once as each caller. A write that succeeds gets its successor a new fixture. */
+/** Calls the route once as each caller. After a successful write, the next caller gets a new fixture. */
 async function callAsEveryCaller(routeName: string) {
-  const [, buildRequest] = ROUTE_CASES[routeName];
+  const { buildRequest } = ROUTE_CASES[routeName];
   const results = {} as Record<CallerName, CallResult>;
   let fixture;
   for (const callerName of CALLER_NAMES) {
     fixture ??= await createRouteFixture(testServer);
-    const request = (await buildRequest?.(fixture, fixture[callerName])) ?? {};
+    const request = await buildRequest(fixture, fixture[callerName]);
     const { statusCode, body: text } = await sendRouteRequest(testServer, fixture[callerName], routeName, request);
     const requestText = JSON.stringify([request.param, request.body]);
     results[callerName] = {
@@ -48,7 +48,7 @@ it('has an expectation for exactly the routes of the route table', () => {
   expect([...Object.keys(ROUTE_CASES), SOCKET_ROUTE].toSorted()).toEqual([...routeByName.keys()].toSorted());
 });
 
-describe.each(Object.entries(ROUTE_CASES))('%s', (routeName, [policy]) => {
+describe.each(Object.entries(ROUTE_CASES))('%s', (routeName, { policy }) => {
   let results: Record<CallerName, CallResult>;
   beforeAll(async () => {
     results = await callAsEveryCaller(routeName);

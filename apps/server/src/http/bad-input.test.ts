@@ -82,10 +82,10 @@ function* generateVariants(routeName: string, request: RouteRequest): Generator<
 }
 
 async function listServerErrors(routeName: string): Promise<string[]> {
-  const [policy, buildRequest] = ROUTE_CASES[routeName];
+  const { policy, buildRequest } = ROUTE_CASES[routeName];
   const fixture = await createRouteFixture(testServer);
   const caller = policy.admin === 'allowed' ? fixture.admin : fixture.driver;
-  const variants = [...generateVariants(routeName, (await buildRequest?.(fixture, caller)) ?? {})];
+  const variants = [...generateVariants(routeName, await buildRequest(fixture, caller))];
 
   const descriptions = [];
   for (const [index, { description, request, overrides }] of variants.entries()) {
