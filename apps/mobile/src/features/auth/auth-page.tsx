@@ -37,12 +37,13 @@ export function AuthPage({ title, subtitle, isSignIn = false, children }: AuthPa
   const router = useRouter();
   const insets = useContentInsets();
   const isCompact = useLayoutSize() === 'compact';
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const heroHeight = useHeroHeight(isSignIn);
 
   return (
     <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
       {heroHeight !== undefined && <AuthHero style={{ height: heroHeight }} />}
-      <Column gap="lg" justify={isCompact ? 'flex-start' : 'center'} style={styles.form}>
+      <Column gap={isShort ? 'md' : 'lg'} justify={isCompact ? 'flex-start' : 'center'} style={styles.form}>
         <Column gap="sm" style={styles.header}>
           <Row gap="md">
             {!isSignIn && <IconButton icon={ChevronLeft} label="Back" onPress={() => router.dismissTo('/sign-in')} />}
@@ -70,7 +71,7 @@ export function AuthErrorBanner({ error }: { error: unknown }): ReactElement | n
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.xl, paddingTop: spacing.md, paddingHorizontal: spacing.md },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.md, paddingHorizontal: spacing.md },
   form: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 436, paddingHorizontal: spacing.sm },
   header: { paddingBottom: spacing.xs },
   title: { flex: 1 },
