@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PushNotifications } from '../features/notifications/push-notifications';
 import { AccountSync } from '../features/settings/account-hooks';
 import { useSessionStatus } from '../session/session-hooks';
@@ -21,16 +22,19 @@ export function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
       <StatusBar style="auto" />
-      <OverlayHost>
-        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-          <Stack.Screen name="index" />
-          {['(auth)', '(manager)', '(driver)'].map((group) => (
-            <Stack.Protected key={group} guard={group === homeRoute.group} redirectTo="index">
-              <Stack.Screen name={group} />
-            </Stack.Protected>
-          ))}
-        </Stack>
-      </OverlayHost>
+      {/* The router's own provider reports insets only on iOS and Android. */}
+      <SafeAreaProvider>
+        <OverlayHost>
+          <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+            <Stack.Screen name="index" />
+            {['(auth)', '(manager)', '(driver)'].map((group) => (
+              <Stack.Protected key={group} guard={group === homeRoute.group} redirectTo="index">
+                <Stack.Screen name={group} />
+              </Stack.Protected>
+            ))}
+          </Stack>
+        </OverlayHost>
+      </SafeAreaProvider>
       {sessionStatus !== 'signed_out' && (
         <>
           <AccountSync />
