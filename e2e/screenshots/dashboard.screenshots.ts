@@ -21,6 +21,13 @@ test.describe('with demo data', () => {
     await captureState(page, 'dashboard/driver-card', MANAGER_DEVICES);
   });
 
+  // A second organisation, beside the demo one, whose gazetteer finds the city that the empty map opens on.
+  test('empty', async ({ backend, openApp }) => {
+    const page = await openApp({ user: await createAdmin(backend) });
+    await expect(page.getByText('Set up your fleet')).toBeVisible();
+    await captureState(page, 'dashboard/empty', MANAGER_DEVICES);
+  });
+
   test('search', async ({ openApp }) => {
     const page = await openApp({ user: DEMO_ADMIN });
     await page.getByRole('button', { name: 'Search' }).click();
@@ -62,12 +69,6 @@ test.describe('with demo data', () => {
   });
 });
 
-test('empty', async ({ backend, openApp }) => {
-  const page = await openApp({ user: await createAdmin(backend) });
-  await expect(page.getByText('Set up your fleet')).toBeVisible();
-  await captureState(page, 'dashboard/empty', MANAGER_DEVICES);
-});
-
 test('loading', async ({ backend, openApp }) => {
   const page = await openApp({
     user: await createAdmin(backend),
@@ -98,4 +99,23 @@ test('long text', async ({ backend, openApp }) => {
   const page = await openApp({ user: admin });
   await page.getByRole('button', { name: `${LONG_NAME} · Available` }).click();
   await captureState(page, 'dashboard/long-text', MANAGER_DEVICES);
+});
+
+test('large fleet', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend);
+  for (let index = 0; index < 600; index++) {
+    // A sunflower spiral spreads the drivers evenly, and more densely toward the centre.
+    const radius = 0.04 * (index / 600) ** 0.8;
+    const position = {
+      lat: -34.865 + radius * Math.sin(index * 2.4),
+      lng: -56.16 + 1.3 * radius * Math.cos(index * 2.4),
+    };
+    const issueReason = index % 40 === 0 ? 'Flat tyre' : undefined;
+    const driver = await createDriver(backend, admin.orgId, { isOnShift: index % 7 > 0, position, issueReason });
+    if (index % 7 > 3) await createTrip(backend, admin, index % 5 > 0 ? { driver, state: 'picked_up' } : {});
+  }
+
+  const page = await openApp({ user: admin });
+  await expect(page.getByRole('button', { name: /^Group of/ }).first()).toBeVisible();
+  await captureState(page, 'dashboard/large-fleet', MANAGER_DEVICES);
 });

@@ -1,7 +1,8 @@
 import type { Coordinates } from './geo.ts';
 import { hasGoodsOnBoard, type TripState } from './trip-state.ts';
 
-export type StopKind = 'pickup' | 'dropoff';
+export const STOP_KINDS = ['pickup', 'dropoff'] as const;
+export type StopKind = (typeof STOP_KINDS)[number];
 
 export interface TripStops {
   pickupLat: number;

@@ -1,4 +1,5 @@
 import { deburr } from 'es-toolkit';
+import truncate from 'es-toolkit/compat/truncate';
 
 const numberFormat = new Intl.NumberFormat('en-US');
 
@@ -9,6 +10,11 @@ export function formatNumber(value: number): string {
 /** For example `1 trip` or `1,200 trips`. */
 export function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+/** For a name inside a heading or a label that has no line limit of its own. */
+export function shortenText(text: string, maxLength: number): string {
+  return truncate(text, { length: maxLength, omission: '…' });
 }
 
 /** Joins the parts that are present with a middle dot. */

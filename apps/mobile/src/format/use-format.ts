@@ -6,6 +6,7 @@ import { createFormatter, type Formatter } from './formatter';
 
 export function useFormat(): Formatter {
   const { organisation } = useAccount();
-  const today = getLocalDate(useNow(MINUTE_MS), organisation.timeZone);
+  const now = useNow(MINUTE_MS);
+  const today = getLocalDate(now, organisation.timeZone);
   return createFormatter(organisation, today);
 }

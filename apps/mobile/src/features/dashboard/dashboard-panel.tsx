@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber, joinDetails } from '../../format/text';
+import { formatNumber, joinDetails, shortenText } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Button } from '../../ui/button';
@@ -18,6 +18,8 @@ import { formatRate } from '../reports/report-format';
 import { useTodaySummaryQuery } from '../reports/report-hooks';
 import { FleetScene } from './fleet-scene';
 import { TripsTab } from './trips-tab';
+
+const MAX_TITLE_LENGTH = 30;
 
 type DashboardTab = 'trips' | 'alerts' | 'expiring';
 
@@ -43,7 +45,7 @@ export function DashboardPanel(): ReactElement {
     <View style={styles.panel}>
       <FleetScene selectedDriverId={selectedDriverId} onSelectDriver={setSelectedDriverId} />
       <PanelHeader
-        title={organisation.name}
+        title={shortenText(organisation.name, MAX_TITLE_LENGTH)}
         subtitle={todaySummary}
         trailing={
           <Button

@@ -29,6 +29,19 @@ interface SetupStep {
   onPress: () => void;
 }
 
+function ImportButton(): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <Button
+      variant="secondary"
+      icon={Upload}
+      label="Import trips"
+      isDisabled={!isOnline}
+      onPress={() => router.navigate('/trips/import', { withAnchor: true })}
+    />
+  );
+}
+
 function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactElement {
   const isOnline = useIsOnline();
   return (
@@ -55,21 +68,20 @@ function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactElement {
           />
         ))}
       </Card>
+      <Column gap="sm">
+        <Text variant="secondary" color="textMuted">
+          Already have trips in a spreadsheet?
+        </Text>
+        <ImportButton />
+      </Column>
     </Column>
   );
 }
 
 function EmptyBoard(): ReactElement {
-  const isOnline = useIsOnline();
   return (
     <EmptyState icon={Route} title="No trips" message="Create one with New trip, or import a day's work from a file.">
-      <Button
-        variant="secondary"
-        icon={Upload}
-        label="Import trips"
-        isDisabled={!isOnline}
-        onPress={() => router.navigate('/trips/import', { withAnchor: true })}
-      />
+      <ImportButton />
     </EmptyState>
   );
 }

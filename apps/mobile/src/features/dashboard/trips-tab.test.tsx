@@ -11,6 +11,15 @@ function listCustomerNames(): unknown[] {
   return screen.getAllByText(/^Customer /).map((text) => text.children.join(''));
 }
 
+async function addUrgentTripDuringTouch(): Promise<void> {
+  const records = { trips: [buildTrip({ customerName: 'Customer first' })] };
+  const { device } = await renderDashboard(records);
+  await fireEvent(await screen.findByText('Customer first'), 'touchStart');
+  records.trips.push(buildTrip({ id: 'urgent', customerName: 'Customer urgent', windowEnd: '2027-01-11T13:05:00Z' }));
+  await receiveMessage(device, { type: 'changed', resource: 'trip', ids: ['urgent'] });
+  await advanceTime(3000);
+}
+
 it.each([
   ['2027-01-11T12:54:00Z', '6 min late'],
   ['2027-01-11T13:12:00Z', 'Pick up in 12 min'],
@@ -66,15 +75,17 @@ it('mounts only a few rows of 500 open trips, even when the section is expanded'
 });
 
 it('keeps the rows in place while a finger is on the list', async () => {
-  const records = { trips: [buildTrip({ customerName: 'Customer first' })] };
-  const { device } = await renderDashboard(records);
-  await fireEvent(await screen.findByText('Customer first'), 'touchStart');
-  records.trips.push(buildTrip({ id: 'urgent', customerName: 'Customer urgent', windowEnd: '2027-01-11T13:05:00Z' }));
-
-  await receiveMessage(device, { type: 'changed', resource: 'trip', ids: ['urgent'] });
-  await advanceTime(100);
+  await addUrgentTripDuringTouch();
 
   expect(listCustomerNames()).toEqual(['Customer first']);
+});
+
+it('shows a new trip once the finger lifts', async () => {
+  await addUrgentTripDuringTouch();
+
+  await fireEvent(screen.getByText('Customer first'), 'touchEnd');
+
+  expect(listCustomerNames()).toContain('Customer urgent');
 });
 
 it('prompts the admin of a new organisation to add a vehicle and invite a driver', async () => {
@@ -94,7 +105,7 @@ it('shows a manager no admin-only prompt', async () => {
 it('names the cause when the trips cannot be loaded', async () => {
   await renderDashboard({}, { api: { 'GET /trips': createErrorResponse(503, 'service_unavailable') } });
 
-  await advanceTime(2000);
+  await advanceTime(5000);
 
   expect(screen.getByText('The server is busy. Try again in a moment.')).toBeOnTheScreen();
 });

@@ -81,6 +81,8 @@ export function CandidateList({
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        // A keyboard can still scroll the list when no row is enabled.
+        tabIndex={0}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
       />

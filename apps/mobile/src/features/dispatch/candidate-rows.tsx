@@ -106,7 +106,9 @@ function describeIneligibility(
 }
 
 export function IneligibleRow({ candidate }: { candidate: IneligibleCandidate }): ReactElement {
-  const [reason, reasonColor] = describeIneligibility(candidate, useNow(), useFormat());
+  const now = useNow();
+  const format = useFormat();
+  const [reason, reasonColor] = describeIneligibility(candidate, now, format);
   return (
     <ListRow
       leading={<Avatar name={candidate.driverName} size={40} />}

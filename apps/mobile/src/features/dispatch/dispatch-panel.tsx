@@ -7,7 +7,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
-import { joinDetails } from '../../format/text';
+import { joinDetails, shortenText } from '../../format/text';
 import { usePlatform } from '../../platform/platform-context';
 import { usePositionStore } from '../../realtime/position-hooks';
 import { useIsOnline } from '../../realtime/use-is-online';
@@ -29,6 +29,7 @@ import { CandidateList } from './candidate-list';
 import { useAssignTripMutation, useCandidatesQuery } from './dispatch-hooks';
 import { getDispatchScene } from './dispatch-scene';
 
+const MAX_AUTO_NAME_LENGTH = 22;
 const NO_CANDIDATES: Candidates = { eligible: [], ineligible: [] };
 
 function confirmHandover(trip: Trip): Promise<boolean> {
@@ -127,7 +128,7 @@ function DriverChoice({ trip: liveTrip }: { trip: Trip }): ReactElement {
         <Button
           size="large"
           icon={Zap}
-          label={joinDetails('Auto', bestCandidate?.driverName)}
+          label={joinDetails('Auto', bestCandidate && shortenText(bestCandidate.driverName, MAX_AUTO_NAME_LENGTH))}
           isDisabled={!isOnline || !bestCandidate}
           isLoading={isSubmitted}
           onPress={() => void assign()}

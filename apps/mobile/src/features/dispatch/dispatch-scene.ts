@@ -22,7 +22,11 @@ export function getDispatchScene(trip: Trip, { eligible, ineligible }: Candidate
       label: formatMinutes(etaMinutes),
       isSelected: index === 0,
     }));
+  // Drivers who are busy with other trips would only clutter the choice.
   const ineligibleDrivers = ineligible
+    .filter(
+      ({ driverId, reason }) => driverId === trip.driverId || (reason !== 'on_trip' && reason !== 'offer_pending'),
+    )
     .slice(0, MAX_INELIGIBLE_PIN_COUNT)
     .map(({ driverId }): SceneDriver => ({ driverId, isMuted: true }));
 

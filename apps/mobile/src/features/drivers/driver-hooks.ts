@@ -51,7 +51,8 @@ export function useDriversQuery(): UseQueryResult<Driver[]> {
 }
 
 export function useDriver(driverId: string | null | undefined): Driver | undefined {
-  return useDriversQuery().data?.find(({ id }) => id === driverId);
+  const { data: drivers } = useDriversQuery();
+  return drivers?.find(({ id }) => id === driverId);
 }
 
 function useDriverMutation<Input>(

@@ -18,7 +18,8 @@ export const RECLUSTER_INTERVAL_MS = 2 * SECOND_MS;
 const STACK_RADIUS_M = 30;
 
 function useDriversById(): Partial<Record<string, Driver>> {
-  return keyBy(useDriversQuery().data ?? [], (driver) => driver.id);
+  const { data: drivers } = useDriversQuery();
+  return keyBy(drivers ?? [], (driver) => driver.id);
 }
 
 export function SceneDriverLayer({ drivers }: { drivers: SceneDriver[] }): ReactElement[] {

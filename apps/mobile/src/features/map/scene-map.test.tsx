@@ -76,7 +76,8 @@ it('leaves the camera alone after a pan, when another driver starts a shift', as
 
   records.drivers.push(buildDriver({ id: 'second', lat: -34.8 }));
   await receiveMessage(device, { type: 'changed', resource: 'driver', ids: ['second'] });
-  await screen.findByRole('checkbox', { name: '2 Available' });
+  await advanceTime(RECLUSTER_INTERVAL_MS);
 
+  expect(screen.getByRole('checkbox', { name: '2 Available' })).toBeOnTheScreen();
   expect(cameras).toEqual([]);
 });

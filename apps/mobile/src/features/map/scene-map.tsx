@@ -17,7 +17,8 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 1 };
 
 /** The space that a fit keeps free, in addition to the surface's own margin. */
 const TOP_OVERLAY_HEIGHT = 64;
-const CONTROLS_WIDTH = 32;
+const CONTROLS_WIDTH = 48;
+const WIDE_MAP_MARGIN = 24;
 /** The height that overlays keep free for the map's legal notice. */
 const LEGAL_NOTICE_HEIGHT = 28;
 
@@ -37,13 +38,14 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
   const [bottomOverlayHeight, setBottomOverlayHeight] = useState(0);
   const isNarrow = useLayoutSize() !== 'expanded';
   const bottomOverlayInset = bottomOverlay ? bottomOverlayHeight + LEGAL_NOTICE_HEIGHT : 0;
+  const margin = isNarrow ? 0 : WIDE_MAP_MARGIN;
   const camera = useSceneCamera(surfaceRef, scene, {
     viewport,
     fitPadding: {
-      top: padding.top + (topOverlay ? TOP_OVERLAY_HEIGHT : 0),
+      top: padding.top + (topOverlay ? TOP_OVERLAY_HEIGHT : margin),
       right: padding.right + (hasControls ? CONTROLS_WIDTH : 0),
-      bottom: padding.bottom + bottomOverlayInset,
-      left: padding.left,
+      bottom: padding.bottom + Math.max(bottomOverlayInset, LEGAL_NOTICE_HEIGHT),
+      left: padding.left + margin,
     },
     // On a wide map the bottom overlay covers only a corner, which is no reason to move the camera.
     coveredHeight: padding.top + padding.bottom + (isNarrow ? bottomOverlayInset : 0),

@@ -1,14 +1,11 @@
 import type { Trip } from '@fleet/contract/trips';
 import type { Coordinates } from '@fleet/domain/geo';
 import { hasGoodsOnBoard, isOpenState } from '@fleet/domain/trip-state';
-import { getNextStopKind, getStopCoordinates } from '@fleet/domain/trip-stops';
+import { getNextStopKind, getStopCoordinates, STOP_KINDS } from '@fleet/domain/trip-stops';
 import type { SceneLine, SceneStop } from '../map/map-scene';
 
 export function listTripStops(trip: Trip): SceneStop[] {
-  return [
-    { id: 'pickup', kind: 'pickup', coordinates: getStopCoordinates(trip, 'pickup') },
-    { id: 'dropoff', kind: 'dropoff', coordinates: getStopCoordinates(trip, 'dropoff') },
-  ];
+  return STOP_KINDS.map((kind) => ({ id: kind, kind, coordinates: getStopCoordinates(trip, kind) }));
 }
 
 export function getStopToStopLine(trip: Trip): SceneLine {
