@@ -1,4 +1,5 @@
 import type { Proof } from '@fleet/contract/proofs';
+import { chunk } from 'es-toolkit';
 import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -9,7 +10,7 @@ import { useFormat } from '../../format/use-format';
 import { usePlatform } from '../../platform/platform-context';
 import { Icon } from '../../ui/icon';
 import { ImageViewer } from '../../ui/image-viewer';
-import { Row } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
@@ -46,7 +47,7 @@ function ProofTile({ proof, isLarge, onPress }: ProofTileProps): ReactElement {
         <Image
           // The signed link changes with every response, but the file never does.
           source={{ uri: thumbnailUrl, cacheKey: `${proof.fileKey}:thumbnail` }}
-          accessibilityLabel=""
+          accessibilityLabel={PROOF_REQUIREMENT_LABELS[kind]}
           contentFit={isSignature || isLarge ? 'contain' : 'cover'}
           onError={() => setFailedUrl(thumbnailUrl)}
           style={[StyleSheet.absoluteFill, isSignature && styles.paper]}
@@ -61,6 +62,7 @@ export function ProofTiles({ proofs, isLarge = false }: { proofs: Proof[]; isLar
   const { links } = usePlatform();
   const { formatDateTime } = useFormat();
   const [viewedIndex, setViewedIndex] = useState<number>();
+  const columnCount = isLarge ? 1 : 2;
   const imageProofs = proofs.filter(({ thumbnailUrl }) => thumbnailUrl !== null);
 
   function openProof(proof: Proof): void {
@@ -69,14 +71,22 @@ export function ProofTiles({ proofs, isLarge = false }: { proofs: Proof[]; isLar
   }
 
   return (
-    <Row isWrapping gap={isLarge ? 'md' : 'sm'}>
-      {proofs.map((proof) => (
-        <ProofTile key={proof.id} proof={proof} isLarge={isLarge} onPress={() => openProof(proof)} />
+    <Column gap={isLarge ? 'md' : 'sm'}>
+      {chunk(proofs, columnCount).map((rowProofs, rowIndex) => (
+        <Row key={rowIndex} gap="sm">
+          {rowProofs.map((proof) => (
+            <Column key={proof.id} flex={1}>
+              <ProofTile proof={proof} isLarge={isLarge} onPress={() => openProof(proof)} />
+            </Column>
+          ))}
+          {rowProofs.length < columnCount && <Column flex={1} />}
+        </Row>
       ))}
       {viewedIndex !== undefined && (
         <ImageViewer
           images={imageProofs.map(({ url, thumbnailUrl, kind, recipientName, capturedAt }) => ({
-            url,
+            // The original of a signature can be transparent, which is invisible on the viewer's dark background.
+            url: kind === 'signature' && thumbnailUrl ? thumbnailUrl : url,
             thumbnailUrl,
             title: PROOF_REQUIREMENT_LABELS[kind],
             caption: joinDetails(recipientName && `Received by ${recipientName}`, formatDateTime(capturedAt)),
@@ -85,13 +95,12 @@ export function ProofTiles({ proofs, isLarge = false }: { proofs: Proof[]; isLar
           onClose={() => setViewedIndex(undefined)}
         />
       )}
-    </Row>
+    </Column>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
-    width: '48.8%',
     aspectRatio: 1.6,
     alignItems: 'center',
     justifyContent: 'center',
@@ -102,7 +111,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },
-  largeTile: { width: '100%', aspectRatio: 4 / 3, borderRadius: radii.card },
-  largeSignatureTile: { aspectRatio: 3.2 },
+  largeTile: { aspectRatio: 4 / 3, borderRadius: radii.card },
+  largeSignatureTile: { aspectRatio: 3.5 },
   paper: { backgroundColor: colors.white },
 }));

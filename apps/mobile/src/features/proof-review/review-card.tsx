@@ -66,7 +66,12 @@ export function ReviewCard({ trip }: { trip: TripDetail }): ReactElement {
       </Column>
       {trip.hasFlaggedProof ? <ProofFlagsBanner trip={trip} /> : <TakenAtAddressLabel />}
       <Divider />
-      <RowContent leading={<IconTile icon={STOP_ICONS.dropoff} />} title={trip.dropoffAddress} subtitle="Drop-off" />
+      <RowContent
+        leading={<IconTile icon={STOP_ICONS.dropoff} />}
+        title={trip.dropoffAddress}
+        subtitle="Drop-off"
+        maxLineCount={0}
+      />
       <RowContent
         leading={<IconTile icon={UserRound} />}
         title={findRecipientName(trip.proofs, trip.driverId) ?? 'No name given'}

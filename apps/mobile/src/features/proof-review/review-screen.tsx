@@ -79,14 +79,14 @@ export function ReviewScreen(): ReactElement {
       {currentTrip && (
         <FooterBar>
           <StepButton
-            variant="secondary"
+            variant="outline"
             icon={ChevronLeft}
             label="Previous"
             isDisabled={index === 0}
             onPress={() => select(trips[index - 1])}
           />
           <StepButton
-            variant="secondary"
+            variant="outline"
             icon={ChevronRight}
             label="Skip"
             isDisabled={index === trips.length - 1}

@@ -64,6 +64,7 @@ export function TripContacts({ trip }: { trip: Trip }): ReactElement {
       <RowContent
         leading={<IconTile icon={UserRound} />}
         title={customerName}
+        maxLineCount={0}
         subtitle={customerPhone ?? 'No phone number'}
         trailing={<CallButton name={customerName} phone={customerPhone} />}
       />

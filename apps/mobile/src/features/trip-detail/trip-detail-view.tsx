@@ -9,7 +9,6 @@ import { getErrorMessage } from '../../api/error-messages';
 import { joinDetails } from '../../format/text';
 import { EmptyState, ErrorState } from '../../ui/empty-state';
 import { PanelHeader } from '../../ui/panel-header';
-import { ListSkeleton } from '../../ui/skeleton';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -20,6 +19,7 @@ import { TripStopRows } from '../trips/trip-stop-rows';
 import { DetailSection } from './detail-section';
 import { TripActionBar } from './trip-action-bar';
 import { LiveDriverRow, TripContacts } from './trip-contacts';
+import { TripDetailSkeleton } from './trip-detail-skeleton';
 import { TripNotices } from './trip-notices';
 import { TripOutcomeBadge } from './trip-outcome-badge';
 import { TripTimeline } from './trip-timeline';
@@ -75,7 +75,7 @@ export function TripDetailView({ tripId, renderSummary, ...headerProps }: TripDe
         {!isMissing && error && (
           <ErrorState title="Couldn't load this trip" message={getErrorMessage(error)} onRetry={tripQuery.refetch} />
         )}
-        {!error && <ListSkeleton />}
+        {!error && <TripDetailSkeleton />}
       </Column>
     );
   }
