@@ -23,6 +23,9 @@ const PING_INTERVAL_MS = 15 * SECOND_MS;
 const FAILURE_REASONS = ['Nobody at the address', 'The recipient refused the parcel', 'Wrong address'];
 // Proofs older than this are already reviewed.
 const REVIEW_DELAY_MS = 2 * HOUR_MS;
+// Some of the proofs that await review fail validation.
+const PROOF_FAULTS = ['far', 'none', 'gallery', 'none', 'none'] as const;
+const FAR_PROOF_OFFSET_DEGREES = 0.0055;
 
 export interface SeedContext {
   dependencies: Dependencies;
@@ -78,11 +81,14 @@ export async function seedTripRun(
   async function uploadProofs(): Promise<void> {
     if (time > present) return;
     const recipientName = pickRecipientName(random);
-    const photoSource = random.datatype.boolean(0.12) ? 'gallery' : 'camera';
+    const isAwaitingReview = addMilliseconds(time, REVIEW_DELAY_MS) >= present;
+    const fault = isAwaitingReview ? PROOF_FAULTS[Number(trip.ref.slice(2)) % PROOF_FAULTS.length] : 'none';
+    const photoSource = fault === 'gallery' ? 'gallery' : 'camera';
+    const capturePoint = fault === 'far' ? { ...position, lat: position.lat + FAR_PROOF_OFFSET_DEGREES } : position;
     for (const kind of listRequiredProofKinds(trip.proofRequired)) {
       const id = randomUUID();
       const source = kind === 'photo' ? photoSource : undefined;
-      const location = { ...pickNearbyPoint(random, position), accuracyM: 8 };
+      const location = { ...pickNearbyPoint(random, capturePoint), accuracyM: 8 };
       const fields = {
         id,
         tripId: trip.id,
