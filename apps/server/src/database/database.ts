@@ -9,6 +9,12 @@ export type Transaction = KyselyTransaction<DB>;
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+const SESSION_SETTINGS = [
+  // In other zones, historical timestamps have offsets with seconds, which `Date` cannot parse.
+  'timezone=UTC',
+  // The default assumes spinning disks and prefers a sequential scan to a few hundred index lookups.
+  'random_page_cost=1.1',
+];
 
 /** Rows carry the API's representations: ISO 8601 timestamps, `YYYY-MM-DD` dates and numbers. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -26,8 +32,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // In other zones, historical timestamps have offsets with seconds, which `Date` cannot parse.
-    options: '-c timezone=UTC',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: createTypeParsers(),
   });
   // An `error` event without a listener would terminate the process.
