@@ -28,19 +28,20 @@ function ProofTile({ proof, isLarge, onPress }: ProofTileProps): ReactElement {
   const [failedUrl, setFailedUrl] = useState<string>();
   const { kind, thumbnailUrl } = proof;
   const isPdf = thumbnailUrl === null;
+  const hasImage = !isPdf && failedUrl !== thumbnailUrl;
   const isSignature = kind === 'signature';
 
   return (
     <Touchable
-      aria-label={isPdf ? 'Open PDF' : `View ${kind}`}
+      aria-label={hasImage ? `View ${kind}` : undefined}
       onPress={onPress}
       style={[styles.tile, isLarge && styles.largeTile, isLarge && isSignature && styles.largeSignatureTile]}
     >
-      {isPdf || failedUrl === thumbnailUrl ? (
+      {!hasImage ? (
         <>
           <Icon icon={isPdf ? FileText : ImageOff} color="textMuted" />
           <Text variant="caption" color="textMuted">
-            {isPdf ? 'PDF' : "Couldn't load"}
+            {isPdf ? 'Open PDF' : `Couldn't load the ${kind}`}
           </Text>
         </>
       ) : (
