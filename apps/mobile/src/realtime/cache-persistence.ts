@@ -15,7 +15,7 @@ export interface Caches {
   positionStore: PositionStore;
 }
 
-export interface CachePersistence {
+interface CachePersistence {
   stop: () => void;
   /** Stops, and deletes what is stored. */
   erase: () => void;
@@ -34,6 +34,7 @@ export function startCachePersistence(
 ): CachePersistence {
   const queriesKey = `queries.${userId}`;
   const positionsKey = `positions.${userId}`;
+  const startedAtMs = Date.now();
   let isStopped = false;
 
   // Reads and throttled writes can complete after sign-out, when they must have no effect.
@@ -49,7 +50,9 @@ export function startCachePersistence(
     buster: appVersion,
     dehydrateOptions: { shouldDehydrateQuery: isPersistedQuery, shouldDehydrateMutation: () => false },
   });
-  queriesRestored.catch(noop);
+  // Restored data has missed every change since it was stored, so a screen that uses it must refetch it.
+  const isRestored = (query: Query): boolean => query.state.dataUpdatedAt < startedAtMs;
+  queriesRestored.then(() => queryClient.invalidateQueries({ predicate: isRestored, refetchType: 'none' })).catch(noop);
 
   storage
     .getItem(positionsKey)

@@ -1,4 +1,5 @@
 import type { Page } from '@fleet/contract/common';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** The largest page that the API returns. */
 export const MAX_PAGE_SIZE = 1000;
@@ -27,4 +28,15 @@ export function mergeRecords<Item extends { id: string }>(
   refetchedIds.filter((id) => !existingIds.has(id)).forEach((id) => recordsById.delete(id));
   refetchedRecords.forEach((record) => recordsById.set(record.id, record));
   return [...recordsById.values()];
+}
+
+/** Updates a cached list, if there is one. A list that was out of date stays so, which `setQueryData` alone would forget. */
+export function patchList<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (records: Item[]) => Item[],
+): void {
+  const wasInvalidated = queryClient.getQueryState(queryKey)?.isInvalidated;
+  queryClient.setQueryData<Item[]>(queryKey, (records) => records && update(records));
+  if (wasInvalidated) void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
 }

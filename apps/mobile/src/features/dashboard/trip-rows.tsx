@@ -44,14 +44,9 @@ export function UnassignedTripRow({ trip, timing, now, isFirst }: TimedRowProps 
         <Text weight="semibold" numberOfLines={1}>
           {trip.customerName}
         </Text>
-        <Row gap="xs">
-          <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.shrinking}>
-            {trip.pickupAddress}
-          </Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.shrinking}>
-            → {trip.dropoffAddress}
-          </Text>
-        </Row>
+        <Text variant="secondary" color="textMuted" numberOfLines={1}>
+          {trip.pickupAddress} → {trip.dropoffAddress}
+        </Text>
         <Badge icon={Clock} {...badge} style={styles.deadlineBadge} />
       </Touchable>
       <Button

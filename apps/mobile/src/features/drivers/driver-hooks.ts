@@ -9,7 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { unwrap } from '../../api/unwrap';
-import { fetchAllPages, MAX_PAGE_SIZE, mergeRecords } from '../../realtime/live-lists';
+import { fetchAllPages, MAX_PAGE_SIZE, mergeRecords, patchList } from '../../realtime/live-lists';
 import { usePositionStore } from '../../realtime/position-hooks';
 import { useApi } from '../../session/session-hooks';
 
@@ -24,7 +24,7 @@ function listPositions(drivers: Driver[]): DriverPosition[] {
 }
 
 function cacheDrivers(queryClient: QueryClient, ids: string[], drivers: Driver[]): void {
-  queryClient.setQueryData<Driver[]>(DRIVERS_QUERY_KEY, (cached) => cached && mergeRecords(cached, ids, drivers));
+  patchList<Driver>(queryClient, DRIVERS_QUERY_KEY, (cached) => mergeRecords(cached, ids, drivers));
 }
 
 /** Every driver, including deactivated ones. For a live position, use `useDriverPosition`. */

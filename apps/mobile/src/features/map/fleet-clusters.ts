@@ -4,7 +4,7 @@ import Supercluster from 'supercluster';
 import type { MapViewport } from '../../platform/map';
 
 /** Leaves room for a scene's own stops and drivers within 300 mounted markers. */
-export const MAX_CLUSTER_COUNT = 200;
+const MAX_CLUSTER_COUNT = 200;
 
 /** In a small fleet only pins that cover each other are merged. In a large one that would leave no map visible. */
 const LARGE_FLEET_SIZE = 60;
@@ -16,8 +16,9 @@ const RADIUS_GROWTH_FACTOR = 1.5;
 const OVERSCAN_FRACTION = 0.15;
 
 /** One marker: a single driver, or several that are close together on screen. */
-export interface FleetCluster {
+interface FleetCluster {
   coordinates: Coordinates;
+  /** Sorted, so that the first id still identifies the marker after reclustering. */
   driverIds: string[];
 }
 
@@ -49,7 +50,7 @@ function clusterWithRadius(positions: DriverPosition[], viewport: MapViewport, r
       'cluster' in properties
         ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.driverId)
         : [properties.driverId];
-    return { coordinates: { lat, lng }, driverIds };
+    return { coordinates: { lat, lng }, driverIds: driverIds.sort() };
   });
 }
 

@@ -1,6 +1,6 @@
 import type { Trip, TripDetail } from '@fleet/contract/trips';
 import type { QueryClient } from '@tanstack/react-query';
-import { mergeRecords } from '../../realtime/live-lists';
+import { mergeRecords, patchList } from '../../realtime/live-lists';
 
 export const CURRENT_TRIPS_QUERY_KEY = ['trip', 'current'];
 export const TRIP_LISTS_QUERY_KEY = ['trip', 'list'];
@@ -11,8 +11,7 @@ export function getTripQueryKey(tripId: string | null | undefined): unknown[] {
 
 /** Applies a refetch of `ids` to the cached unfinished trips. A cached trip with a higher version is kept. */
 export function cacheCurrentTrips(queryClient: QueryClient, ids: string[], trips: Trip[]): void {
-  queryClient.setQueryData<Trip[]>(CURRENT_TRIPS_QUERY_KEY, (cachedTrips) => {
-    if (!cachedTrips) return undefined;
+  patchList<Trip>(queryClient, CURRENT_TRIPS_QUERY_KEY, (cachedTrips) => {
     const newestTrips = trips.map(
       (trip) => cachedTrips.find(({ id, version }) => id === trip.id && version > trip.version) ?? trip,
     );

@@ -29,11 +29,13 @@ export function TripStopRows({ trip, pickupDetail, dropoffDetail, style }: TripS
       <RowContent
         leading={<IconTile icon={STOP_ICONS.pickup} />}
         title={trip.pickupAddress}
+        maxLineCount={0}
         subtitle={pickupDetail ?? `Pick up ${formatTimeRange(trip.windowStart, trip.windowEnd)}`}
       />
       <RowContent
         leading={<IconTile icon={STOP_ICONS.dropoff} />}
         title={trip.dropoffAddress}
+        maxLineCount={0}
         subtitle={dropoffDetail ?? joinDetails(deadline, formatDistance(distanceM))}
       />
     </Column>
