@@ -1,5 +1,5 @@
 import type { Coordinates } from '@fleet/domain/geo';
-import type { StopKind } from '@fleet/domain/trip-stops';
+import { STOP_KINDS, type StopKind } from '@fleet/domain/trip-stops';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -9,7 +9,6 @@ import { useAddressSearch } from './address-hooks';
 import { PinPrompt } from './pin-prompt';
 import { findPin, movePin, type Stop } from './stop';
 
-const STOP_KINDS = ['pickup', 'dropoff'] as const;
 const PLACING_ZOOM_BY_PRECISION = { address: 17, street: 16, locality: 13 };
 const OVERVIEW_MAX_ZOOM = 15;
 const FALLBACK_MAX_ZOOM = 12;

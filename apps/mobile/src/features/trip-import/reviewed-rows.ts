@@ -1,9 +1,7 @@
 import type { ImportRow, ImportTripsInput } from '@fleet/contract/trip-imports';
 import { tripFieldsSchema, type TripFields } from '@fleet/contract/trips';
 import type { Coordinates } from '@fleet/domain/geo';
-import { getStopCoordinates } from '@fleet/domain/trip-stops';
-
-const STOP_KINDS = ['pickup', 'dropoff'] as const;
+import { getStopCoordinates, STOP_KINDS } from '@fleet/domain/trip-stops';
 
 export type RowStatus = 'ready' | 'problem' | 'imported' | 'excluded';
 

@@ -60,7 +60,7 @@ async function parseRows(
       addError(draft, 'row', 'More cells than columns, so its values may be shifted');
     }
     const unmappedCells = sheetRow.cells.filter((_, index) => !fields[index]);
-    const id = createRowId(getRowKey(draft, cells, unmappedCells, context.timeZone));
+    const id = createRowId(getRowKey(draft, cells, unmappedCells));
     return { rowNumber: sheetRow.rowNumber, id, cells, draft };
   }
 
@@ -137,9 +137,10 @@ export async function previewImport(
       field: fields[index] ?? null,
     })),
     rows: rows.map(({ rowNumber, id, draft }) => ({
-      ...draft,
       rowNumber,
       trip: { ...draft.trip, id },
+      errors: draft.errors,
+      suggestions: draft.suggestions,
       isImported: importedIds.has(id),
     })),
     ...findQuestions(rows, context),

@@ -19,6 +19,8 @@ export interface RowContext {
 /** A row while it is being read. Each step adds values or errors. */
 export interface RowDraft extends Pick<ImportRow, 'errors' | 'suggestions'> {
   trip: Omit<ImportRow['trip'], 'id'>;
+  /** The row's day, and its start time if the file states one. Absent while a time cell is unreadable. */
+  schedule?: { date: LocalDate; startTime: string | undefined };
 }
 
 /** Keeps the first error of each field. */

@@ -1,20 +1,18 @@
-import { getLocalDate } from '@fleet/domain/calendar';
 import { v5 as createNameBasedId } from 'uuid';
 import { normalizeText } from '../gazetteer/address-words.ts';
 import type { Cell } from './cell.ts';
 import type { RowCells, RowDraft } from './row-draft.ts';
 
 /**
- * Identifies a row by what the file says and by its day. Defaults are left out, so changing them flags the same rows,
+ * Identifies a row by what the file says and by its day. Other defaults are left out, so changing them flags the same rows,
  * and the same route can be imported again for another day. Unmapped cells, such as an order number, count.
  */
-export function getRowKey({ trip }: RowDraft, cells: RowCells, unmappedCells: Cell[], timeZone: string): string {
+export function getRowKey({ trip, schedule }: RowDraft, cells: RowCells, unmappedCells: Cell[]): string {
   const texts = [cells.pickupAddress, cells.dropoffAddress, cells.customerName, cells.notes, ...unmappedCells];
   return JSON.stringify([
     texts.filter(Boolean).map((text) => normalizeText(String(text))),
     cells.dropoffAddress ? null : [trip.dropoffLat, trip.dropoffLng],
-    trip.windowStart && getLocalDate(trip.windowStart, timeZone),
-    cells.windowStart && trip.windowStart,
+    schedule,
   ]);
 }
 

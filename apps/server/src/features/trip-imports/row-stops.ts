@@ -1,11 +1,9 @@
 import type { GeocodeResult } from '@fleet/contract/geocoding';
 import type { Coordinates } from '@fleet/domain/geo';
-import type { StopKind } from '@fleet/domain/trip-stops';
+import { STOP_KINDS, type StopKind } from '@fleet/domain/trip-stops';
 import { parseCoordinate } from '../geocoding/coordinates.ts';
 import { quoteCell } from './cell.ts';
 import { addError, type RowCells, type RowContext, type RowDraft } from './row-draft.ts';
-
-const STOP_KINDS = ['pickup', 'dropoff'] as const;
 
 function setPosition(draft: RowDraft, kind: StopKind, { lat, lng }: Partial<Coordinates>): void {
   draft.trip[`${kind}Lat`] = lat;

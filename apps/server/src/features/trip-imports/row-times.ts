@@ -24,7 +24,8 @@ function resolveInstant(
 }
 
 /** Sets the pickup window and `deliverBy`, from cells in the organisation's time zone. */
-export function readTimes(draft: RowDraft, cells: RowCells, { defaults, timeZone, parseDateTime }: RowContext): void {
+export function readTimes(draft: RowDraft, cells: RowCells, context: RowContext): void {
+  const { defaults, timeZone, today, parseDateTime } = context;
   const errorCount = draft.errors.length;
   const [dateParts, startParts, endParts, deliverByParts] = TIME_FIELDS.map((field) => {
     const cell = cells[field];
@@ -37,6 +38,9 @@ export function readTimes(draft: RowDraft, cells: RowCells, { defaults, timeZone
   const rowDate = startParts?.date ?? dateParts?.date ?? endParts?.date;
   // Databases export a plain date with the time 00:00.
   const timedDateParts = dateParts?.time && dateParts.time !== '00:00' ? dateParts : undefined;
+  const defaultDate = defaults.windowStart ? getLocalDate(defaults.windowStart, timeZone) : today;
+  draft.schedule = { date: rowDate ?? defaultDate, startTime: (startParts ?? timedDateParts)?.time };
+
   const start = resolveInstant(startParts ?? timedDateParts, rowDate, defaults.windowStart, timeZone);
   const end = resolveInstant(endParts ?? startParts?.end, rowDate, defaults.windowEnd, timeZone);
   if ('problem' in start) return addError(draft, 'windowStart', start.problem, { isMissing: true });

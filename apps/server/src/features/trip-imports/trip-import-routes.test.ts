@@ -67,6 +67,15 @@ it.each([
   expect(await listImportedFlags(admin, `${HEADER}\n${row}`)).toEqual([isImported]);
 });
 
+it('flags an imported row before its defaults are supplied again', async () => {
+  const admin = await createAdmin(testServer);
+  const content = 'Address\nAvenida Brasil 2890';
+  const { rows } = await getPreview(testServer, admin, content, { defaults: buildTripFields() });
+  await sendRequest(admin, 'POST', '/trip-imports', { trips: [rows[0].trip] });
+
+  expect(await listImportedFlags(admin, content)).toEqual([true]);
+});
+
 it('flags no row that another organisation imported', async () => {
   await importFile(await createAdmin(testServer), `${HEADER}\n${ROW}`);
 
