@@ -9,7 +9,7 @@ const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 64;
 const MAX_BAR_COUNT_WITH_ALL_LABELS = 7;
 
-export interface Bar {
+interface Bar {
   key: string;
   label: string;
   value: number;

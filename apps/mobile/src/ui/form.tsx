@@ -88,7 +88,7 @@ function SubmitButton(props: Omit<ButtonProps, 'onPress'>): ReactElement {
 }
 
 /** `useForm` with the kit's fields, each bound to a string value. */
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {

@@ -2,7 +2,7 @@ import { Appearance, StyleSheet, type ImageStyle, type TextStyle, type ViewStyle
 import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from './tokens';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
 }

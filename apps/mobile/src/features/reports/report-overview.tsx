@@ -23,7 +23,7 @@ const DAYS_PER_YEAR = 366;
 export function ReportOverview({ report }: { report: SummaryReport }): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-  const isExpanded = useLayoutSize() === 'expanded';
+  const layoutSize = useLayoutSize();
   const [selectedMetric, setSelectedMetric] = useState(FEES_METRIC);
   const hasChart = report.days.length > 1;
 
@@ -41,13 +41,17 @@ export function ReportOverview({ report }: { report: SummaryReport }): ReactElem
               aria-label={`${metric.label}: ${metric.formatValue(value, format)}`}
               disabled={!hasChart}
               onPress={() => setSelectedMetric(metric)}
-              style={[styles.tile, isSelected && hasChart && styles.selectedTile]}
+              style={[
+                styles.tile,
+                layoutSize === 'compact' && styles.compactTile,
+                isSelected && hasChart && styles.selectedTile,
+              ]}
             >
               <Text variant="secondary" weight="medium" color={isSelected && hasChart ? 'info' : 'textMuted'}>
                 {metric.label}
               </Text>
               <Text
-                variant={isExpanded ? 'heading' : 'subheading'}
+                variant={layoutSize === 'expanded' ? 'heading' : 'subheading'}
                 color={value !== null && value < 0 ? 'danger' : 'text'}
               >
                 {metric.formatValue(value, format)}
@@ -139,6 +143,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compactTile: { minWidth: '48%' },
   selectedTile: { borderColor: colors.info, backgroundColor: colors.surfaceSelected },
   skeleton: { gap: spacing.md },
 }));

@@ -97,7 +97,7 @@ export function ReportTable({ range, overview, onRefresh }: ReportTableProps): R
           options={BREAKDOWN_OPTIONS}
           value={breakdown}
           onChange={setBreakdown}
-          style={{ flexShrink: 1, width: 280 }}
+          style={{ flexShrink: 1, width: 400 }}
         />
       </Row>
       {query.isLoadingError && (

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { IS_ON_TIME, selectEndedTrips, type ReportScope } from './report-queries.ts';
 
-export interface EndedTripKey {
+interface EndedTripKey {
   /** Has microseconds, which a `Date` would drop. */
   exactEndedAt: string;
   id: string;
