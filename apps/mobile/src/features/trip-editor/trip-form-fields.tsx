@@ -1,8 +1,9 @@
 import type { GeocodeResult } from '@fleet/contract/geocoding';
 import { PROOF_REQUIREMENTS } from '@fleet/domain/proof';
 import { useStore } from '@tanstack/react-form';
+import { mapValues } from 'es-toolkit';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useFormat } from '../../format/use-format';
 import { useAccount } from '../../session/session-hooks';
 import { findFieldError } from '../../ui/form';
@@ -17,9 +18,17 @@ import type { TripForm } from './use-trip-form';
 
 export const PROOF_OPTIONS = PROOF_REQUIREMENTS.map((value) => ({ value, label: PROOF_REQUIREMENT_LABELS[value] }));
 
+/** The widths that keep a typical value whole at the default text size. Fields that do not fit side by side wrap. */
+const FIELD_WIDTHS = { window: 170, deliverBy: 130, customerName: 180, customerPhone: 150, amount: 140 };
+
+function useFieldStyles(): Record<keyof typeof FIELD_WIDTHS, ViewStyle> {
+  const { fontScale } = useWindowDimensions();
+  return mapValues(FIELD_WIDTHS, (width) => ({ flexGrow: 1, flexShrink: 1, flexBasis: width * fontScale }));
+}
+
 function FieldRow({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Row gap="md" align="flex-start">
+    <Row isWrapping gap="md" align="flex-start">
       {children}
     </Row>
   );
@@ -69,6 +78,7 @@ function StopFields({ form, stopEditor }: TripForm): ReactElement {
 }
 
 function TimeFields({ form }: Pick<TripForm, 'form'>): ReactElement {
+  const styles = useFieldStyles();
   const { formatDateTime } = useFormat();
   const windowEnd = useStore(form.store, ({ values }) => values.window?.end);
   const deadline = useStore(form.store, ({ values }) => values.deliverBy ?? values.window?.end);
@@ -82,7 +92,7 @@ function TimeFields({ form }: Pick<TripForm, 'form'>): ReactElement {
               value={state.value}
               error={findFieldError(state.meta.errors)}
               onChange={handleChange}
-              style={styles.wideField}
+              style={styles.window}
             />
           )}
         </form.Field>
@@ -93,7 +103,7 @@ function TimeFields({ form }: Pick<TripForm, 'form'>): ReactElement {
               windowEnd={windowEnd}
               error={findFieldError(state.meta.errors)}
               onChange={handleChange}
-              style={styles.field}
+              style={styles.deliverBy}
             />
           )}
         </form.Field>
@@ -109,9 +119,10 @@ function TimeFields({ form }: Pick<TripForm, 'form'>): ReactElement {
 
 /** Every field of a trip. Render it inside a `FormScrollView`. */
 export function TripFormFields({ form, stopEditor }: TripForm): ReactElement {
+  const styles = useFieldStyles();
   const { currency } = useAccount().organisation;
   // Suggestions stay open on blur, because a press on one of them blurs the field first.
-  const inputProps = { onFocus: stopEditor.finish, style: styles.field };
+  const inputProps = { onFocus: stopEditor.finish };
 
   return (
     <>
@@ -120,11 +131,19 @@ export function TripFormFields({ form, stopEditor }: TripForm): ReactElement {
       <FieldRow>
         <form.AppField name="customerName">
           {(field) => (
-            <field.TextField {...inputProps} label="Customer" autoCapitalize="words" style={styles.wideField} />
+            <field.TextField {...inputProps} label="Customer" autoCapitalize="words" style={styles.customerName} />
           )}
         </form.AppField>
         <form.AppField name="customerPhone">
-          {(field) => <field.TextField {...inputProps} label="Phone" placeholder="Optional" inputMode="tel" />}
+          {(field) => (
+            <field.TextField
+              {...inputProps}
+              label="Phone"
+              placeholder="Optional"
+              inputMode="tel"
+              style={styles.customerPhone}
+            />
+          )}
         </form.AppField>
       </FieldRow>
       <form.AppField name="proofRequired">
@@ -132,19 +151,15 @@ export function TripFormFields({ form, stopEditor }: TripForm): ReactElement {
       </form.AppField>
       <FieldRow>
         <form.AppField name="fee">
-          {(field) => <field.MoneyField {...inputProps} label="Fee" currency={currency} />}
+          {(field) => <field.MoneyField {...inputProps} label="Fee" currency={currency} style={styles.amount} />}
         </form.AppField>
         <form.AppField name="driverPay">
-          {(field) => <field.MoneyField {...inputProps} label="Driver pay" currency={currency} />}
+          {(field) => <field.MoneyField {...inputProps} label="Driver pay" currency={currency} style={styles.amount} />}
         </form.AppField>
       </FieldRow>
       <form.AppField name="notes">
-        {(field) => (
-          <field.TextField multiline label="Notes" placeholder="For the driver, optional" onFocus={stopEditor.finish} />
-        )}
+        {(field) => <field.TextField multiline label="Notes" placeholder="For the driver, optional" {...inputProps} />}
       </form.AppField>
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { flex: 1 }, wideField: { flex: 1.3 } });
