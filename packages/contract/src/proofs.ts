@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from './common.ts';
 
 export const proofSourceSchema = z.enum(['camera', 'gallery']);
-export type ProofSource = z.infer<typeof proofSourceSchema>;
 
 export const proofSchema = z.object({
   id: idSchema,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { KNOWN_ADDRESSES } from '@fleet/dev/fakes/fake-geocoder';
+import { createPushToken } from '@fleet/dev/testing/alert-factories';
 import { createAvailableDriver, createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
@@ -21,12 +22,6 @@ function sendEvent(driver, trip, type) {
 
 async function getTrip(admin, trip) {
   return (await sendRequest(admin, 'GET', `/trips/${trip.id}`)).body;
-}
-
-async function registerPushToken(driver) {
-  const token = `ExponentPushToken[${driver.userId}]`;
-  await sendRequest(driver, 'PUT', '/push-token', { token });
-  return token;
 }
 
 function createTwenty(createRecord) {
@@ -52,7 +47,7 @@ describe('POST /dispatch', () => {
 
   it('sends the driver an audible push', async () => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer);
-    const token = await registerPushToken(driver);
+    const token = await createPushToken(testServer, driver);
 
     await dispatchTrip(admin, trip, driver);
     await runDueJobs();
@@ -173,7 +168,7 @@ describe('POST /trips/{id}/reassign', () => {
   it.each(['accepted', 'picked_up'])('tells the previous driver of a trip in state %s', async (state) => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer, { state });
     await createAvailableDriver(testServer, admin.orgId);
-    const token = await registerPushToken(driver);
+    const token = await createPushToken(testServer, driver);
 
     await sendRequest(admin, 'POST', `/trips/${trip.id}/reassign`, {});
     await runDueJobs();
