@@ -28,7 +28,7 @@ module.exports = {
     forbid(
       'domain-is-pure',
       { path: '^packages/domain/', pathNot: TEST_CODE },
-      { pathNot: '^packages/domain/|^node_modules/(moment-timezone|currency-codes)/' },
+      { pathNot: '^packages/domain/|^node_modules/(moment-timezone|currency-codes|es-toolkit)/' },
     ),
     forbid(
       'contract-imports-domain-and-zod',
@@ -46,7 +46,10 @@ module.exports = {
     forbid('queries-do-not-call-services', { path: '^apps/server/.*-queries\\.ts$' }, { path: '-service\\.ts$' }),
     forbid(
       'only-queries-hold-sql',
-      { path: '^apps/server/src/', pathNot: `-queries\\.ts$|/database/|/publish-change\\.ts$|${TEST_CODE}` },
+      {
+        path: '^apps/server/src/',
+        pathNot: `-queries\\.ts$|/database/|/realtime/(publish-change|position-publisher)\\.ts$|${TEST_CODE}`,
+      },
       { path: '^node_modules/kysely/', dependencyTypesNot: ['type-only'] },
     ),
     forbid(
