@@ -6,9 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDriverServices } from '../../driver/driver-context';
 import type { ProofDraft } from '../../driver/proof-drafts';
-import type { ImageSource, LocalFile, PickResult } from '../../platform/files';
+import type { ImageSource, LocalFile } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
-import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { ImageViewer } from '../../ui/image-viewer';
@@ -17,22 +16,15 @@ import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { PickFailureBanner, type PickFailure } from '../file-picking/pick-failure-banner';
 
 const MAX_PHOTO_COUNT = 4;
 /** Leaves room for the signature pad on a small phone. */
 const TILE_TO_WINDOW_HEIGHT_RATIO = 0.17;
 
-type PickFailure = Extract<PickResult, { status: 'failed' }>['reason'];
-
-const FAILURE_TITLES: Record<PickFailure, string> = {
-  permission_denied: 'Camera access is off',
-  camera_unavailable: "The camera isn't available",
-  unknown: "That photo couldn't be added",
-};
-
 export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid: boolean }): ReactElement {
   const styles = useStyles();
-  const { imagePicker, files, links } = usePlatform();
+  const { imagePicker, files } = usePlatform();
   const { proofDrafts, tripActions } = useDriverServices();
   const [failure, setFailure] = useState<PickFailure>();
   const [viewedIndex, setViewedIndex] = useState<number>();
@@ -96,18 +88,7 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
           </View>
         )}
       </Row>
-      {failure && (
-        <Banner
-          tone="warning"
-          title={FAILURE_TITLES[failure]}
-          message="You can choose a photo from the gallery instead."
-          action={
-            failure === 'permission_denied'
-              ? { label: 'Open settings', onPress: () => void links.openSettings() }
-              : undefined
-          }
-        />
-      )}
+      {failure && <PickFailureBanner failure={failure} />}
       {viewedIndex !== undefined && (
         <ImageViewer images={images} initialIndex={viewedIndex} onClose={() => setViewedIndex(undefined)} />
       )}
