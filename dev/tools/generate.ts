@@ -1,4 +1,4 @@
-// Writes the database types and the API client types. With --check, fails when a file is out of date.
+// Writes the time zone rules, the database types and the API client types. With --check, fails when a file is stale.
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { generate, PostgresDialect } from 'kysely-codegen';
@@ -6,6 +6,7 @@ import openapiTypeScript, { astToString } from 'openapi-typescript';
 import { startApplication } from '@fleet/server/application';
 import { createFakeClock } from '../fakes/fake-clock.ts';
 import { createTestDependencies } from '../testing/test-dependencies.ts';
+import { createTimeZoneModule } from './time-zone-data.ts';
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../..');
 const isCheck = process.argv.includes('--check');
@@ -20,6 +21,8 @@ async function writeOrCheckFile(relativePath: string, content: string): Promise<
     process.exitCode = 1;
   }
 }
+
+await writeOrCheckFile('packages/domain/generated/time-zones.ts', createTimeZoneModule());
 
 const dependencies = await createTestDependencies(createFakeClock(new Date()));
 const application = await startApplication(dependencies);

@@ -1,7 +1,10 @@
 // The only module that reads time zone data. The data of Node, Hermes and PostgreSQL differ,
 // so the server and the app both compute local dates here.
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
+import { TIME_ZONE_DATA } from '../generated/time-zones.ts';
 import type { Instant } from './time.ts';
+
+moment.tz.load(TIME_ZONE_DATA);
 
 /** A calendar date as `YYYY-MM-DD`. */
 export type LocalDate = string;
