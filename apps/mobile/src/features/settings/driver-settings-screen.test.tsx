@@ -10,7 +10,7 @@ async function renderWithUnsentIssue() {
     api: { 'POST /shift/issues': neverRespond },
   });
   const { outbox } = services.getDriverServices(TEST_USER_ID);
-  await act(() => outbox.enqueue([{ kind: 'issue', id: platform.createId(), reason: 'Flat tyre' }]));
+  await act(() => outbox.enqueue([{ kind: 'issue', id: platform.createId(), fields: { reason: 'Flat tyre' } }]));
 }
 
 it('warns of unsent work before signing out', async () => {
