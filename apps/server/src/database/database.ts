@@ -14,6 +14,8 @@ const SESSION_SETTINGS = [
   'timezone=UTC',
   // The default assumes spinning disks and prefers a sequential scan to a few hundred index lookups.
   'random_page_cost=1.1',
+  // Compiling a query takes longer than any of this server's queries runs.
+  'jit=off',
 ];
 
 /** Rows carry the API's representations: ISO 8601 timestamps, `YYYY-MM-DD` dates and numbers. */
