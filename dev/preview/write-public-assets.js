@@ -4,13 +4,8 @@ const { feature } = require('topojson-client');
 const world = require('world-atlas/countries-110m.json');
 const city = require('../geodata/basemap.topo.json');
 
-const OUTPUT_DIRECTORY = path.join(__dirname, 'public', 'generated');
 const LIBRARY_FILES = ['maplibre-gl/dist/maplibre-gl-worker.mjs', 'sql.js/dist/sql-wasm-browser.wasm'];
 const CITY_LAYERS = ['roads', 'water', 'waterways', 'green', 'places'];
-
-function writeGeoJson(name, geoJson) {
-  fs.writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.json`), JSON.stringify(geoJson));
-}
 
 function isMappable(country) {
   return country.properties.name !== 'Antarctica';
@@ -28,10 +23,14 @@ function unwrapLongitudes(country) {
 }
 
 /** Writes the files that the preview loads by URL instead of from its bundle. */
-function writePublicAssets() {
-  fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+function writePublicAssets(outputDirectory) {
+  function writeGeoJson(name, geoJson) {
+    fs.writeFileSync(path.join(outputDirectory, `${name}.json`), JSON.stringify(geoJson));
+  }
+
+  fs.mkdirSync(outputDirectory, { recursive: true });
   for (const file of LIBRARY_FILES) {
-    fs.copyFileSync(require.resolve(file), path.join(OUTPUT_DIRECTORY, path.basename(file)));
+    fs.copyFileSync(require.resolve(file), path.join(outputDirectory, path.basename(file)));
   }
   for (const layer of CITY_LAYERS) writeGeoJson(layer, feature(city, city.objects[layer]));
 

@@ -1,4 +1,5 @@
-import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import { keyBy } from 'es-toolkit';
+import type { ExpressionSpecification, LayerSpecification, Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
 
 const PALETTES = {
   light: {
@@ -131,6 +132,7 @@ function createLayers(colorScheme: 'light' | 'dark'): LayerSpecification[] {
 export function createBasemapStyle(colorScheme: 'light' | 'dark'): StyleSpecification {
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {
       'open-sea': { type: 'geojson', data: { type: 'Polygon', coordinates: [OPEN_SEA_RING] } },
       ...Object.fromEntries(
@@ -142,4 +144,11 @@ export function createBasemapStyle(colorScheme: 'light' | 'dark'): StyleSpecific
     },
     layers: createLayers(colorScheme),
   };
+}
+
+/** MapLibre applies only the difference, so the sources and the lines' layers stay loaded. */
+export function applyColorScheme(map: MapLibreMap, colorScheme: 'light' | 'dark'): void {
+  const newLayers = keyBy(createLayers(colorScheme), ({ id }) => id);
+  const style = map.getStyle();
+  map.setStyle({ ...style, layers: style.layers.map((layer) => newLayers[layer.id] ?? layer) });
 }

@@ -4,19 +4,14 @@ import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import type { MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { createBasemapStyle } from './basemap-style';
+import { applyColorScheme, createBasemapStyle } from './basemap-style';
 import { MapContext } from './map-context';
 
 const CAMERA_ANIMATION_MS = 400;
 
 setWorkerUrl('/generated/maplibre-gl-worker.mjs');
 
-/** A new colour scheme needs a new map, because replacing the style would drop the lines' layers. */
-export function MapView(props: MapViewProps): ReactElement {
-  return <StyledMapView key={props.colorScheme} {...props} />;
-}
-
-function StyledMapView({ ref, padding, children, ...props }: MapViewProps): ReactElement {
+export function MapView({ ref, padding, colorScheme, children, ...props }: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
 
@@ -24,7 +19,7 @@ function StyledMapView({ ref, padding, children, ...props }: MapViewProps): Reac
     (container: HTMLElement) =>
       new MapLibreMap({
         container,
-        style: createBasemapStyle(props.colorScheme),
+        style: createBasemapStyle(colorScheme),
         center: props.initialCamera.center,
         zoom: props.initialCamera.zoom,
         interactive: props.isInteractive,
@@ -75,6 +70,10 @@ function StyledMapView({ ref, padding, children, ...props }: MapViewProps): Reac
   useEffect(() => {
     if (map) handleReady();
   }, [map]);
+
+  useEffect(() => {
+    if (map) applyColorScheme(map, colorScheme);
+  }, [map, colorScheme]);
 
   return (
     <>

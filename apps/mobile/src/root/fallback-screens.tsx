@@ -26,7 +26,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
       tone="danger"
       title="Something went wrong"
       message="The app hit an unexpected problem. Everything you saved is safe."
-      action={{ label: 'Try again', icon: RotateCw, onPress: restart }}
+      action={{ label: 'Try again', icon: RotateCw, onPress: () => void restart() }}
       style={styles.screen}
     />
   );
