@@ -43,3 +43,18 @@ test('imports a file after its questions are answered, and flags it the second t
   await pressButton(page, '3 April');
   await expect(page.getByText('2 already imported')).toBeVisible();
 });
+
+test('shows a preview that arrived while another tab was open', async ({ backend, openApp }) => {
+  const page = await openApp({ user: await createAdmin(backend), path: '/trips/import' });
+  const release = Promise.withResolvers();
+  await page.route('**/trip-imports/preview', (route) => release.promise.then(() => route.continue()));
+  await chooseCsvFile(page, LINES);
+  await expect(page.getByText(/finding its addresses/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Vehicles' }).click();
+  release.resolve(undefined);
+  await page.waitForResponse('**/trip-imports/preview');
+
+  await page.getByRole('tab', { name: 'Trips' }).click();
+
+  await expect(page.getByRole('button', { name: '3 April' })).toBeEnabled();
+});

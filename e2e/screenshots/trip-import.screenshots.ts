@@ -70,4 +70,7 @@ test('reviewing rows', async ({ openApp }) => {
   await pressButton(page, 'Import the rest');
   await expect(page.getByText(/trips imported/)).toBeVisible();
   await captureState(page, 'trip-import/done', MANAGER_DEVICES);
+
+  await pressButton(page, 'Open the Dashboard');
+  await expect(page).toHaveURL(/\/dashboard$/);
 });

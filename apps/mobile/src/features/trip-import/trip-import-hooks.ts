@@ -19,23 +19,29 @@ export interface PreviewRequest {
 }
 
 /** A mutation, although it changes nothing: a query would upload the file again on every reconnection. */
-export function usePreviewMutation(): UseMutationResult<ImportPreview, Error, PreviewRequest> {
+export function usePreviewMutation(
+  onSuccess: (preview: ImportPreview, request: PreviewRequest) => void,
+): UseMutationResult<ImportPreview, Error, PreviewRequest> {
   const api = useApi();
   return useMutation({
     mutationFn: ({ file, mapping, defaults }) => {
       const fields = { mapping: JSON.stringify(mapping), defaults: JSON.stringify(defaults) };
       return api.upload('/trip-imports/preview', { file, fields }, importPreviewSchema);
     },
+    onSuccess,
     meta: { isErrorHandled: true },
   });
 }
 
-export function useImportMutation(): UseMutationResult<ImportResult, Error, ImportTripsInput> {
+export function useImportMutation(onSuccess: () => void): UseMutationResult<ImportResult, Error, ImportTripsInput> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => unwrap(api.POST('/trip-imports', { body })),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['trip'] }),
+    onSuccess: () => {
+      void queryClient.invalidateQueries({ queryKey: ['trip'] });
+      onSuccess();
+    },
   });
 }
 

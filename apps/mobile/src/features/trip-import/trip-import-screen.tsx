@@ -33,7 +33,7 @@ function confirmOmission(problemCount: number): Promise<boolean> {
 export function TripImportScreen(): ReactElement {
   const isOnline = useIsOnline();
   const draft = useImportDraft();
-  const importMutation = useImportMutation();
+  const importMutation = useImportMutation(draft.clear);
   const [selection, setSelection] = useState<PanelSelection>();
   const [isPanelDirty, setIsPanelDirty] = useState(false);
   const hasUnsavedWork = draft.hasDecisions || isPanelDirty;
@@ -60,7 +60,7 @@ export function TripImportScreen(): ReactElement {
     if (problemCount > 0 && !(await confirmOmission(problemCount))) return;
     showPanel();
     const input = { trips: listReadyTrips(draft.rows), mapping: draft.request?.mapping };
-    importMutation.mutate(input, { onSuccess: draft.clear });
+    importMutation.mutate(input);
   }
 
   function renderContent(): ReactElement {

@@ -42,8 +42,11 @@ interface DraftState {
 export function useImportDraft(): ImportDraft {
   const { filePicker, files } = usePlatform();
   const navigation = useNavigation();
-  const previewMutation = usePreviewMutation();
   const [{ request, preview, decisions }, setState] = useState<DraftState>({ decisions: {} });
+  // Unlike a callback passed to `mutate`, this one also runs while the manager is on another tab.
+  const previewMutation = usePreviewMutation((newPreview, readRequest) =>
+    setState((state) => (state.request === readRequest ? { ...state, preview: newPreview } : state)),
+  );
   const filePath = request?.file.path;
 
   useEffect(() => {
@@ -55,9 +58,7 @@ export function useImportDraft(): ImportDraft {
 
   function read(newRequest: PreviewRequest): void {
     setState((state) => ({ ...state, request: newRequest }));
-    previewMutation.mutate(newRequest, {
-      onSuccess: (newPreview) => setState((state) => ({ ...state, preview: newPreview })),
-    });
+    previewMutation.mutate(newRequest);
   }
 
   function clear(): void {
