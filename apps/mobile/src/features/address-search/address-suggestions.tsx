@@ -78,7 +78,7 @@ export function AddressSuggestions({ search, hasText, onChoose, onPlacePin }: Ad
       <View role="group" aria-label="Address suggestions" style={styles.list}>
         {statusMessage && (
           <View role="status" style={styles.row}>
-            <Text variant="secondary" color="textMuted">
+            <Text variant="secondary" color="textMuted" style={styles.text}>
               {statusMessage}
             </Text>
           </View>
