@@ -4,33 +4,26 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useLayoutSize } from '../../ui/layout-size';
 import { useScreenGutter } from '../../ui/screen';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { Column, Row } from '../../ui/stack';
+import { Column } from '../../ui/stack';
 import { radii, sizes, spacing } from '../../ui/tokens';
 import { ProofTiles } from './proof-tiles';
 import { ProofMap, ReviewCard } from './review-card';
 
+/** The tree is the same in every layout, so rotation keeps the map and an open viewer. */
 export function ReviewContent({ trip }: { trip: TripDetail }): ReactElement {
   const gutter = useScreenGutter();
   const isWide = useLayoutSize() === 'expanded';
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}>
-      {isWide ? (
-        <Row flex={1} gap="lg" align="stretch">
-          <Column flex={1}>
-            <ProofTiles proofs={trip.proofs} isLarge />
-          </Column>
-          <Column gap="md" style={styles.side}>
-            <ReviewCard trip={trip} />
-            <ProofMap trip={trip} />
-          </Column>
-        </Row>
-      ) : (
-        <>
-          <ProofTiles proofs={trip.proofs} />
+      <Column gap={isWide ? 'lg' : 'md'} style={[styles.growing, isWide && styles.columns]}>
+        <Column flex={isWide ? 1 : undefined}>
+          <ProofTiles proofs={trip.proofs} isLarge={isWide} />
+        </Column>
+        <Column gap="md" style={isWide ? styles.side : styles.growing}>
           <ReviewCard trip={trip} />
           <ProofMap trip={trip} />
-        </>
-      )}
+        </Column>
+      </Column>
     </ScrollView>
   );
 }
@@ -52,7 +45,9 @@ export function ReviewSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, paddingBottom: spacing.lg },
+  growing: { flexGrow: 1 },
+  columns: { flexDirection: 'row' },
   side: { width: sizes.panel + spacing.xxxl },
   skeleton: { flex: 1, gap: spacing.lg, overflow: 'hidden' },
 });
