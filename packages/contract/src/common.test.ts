@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createTextSchema, emailSchema, timestampSchema } from './common.ts';
+import { createTextSchema, emailSchema, phoneSchema, timestampSchema } from './common.ts';
 
 it.each(['0000-01-01T00:00:00Z', '2027-01-11T10:00:00+23:59', '2999-12-31T23:59:00-12:00'])(
   'rejects the unsupported timestamp %s',
@@ -22,4 +22,10 @@ it('accepts text with a surrogate pair', () => {
 
 it('trims an e-mail address and converts it to lower case', () => {
   expect(emailSchema.parse(' Elena@NorthHaul.example ')).toBe('elena@northhaul.example');
+});
+
+it('rejects an overlong phone number without matching its pattern', () => {
+  const { error } = phoneSchema.safeParse(`${'1'.repeat(100)}x`);
+
+  expect(error?.issues.map(({ code }) => code)).toEqual(['too_big']);
 });

@@ -28,12 +28,15 @@ export const longitudeSchema = z.number().min(-180).max(180);
 export const MAX_AMOUNT_MINOR = 999_999_999_999;
 export const amountMinorSchema = z.int().min(0, 'Enter 0 or more').max(MAX_AMOUNT_MINOR, 'Enter a smaller amount');
 
-/** Trimmed text, possibly empty. Rejects NUL and lone surrogates, which PostgreSQL cannot store. */
+/**
+ * Trimmed text, possibly empty. Rejects NUL and lone surrogates, which PostgreSQL cannot store.
+ * Longer text skips the later checks, so `maxLength` bounds the cost of their patterns.
+ */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters`)
+    .max(maxLength, { error: `Use at most ${maxLength} characters`, abort: true })
     .refine((value) => !/[\0\ud800-\udfff]/u.test(value), 'Remove the unsupported character');
 }
 

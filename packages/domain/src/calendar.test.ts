@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getLocalDate, getRecentDateRange, listDates, toInstantRange } from './calendar.ts';
+import { getLocalDate, getRecentDateRange, isTimeZone, listDates, toInstantRange } from './calendar.ts';
 import { getElapsedMs, HOUR_MS } from './time.ts';
 
 it('assigns an instant to the date of the given time zone', () => {
@@ -33,4 +33,13 @@ it('lists both ends of a date range', () => {
     '2028-02-29',
     '2028-03-01',
   ]);
+});
+
+it.each([
+  ['America/Chicago', true],
+  ['Asia/Calcutta', true],
+  ['UTC', true],
+  ['america_chicago', false],
+])('reports whether %s is a time zone', (name, expected) => {
+  expect(isTimeZone(name)).toBe(expected);
 });

@@ -23,8 +23,9 @@ export interface InstantRange {
 
 const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
+/** Requires the IANA spelling. Moment alone also accepts `america_chicago`. */
 export function isTimeZone(name: string): boolean {
-  return moment.tz.zone(name) !== null;
+  return moment.tz.zone(name)?.name === name;
 }
 
 export function listTimeZones(): string[] {
