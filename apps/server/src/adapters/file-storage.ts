@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 
+/** Each method rejects with `service_unavailable` when the storage fails. */
 export interface FileStorage {
   /** Resolves once the bytes are durable. A reader never sees a partial file. */
   write(fileKey: string, content: Uint8Array): Promise<void>;

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createConnectionPool } from './connection-pool.ts';
 import type { DB } from './generated/tables.d.ts';
 
 /** A connection pool or a transaction. Queries accept either. */
@@ -8,7 +9,6 @@ export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
 const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 5000;
 const SESSION_SETTINGS = [
   // In other zones, historical timestamps have offsets with seconds, which `Date` cannot parse.
   'timezone=UTC',
@@ -30,20 +30,14 @@ function createTypeParsers(): pg.TypeOverrides {
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool({
+  const poolConfig = {
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: createTypeParsers(),
-  });
-  // An `error` event without a listener would terminate the process.
-  pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection failed'));
-  pool.on('connect', (client) => {
-    client.on('error', (error) => logger.warn({ err: error }, 'database connection failed'));
-  });
+  };
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createConnectionPool(poolConfig, logger) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -1,13 +1,22 @@
-import type { FastifyError } from 'fastify';
+// The socket of a stopped server fails with ECONNREFUSED or ENOENT, and its host name with ENOTFOUND or EAI_AGAIN.
+const CONNECTING_SYSTEM_CALLS = ['connect', 'getaddrinfo'];
 
-// Socket errors, then the SQLSTATE values for a connection exception, too many connections and a server shutdown.
-const CONNECTION_ERROR_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08\w{3}|53300|57P0[1-3])$/;
+const SOCKET_ERROR_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH)$/;
+
+// A connection exception, insufficient resources (disk, memory, connections), a server that is stopping or starting,
+// a read-only standby during a failover, and a transaction that was idle for too long.
+const SQLSTATE_PATTERN = /^(08\w{3}|53\w{3}|57P0[1-3]|25006|25P03)$/;
 
 // pg gives these errors no code.
 const CONNECTION_ERROR_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
-/** True when the connection failed or the pool had none free in time, so that a later retry can succeed. */
-export function isDatabaseUnavailable({ code, message }: FastifyError): boolean {
-  return CONNECTION_ERROR_CODE_PATTERN.test(code) || CONNECTION_ERROR_MESSAGE_PATTERN.test(message);
+/** True when the database failed for a reason outside the request, so that a later retry can succeed. */
+export function isDatabaseUnavailable({ code = '', syscall = '', message }: NodeJS.ErrnoException): boolean {
+  return (
+    CONNECTING_SYSTEM_CALLS.includes(syscall) ||
+    SOCKET_ERROR_CODE_PATTERN.test(code) ||
+    SQLSTATE_PATTERN.test(code) ||
+    CONNECTION_ERROR_MESSAGE_PATTERN.test(message)
+  );
 }

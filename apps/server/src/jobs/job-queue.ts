@@ -1,6 +1,7 @@
 import { fromKysely, PgBoss, type Clock as JobClock, type QueueOptions, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import { FAILURE_DETECTION_OPTIONS } from '../database/connection-pool.ts';
 import type { Database } from '../database/database.ts';
 
 export interface Queue<Payload extends object> {
@@ -11,6 +12,7 @@ export interface Queue<Payload extends object> {
 
 export function createJobQueue(databaseUrl: string, logger: Logger, clock?: JobClock): PgBoss {
   const jobQueue = new PgBoss({
+    ...FAILURE_DETECTION_OPTIONS,
     connectionString: databaseUrl,
     max: 4,
     useListenNotify: true,

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@fleet/domain/time';
 import { Piscina } from 'piscina';
-import { ApplicationError } from '../../application-error.ts';
+import { createQueueFullError } from '../../bounded-queue.ts';
 import type { Match, MatchingProblem } from './matching.ts';
 
 const MAX_QUEUED_PROBLEM_COUNT = 8;
@@ -23,9 +23,7 @@ export function createMatchingPool(): MatchingPool {
   return {
     matchTrips: (problem) => {
       if (pool.queueSize < MAX_QUEUED_PROBLEM_COUNT) return pool.run(problem);
-      throw new ApplicationError('service_unavailable', `matching queue is full: queueSize=${pool.queueSize}`, {
-        retryAfterSeconds: 2,
-      });
+      throw createQueueFullError('matching', pool.queueSize);
     },
     close: () => pool.destroy(),
   };

@@ -1,6 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import { ApplicationError } from '../../application-error.ts';
+import { createBoundedQueue } from '../../bounded-queue.ts';
 import { CONTENT_TYPE_BY_EXTENSION } from './file-keys.ts';
 
 export interface InspectedFile {
@@ -16,6 +17,9 @@ const THUMBNAIL_SIZE = 800;
 // The difference between the darkest and the lightest value, of 255, that JPEG noise stays under.
 const MIN_CONTRAST = 16;
 
+// Decoding takes at most half of the process's 4 pool threads, which also serve files, DNS and password hashes.
+const imageQueue = createBoundedQueue({ name: 'image', concurrency: 2, maxQueuedCount: 32 });
+
 /** Decodes the whole image, so it throws for a truncated one. */
 function createThumbnail(image: Buffer): Promise<Buffer> {
   return (
@@ -25,6 +29,10 @@ function createThumbnail(image: Buffer): Promise<Buffer> {
       .flatten({ background: 'white' })
       .jpeg()
       .toBuffer()
+      .catch((cause: unknown) => {
+        const message = `the image is corrupt, truncated or larger than ${MAX_PIXEL_COUNT} pixels`;
+        throw new ApplicationError('invalid_file', message, { cause });
+      })
   );
 }
 
@@ -39,15 +47,10 @@ export async function inspectFile(content: Buffer): Promise<InspectedFile> {
     if (!content.includes('%%EOF')) throw new ApplicationError('invalid_file', 'the PDF has no end-of-file marker');
     return { content, extension, contentType };
   }
-  try {
-    return { content, extension, contentType, thumbnail: await createThumbnail(content) };
-  } catch (error) {
-    const message = `the image is corrupt, truncated or larger than ${MAX_PIXEL_COUNT} pixels`;
-    throw new ApplicationError('invalid_file', message, { cause: error });
-  }
+  return { content, extension, contentType, thumbnail: await imageQueue.run(() => createThumbnail(content)) };
 }
 
 export async function isBlankImage(image: Buffer): Promise<boolean> {
-  const { channels } = await sharp(image).stats();
+  const { channels } = await imageQueue.run(() => sharp(image).stats());
   return channels.every(({ min, max }) => max - min < MIN_CONTRAST);
 }

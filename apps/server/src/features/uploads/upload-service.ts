@@ -12,19 +12,12 @@ interface NewUpload extends Pick<NewUploadRow, 'id' | 'ownerType' | 'ownerId'> {
   file: InspectedFile;
 }
 
-const STORAGE_RETRY_AFTER_SECONDS = 30;
-
 async function writeFiles({ fileStorage }: Dependencies, fileKey: string, file: InspectedFile): Promise<void> {
   const thumbnailKey = findThumbnailKey(fileKey);
-  try {
-    await Promise.all([
-      fileStorage.write(fileKey, file.content),
-      thumbnailKey && file.thumbnail && fileStorage.write(thumbnailKey, file.thumbnail),
-    ]);
-  } catch (error) {
-    const options = { cause: error, retryAfterSeconds: STORAGE_RETRY_AFTER_SECONDS };
-    throw new ApplicationError('service_unavailable', `cannot write fileKey=${fileKey}`, options);
-  }
+  await Promise.all([
+    fileStorage.write(fileKey, file.content),
+    thumbnailKey && file.thumbnail && fileStorage.write(thumbnailKey, file.thumbnail),
+  ]);
 }
 
 /**
