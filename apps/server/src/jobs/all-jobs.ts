@@ -2,6 +2,7 @@ import { AUTH_JOBS } from '../features/auth/auth-jobs.ts';
 import { DISPATCH_JOBS } from '../features/dispatch/dispatch-jobs.ts';
 import { DOCUMENT_JOBS } from '../features/documents/document-jobs.ts';
 import { DRIVER_JOBS } from '../features/drivers/driver-jobs.ts';
+import { ORGANISATION_JOBS } from '../features/organisations/organisation-jobs.ts';
 import { PING_JOBS } from '../features/pings/ping-jobs.ts';
 import { PUSH_JOBS } from '../features/push/push-jobs.ts';
 import { TRIP_JOBS } from '../features/trips/trip-jobs.ts';
@@ -13,6 +14,7 @@ export const ALL_JOBS: Job[] = [
   ...DISPATCH_JOBS,
   ...DOCUMENT_JOBS,
   ...DRIVER_JOBS,
+  ...ORGANISATION_JOBS,
   ...PING_JOBS,
   ...PUSH_JOBS,
   ...TRIP_JOBS,

@@ -2,33 +2,14 @@ import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { publishChange } from '../../realtime/publish-change.ts';
-import { deleteRecordAlerts } from '../alerts/alert-queries.ts';
+import { deleteRecordAlerts } from '../alerts/alert-service.ts';
 import { confirmPassword } from '../auth/login-service.ts';
-import { deleteOneTimeCode } from '../auth/one-time-code-queries.ts';
-import { deleteUserSessions } from '../auth/session-queries.ts';
 import { deleteLocationHistory, updateDriverState } from '../drivers/driver-queries.ts';
 import { withDriverLock } from '../trips/driver-trip-service.ts';
 import { deleteDocumentUploads } from '../uploads/upload-cleanup-service.ts';
-import { publishUserChange } from '../users/publish-user-change.ts';
-import { updateUser } from '../users/user-queries.ts';
+import { deleteUser } from '../users/user-deletion-service.ts';
 import { assertNotLastAdmin } from '../users/user-service.ts';
-import { deleteDriverDocuments, listOfferedTripIds } from './account-queries.ts';
-
-/** The row stays, because trips, events and pay refer to it. */
-async function anonymiseUser(transaction: Transaction, actor: Actor, now: Date): Promise<void> {
-  await updateUser(transaction, actor, {
-    name: 'Deleted user',
-    email: null,
-    phone: null,
-    passwordHash: null,
-    active: false,
-    deletedAt: now.toISOString(),
-  });
-  await deleteOneTimeCode(transaction, actor.userId);
-  await deleteUserSessions(transaction, actor);
-  await publishUserChange(transaction, actor, actor.role);
-}
+import { listOfferedTripIds } from './account-queries.ts';
 
 function deleteDriverAccount(dependencies: Dependencies, actor: Actor): Promise<void> {
   const { orgId, userId } = actor;
@@ -37,7 +18,7 @@ function deleteDriverAccount(dependencies: Dependencies, actor: Actor): Promise<
     if (openTrip)
       throw new ApplicationError('trip_in_progress', `cannot delete account: tripId=${openTrip.id} is open`);
 
-    await anonymiseUser(transaction, actor, dependencies.clock.now());
+    await deleteUser(transaction, actor, actor.role, dependencies.clock.now());
     await updateDriverState(transaction, driverKey, {
       vehicleId: null,
       shiftStartedAt: null,
@@ -46,13 +27,7 @@ function deleteDriverAccount(dependencies: Dependencies, actor: Actor): Promise<
     });
     await deleteLocationHistory(transaction, driverKey);
 
-    // Alerts contain the driver's name.
-    const documentIds = await deleteDriverDocuments(transaction, actor);
-    const tripIds = await listOfferedTripIds(transaction, actor);
-    await deleteRecordAlerts(transaction, orgId, [userId, ...documentIds, ...tripIds]);
-
-    await publishChange(transaction, { orgId, resource: 'document', ids: documentIds });
-    await publishChange(transaction, { orgId, resource: 'alert', ids: [] });
+    await deleteRecordAlerts(transaction, orgId, await listOfferedTripIds(transaction, actor));
     await deleteDocumentUploads(dependencies, transaction, orgId, userId);
   });
 }
@@ -63,6 +38,6 @@ export async function deleteAccount(dependencies: Dependencies, actor: Actor, pa
 
   await dependencies.database.transaction().execute(async (transaction) => {
     await assertNotLastAdmin(transaction, actor);
-    await anonymiseUser(transaction, actor, dependencies.clock.now());
+    await deleteUser(transaction, actor, actor.role, dependencies.clock.now());
   });
 }

@@ -88,8 +88,7 @@ export async function upsertAlertReadMark(database: Database, { orgId, userId }:
     .execute();
 }
 
-/** For records that are deleted, so that no alert opens a missing record. */
-export async function deleteRecordAlerts(database: Database, orgId: string, refIds: string[]): Promise<void> {
+export async function deleteAlertRows(database: Database, orgId: string, refIds: string[]): Promise<void> {
   await database
     .deleteFrom('alerts')
     .where('orgId', '=', orgId)

@@ -3,7 +3,7 @@ import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
 import { enqueueManagerPush } from '../push/push-service.ts';
-import { insertAlert } from './alert-queries.ts';
+import { deleteAlertRows, insertAlert } from './alert-queries.ts';
 
 export interface NewAlert extends RecordReference {
   orgId: string;
@@ -41,4 +41,10 @@ export async function raiseAlert(dependencies: Dependencies, transaction: Databa
   const content = { orgId, refType, refId, title: PUSH_TITLE_BY_KIND[kind], body: title };
   await enqueueManagerPush(dependencies, transaction, kind, content);
   return true;
+}
+
+/** For records that are deleted, so that no alert opens a missing record. */
+export async function deleteRecordAlerts(transaction: Database, orgId: string, refIds: string[]): Promise<void> {
+  await deleteAlertRows(transaction, orgId, refIds);
+  await publishChange(transaction, { orgId, resource: 'alert', ids: [] });
 }

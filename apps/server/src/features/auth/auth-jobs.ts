@@ -1,10 +1,8 @@
 import { defineJob, defineScheduledJob, type Job } from '../../jobs/job.ts';
-import { FILE_REMOVAL_QUEUE, removeOrganisationFiles } from '../organisations/file-removal.ts';
 import { RESET_EMAIL_QUEUE, sendResetEmail } from './password-reset-service.ts';
 import { deleteExpiredCredentials } from './session-service.ts';
 
 export const AUTH_JOBS: Job[] = [
   defineJob(RESET_EMAIL_QUEUE, sendResetEmail),
-  defineJob(FILE_REMOVAL_QUEUE, removeOrganisationFiles),
   defineScheduledJob('delete-expired-credentials', '17 * * * *', deleteExpiredCredentials),
 ];

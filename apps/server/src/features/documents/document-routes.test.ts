@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createPushToken } from '@fleet/dev/testing/alert-factories';
 import { createDocument, createDocumentInput } from '@fleet/dev/testing/document-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
@@ -152,6 +153,19 @@ describe('approval', () => {
     const response = await sendRequest({ admin, driver }[role], 'PUT', `/documents/${upload.id}`, upload);
 
     expect(response.body).toMatchObject({ approvalStatus });
+  });
+
+  it.each([
+    ['POST', '/approve'],
+    ['PUT', ''],
+  ] as const)("tells the driver when a manager's %s approves the upload", async (method, suffix) => {
+    const token = await createPushToken(testServer, driver);
+    const upload = await createDocument(testServer, driver, { ownerId });
+
+    await sendRequest(admin, method, `/documents/${upload.id}${suffix}`, upload);
+    await testServer.runDueJobs();
+
+    expect(testServer.pushSender.listMessages(token)).toMatchObject([{ title: "Driver's license approved" }]);
   });
 
   it('refuses a driver who approves their own upload', async () => {

@@ -7,8 +7,7 @@ import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { publishChange } from '../../realtime/publish-change.ts';
-import { deleteRecordAlerts } from '../alerts/alert-queries.ts';
+import { deleteRecordAlerts } from '../alerts/alert-service.ts';
 import { listUploads } from '../uploads/upload-queries.ts';
 import { evaluateExpiry } from './document-expiry-service.ts';
 import { canAccessOwner, lockOwner, notifyOwner, publishDocumentChange } from './document-owner.ts';
@@ -75,6 +74,11 @@ async function makeCurrent({ dependencies, transaction }: DocumentChange, docume
   await updateDocumentRow(transaction, document, { approvedAt, isCurrent: true });
 }
 
+function notifyApproval({ dependencies, transaction }: DocumentChange, document: DocumentRow): Promise<void> {
+  const title = `${DOCUMENT_TYPE_LABELS[document.type]} approved`;
+  return notifyOwner(dependencies, transaction, document, title, 'Your upload is now on file.');
+}
+
 /** Evaluates the saved document's expiry and publishes it. */
 async function completeSave({ dependencies, transaction, actor, today }: DocumentChange, id: string): Promise<void> {
   const document = await getAccessibleDocumentRow(transaction, actor, id);
@@ -135,9 +139,10 @@ export async function updateDocument(
       fileKeys: uniq(fields.fileKeys),
       isCurrent: previous.approvalStatus === 'current' && !hasNewType,
     });
-    if (actor.role !== 'driver' && (previous.approvalStatus === 'pending' || hasNewType)) {
-      await makeCurrent(change, { ...previous, type: fields.type });
-    }
+    const document = { ...previous, type: fields.type };
+    const isApproval = actor.role !== 'driver' && previous.approvalStatus === 'pending';
+    if (isApproval || (actor.role !== 'driver' && hasNewType)) await makeCurrent(change, document);
+    if (isApproval) await notifyApproval(change, document);
     if (hasNewType) await restoreReplacedDocument(change, previous);
     await completeSave(change, id);
   });
@@ -150,8 +155,7 @@ export async function approveDocument(dependencies: Dependencies, actor: Actor, 
     const document = await lockEditableDocument(change, id);
     if (document.approvalStatus !== 'pending') return;
     await makeCurrent(change, document);
-    const title = `${DOCUMENT_TYPE_LABELS[document.type]} approved`;
-    await notifyOwner(dependencies, change.transaction, document, title, 'Your upload is now on file.');
+    await notifyApproval(change, document);
     await completeSave(change, id);
   });
   return getDocument(dependencies, actor, id);
@@ -176,6 +180,5 @@ export function deleteDocument(dependencies: Dependencies, actor: Actor, id: str
       );
     }
     await publishDocumentChange(transaction, document);
-    await publishChange(transaction, { orgId: actor.orgId, resource: 'alert', ids: [] });
   });
 }

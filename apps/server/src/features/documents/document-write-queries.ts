@@ -69,3 +69,14 @@ export async function findLastApprovedDocumentId(
     .executeTakeFirst();
   return row?.id;
 }
+
+/** Resolves to the ids of the deleted documents. */
+export async function deleteDriverDocuments(database: Database, orgId: string, driverId: string): Promise<string[]> {
+  const rows = await database
+    .deleteFrom('documents')
+    .where('orgId', '=', orgId)
+    .where('driverId', '=', driverId)
+    .returning('id')
+    .execute();
+  return rows.map(({ id }) => id);
+}

@@ -8,6 +8,7 @@ import {
   sendLogin,
   sendRedeemCode,
 } from '@fleet/dev/testing/auth-requests';
+import { createDocument } from '@fleet/dev/testing/document-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
 import { describe, expect, it } from 'vitest';
@@ -204,6 +205,15 @@ describe('/users/:id/invitation', () => {
     await sendRequest(admin, 'DELETE', `/users/${user.id}/invitation`);
 
     expect(await sendRedeemCode(testServer, user.email, oneTimeCode)).toMatchObject(INVALID_CODE);
+  });
+
+  it("deletes the invitee's documents on cancelling", async () => {
+    const { admin, user } = await createInvitation();
+    await createDocument(testServer, admin, { ownerId: user.id });
+
+    await sendRequest(admin, 'DELETE', `/users/${user.id}/invitation`);
+
+    expect((await sendRequest(admin, 'GET', '/documents')).body).toMatchObject({ items: [] });
   });
 
   it('releases the address on cancelling', async () => {

@@ -7,8 +7,9 @@ import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getAccount } from '../account/account-queries.ts';
 import { issueOneTimeCode } from '../auth/one-time-code-service.ts';
-import { createUser, removeInvitee } from '../users/create-user.ts';
+import { createUser } from '../users/create-user.ts';
 import { publishUserChange } from '../users/publish-user-change.ts';
+import { deleteUser } from '../users/user-deletion-service.ts';
 import { lockUser, updateUser, type UserKey } from '../users/user-queries.ts';
 
 interface IssuedInvitation extends Account {
@@ -90,6 +91,6 @@ export function cancelInvitation({ database, clock }: Dependencies, { orgId }: A
   const userKey = { orgId, userId };
   return database.transaction().execute(async (transaction) => {
     const { role } = await lockInvitee(transaction, userKey);
-    await removeInvitee(transaction, userKey, role, clock.now());
+    await deleteUser(transaction, userKey, role, clock.now());
   });
 }

@@ -10,7 +10,7 @@ import { ApplicationError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/job-queue.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
-import { FILE_REMOVAL_QUEUE } from './file-removal.ts';
+import { FILE_REMOVAL_QUEUE } from './file-removal-service.ts';
 import { confirmPassword } from '../auth/login-service.ts';
 import { hashSecret } from '../auth/secret-hash.ts';
 import { startSession } from '../auth/session-service.ts';

@@ -6,7 +6,7 @@ import { ApplicationError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
-import { deleteRecordAlerts } from '../alerts/alert-queries.ts';
+import { deleteRecordAlerts } from '../alerts/alert-service.ts';
 import { saveTripAddresses, updateTripAddresses } from '../geocoding/saved-address-service.ts';
 import { listProofRows } from '../proofs/proof-queries.ts';
 import { summariseProofs } from '../proofs/proof-summary.ts';

@@ -2,9 +2,9 @@ import type { Role } from '@fleet/domain/roles';
 import { ApplicationError } from '../../application-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import { lockCredentials, type Credentials } from '../auth/credential-queries.ts';
-import { deleteOneTimeCode, findUnexpiredCodeHash } from '../auth/one-time-code-queries.ts';
+import { findUnexpiredCodeHash } from '../auth/one-time-code-queries.ts';
 import { insertDriverState } from '../drivers/driver-queries.ts';
-import { publishUserChange } from './publish-user-change.ts';
+import { deleteUser } from './user-deletion-service.ts';
 import { insertUser, updateUser, type UserKey } from './user-queries.ts';
 
 interface NewUser {
@@ -26,13 +26,6 @@ async function lockExpiredInvitee(
   return (await findUnexpiredCodeHash(transaction, user.userId, now)) ? undefined : user;
 }
 
-/** Releases the address of a user who never signed in, and removes the user from every list. */
-export async function removeInvitee(transaction: Transaction, userKey: UserKey, role: Role, now: Date): Promise<void> {
-  await deleteOneTimeCode(transaction, userKey.userId);
-  await updateUser(transaction, userKey, { email: null, phone: null, active: false, deletedAt: now.toISOString() });
-  await publishUserChange(transaction, userKey, role);
-}
-
 /** An address is unique across the server, but an expired invitation does not reserve it. */
 export async function createUser(transaction: Transaction, user: NewUser, now: Date): Promise<UserKey> {
   const invitee = await lockExpiredInvitee(transaction, user.email, now);
@@ -41,7 +34,7 @@ export async function createUser(transaction: Transaction, user: NewUser, now: D
     await updateUser(transaction, invitee, { name: user.name, phone: user.phone, active: true });
     return invitee;
   }
-  if (invitee) await removeInvitee(transaction, invitee, invitee.role, now);
+  if (invitee) await deleteUser(transaction, invitee, invitee.role, now);
 
   const userKey = await insertUser(transaction, { ...user, createdAt: now.toISOString() });
   if (!userKey) throw new ApplicationError('email_in_use', 'email belongs to another account or invitation');

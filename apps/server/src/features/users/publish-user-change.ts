@@ -3,7 +3,9 @@ import type { Transaction } from '../../database/database.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
 import type { UserKey } from './user-queries.ts';
 
-/** A driver's name and account state are also part of the `driver` resource. */
+/** The other resources that show a driver's name or depend on the account state. */
+const DRIVER_DEPENDENT_RESOURCES = ['trip', 'vehicle', 'document'] as const;
+
 export async function publishUserChange(
   transaction: Transaction,
   { orgId, userId }: UserKey,
@@ -12,5 +14,8 @@ export async function publishUserChange(
   const ids = [userId];
   const driverIds = role === 'driver' ? ids : [];
   await publishChange(transaction, { orgId, resource: 'user', ids, driverIds });
-  if (role === 'driver') await publishChange(transaction, { orgId, resource: 'driver', ids, driverIds });
+  if (role !== 'driver') return;
+
+  await publishChange(transaction, { orgId, resource: 'driver', ids, driverIds });
+  for (const resource of DRIVER_DEPENDENT_RESOURCES) await publishChange(transaction, { orgId, resource, ids: [] });
 }
