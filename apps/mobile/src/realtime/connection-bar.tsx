@@ -4,10 +4,13 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../ui/icon';
 import { ConsumedInsetsContext, useContentInsets } from '../ui/insets';
+import { useLayoutSize } from '../ui/layout-size';
 import { Text } from '../ui/text';
 import { createStyles } from '../ui/theme';
 import { radii, shadows, spacing } from '../ui/tokens';
 import { useConnectionStatus } from './realtime-provider';
+
+const BOTTOM_TABS_CLEARANCE = 52;
 
 /** Shows the "Offline" bar above `children`, or the "Reconnecting" pill over them. */
 export function ConnectionBar({ children }: { children?: ReactNode }): ReactElement {
@@ -15,6 +18,8 @@ export function ConnectionBar({ children }: { children?: ReactNode }): ReactElem
   const status = useConnectionStatus();
   const insets = useContentInsets();
   const consumedInsets = use(ConsumedInsetsContext);
+  const isCompact = useLayoutSize() === 'compact';
+  const pillOffset = insets.bottom + (isCompact ? BOTTOM_TABS_CLEARANCE : spacing.xs);
   const isOffline = status === 'offline';
 
   return (
@@ -26,7 +31,7 @@ export function ConnectionBar({ children }: { children?: ReactNode }): ReactElem
             Offline
           </Text>
           <Text variant="secondary" style={styles.explanation}>
-            Showing what was last known. Changes are paused.
+            Showing what was last known.
           </Text>
         </View>
       )}
@@ -34,7 +39,7 @@ export function ConnectionBar({ children }: { children?: ReactNode }): ReactElem
         {children}
       </ConsumedInsetsContext>
       {status === 'reconnecting' && (
-        <View style={[styles.pillRow, { top: Math.max(spacing.xs, insets.top - spacing.xs) }]}>
+        <View style={[styles.pillRow, { bottom: pillOffset }]}>
           <View role="status" aria-live="polite" style={styles.pill}>
             <Icon icon={RefreshCw} size={12} color="warning" />
             <Text variant="caption" weight="semibold" color="warning">

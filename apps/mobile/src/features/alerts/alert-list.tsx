@@ -1,6 +1,5 @@
 import type { Alert } from '@fleet/contract/alerts';
 import { getLocalDate, type LocalDate } from '@fleet/domain/calendar';
-import { FlashList } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -16,13 +15,13 @@ import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { EmptyState, ErrorState } from '../../ui/empty-state';
 import { useContentInsets } from '../../ui/insets';
+import { LiveList } from '../../ui/live-list';
 import { useRefreshProps } from '../../ui/refresh-props';
 import { SectionHeader } from '../../ui/section-header';
 import { ListSkeleton } from '../../ui/skeleton';
 import { Column, Row } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
 import { NotificationsOffBanner } from '../settings/notifications-off-banner';
-import { useTouchFreeze } from '../trips/use-touch-freeze';
 import { useAlertsQuery, useMarkAllAlertsReadMutation, useUnreadAlertCount, type AlertFilter } from './alert-hooks';
 import { AlertRow } from './alert-row';
 
@@ -111,25 +110,20 @@ function AlertsByDay({ alerts, isLoadingMore, onEndReached, onRefresh }: AlertsB
   const { formatDay } = useFormat();
   const insets = useContentInsets();
   const refreshProps = useRefreshProps(onRefresh);
-  const { value: items, touchProps } = useTouchFreeze(insertDates(alerts, timeZone));
 
   return (
-    <Column flex={1} {...touchProps}>
-      <FlashList
-        data={items}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-        getItemType={(item) => typeof item}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? <SectionHeader title={formatDay(item)} /> : <AlertRow alert={item} />
-        }
-        // A new alert does not move the rows of a scrolled list, and appears at once at the top of an unscrolled one.
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xl }}
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
-        ListFooterComponent={isLoadingMore ? <ListSkeleton rowCount={1} /> : null}
-        onEndReached={onEndReached}
-        {...refreshProps}
-      />
-    </Column>
+    <LiveList
+      data={insertDates(alerts, timeZone)}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? <SectionHeader title={formatDay(item)} /> : <AlertRow alert={item} />
+      }
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      ListFooterComponent={isLoadingMore ? <ListSkeleton rowCount={1} /> : null}
+      onEndReached={onEndReached}
+      {...refreshProps}
+    />
   );
 }
 

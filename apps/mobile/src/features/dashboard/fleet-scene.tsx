@@ -32,15 +32,17 @@ interface FleetSceneProps {
   onSelectDriver: (driverId: string | undefined) => void;
 }
 
+type CameraTarget = [subject: string, points: Coordinates[]];
+
 /** Drivers on shift come first, because one who ended a shift far away would zoom the map out for everyone. */
-function listCameraPoints(drivers: Driver[], trips: Trip[], positions: PositionsByDriverId): Coordinates[] {
+function getCameraTarget(drivers: Driver[], trips: Trip[], positions: PositionsByDriverId): CameraTarget {
   const listPositions = (group: Driver[]): Coordinates[] => group.flatMap(({ id }) => positions.get(id) ?? []);
-  const candidates = [
-    listPositions(drivers.filter(({ shiftStartedAt }) => shiftStartedAt !== null)),
-    listPositions(drivers),
-    trips.map((trip) => getStopCoordinates(trip, 'pickup')),
+  const targets: CameraTarget[] = [
+    ['drivers on shift', listPositions(drivers.filter(({ shiftStartedAt }) => shiftStartedAt !== null))],
+    ['all drivers', listPositions(drivers)],
+    ['pickups', trips.map((trip) => getStopCoordinates(trip, 'pickup'))],
   ];
-  return candidates.find((points) => points.length > 0) ?? [];
+  return targets.find(([, points]) => points.length > 0) ?? ['nothing', []];
 }
 
 /** Puts the whole fleet on the Dashboard's map, and renders the search sheet while it is open. */
@@ -59,9 +61,11 @@ export function FleetScene({ selectedDriverId, onSelectDriver }: FleetSceneProps
   const selectedTrip = trips.find(({ driverId }) => driverId === selectedDriver?.id);
   const pathQuery = useTripPathQuery(selectedTrip?.id, { isLive: true });
   const isFollowingSearch = selectedDriver !== undefined && selectedDriver.id === searchedDriverId;
-  const fleetPoints = listCameraPoints(isFollowingSearch ? [selectedDriver] : drivers, trips, positions);
-  const homeLocation = useHomeLocation({ isEnabled: driversQuery.isSuccess && fleetPoints.length === 0 });
+  const [fleetSubject, fleetPoints] = getCameraTarget(isFollowingSearch ? [selectedDriver] : drivers, trips, positions);
+  const homeLocation = useHomeLocation({ isEnabled: fleetPoints.length === 0 });
   const isHomeShown = homeLocation !== undefined && fleetPoints.length === 0;
+
+  const cameraSubject = isHomeShown ? 'home' : fleetSubject;
 
   function clearSelection(): void {
     setSearchedDriverId(undefined);
@@ -69,7 +73,7 @@ export function FleetScene({ selectedDriverId, onSelectDriver }: FleetSceneProps
   }
 
   useMapScene({
-    cameraKey: isFollowingSearch ? selectedDriver.id : 'fleet',
+    cameraKey: isFollowingSearch ? selectedDriver.id : cameraSubject,
     cameraPoints: isHomeShown ? [homeLocation] : fleetPoints,
     cameraMaxZoom: isHomeShown ? CITY_ZOOM : FLEET_MAX_ZOOM,
     fleet: {

@@ -1,10 +1,8 @@
 import { SECOND_MS } from '@fleet/domain/time';
-import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { router } from 'expo-router';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
 import { formatNumber } from '../../format/text';
 import { usePositionSnapshot } from '../../realtime/position-hooks';
@@ -13,6 +11,7 @@ import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
 import { ErrorState } from '../../ui/empty-state';
 import { useContentInsets } from '../../ui/insets';
+import { LiveList } from '../../ui/live-list';
 import { useRefreshProps } from '../../ui/refresh-props';
 import { SectionHeader } from '../../ui/section-header';
 import { ListSkeleton } from '../../ui/skeleton';
@@ -21,7 +20,6 @@ import { NoTripsState } from './no-trips-state';
 import { listBoardItems, type BoardItem, type BoardSection } from './trip-board';
 import { ActiveTripRow, RecentTripRow, UnassignedTripRow } from './trip-rows';
 import { sortByUrgency } from './trip-urgency';
-import { useTouchFreeze } from '../trips/use-touch-freeze';
 
 const TIMING_INTERVAL_MS = 5 * SECOND_MS;
 const RECENT_TRIP_COUNT = 20;
@@ -54,9 +52,7 @@ export function TripsTab({ selectedDriverId }: { selectedDriverId: string | unde
   const refreshProps = useRefreshProps(() => Promise.all([currentQuery.refetch(), recentQuery.refetch()]));
   const [expandedSections, setExpandedSections] = useState<BoardSection[]>([]);
   const currentTrips = sortByUrgency(currentQuery.data ?? [], positions, now);
-  const { value: items, touchProps } = useTouchFreeze(
-    listBoardItems(currentTrips, recentQuery.data ?? [], expandedSections),
-  );
+  const items = listBoardItems(currentTrips, recentQuery.data ?? [], expandedSections);
 
   if (currentQuery.isLoadingError) {
     const message = getErrorMessage(currentQuery.error);
@@ -89,19 +85,13 @@ export function TripsTab({ selectedDriverId }: { selectedDriverId: string | unde
   }
 
   return (
-    <View style={styles.list} {...touchProps}>
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
-        // Without the threshold, a trip that arrives at the top of the list would be inserted out of view.
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
-        {...refreshProps}
-      />
-    </View>
+    <LiveList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      {...refreshProps}
+    />
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 } });

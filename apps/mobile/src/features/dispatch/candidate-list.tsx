@@ -1,11 +1,9 @@
 import type { Candidates, EligibleCandidate, IneligibleCandidate } from '@fleet/contract/dispatch';
-import { FlashList } from '@shopify/flash-list';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
+import { LiveList } from '../../ui/live-list';
 import { SectionHeader } from '../../ui/section-header';
-import { useTouchFreeze } from '../trips/use-touch-freeze';
 import { EligibleRow, IneligibleRow } from './candidate-rows';
 
 type CandidateItem = { key: string } & (
@@ -45,7 +43,7 @@ export function CandidateList({
   isDisabled,
   onAssign,
 }: CandidateListProps): ReactElement {
-  const { value: items, touchProps } = useTouchFreeze(listItems(candidates));
+  const items = listItems(candidates);
 
   function renderItem({ item }: { item: CandidateItem }): ReactElement {
     switch (item.type) {
@@ -75,19 +73,14 @@ export function CandidateList({
   }
 
   return (
-    <View style={styles.list} {...touchProps}>
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        // A keyboard can still scroll the list when no row is enabled.
-        tabIndex={0}
-        ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-    </View>
+    <LiveList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      // A keyboard can still scroll the list when no row is enabled.
+      tabIndex={0}
+      ListHeaderComponent={header}
+    />
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDriver, buildPosition } from '../../../testing/driver-factories';
 import { fakeStreetMap } from '../../../testing/fake-components';
+import { createPage } from '../../../testing/fake-api';
 import { advanceTime, receiveMessage, renderDashboard } from '../../../testing/render-dashboard';
 import type { MapCamera, MapMarkerProps, MapProvider, MapViewProps } from '../../platform/map';
 import { RECLUSTER_INTERVAL_MS } from './driver-layers';
@@ -80,4 +81,16 @@ it('leaves the camera alone after a pan, when another driver starts a shift', as
 
   expect(screen.getByRole('checkbox', { name: '2 Available' })).toBeOnTheScreen();
   expect(cameras).toEqual([]);
+});
+
+it("moves the camera from the organisation's city to the first driver's position", async () => {
+  const { streetMap, cameras } = createRecordingMap();
+  const drivers = [buildDriver({ lat: null, lng: null, fixAt: null })];
+  const api = { 'GET /geocode': createPage([{ label: 'Montevideo', lat: -34.9, lng: -56.19, precision: 'locality' }]) };
+  const { device } = await renderDashboard({ drivers }, { platform: { streetMap }, api });
+  await advanceTime(RECLUSTER_INTERVAL_MS);
+
+  await receiveMessage(device, { type: 'positions', positions: [buildPosition({ lat: -31.4, lng: -57.9 })] });
+
+  expect(cameras.at(-1)?.center.lat).toBeCloseTo(-31.4, 1);
 });
