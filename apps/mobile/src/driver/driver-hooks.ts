@@ -2,10 +2,21 @@ import type { Shift } from '@fleet/contract/shifts';
 import type { Trip } from '@fleet/contract/trips';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { useOutboxEntries } from '../outbox/outbox-hooks';
+import type { OutboxEntry } from '../outbox/outbox-queries';
+import { useServices } from '../services/services-context';
+import { useAccount } from '../session/session-hooks';
 import type { ValidFix } from '../tracking/ping-recorder';
-import { useDriverServices } from './driver-context';
+import type { DriverServices } from './driver-services';
 import { findLocalTrip } from './local-trip';
+
+export function useDriverServices(): DriverServices {
+  return useServices().getDriverServices(useAccount().user.id);
+}
+
+/** The waiting and the rejected entries, oldest first. */
+export function useOutboxEntries(): OutboxEntry[] {
+  return useStore(useDriverServices().outbox.store, (state) => state.entries);
+}
 
 /** Null until the first response after sign-in. */
 export function useShift(): Shift | null {

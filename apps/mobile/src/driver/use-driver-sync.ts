@@ -2,8 +2,7 @@ import { SECOND_MS } from '@fleet/domain/time';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { usePlatform } from '../platform/platform-context';
-import { useDriverServices } from './driver-context';
-import { useShiftRefreshQuery } from './driver-hooks';
+import { useDriverServices, useShiftRefreshQuery } from './driver-hooks';
 
 const SEND_INTERVAL_MS = SECOND_MS;
 /** Location can be switched off from the system's quick settings, which the app is not told of. */

@@ -2,7 +2,7 @@ import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { OutboxItem } from '../../outbox/outbox-item';
-import { useOutboxEntries } from '../../outbox/outbox-hooks';
+import { useOutboxEntries } from '../../driver/driver-hooks';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';

@@ -1,7 +1,7 @@
 import type { FleetDocument } from '@fleet/contract/documents';
 import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import { usePlatform } from '../../platform/platform-context';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';

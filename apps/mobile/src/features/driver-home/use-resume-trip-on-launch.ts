@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 
 /** Reopens the stored trip, and its proof draft, when the app starts on Home. */
 export function useResumeTripOnLaunch(): void {

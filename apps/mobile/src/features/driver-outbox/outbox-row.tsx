@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getErrorCodeMessage } from '../../api/error-messages';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import { joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { listItemFiles, type OutboxItem } from '../../outbox/outbox-item';

@@ -7,7 +7,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { getErrorCodeMessage } from '../../api/error-messages';
 import { formatCount } from '../../format/text';
 import { listPendingItems } from '../../outbox/outbox';
-import { useOutboxEntries } from '../../outbox/outbox-hooks';
+import { useOutboxEntries } from '../../driver/driver-hooks';
 import { useConnectionStatus } from '../../realtime/realtime-provider';
 import { Banner } from '../../ui/banner';
 import { shadows } from '../../ui/tokens';

@@ -3,7 +3,7 @@ import { useSelector } from '@xstate/react';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import { useFormat } from '../../format/use-format';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/stack';

@@ -1,7 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import { Banner } from '../../ui/banner';
 import { shadows } from '../../ui/tokens';
 import { LOCATION_PROBLEM_TEXTS } from './location-problem-texts';

@@ -1,7 +1,7 @@
 import { useActorRef } from '@xstate/react';
 import type { ActorRefFrom } from 'xstate';
 import { getErrorMessage } from '../../api/error-messages';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import { shiftMachine } from '../../driver/shift-machine';
 import { usePlatform } from '../../platform/platform-context';
 import { showErrorToast } from '../../ui/toast';

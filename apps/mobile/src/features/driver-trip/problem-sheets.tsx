@@ -3,7 +3,7 @@ import { hasGoodsOnBoard } from '@fleet/domain/trip-state';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import { usePlatform } from '../../platform/platform-context';
 import { ActionSheet } from '../../ui/action-menu';
 import { Button, type ButtonProps } from '../../ui/button';

@@ -2,7 +2,7 @@ import type { Trip } from '@fleet/contract/trips';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import { findNextStep, type TripStep } from '../../driver/trip-machine';
 import { usePlatform } from '../../platform/platform-context';
 import { Button } from '../../ui/button';

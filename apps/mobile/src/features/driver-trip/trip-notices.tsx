@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import { Banner } from '../../ui/banner';
 import { useTripQuery } from '../trips/trip-hooks';
 

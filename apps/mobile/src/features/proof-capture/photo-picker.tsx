@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import type { ProofDraft } from '../../driver/proof-drafts';
 import type { ImageSource, LocalFile } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';

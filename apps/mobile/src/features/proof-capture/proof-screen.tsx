@@ -7,7 +7,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useDriverServices } from '../../driver/driver-context';
+import { useDriverServices } from '../../driver/driver-hooks';
 import { listMissingKinds, selectDraft, type ProofDraft } from '../../driver/proof-drafts';
 import type { SignatureDrawing } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useDriverSignOutWarning, useOutboxEntries } from '../../outbox/outbox-hooks';
+import { useDriverSignOutWarning, useOutboxEntries } from '../../driver/driver-hooks';
 import { AboutSection } from './about-section';
 import { AccountSection } from './account-section';
 import { NotificationsOffBanner } from './notifications-off-banner';
