@@ -36,6 +36,7 @@ it('answers a missing Unix socket of the database with 503', async () => {
 it.each([
   ['a full database disk', '53100'],
   ['a read-only database', '25006'],
+  ['a deadlock', '40P01'],
 ])('answers %s with 503', async (_, code) => {
   const response = await callHandler(() => Promise.reject(Object.assign(new Error('cannot write'), { code })));
 
