@@ -10,7 +10,8 @@ import { createStyles } from '../ui/theme';
 import { radii, shadows, spacing } from '../ui/tokens';
 import { useConnectionStatus } from './realtime-provider';
 
-const BOTTOM_TABS_CLEARANCE = 52;
+const BOTTOM_TABS_CLEARANCE = 56;
+const MAP_ATTRIBUTION_CLEARANCE = 32;
 
 /** Shows the "Offline" bar above `children`, or the "Reconnecting" pill over them. */
 export function ConnectionBar({ children }: { children?: ReactNode }): ReactElement {
@@ -19,7 +20,7 @@ export function ConnectionBar({ children }: { children?: ReactNode }): ReactElem
   const insets = useContentInsets();
   const consumedInsets = use(ConsumedInsetsContext);
   const isCompact = useLayoutSize() === 'compact';
-  const pillOffset = insets.bottom + (isCompact ? BOTTOM_TABS_CLEARANCE : spacing.xs);
+  const pillOffset = insets.bottom + (isCompact ? BOTTOM_TABS_CLEARANCE : MAP_ATTRIBUTION_CLEARANCE);
   const isOffline = status === 'offline';
 
   return (
