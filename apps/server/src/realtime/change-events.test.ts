@@ -1,6 +1,7 @@
 import { createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { subscribeSocket } from '@fleet/dev/testing/test-socket';
+import { createTrip } from '@fleet/dev/testing/trip-factories';
 import { it } from 'vitest';
 
 const testServer = await startTestServer();
@@ -25,4 +26,14 @@ it('publishes a change of alert when a trip is deleted with its alerts', async (
   await sendRequest(admin, 'DELETE', `/trips/${trip.id}`);
 
   await socket.waitForMessage({ type: 'changed', resource: 'alert' });
+});
+
+it('publishes the previous trip when the trip that continues it is deleted', async () => {
+  const { admin, trip: previousTrip } = await createFleetWithTrip(testServer, { state: 'failed' });
+  const trip = await createTrip(testServer, admin, { previousTripId: previousTrip.id });
+  const socket = await subscribeSocket(testServer, admin);
+
+  await sendRequest(admin, 'DELETE', `/trips/${trip.id}`);
+
+  await socket.waitForMessage({ type: 'changed', resource: 'trip', ids: [trip.id, previousTrip.id] });
 });

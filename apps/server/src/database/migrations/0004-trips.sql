@@ -69,6 +69,8 @@ create index on trips using gin (search_text gin_trgm_ops);
 create index on trips (org_id, ended_at) where ended_at is not null;
 create index on trips (driver_id, ended_at);
 create index on trips (previous_trip_id) where previous_trip_id is not null;
+create index on trips (created_by);
+create index on trips (vehicle_id) where vehicle_id is not null;
 
 -- Every offer of a trip to a driver. The outcome is null while the offer is pending.
 create table trip_offers (
@@ -83,6 +85,7 @@ create table trip_offers (
   foreign key (org_id, driver_id) references users (org_id, id) on delete cascade
 );
 create index on trip_offers (trip_id, driver_id);
+create index on trip_offers (driver_id);
 create unique index trip_offers_pending_key on trip_offers (trip_id) where outcome is null;
 
 create table trip_events (
@@ -105,6 +108,8 @@ create table trip_events (
   foreign key (org_id, driver_id) references users (org_id, id) on delete cascade
 );
 create index on trip_events (trip_id);
+create index on trip_events (actor_id);
+create index on trip_events (driver_id);
 
 -- The token is stored as it is, so that a manager can share the same link again.
 create table tracking_links (

@@ -17,6 +17,7 @@ create table uploads (
   foreign key (org_id, uploaded_by) references users (org_id, id) on delete cascade
 );
 create index on uploads (owner_id) where owner_id is not null;
+create index on uploads (uploaded_by);
 
 create table proofs (
   id uuid primary key references uploads on delete cascade,
@@ -36,3 +37,4 @@ create table proofs (
   foreign key (org_id, driver_id) references users (org_id, id) on delete cascade
 );
 create index on proofs (trip_id);
+create index on proofs (driver_id);

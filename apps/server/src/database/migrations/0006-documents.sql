@@ -30,5 +30,6 @@ create unique index documents_current_vehicle_key on documents (vehicle_id, type
 create index on documents (org_id, expires_on, id);
 create index on documents (driver_id);
 create index on documents (vehicle_id);
+create index on documents (created_by);
 create index on documents (org_id) where approved_at is null;
 create index on documents (next_alert_on) where is_current;

@@ -13,17 +13,22 @@ create table alerts (
   ref_id uuid not null,
   title text not null,
   body text,
+  -- The driver that a trip alert's title names, and that name, which is replaced when the account is deleted.
+  driver_id uuid,
+  driver_name text,
   needs_attention boolean not null,
   -- Identifies the occurrence, so that a job that runs twice raises one alert.
   deduplication_key text not null,
   read_by uuid[] not null default '{}',
   created_at timestamptz not null,
-  unique (org_id, deduplication_key)
+  unique (org_id, deduplication_key),
+  foreign key (org_id, driver_id) references users (org_id, id) on delete cascade
 );
 create index on alerts (org_id, created_at desc, sequence_number desc);
 create index on alerts (org_id, created_at desc, sequence_number desc) where needs_attention;
 create index on alerts (org_id, sequence_number);
 create index on alerts (ref_id);
+create index on alerts (driver_id) where driver_id is not null;
 
 -- "Mark all read" writes this one row instead of updating every alert.
 create table alert_read_marks (
@@ -43,4 +48,3 @@ create table push_tokens (
 );
 create index on push_tokens (user_id);
 create index on push_tokens (session_id);
-create index on users (org_id) where role <> 'driver';

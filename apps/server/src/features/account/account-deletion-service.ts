@@ -1,15 +1,12 @@
 import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
-import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { deleteRecordAlerts } from '../alerts/alert-service.ts';
 import { confirmPassword } from '../auth/login-service.ts';
 import { deleteLocationHistory, updateDriverState } from '../drivers/driver-queries.ts';
 import { withDriverLock } from '../trips/driver-trip-service.ts';
 import { deleteDocumentUploads } from '../uploads/upload-cleanup-service.ts';
 import { deleteUser } from '../users/user-deletion-service.ts';
 import { assertNotLastAdmin } from '../users/user-service.ts';
-import { listOfferedTripIds } from './account-queries.ts';
 
 function deleteDriverAccount(dependencies: Dependencies, actor: Actor): Promise<void> {
   const { orgId, userId } = actor;
@@ -26,8 +23,6 @@ function deleteDriverAccount(dependencies: Dependencies, actor: Actor): Promise<
       issueRaisedAt: null,
     });
     await deleteLocationHistory(transaction, driverKey);
-
-    await deleteRecordAlerts(transaction, orgId, await listOfferedTripIds(transaction, actor));
     await deleteDocumentUploads(dependencies, transaction, orgId, userId);
   });
 }

@@ -140,6 +140,27 @@ describe('POST /me/deletion', () => {
     expect(response.body).toMatchObject({ driverName: 'Deleted user', driverPayMinor: 1500 });
   });
 
+  it('keeps the alerts of their trips under "Deleted user"', async () => {
+    const { admin, driver } = await createFleet();
+    const trip = await createTrip(testServer, admin, { driver, state: 'assigned' });
+    await sendRequest(driver, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type: 'declined' });
+    await sendRequest(driver, 'PATCH', '/me', { name: 'Camila Duarte' });
+
+    await sendDeletion(driver);
+
+    const response = await sendRequest(admin, 'GET', '/alerts');
+    expect(response.body).toMatchObject({ items: [{ title: 'Deleted user declined T-000001' }] });
+  });
+
+  it('erases the alerts about the driver', async () => {
+    const { admin, driver } = await createFleet();
+    await sendRequest(driver, 'POST', '/shift/issues', { reason: 'Flat tyre' });
+
+    await sendDeletion(driver);
+
+    expect((await sendRequest(admin, 'GET', '/alerts')).body).toMatchObject({ items: [] });
+  });
+
   it('is refused during an open trip', async () => {
     const { admin, driver } = await createFleet();
     await createTrip(testServer, admin, { driver, state: 'accepted' });

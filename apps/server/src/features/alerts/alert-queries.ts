@@ -96,6 +96,20 @@ export async function deleteAlertRows(database: Database, orgId: string, refIds:
     .execute();
 }
 
+export async function replaceAlertDriverName(
+  database: Database,
+  orgId: string,
+  driverId: string,
+  driverName: string,
+): Promise<void> {
+  await database
+    .updateTable('alerts')
+    .set({ title: sql`replace(title, driver_name, ${driverName})`, driverName })
+    .where('orgId', '=', orgId)
+    .where('driverId', '=', driverId)
+    .execute();
+}
+
 export function getAlertPrefs(database: Database, { orgId, userId }: Actor): Promise<AlertPrefs> {
   return database
     .selectFrom('users')

@@ -12,6 +12,9 @@ export interface NewAlert extends RecordReference {
   title: string;
   /** Shown only in the app. */
   body?: string | null;
+  /** For a trip alert whose title names a driver: that driver, and the name as the title has it. */
+  driverId?: string | null;
+  driverName?: string | null;
   /** Identifies the occurrence within the organisation. */
   deduplicationKey: string;
   /** Defaults to true for every kind except `trip_event`. */

@@ -16,11 +16,15 @@ export interface CandidateSearch {
   limit: number;
 }
 
-/** Increases with the great-circle distance between the row's `lat` and `lng` and `point`. */
+/**
+ * Increases with the great-circle distance between the row's `lat` and `lng` and `point`.
+ * Adding 360° keeps each angle, and rounds away values such as 1e-320, for which PostgreSQL raises an underflow error.
+ */
 function selectHaversine(point: Coordinates): RawBuilder<number> {
+  const [pointLat, pointLng] = [point.lat + 360, point.lng + 360];
   return sql`
-    sin(radians(lat - ${point.lat}) / 2) ^ 2
-      + cos(radians(lat)) * cos(radians(${point.lat})) * sin(radians(lng - ${point.lng}) / 2) ^ 2`;
+    sin(radians(lat + 360 - ${pointLat}) / 2) ^ 2
+      + cos(radians(lat + 360)) * cos(radians(${pointLat})) * sin(radians(lng + 360 - ${pointLng}) / 2) ^ 2`;
 }
 
 /** By last known position, whether or not the driver is eligible. */

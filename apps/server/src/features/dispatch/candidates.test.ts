@@ -148,3 +148,11 @@ it("is a 404 for another organisation's trip", async () => {
 
   expect(await getCandidates(await createAdmin(testServer), trip)).toMatchObject({ errorCode: 'not_found' });
 });
+
+it('ranks a driver whose latitude is the smallest positive number', async () => {
+  const admin = await createAdmin(testServer);
+  await createAvailableDriver(testServer, admin.orgId, { position: { lat: Number.MIN_VALUE, lng: 10 } });
+  const trip = await createTrip(testServer, admin, { pickupLat: 0, pickupLng: 10 });
+
+  expect(await getCandidates(admin, trip)).toMatchObject({ eligible: [{ distanceKm: 0 }] });
+});

@@ -69,7 +69,7 @@ export function getColumnKey(name: string): string {
 export function findColumnField(name: string, rememberedFields: RememberedFields): ImportField | null {
   const rememberedField = rememberedFields.get(getColumnKey(name));
   if (rememberedField !== undefined) return rememberedField;
-  const nameWithoutRemark = name.replace(/\(.*\)$/, '');
+  const nameWithoutRemark = name.replace(/\([^()]*\)$/, '');
   return BUILT_IN_FIELD_BY_COLUMN_KEY.get(getColumnKey(nameWithoutRemark)) ?? null;
 }
 

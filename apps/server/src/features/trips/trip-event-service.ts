@@ -11,6 +11,7 @@ import { listDriverOfferOutcomes } from '../dispatch/offer-queries.ts';
 import { getDriver, updateDriverState } from '../drivers/driver-queries.ts';
 import { publishDriverChange } from '../drivers/publish-driver-change.ts';
 import { listProofRows } from '../proofs/proof-queries.ts';
+import { hasLostTrip, raiseLostTripAlert } from './lost-trip-service.ts';
 import { publishTripChange } from './publish-trip-change.ts';
 import { loadTripDetail } from './trip-detail-service.ts';
 import { findTripEvent, getLastTransitionTime, insertTripEvents } from './trip-event-queries.ts';
@@ -30,13 +31,24 @@ function checkRole({ role }: Actor, type: TripEventInput['type']): void {
   }
 }
 
-/** Tells a driver who lost the trip why. To a driver who never had an offer, the trip does not exist. */
-async function checkDriverHoldsTrip(transaction: Transaction, trip: TripRow, driverId: string): Promise<void> {
-  if (trip.driverId === driverId) return;
+/**
+ * Alerts the managers to a refused pickup or delivery, and returns the error that tells the driver why.
+ * To a driver who never had an offer, the trip does not exist.
+ */
+async function refuseLostTripEvent(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  trip: TripRow,
+  { type, actorId: driverId }: ActorEvent,
+): Promise<ApplicationError> {
   const lastOutcome = (await listDriverOfferOutcomes(transaction, trip, driverId)).at(-1);
-  if (lastOutcome === undefined) throw createTripNotFoundError(trip.id);
+  if (lastOutcome === undefined) return createTripNotFoundError(trip.id);
+  if (lastOutcome === 'accepted' && (type === 'picked_up' || type === 'delivered')) {
+    await raiseLostTripAlert(dependencies, transaction, trip, driverId, type);
+  }
+  if (trip.driverId === driverId) return new ApplicationError('trip_cancelled', `tripId=${trip.id} is cancelled`);
   const errorCode = lastOutcome === 'expired' ? 'offer_expired' : 'trip_reassigned';
-  throw new ApplicationError(errorCode, `driverId=${driverId} no longer holds tripId=${trip.id}`);
+  return new ApplicationError(errorCode, `driverId=${driverId} no longer holds tripId=${trip.id}`);
 }
 
 async function checkRequiredProofs(transaction: Transaction, trip: TripRow): Promise<void> {
@@ -66,12 +78,14 @@ async function recordIssue(transaction: Transaction, actor: Actor, trip: TripRow
   if (actor.role !== 'driver' && isFinalState(trip.state)) {
     throw new ApplicationError('invalid_transition', `tripId=${trip.id} in state=${trip.state} rejects type=issue`);
   }
+  // Account deletion locks the driver's state and then the user row, which the event's foreign keys lock too.
+  if (driverId !== null) {
+    await updateDriverState(transaction, { orgId, driverId }, { issueReason: event.note, issueRaisedAt: event.at });
+    await publishDriverChange(transaction, { orgId, driverId });
+  }
   await insertTripEvents(transaction, [{ ...event, orgId, tripId: trip.id, driverId }]);
   await updateTripRow(transaction, trip, {});
   await publishTripChange(transaction, trip);
-  if (driverId === null) return;
-  await updateDriverState(transaction, { orgId, driverId }, { issueReason: event.note, issueRaisedAt: event.at });
-  await publishDriverChange(transaction, { orgId, driverId });
 }
 
 async function acceptOffer(transaction: Transaction, trip: TripRow, event: ActorEvent): Promise<void> {
@@ -83,7 +97,6 @@ async function acceptOffer(transaction: Transaction, trip: TripRow, event: Actor
 }
 
 async function recordDriverStep(transaction: Transaction, trip: TripRow, event: ActorEvent): Promise<void> {
-  if (trip.state === 'cancelled') throw new ApplicationError('trip_cancelled', `tripId=${trip.id} is cancelled`);
   const nextState = getNextState(trip, event.type);
   if (nextState === 'accepted') return acceptOffer(transaction, trip, event);
   if (nextState === 'delivered') await checkRequiredProofs(transaction, trip);
@@ -111,14 +124,18 @@ export async function recordTripEvent(
   input: TripEventInput,
 ): Promise<TripDetail> {
   checkRole(actor, input.type);
-  return dependencies.database.transaction().execute(async (transaction) => {
+  const result = await dependencies.database.transaction().execute(async (transaction) => {
     const trip = await lockTrip(transaction, { orgId: actor.orgId, id: tripId });
     const earlierEvent = await findTripEvent(transaction, trip, input.id);
     if (earlierEvent?.actorId === actor.userId) return loadTripDetail(dependencies, transaction, actor, tripId);
-    if (actor.role === 'driver') await checkDriverHoldsTrip(transaction, trip, actor.userId);
 
     const at = await getEventTime(transaction, trip, input, dependencies.clock.now());
     const event = { ...input, note: input.note || null, actorId: actor.userId, at };
+    const isOwnIssue = event.type === 'issue' && trip.driverId === actor.userId;
+    if (actor.role === 'driver' && hasLostTrip(trip, actor.userId) && !isOwnIssue) {
+      return refuseLostTripEvent(dependencies, transaction, trip, event);
+    }
+
     if (event.type === 'issue') await recordIssue(transaction, actor, trip, event);
     else if (event.type === 'cancelled') await cancelTrip(dependencies, transaction, trip, event);
     else await recordDriverStep(transaction, trip, event);
@@ -126,4 +143,7 @@ export async function recordTripEvent(
     await raiseTripEventAlert(dependencies, transaction, trip, event);
     return loadTripDetail(dependencies, transaction, actor, tripId);
   });
+  // Thrown outside the transaction, so that the alert about a refused step commits.
+  if (result instanceof ApplicationError) throw result;
+  return result;
 }

@@ -45,7 +45,8 @@ export async function raiseTripEventAlert(
 ): Promise<void> {
   const content = findAlertContent(trip, event);
   if (!content) return;
-  const reference = { orgId: trip.orgId, refType: 'trip', refId: trip.id } as const;
+  const { orgId, id: refId, driverId, driverName } = trip;
+  const reference = { orgId, refType: 'trip', refId, driverId, driverName } as const;
   await raiseAlert(dependencies, transaction, { ...reference, ...content, deduplicationKey: `trip_event:${event.id}` });
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateTripInput, TripDetail, TripFields } from '@fleet/contract/trips';
 import { isFinalState } from '@fleet/domain/trip-state';
+import { compact } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
@@ -129,6 +130,7 @@ export function deleteTrip({ database }: Dependencies, { orgId }: Actor, tripId:
     }
     await deleteTripRow(transaction, trip);
     await deleteRecordAlerts(transaction, orgId, [tripId]);
-    await publishTripChange(transaction, trip);
+    // The previous trip shows a link to this one.
+    await publishChange(transaction, { orgId, resource: 'trip', ids: compact([tripId, trip.previousTripId]) });
   });
 }

@@ -4,11 +4,10 @@ import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { raiseAlert } from '../alerts/alert-service.ts';
 import { listDriverOfferOutcomes } from '../dispatch/offer-queries.ts';
-import { getDriver } from '../drivers/driver-queries.ts';
 import { insertProof, listProofRows, type NewProofRow } from '../proofs/proof-queries.ts';
 import { refreshProofSummary } from '../proofs/proof-service.ts';
+import { hasLostTrip, raiseLostTripAlert } from '../trips/lost-trip-service.ts';
 import { createTripNotFoundError, lockTrip, type TripRow } from '../trips/trip-queries.ts';
 import { inspectFile, isBlankImage } from './inspect-file.ts';
 import { storeUpload } from './upload-service.ts';
@@ -48,25 +47,6 @@ function buildProofRow({ orgId, userId }: Actor, fields: ProofUploadFields, now:
   };
 }
 
-async function raiseLostTripAlert(
-  dependencies: Dependencies,
-  transaction: Database,
-  trip: TripRow,
-  driverId: string,
-): Promise<void> {
-  const { orgId } = trip;
-  const { name } = await getDriver(transaction, { orgId, driverId });
-  await raiseAlert(dependencies, transaction, {
-    orgId,
-    kind: 'driver_issue',
-    refType: 'trip',
-    refId: trip.id,
-    title: `${name} sent proof for ${trip.ref} after it was ${trip.driverId === driverId ? 'cancelled' : 'reassigned'}`,
-    body: 'The goods may already have been delivered. Check the proof.',
-    deduplicationKey: `lost_trip_proof:${trip.id}:${driverId}`,
-  });
-}
-
 /** Repeating `fields.id` stores the proof once. */
 export async function uploadProof(
   dependencies: Dependencies,
@@ -92,8 +72,8 @@ export async function uploadProof(
 
     await insertProof(transaction, proof);
     await refreshProofSummary(transaction, trip);
-    if (trip.state === 'cancelled' || trip.driverId !== actor.userId) {
-      await raiseLostTripAlert(dependencies, transaction, trip, actor.userId);
+    if (hasLostTrip(trip, actor.userId)) {
+      await raiseLostTripAlert(dependencies, transaction, trip, actor.userId, 'proof');
     }
     return { fileKey };
   });

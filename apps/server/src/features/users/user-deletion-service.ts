@@ -1,5 +1,6 @@
 import type { Role } from '@fleet/domain/roles';
 import type { Transaction } from '../../database/database.ts';
+import { replaceAlertDriverName } from '../alerts/alert-queries.ts';
 import { deleteRecordAlerts } from '../alerts/alert-service.ts';
 import { deleteOneTimeCode } from '../auth/one-time-code-queries.ts';
 import { deleteUserSessions } from '../auth/session-queries.ts';
@@ -7,7 +8,7 @@ import { deleteDriverDocuments } from '../documents/document-write-queries.ts';
 import { publishUserChange } from './publish-user-change.ts';
 import { updateUser, type UserKey } from './user-queries.ts';
 
-export const DELETED_USER_NAME = 'Deleted user';
+const DELETED_USER_NAME = 'Deleted user';
 
 /**
  * For a deleted account or a cancelled invitation. Erases the personal fields, credentials and documents.
@@ -27,6 +28,7 @@ export async function deleteUser(transaction: Transaction, userKey: UserKey, rol
   await deleteUserSessions(transaction, userKey);
   if (role === 'driver') {
     const documentIds = await deleteDriverDocuments(transaction, orgId, userId);
+    await replaceAlertDriverName(transaction, orgId, userId, DELETED_USER_NAME);
     await deleteRecordAlerts(transaction, orgId, [userId, ...documentIds]);
   }
   await publishUserChange(transaction, userKey, role);
