@@ -3835,6 +3835,58 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/trip-imports/progress": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the progress of the caller's running preview or import */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            progress: {
+                                /** @enum {string} */
+                                stage: "reading" | "geocoding" | "saving";
+                                completedCount: number;
+                                totalCount: number;
+                            } | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/trip-imports/template.csv": {
         parameters: {
             query?: never;
@@ -4488,12 +4540,12 @@ export interface paths {
                         /** Format: binary */
                         file: string;
                     } | {
-                        /** Format: uuid */
-                        id: string;
                         /** @enum {string} */
                         ownerType: "driver" | "vehicle";
                         /** Format: uuid */
                         ownerId: string;
+                        /** Format: uuid */
+                        id: string;
                         /** Format: binary */
                         file: string;
                     };
