@@ -1,8 +1,9 @@
 import type { Proof } from '@fleet/contract/proofs';
 import type { TripDetail, TripEvent } from '@fleet/contract/trips';
+import { TEST_DRIVER_ID } from './driver-factories';
 import { buildTrip, TEST_TRIP_ID } from './trip-factories';
 
-const DRIVER = { driverId: '00000000-0000-4000-8000-000000000201', driverName: 'Camila Rossi' };
+const DRIVER = { driverId: TEST_DRIVER_ID, driverName: 'Camila Rossi' };
 
 /** An unflagged, unreviewed photo. */
 export function buildProof(overrides: Partial<Proof> = {}): Proof {

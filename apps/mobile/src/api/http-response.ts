@@ -8,7 +8,8 @@ export interface HttpResponse {
   body: string;
 }
 
-function parseJson(text: string): unknown {
+/** Returns `undefined` for text that is not JSON. */
+export function parseJson(text: string): unknown {
   const [, value] = attempt((): unknown => JSON.parse(text));
   return value;
 }

@@ -17,7 +17,8 @@ interface TimeSample {
 /** The device's clock, corrected by its measured offset from the server's. */
 export interface ServerClock {
   now: () => Date;
-  toServerTime: (deviceTimeMs: number) => Date;
+  /** Converts the timestamp of a location fix to the server's time. */
+  correctFixTime: (timestampMs: number) => Date;
   /** Restores the last measured offset, which is the only one available after a start without a network. */
   load: () => Promise<void>;
   addSample: (sample: TimeSample) => Promise<void>;
@@ -31,16 +32,24 @@ export function createServerClock(keyValueStore: KeyValueStore): ServerClock {
     return offsetStore.getState() ?? 0;
   }
 
-  function toServerTime(deviceTimeMs: number): Date {
-    return new Date(deviceTimeMs + getOffsetMs());
+  function now(): Date {
+    return new Date(Date.now() + getOffsetMs());
+  }
+
+  // Android takes a fix's time from the device's clock or from the satellites', without saying which. Satellite time
+  // needs no correction, so the reading that is closer to the present is used.
+  function correctFixTime(timestampMs: number): Date {
+    const isSatelliteTime = Math.abs(now().getTime() - timestampMs) < Math.abs(Date.now() - timestampMs);
+    return new Date(isSatelliteTime ? timestampMs : timestampMs + getOffsetMs());
   }
 
   return {
-    toServerTime,
-    now: () => toServerTime(Date.now()),
+    now,
+    correctFixTime,
     onOffsetChange: offsetStore.subscribe,
 
     async load() {
+      if (offsetStore.getState() !== undefined) return;
       const storedOffsetMs = Number(await keyValueStore.getItem(OFFSET_KEY));
       offsetStore.setState((offsetMs) => offsetMs ?? storedOffsetMs);
     },

@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 const jsonRowSchema = z.object({ json: z.string() });
 
-/** Parses the `json` column of a row. The caller validates the result. */
-export function readJsonColumn(row: unknown): unknown {
+/**
+ * Parses the `json` column of a row. A value is validated when it is written and not again, because a rule that a later
+ * version tightens must not make unsent work unreadable. A change of its shape needs a migration.
+ */
+export function readJsonColumn<Value>(row: unknown): Value {
   return JSON.parse(jsonRowSchema.parse(row).json);
 }

@@ -51,7 +51,7 @@ export function createDriverServices(options: DriverServicesOptions): DriverServ
     listOutboxEntries: () => outbox.store.getState().entries,
   });
   const pingQueue = createPingQueue(database, api, driverId);
-  const tracker = createTracker(platform, shift, createPingRecorder(clock, shift, pingQueue));
+  const tracker = createTracker({ platform, clock, shift, recordPing: createPingRecorder(shift, pingQueue) });
   const proofDrafts = createProofDrafts(database, driverId);
   const tripActions = createTripActions({ platform, api, clock, shift, outbox, proofDrafts, tracker });
   const workers = [createRetryWorker(tripActions.submitAbandonedDrafts), outbox.sender, pingQueue.sender];

@@ -42,7 +42,7 @@ export function listMissingKinds(draft: ProofDraft, requirement: ProofRequiremen
 export function createProofDrafts(database: LocalDatabase, ownerId: string): ProofDrafts {
   function readDrafts(): { drafts: ProofDraft[] } {
     const rows = database.query('SELECT json FROM proof_drafts WHERE owner_id = ?', [ownerId]);
-    return { drafts: rows.map((row) => proofDraftSchema.parse(readJsonColumn(row))) };
+    return { drafts: rows.map((row) => readJsonColumn<ProofDraft>(row)) };
   }
 
   const store = createStore(readDrafts);

@@ -13,6 +13,7 @@ import { deleteShiftState, EMPTY_SHIFT_STATE, readShiftState, writeShiftState, t
 /** The driver's shift and open trip, persisted so that they are available after a start without a network. */
 export interface ShiftStore {
   store: StoreApi<ShiftState>;
+  isOnShift: () => boolean;
   /** The trip that the driver has accepted and not yet ended, including the steps in the outbox. */
   findActiveTrip: () => Trip | undefined;
   refresh: () => Promise<void>;
@@ -70,6 +71,7 @@ export function createShiftStore({ database, api, driverId, listOutboxEntries }:
 
   return {
     store,
+    isOnShift: () => Boolean(store.getState().shift?.shiftStartedAt),
     findActiveTrip,
     refresh,
 

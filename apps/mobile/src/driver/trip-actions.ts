@@ -4,11 +4,11 @@ import type { ApiClient } from '../api/api-client';
 import type { ServerClock } from '../api/server-clock';
 import { runInTransaction } from '../database/transaction';
 import type { Outbox } from '../outbox/outbox';
-import type { OutboxItem, QueuedEventType } from '../outbox/outbox-item';
+import type { OutboxItem, QueuedEventType, TripEventItem, TripReference } from '../outbox/outbox-item';
 import { postTripEvent } from '../outbox/send-item';
 import type { HeadlessPlatform } from '../platform/headless-platform';
 import type { Tracker } from '../tracking/tracker';
-import type { Capture, ProofDraft, ProofDrafts } from './proof-drafts';
+import type { Capture, ProofDrafts } from './proof-drafts';
 import type { ShiftStore } from './shift-store';
 import { canApplyEvent, type TripStep } from './trip-machine';
 
@@ -44,7 +44,7 @@ export function createTripActions(options: TripActionsOptions): TripActions {
     return { at: clock.now().toISOString(), lat: fix?.lat, lng: fix?.lng };
   }
 
-  function createEventItem({ id, ref }: Trip, type: QueuedEventType, note?: string): OutboxItem {
+  function createEventItem({ id, ref }: Trip, type: QueuedEventType, note?: string): TripEventItem {
     return {
       kind: 'trip_event',
       id: platform.createId(),
@@ -53,28 +53,32 @@ export function createTripActions(options: TripActionsOptions): TripActions {
     };
   }
 
-  function canRecord(trip: Trip, type: QueuedEventType): boolean {
+  function canRecord(trip: TripReference, type: QueuedEventType): boolean {
     const activeTrip = shift.findActiveTrip();
     return activeTrip?.id === trip.id && canApplyEvent(activeTrip.state, type);
   }
 
-  async function createProofItems({ trip, recipientName, photos, signature }: ProofDraft): Promise<OutboxItem[]> {
+  /** Replaces the trip's draft with outbox items in one transaction. `finalItem` follows the proofs. */
+  async function submitDraft(trip: TripReference, finalItem?: TripEventItem): Promise<void> {
+    const { signature } = proofDrafts.getDraft(trip);
     const signatures = signature
       ? [{ ...signature, file: await platform.signatureEncoder.encode(signature.drawing) }]
       : [];
-    return [...photos, ...signatures].map(({ id, fields, file }) => ({
+
+    // The draft is read again, because the camera can return a photo during the encoding.
+    const { photos, recipientName } = proofDrafts.getDraft(trip);
+    const items = [...photos, ...signatures].map(({ id, fields, file }): OutboxItem => ({
       kind: 'proof',
       id,
-      trip,
+      trip: { id: trip.id, ref: trip.ref },
       file,
       fields: { ...fields, recipientName: recipientName.trim() || undefined },
     }));
-  }
+    if (finalItem && canRecord(trip, finalItem.fields.type)) items.push(finalItem);
 
-  function replaceDraft(tripId: string, items: OutboxItem[]): void {
     runInTransaction(platform.database, () => {
       outbox.enqueue(items);
-      proofDrafts.deleteDraft(tripId);
+      proofDrafts.deleteDraft(trip.id);
     });
   }
 
@@ -89,11 +93,7 @@ export function createTripActions(options: TripActionsOptions): TripActions {
       if (canRecord(trip, step)) outbox.enqueue([createEventItem(trip, step)]);
     },
 
-    async endTrip(trip, type, note) {
-      const eventItem = createEventItem(trip, type, note);
-      const proofItems = await createProofItems(proofDrafts.getDraft(trip));
-      replaceDraft(trip.id, canRecord(trip, type) ? [...proofItems, eventItem] : proofItems);
-    },
+    endTrip: (trip, type, note) => submitDraft(trip, createEventItem(trip, type, note)),
 
     reportIssue(reason) {
       const trip = shift.findActiveTrip();
@@ -112,7 +112,7 @@ export function createTripActions(options: TripActionsOptions): TripActions {
       // Until the first response after sign-in it is unknown which trip is open.
       if (!shift.store.getState().shift) return;
       for (const draft of proofDrafts.store.getState().drafts) {
-        if (draft.trip.id !== shift.findActiveTrip()?.id) replaceDraft(draft.trip.id, await createProofItems(draft));
+        if (draft.trip.id !== shift.findActiveTrip()?.id) await submitDraft(draft.trip);
       }
     },
   };

@@ -20,7 +20,7 @@ export function useDriverSync(): void {
       if (AppState.currentState !== 'background') void tracker.reconcile();
     }
 
-    function resume(): void {
+    function resumeSync(): void {
       void tracker.reconcile();
       void sendQueued();
     }
@@ -31,9 +31,9 @@ export function useDriverSync(): void {
       if (isOnline) void sendQueued();
     });
     const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') resume();
+      if (state === 'active') resumeSync();
     });
-    resume();
+    resumeSync();
 
     return () => {
       clearInterval(sendTimer);

@@ -46,6 +46,7 @@ export const outboxItemSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
+export type TripEventItem = Extract<OutboxItem, { kind: 'trip_event' }>;
 export type TripReference = z.infer<typeof tripReferenceSchema>;
 
 export function listItemFiles(item: OutboxItem): LocalFile[] {

@@ -1,5 +1,6 @@
-import { errorSchema, type ErrorCode } from '@fleet/contract/errors';
+import { errorSchema } from '@fleet/contract/errors';
 import { z } from 'zod';
+import type { RejectionCode } from '../api/api-error';
 import { readJsonColumn } from '../database/json-row';
 import { runInTransaction } from '../database/transaction';
 import type { LocalDatabase } from '../platform/storage';
@@ -8,10 +9,12 @@ import { outboxItemSchema, type OutboxItem } from './outbox-item';
 export interface OutboxEntry {
   item: OutboxItem;
   /** Why the server refused the item. Null while it is waiting to be sent. */
-  rejectionCode: ErrorCode | null;
+  rejectionCode: RejectionCode | null;
 }
 
-const rejectionRowSchema = z.object({ rejection_code: errorSchema.shape.errorCode.nullable() });
+const rejectionRowSchema = z.object({
+  rejection_code: errorSchema.shape.errorCode.or(z.literal('unknown_rejection')).nullable().catch('unknown_rejection'),
+});
 
 /** Oldest first. */
 export function listEntries(database: LocalDatabase, ownerId: string): OutboxEntry[] {
@@ -19,12 +22,12 @@ export function listEntries(database: LocalDatabase, ownerId: string): OutboxEnt
     ownerId,
   ]);
   return rows.map((row) => ({
-    item: outboxItemSchema.parse(readJsonColumn(row)),
+    item: readJsonColumn<OutboxItem>(row),
     rejectionCode: rejectionRowSchema.parse(row).rejection_code,
   }));
 }
 
-/** Inserts all items or none. An invalid item throws here, because a stored one would make the outbox unreadable. */
+/** Inserts all items, or throws and inserts none if one is invalid. */
 export function insertEntries(database: LocalDatabase, ownerId: string, items: OutboxItem[]): void {
   runInTransaction(database, () => {
     for (const item of items) {
@@ -37,7 +40,7 @@ export function insertEntries(database: LocalDatabase, ownerId: string, items: O
   });
 }
 
-export function setRejectionCode(database: LocalDatabase, id: string, rejectionCode: ErrorCode | null): void {
+export function setRejectionCode(database: LocalDatabase, id: string, rejectionCode: RejectionCode | null): void {
   database.query('UPDATE outbox_entries SET rejection_code = ? WHERE id = ?', [rejectionCode, id]);
 }
 

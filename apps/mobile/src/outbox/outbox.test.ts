@@ -38,6 +38,7 @@ it.each([
   ['a server fault', createErrorResponse(500, 'internal_error')],
   ['a rate limit', createErrorResponse(429, 'rate_limited')],
   ['a 401', createErrorResponse(401, 'unauthenticated')],
+  ['a server fault with an unknown error code', createErrorResponse(500, 'added_in_a_later_version')],
   ['a 200 that is not an acknowledgement', { isLoggedIn: false }],
 ])('keeps every item after %s', async (_name, response) => {
   const { api, driver } = await createDriverDevice();
@@ -71,6 +72,16 @@ it('lists a refused item and continues with the next', async () => {
   await driver.sendQueued();
 
   expect(listRejectionCodes(driver)).toEqual(['id_conflict']);
+});
+
+it('lists an item that a newer server refuses with an unknown error code', async () => {
+  const { api, driver } = await createDriverDevice();
+  api.setHandlers({ [ISSUES]: createErrorResponse(409, 'added_in_a_later_version') });
+
+  driver.outbox.enqueue([buildIssue('first')]);
+  await driver.sendQueued();
+
+  expect(listRejectionCodes(driver)).toEqual(['unknown_rejection']);
 });
 
 it('retries only after the backoff', async () => {

@@ -11,7 +11,7 @@ export interface Outbox {
   sender: RetryWorker;
   /** The items are durable when this returns. The outbox takes over their files. */
   enqueue: (items: OutboxItem[]) => void;
-  /** Sends a rejected item again. */
+  /** Sends a rejected item again, and any delivery that was rejected for a missing proof. */
   retry: (item: OutboxItem) => void;
   /** Deletes a rejected item and its files. */
   discard: (item: OutboxItem) => Promise<void>;
@@ -27,6 +27,10 @@ export function listPendingItems(entries: OutboxEntry[]): OutboxItem[] {
   return entries.filter(({ rejectionCode }) => rejectionCode === null).map(({ item }) => item);
 }
 
+function isMissingProof({ rejectionCode }: OutboxEntry): boolean {
+  return rejectionCode === 'photo_required' || rejectionCode === 'signature_required';
+}
+
 export function createOutbox({ platform: { database, files }, ownerId, sendItem }: OutboxOptions): Outbox {
   const store = createStore(() => ({ entries: listEntries(database, ownerId) }));
 
@@ -39,13 +43,13 @@ export function createOutbox({ platform: { database, files }, ownerId, sendItem 
   }
 
   async function removeItem(item: OutboxItem): Promise<void> {
-    // The row goes first: a kill between the two steps leaves an unused file, not an entry without its file.
+    // The row is deleted first: a kill between the two steps leaves an unused file, not an entry without its file.
     deleteEntry(database, item.id);
     reloadEntries();
     await Promise.allSettled(listItemFiles(item).map(({ path }) => files.remove(path)));
   }
 
-  async function deliverItem(item: OutboxItem): Promise<void> {
+  async function sendOrRejectItem(item: OutboxItem): Promise<void> {
     try {
       // An upload reports a missing file as a network failure, which would be retried forever.
       const missingFile = listItemFiles(item).find(({ path }) => !files.exists(path));
@@ -60,7 +64,7 @@ export function createOutbox({ platform: { database, files }, ownerId, sendItem 
   }
 
   const sender = createRetryWorker(async () => {
-    for (let item = findNextItem(); item; item = findNextItem()) await deliverItem(item);
+    for (let item = findNextItem(); item; item = findNextItem()) await sendOrRejectItem(item);
   });
 
   function sendChangedEntries(): void {
@@ -77,7 +81,9 @@ export function createOutbox({ platform: { database, files }, ownerId, sendItem 
       sendChangedEntries();
     },
     retry(item) {
+      const dependentEntries = item.kind === 'proof' ? store.getState().entries.filter(isMissingProof) : [];
       setRejectionCode(database, item.id, null);
+      dependentEntries.forEach((entry) => setRejectionCode(database, entry.item.id, null));
       sendChangedEntries();
     },
   };

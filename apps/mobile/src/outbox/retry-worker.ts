@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@fleet/domain/time';
-import { random } from 'es-toolkit';
+import { getBackoffDelayMs } from '../api/backoff';
 
-const BASE_RETRY_DELAY_MS = 2 * SECOND_MS;
 export const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+const BACKOFF_LIMITS = { firstDelayMs: 2 * SECOND_MS, maxDelayMs: MAX_RETRY_DELAY_MS };
 
 /** Runs one task at a time. It has no timers, which Android suspends in the background: callers poll `runIfDue`. */
 export interface RetryWorker {
@@ -10,12 +10,6 @@ export interface RetryWorker {
   run: () => Promise<boolean>;
   /** Does nothing while the task is running or during the backoff that follows a failure. */
   runIfDue: () => Promise<void>;
-}
-
-/** Exponential, with jitter so that a fleet does not retry in step after an outage. */
-function getRetryDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(MAX_RETRY_DELAY_MS, BASE_RETRY_DELAY_MS * 2 ** (failureCount - 1));
-  return random(maxDelayMs / 2, maxDelayMs);
 }
 
 export function createRetryWorker(task: () => Promise<void>): RetryWorker {
@@ -31,7 +25,7 @@ export function createRetryWorker(task: () => Promise<void>): RetryWorker {
       return true;
     } catch {
       failureCount += 1;
-      backoff = { startMs: Date.now(), endMs: Date.now() + getRetryDelayMs(failureCount) };
+      backoff = { startMs: Date.now(), endMs: Date.now() + getBackoffDelayMs(failureCount, BACKOFF_LIMITS) };
       return false;
     }
   }

@@ -5,7 +5,7 @@ import { uploadResultSchema } from '@fleet/contract/uploads';
 import type { ApiClient } from '../api/api-client';
 import { isDefinitiveRejection } from '../api/api-error';
 import { unwrapValidated } from '../api/unwrap';
-import type { OutboxItem } from './outbox-item';
+import type { OutboxItem, TripEventItem } from './outbox-item';
 
 /** Receives the server's state before an item stops being pending, so that the displayed trip never moves back. */
 interface ShiftUpdater {
@@ -18,11 +18,7 @@ export function postTripEvent(api: ApiClient, tripId: string, event: TripEventIn
   return unwrapValidated(api.POST('/trips/{id}/events', { params: { path: { id: tripId } }, body: event }), tripSchema);
 }
 
-async function sendTripEvent(
-  api: ApiClient,
-  item: Extract<OutboxItem, { kind: 'trip_event' }>,
-  shift: ShiftUpdater,
-): Promise<void> {
+async function sendTripEvent(api: ApiClient, item: TripEventItem, shift: ShiftUpdater): Promise<void> {
   try {
     shift.applyTrip(await postTripEvent(api, item.trip.id, { id: item.id, ...item.fields }));
   } catch (error) {

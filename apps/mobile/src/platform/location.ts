@@ -6,7 +6,7 @@ export interface LocationFix {
   accuracyM: number | null;
   heading: number | null;
   speedMps: number | null;
-  /** Device clock. Fractional on iOS. */
+  /** From the device's clock, or on Android from the satellites'. Fractional on iOS. */
   timestampMs: number;
   isMocked: boolean;
 }
@@ -29,6 +29,7 @@ export interface LocationService {
   setFixHandler: (handler: LocationFixHandler) => void;
   /** Starts a fix every 5 s (more often on iOS), also in the background. Call it only in the foreground. */
   startTracking: () => Promise<void>;
+  /** Does nothing unless it is tracking. */
   stopTracking: () => Promise<void>;
   isTracking: () => Promise<boolean>;
 }

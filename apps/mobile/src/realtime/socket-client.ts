@@ -6,13 +6,14 @@ import {
   type ServerMessage,
 } from '@fleet/contract/realtime';
 import { SECOND_MS } from '@fleet/domain/time';
-import { attempt, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
+import { getBackoffDelayMs } from '../api/backoff';
+import { parseJson } from '../api/http-response';
 
 /** A socket can stay half-open after a network change, so two missed heartbeats count as a disconnection. */
 export const READ_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 5 * SECOND_MS;
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
-const MIN_RECONNECT_DELAY_MS = 500;
-const MAX_RECONNECT_DELAY_MS = 15 * SECOND_MS;
+const BACKOFF_LIMITS = { firstDelayMs: 500, maxDelayMs: 15 * SECOND_MS };
 
 export interface SocketClientOptions {
   createSocket: () => WebSocket;
@@ -26,18 +27,6 @@ export interface SocketClient {
   /** Opens a new socket, replacing the current one, and keeps reconnecting until `disconnect`. */
   connect: () => void;
   disconnect: () => void;
-}
-
-/** Exponential backoff with jitter, so that a server restart is not followed by every client at once. */
-function getReconnectDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(MAX_RECONNECT_DELAY_MS, MIN_RECONNECT_DELAY_MS * 2 ** failureCount);
-  return maxDelayMs * (0.5 + Math.random() / 2);
-}
-
-/** Returns `undefined` for a message that this version of the app does not know. */
-function parseMessage(data: unknown): ServerMessage | undefined {
-  const [, json] = attempt((): unknown => JSON.parse(String(data)));
-  return serverMessageSchema.safeParse(json).data;
 }
 
 export function createSocketClient(options: SocketClientOptions): SocketClient {
@@ -63,7 +52,8 @@ export function createSocketClient(options: SocketClientOptions): SocketClient {
   function scheduleReconnect(): void {
     disconnect();
     options.onDisconnect();
-    restartTimer(connect, getReconnectDelayMs(failureCount++));
+    failureCount += 1;
+    restartTimer(connect, getBackoffDelayMs(failureCount, BACKOFF_LIMITS));
   }
 
   /** Sends the access token unless the socket already has it. Without one, a timeout or the server ends the socket. */
@@ -77,7 +67,8 @@ export function createSocketClient(options: SocketClientOptions): SocketClient {
 
   function handleMessage(data: unknown): void {
     restartTimer(scheduleReconnect, READ_TIMEOUT_MS);
-    const message = parseMessage(data);
+    const message = serverMessageSchema.safeParse(parseJson(String(data))).data;
+    // A newer server can send a message that this version of the app does not know.
     if (!message) return;
     if (message.type === 'ready') failureCount = 0;
     if (message.type === 'heartbeat') void authenticate();

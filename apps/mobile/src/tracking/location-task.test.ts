@@ -109,3 +109,28 @@ it('stops a registration that outlived its shift', async () => {
 
   expect(platform.device.isTracking).toBe(false);
 });
+
+it.each([
+  ["the device's clock", 0],
+  ["the satellites' clock", -10 * MINUTE_MS],
+])('dates a fix from %s correctly on a phone that is 10 minutes fast', async (_name, fixOffsetMs) => {
+  const { platform, services, listNewPings } = await createTrackingDevice();
+  jest.setSystemTime(new Date('2027-01-11T13:11:00.000Z'));
+  const serverTimeMs = Date.parse('2027-01-11T13:01:00.000Z');
+  await services.clock.addSample({ serverTimeMs, sentAtMs: Date.now(), receivedAtMs: Date.now() });
+
+  await platform.location.emitFix({ timestampMs: Date.now() + fixOffsetMs });
+
+  expect(listNewPings()).toMatchObject([{ recordedAt: '2027-01-11T13:01:00.000Z' }]);
+});
+
+it('keeps tracking when an app update cannot read the stored shift', async () => {
+  const { platform } = await createTrackingDevice();
+  platform.database.execute(`UPDATE shifts SET json = '{"format":"older"}'`);
+  restartServices(platform);
+  platform.setOnline(false);
+
+  await platform.location.emitFix();
+
+  expect(platform.device.isTracking).toBe(true);
+});

@@ -49,7 +49,9 @@ export function createLocationTask({
     await clock.load();
     const driverId = await findDriverId();
     const driver = driverId === undefined ? undefined : getDriverServices(driverId);
-    if (!driver?.shift.store.getState().shift?.shiftStartedAt) return platform.location.stopTracking();
+    // A shift that is unknown, as after an app update that changed its format, is refreshed below instead.
+    const isOffShift = driver?.shift.store.getState().shift?.shiftStartedAt === null;
+    if (!driver || isOffShift) return platform.location.stopTracking();
 
     await driver.tracker.recordFixes(fixes);
     // What is not sent in time stays queued for the next invocation.

@@ -24,7 +24,7 @@ export function listOldestPings(database: LocalDatabase, ownerId: string, limit:
     ownerId,
     limit,
   ]);
-  return rows.map((row) => pingSchema.parse(readJsonColumn(row)));
+  return rows.map((row) => readJsonColumn<Ping>(row));
 }
 
 export function deletePings(database: LocalDatabase, ownerId: string, pings: Ping[]): void {

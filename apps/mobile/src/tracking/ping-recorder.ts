@@ -1,7 +1,6 @@
 import type { Ping } from '@fleet/contract/pings';
 import { isAccurateEnough, normalizeTelemetry } from '@fleet/domain/ping-filter';
 import { getElapsedMs, SECOND_MS } from '@fleet/domain/time';
-import type { ServerClock } from '../api/server-clock';
 import type { ShiftStore } from '../driver/shift-store';
 import type { LocationFix } from '../platform/location';
 import type { PingQueue } from './ping-queue';
@@ -12,8 +11,8 @@ const TRIP_INTERVAL_MS = 5 * SECOND_MS;
 const INTERVAL_TOLERANCE_MS = 500;
 const KMH_PER_MPS = 3.6;
 
-/** A fix whose accuracy is known. */
-export type ValidFix = LocationFix & { accuracyM: number };
+/** A fix whose accuracy is known. `recordedAt` is the server's time. */
+export type ValidFix = Omit<LocationFix, 'timestampMs'> & { accuracyM: number; recordedAt: Date };
 
 /** Queues a ping for `fix` if one is due. `batteryLevel` is a fraction from 0 to 1. */
 export type PingRecorder = (fix: ValidFix, batteryLevel: number | null) => void;
@@ -27,21 +26,21 @@ function toTelemetry(fix: ValidFix, batteryLevel: number | null): Pick<Ping, 'he
 }
 
 /** The system's update interval cannot be changed in the background, so fixes are downsampled by their timestamps. */
-export function createPingRecorder(clock: ServerClock, shift: ShiftStore, pingQueue: PingQueue): PingRecorder {
-  let lastPing = { timestampMs: 0, shiftStartedAt: '' };
+export function createPingRecorder(shift: ShiftStore, pingQueue: PingQueue): PingRecorder {
+  let lastPing = { recordedAt: new Date(0), shiftStartedAt: '' };
 
   return (fix, batteryLevel) => {
     const shiftStartedAt = shift.store.getState().shift?.shiftStartedAt;
     if (!shiftStartedAt || !isAccurateEnough(fix.accuracyM)) return;
 
     // The first fix can be a cached one from long before the shift.
-    const recordedAt = clock.toServerTime(fix.timestampMs);
+    const { recordedAt } = fix;
     if (getElapsedMs(recordedAt, shiftStartedAt) > SHIFT_INTERVAL_MS) return;
 
     const trip = shift.findActiveTrip();
     const intervalMs = trip ? TRIP_INTERVAL_MS : SHIFT_INTERVAL_MS;
     // The absolute difference keeps recording when the device clock is set back.
-    const isDue = Math.abs(fix.timestampMs - lastPing.timestampMs) >= intervalMs - INTERVAL_TOLERANCE_MS;
+    const isDue = Math.abs(getElapsedMs(lastPing.recordedAt, recordedAt)) >= intervalMs - INTERVAL_TOLERANCE_MS;
     if (!isDue && lastPing.shiftStartedAt === shiftStartedAt) return;
 
     pingQueue.enqueue({
@@ -52,6 +51,6 @@ export function createPingRecorder(clock: ServerClock, shift: ShiftStore, pingQu
       tripId: trip?.id,
       ...toTelemetry(fix, batteryLevel),
     });
-    lastPing = { timestampMs: fix.timestampMs, shiftStartedAt };
+    lastPing = { recordedAt, shiftStartedAt };
   };
 }

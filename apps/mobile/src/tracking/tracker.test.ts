@@ -68,3 +68,19 @@ it('reports tracking as stopped after 2 minutes without a fix', async () => {
 
   expect(driver.tracker.store.getState().problem).toBe('stopped');
 });
+
+it('keeps the newest fix when a cached one arrives after it', async () => {
+  const { platform, driver } = await createDriverDevice({}, { position: { lat: -34.9, lng: -56.2 } });
+
+  await platform.location.emitFix({ lat: -34.8, timestampMs: Date.now() - MINUTE_MS });
+
+  expect(driver.tracker.findRecentFix()).toMatchObject({ lat: -34.9 });
+});
+
+it('does not take an old fix for a recent one after the clock is set back', async () => {
+  const { driver } = await createDriverDevice();
+
+  jest.setSystemTime(Date.now() - 60 * MINUTE_MS);
+
+  expect(driver.tracker.findRecentFix()).toBeUndefined();
+});

@@ -1,7 +1,8 @@
 import { isAccurateEnough } from '@fleet/domain/ping-filter';
-import { MINUTE_MS } from '@fleet/domain/time';
+import { getElapsedMs, MINUTE_MS, type Instant } from '@fleet/domain/time';
 import { Mutex, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ServerClock } from '../api/server-clock';
 import type { ShiftStore } from '../driver/shift-store';
 import type { LocationFix } from '../platform/location';
 import type { HeadlessPlatform } from '../platform/headless-platform';
@@ -28,46 +29,56 @@ export interface Tracker {
   reconcile: () => Promise<void>;
 }
 
-function isValidFix(fix: LocationFix): fix is ValidFix {
-  return fix.accuracyM !== null && fix.accuracyM > 0;
+interface TrackerOptions {
+  platform: Pick<HeadlessPlatform, 'location' | 'battery'>;
+  clock: ServerClock;
+  shift: ShiftStore;
+  recordPing: PingRecorder;
 }
 
-export function createTracker(
-  { location, battery }: Pick<HeadlessPlatform, 'location' | 'battery'>,
-  shift: ShiftStore,
-  recordPing: PingRecorder,
-): Tracker {
+export function createTracker({ platform: { location, battery }, clock, shift, recordPing }: TrackerOptions): Tracker {
   const store = createStore<TrackerState>(() => ({ fix: undefined, problem: undefined }));
   const reconcileMutex = new Mutex();
-  /** Device time of the last accurate fix, or of the start of tracking. */
-  let lastProgressAtMs = Date.now();
+  /** When the last accurate fix arrived, or the tracking started. */
+  let awaitingFixSince = clock.now();
 
-  function isOnShift(): boolean {
-    return Boolean(shift.store.getState().shift?.shiftStartedAt);
+  /** An instant is in the future after the device's clock is set back. */
+  function isRecent(instant: Instant): boolean {
+    return Math.abs(getElapsedMs(instant, clock.now())) < MAX_FIX_AGE_MS;
   }
 
   function findRecentFix(): ValidFix | undefined {
     const { fix } = store.getState();
-    return fix && Date.now() - fix.timestampMs < MAX_FIX_AGE_MS ? fix : undefined;
+    return fix && isRecent(fix.recordedAt) ? fix : undefined;
+  }
+
+  function recordFix(fix: ValidFix, batteryLevel: number | null): void {
+    recordPing(fix, batteryLevel);
+    const recentFix = findRecentFix();
+    if (!recentFix || fix.recordedAt >= recentFix.recordedAt) store.setState({ fix });
+    if (isAccurateEnough(fix.accuracyM)) {
+      awaitingFixSince = clock.now();
+      store.setState({ problem: undefined });
+    }
   }
 
   async function recordFixes(fixes: LocationFix[]): Promise<void> {
     const batteryLevel = await battery.getLevel().catch(() => null);
-    if (!isOnShift()) return;
+    if (!shift.isOnShift()) return;
 
-    for (const fix of fixes.filter(isValidFix)) {
-      recordPing(fix, batteryLevel);
-      store.setState({ fix });
-      if (isAccurateEnough(fix.accuracyM)) {
-        lastProgressAtMs = Date.now();
-        store.setState({ problem: undefined });
-      }
+    for (const { accuracyM, timestampMs, ...fix } of fixes) {
+      if (accuracyM === null || accuracyM <= 0) continue;
+      recordFix({ ...fix, accuracyM, recordedAt: clock.correctFixTime(timestampMs) }, batteryLevel);
     }
+  }
+
+  async function recordCurrentFix(): Promise<void> {
+    await recordFixes([await location.getCurrentFix()]);
   }
 
   async function stopTracking(): Promise<void> {
     store.setState({ fix: undefined });
-    if (await location.isTracking()) await location.stopTracking();
+    await location.stopTracking();
   }
 
   async function startTracking(): Promise<TrackingProblem | undefined> {
@@ -75,17 +86,13 @@ export function createTracker(
     if (locationProblem) return locationProblem;
 
     const wasTracking = await location.isTracking();
-    if (!wasTracking) lastProgressAtMs = Date.now();
-    // The registration can outlive a service that the system has killed, so silence also causes a restart.
-    const isSilent = Date.now() - lastProgressAtMs >= MAX_FIX_AGE_MS;
-    if (!wasTracking || isSilent) await location.startTracking();
-    // Not awaited, because it has no timeout. A failure shows up as silence.
-    if (!findRecentFix())
-      location
-        .getCurrentFix()
-        .then((fix) => recordFixes([fix]))
-        .catch(noop);
-    return isSilent ? 'stopped' : undefined;
+    if (!wasTracking) awaitingFixSince = clock.now();
+    // The registration can outlive a service that the system has killed, so a fix timeout also causes a restart.
+    const hasTimedOut = !isRecent(awaitingFixSince);
+    if (!wasTracking || hasTimedOut) await location.startTracking();
+    // Not awaited, because it can take indefinitely. A failure leads to the fix timeout.
+    if (!findRecentFix()) recordCurrentFix().catch(noop);
+    return hasTimedOut ? 'stopped' : undefined;
   }
 
   return {
@@ -96,10 +103,10 @@ export function createTracker(
     async reconcile() {
       await reconcileMutex.acquire();
       try {
-        if (!isOnShift()) await stopTracking();
-        store.setState({ problem: isOnShift() ? await startTracking() : undefined });
+        if (!shift.isOnShift()) await stopTracking();
+        store.setState({ problem: shift.isOnShift() ? await startTracking() : undefined });
       } catch {
-        store.setState({ problem: isOnShift() ? 'stopped' : undefined });
+        store.setState({ problem: shift.isOnShift() ? 'stopped' : undefined });
       } finally {
         reconcileMutex.release();
       }

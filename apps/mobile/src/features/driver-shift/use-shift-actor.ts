@@ -19,7 +19,7 @@ export function useShiftActor(): ShiftActor {
       hasActiveTrip: () => shift.findActiveTrip() !== undefined,
 
       async startShift() {
-        if (!shift.store.getState().shift?.shiftStartedAt) await shift.start();
+        if (!shift.isOnShift()) await shift.start();
         await tracker.reconcile();
         haptics.play('success');
       },
