@@ -1,5 +1,12 @@
-import type { ComponentType, ReactNode } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
+import type { ScrollViewProps, TextInput, TextProps, ViewProps } from 'react-native';
+
+/** Text that follows the system text size. */
+export interface TextComponents {
+  Text: ComponentType<TextProps>;
+  TextInput: ComponentType<ComponentProps<typeof TextInput>>;
+  getFontScale: () => number;
+}
 
 export interface KeyboardComponents {
   Provider: ComponentType<{ children: ReactNode }>;

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { DateTimePickerProps, KeyboardComponents } from './components';
+import type { DateTimePickerProps, KeyboardComponents, TextComponents } from './components';
 import type { Connectivity, Haptics, KeepAwake, Links } from './device';
 import type { FilePicker, ImagePicker, Sharing } from './files';
 import type { HeadlessPlatform } from './headless-platform';
@@ -22,6 +22,7 @@ export interface Platform extends HeadlessPlatform {
 
   /** `undefined` when the build has no street map, as on Android without a Google Maps key. */
   streetMap: MapProvider | undefined;
+  text: TextComponents;
   keyboard: KeyboardComponents;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

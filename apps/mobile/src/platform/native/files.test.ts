@@ -24,6 +24,14 @@ describe('filePicker', () => {
     expect(await new File(files.getUri(file.path)).text()).toBe('bytes');
   });
 
+  it('gives a file of unknown type a generic one', async () => {
+    jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: false, result: await createTemporaryFile('scan') });
+
+    const { file } = await filePicker.pickFile(['application/pdf']);
+
+    expect(file.mimeType).toBe('application/octet-stream');
+  });
+
   it('reports a file that cannot be copied', async () => {
     jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: false, result: new File(Paths.cache, 'absent') });
 

@@ -17,13 +17,14 @@ export function toLocalFile(file: File): LocalFile {
   return {
     path: `${file.parentDirectory.name}/${file.name}`,
     name: file.name,
-    mimeType: file.type,
+    // Despite its declared type, Android reports null for an unknown extension.
+    mimeType: file.type || 'application/octet-stream',
     sizeBytes: file.size,
   };
 }
 
 /** The system can delete a picker's temporary file at any time, so the app keeps its own copy. */
-export async function keepPickedFile(source: File): Promise<PickResult> {
+export async function copyPickedFile(source: File): Promise<PickResult> {
   const directory = createFileDirectory();
   // The name of an Android `content:` URI is an opaque id. Copying to a directory restores the display name.
   const [copy] = await source.copy(directory).then(
@@ -47,6 +48,6 @@ export const files: LocalFiles = {
 export const filePicker: FilePicker = {
   async pickFile(mimeTypes) {
     const picked = await File.pickFileAsync({ mimeTypes });
-    return picked.canceled ? { status: 'cancelled' } : keepPickedFile(picked.result);
+    return picked.canceled ? { status: 'cancelled' } : copyPickedFile(picked.result);
   },
 };

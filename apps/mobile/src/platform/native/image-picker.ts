@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { launchCamera, launchImageLibrary, type ErrorCode, type OptionsCommon } from 'react-native-image-picker';
 import type { ImagePicker, PickFailureReason } from '../files';
-import { keepPickedFile } from './files';
+import { copyPickedFile } from './files';
 
 const MAX_IMAGE_LENGTH = 2048;
 
@@ -25,6 +25,6 @@ export const imagePicker: ImagePicker = {
     const { errorCode, assets } = await (source === 'camera' ? launchCamera(OPTIONS) : launchImageLibrary(OPTIONS));
     if (errorCode) return { status: 'failed', reason: FAILURE_REASONS[errorCode] };
     const uri = assets?.[0]?.uri;
-    return uri ? keepPickedFile(new File(uri)) : { status: 'cancelled' };
+    return uri ? copyPickedFile(new File(uri)) : { status: 'cancelled' };
   },
 };

@@ -5,6 +5,7 @@ import { location } from './location';
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
+  getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
@@ -44,6 +45,14 @@ it('tracks a parked driver every 5 s from a foreground service', async () => {
       foregroundService: expect.any(Object),
     }),
   );
+});
+
+it("requests a single fix without Android's settings dialog", async () => {
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: {}, timestamp: 1000 });
+
+  await location.getCurrentFix();
+
+  expect(jest.mocked(Location.getCurrentPositionAsync).mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
 });
 
 it('does not stop a task that is not registered', async () => {

@@ -23,6 +23,12 @@ const TRACKING_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
+// Android would otherwise offer to enable network location, in a system dialog, on every request.
+const CURRENT_FIX_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  mayShowUserSettingsDialog: false,
+};
+
 function toFix({ coords, timestamp, mocked = false }: Location.LocationObject): LocationFix {
   return {
     lat: coords.latitude,
@@ -52,7 +58,7 @@ export const location: LocationService = {
   getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
   areServicesEnabled: () => Location.hasServicesEnabledAsync(),
-  getCurrentFix: async () => toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+  getCurrentFix: async () => toFix(await Location.getCurrentPositionAsync(CURRENT_FIX_OPTIONS)),
   setFixHandler(handler) {
     defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
       // An error event, such as iOS's "location unknown", has no fixes, and the updates continue after it.

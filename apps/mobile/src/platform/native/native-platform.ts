@@ -13,6 +13,7 @@ import { createNotifications } from './notifications';
 import { signatureEncoder } from './signature-encoder';
 import { openDatabase, secureStorage } from './storage';
 import { findStreetMap } from './street-map';
+import { text } from './text';
 import { sharing, uploader } from './transfers';
 
 export function createNativePlatform(): Platform {
@@ -43,6 +44,7 @@ export function createNativePlatform(): Platform {
     keepAwake,
     links,
     streetMap: findStreetMap(),
+    text,
     keyboard,
     DateTimePicker,
   };

@@ -7,11 +7,14 @@ jest.mock('expo-notifications', () => ({
   PermissionStatus: jest.requireActual('expo').PermissionStatus,
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getExpoPushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  setAutoServerRegistrationEnabledAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const native = jest.mocked(ExpoNotifications);
@@ -40,6 +43,12 @@ it('creates the Android channels before it requests a token', async () => {
   expect(native.setNotificationChannelAsync.mock.calls.map(([channelId]) => channelId)).toEqual(
     Platform.select({ android: ['offers', 'updates'], ios: [] }),
   );
+});
+
+it('does not register again by itself after unregistering', async () => {
+  await createNotifications().unregister();
+
+  expect(native.setAutoServerRegistrationEnabledAsync).toHaveBeenCalledWith(false);
 });
 
 it('shows a notification that arrives in the foreground', async () => {

@@ -57,6 +57,8 @@ export function createNotifications(): Notifications {
       return () => subscription.remove();
     },
     async unregister() {
+      // The library would otherwise register the device again at the next start. `getPushToken` enables this again.
+      await ExpoNotifications.setAutoServerRegistrationEnabledAsync(false);
       await ExpoNotifications.dismissAllNotificationsAsync();
       await ExpoNotifications.unregisterForNotificationsAsync();
     },
