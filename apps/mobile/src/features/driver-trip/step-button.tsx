@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriverServices } from '../../driver/driver-hooks';
+import { saveOrShowError } from '../../driver/save-or-show-error';
 import { findNextStep, type TripStep } from '../../driver/trip-machine';
 import { usePlatform } from '../../platform/platform-context';
 import { Button } from '../../ui/button';
@@ -23,9 +24,9 @@ export function StepButton({ trip }: { trip: Trip }): ReactElement | null {
     return () => clearTimeout(timer);
   }, [isCoolingDown]);
 
-  function takeStep(step: TripStep): void {
+  function handleStepPress(step: TripStep): void {
     if (step === 'delivered') return router.navigate('/driver/proof');
-    tripActions.recordStep(trip, step);
+    if (!saveOrShowError(() => tripActions.recordStep(trip, step))) return;
     haptics.play('success');
     setIsCoolingDown(true);
   }
@@ -36,7 +37,7 @@ export function StepButton({ trip }: { trip: Trip }): ReactElement | null {
       size="large"
       label={nextStep === 'delivered' ? 'Add proof of delivery' : DRIVER_EVENTS[nextStep].label}
       isDisabled={isCoolingDown}
-      onPress={() => takeStep(nextStep)}
+      onPress={() => handleStepPress(nextStep)}
       style={styles.button}
     />
   );

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDriverServices } from '../../driver/driver-hooks';
 import type { ProofDraft } from '../../driver/proof-drafts';
+import { saveOrShowError } from '../../driver/save-or-show-error';
 import type { ImageSource, LocalFile } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
 import { IconButton } from '../../ui/button';
@@ -34,19 +35,19 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
 
   async function addPhoto(source: ImageSource): Promise<void> {
     // Android can end the app while the camera is open. A stored draft makes it reopen on this screen.
-    proofDrafts.updateDraft(trip, {});
+    if (!saveOrShowError(() => proofDrafts.updateDraft(trip, {}))) return;
     const result = await imagePicker.pickImage(source);
     setFailure(result.status === 'failed' ? result.reason : undefined);
     if (result.status !== 'picked') return;
 
     const { id, fields } = tripActions.createCapture('photo');
     const photo = { id, fields: { ...fields, source }, file: result.file };
-    proofDrafts.updateDraft(trip, { photos: [...proofDrafts.getDraft(trip).photos, photo] });
+    saveOrShowError(() => proofDrafts.updateDraft(trip, { photos: [...proofDrafts.getDraft(trip).photos, photo] }));
   }
 
   function removePhoto({ path }: LocalFile): void {
-    proofDrafts.updateDraft(trip, { photos: photos.filter(({ file }) => file.path !== path) });
-    void files.remove(path);
+    const remainingPhotos = photos.filter(({ file }) => file.path !== path);
+    if (saveOrShowError(() => proofDrafts.updateDraft(trip, { photos: remainingPhotos }))) void files.remove(path);
   }
 
   return (

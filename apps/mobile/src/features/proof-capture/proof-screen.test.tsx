@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { listBodies } from '../../../testing/driver-device';
 import { renderDriverApp } from '../../../testing/render-driver-app';
 import { buildOwnTrip } from '../../../testing/shift-factories';
@@ -12,10 +13,8 @@ async function renderProof(proofRequired, device = {}) {
 }
 
 async function drawStroke(length: number) {
-  const pad = screen.getByRole('img', { name: /Signature pad/ });
-  await fireEvent(pad, 'responderGrant', { nativeEvent: { pageX: 60, pageY: 500, locationX: 40, locationY: 80 } });
-  await fireEvent(pad, 'responderMove', { nativeEvent: { pageX: 60 + length, pageY: 500 } });
-  await fireEvent(pad, 'responderRelease');
+  const touches = [40, 40, 40 + length].map((x) => ({ x, y: 80 }));
+  await act(() => fireGestureHandler(getByGestureTestId('signature-stroke'), touches));
 }
 
 it('blocks the delivery without the required signature', async () => {
@@ -86,4 +85,14 @@ it('clears the signature', async () => {
   await pressButton('Clear signature');
 
   expect(screen.getByRole('img', { name: 'Signature pad, empty' })).toBeOnTheScreen();
+});
+
+it('says when a full disk cannot store the signature', async () => {
+  const { platform } = await renderProof('signature');
+  // Makes every write fail, as a full disk does.
+  platform.database.execute('PRAGMA query_only = ON');
+
+  await drawStroke(120);
+
+  expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
 });

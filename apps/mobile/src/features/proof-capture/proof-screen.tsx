@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useDriverServices } from '../../driver/driver-hooks';
 import { listMissingKinds, selectDraft, type ProofDraft } from '../../driver/proof-drafts';
+import { saveOrShowError } from '../../driver/save-or-show-error';
 import type { SignatureDrawing } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
 import { Badge } from '../../ui/badge';
@@ -41,7 +42,6 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
   const [submittedDraft, setSubmittedDraft] = useState<ProofDraft>();
   const draft = submittedDraft ?? selectDraft(drafts, trip);
   const [isValidated, setIsValidated] = useState(false);
-  const [isSigning, setIsSigning] = useState(false);
   const missingKinds = listMissingKinds(draft, trip.proofRequired);
 
   const delivery = useMutation({
@@ -54,15 +54,19 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
     },
   });
 
-  function deliver(): void {
+  function submitDelivery(): void {
     setIsValidated(missingKinds.length > 0);
     if (missingKinds.length > 0) return haptics.play('error');
     setSubmittedDraft(draft);
     delivery.mutate();
   }
 
+  function updateDraft(changes: Partial<ProofDraft>): void {
+    saveOrShowError(() => proofDrafts.updateDraft(trip, changes));
+  }
+
   function setSignature(drawing: SignatureDrawing): void {
-    proofDrafts.updateDraft(trip, { signature: { ...tripActions.createCapture('signature'), drawing } });
+    updateDraft({ signature: { ...tripActions.createCapture('signature'), drawing } });
   }
 
   function getSectionProps(kind: ProofKind): { kind: ProofKind; isRequired: boolean; isMissing: boolean } {
@@ -78,7 +82,7 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
       size="small"
       label="Clear"
       accessibilityLabel="Clear signature"
-      onPress={() => proofDrafts.updateDraft(trip, { signature: null })}
+      onPress={() => updateDraft({ signature: null })}
       style={styles.clear}
     />
   );
@@ -91,7 +95,7 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
         onBack={() => router.back()}
         style={styles.header}
       />
-      <FormScrollView scrollEnabled={!isSigning} contentContainerStyle={styles.content}>
+      <FormScrollView contentContainerStyle={styles.content}>
         <ProofSection
           {...photoSection}
           trailing={draft.photos.length > 0 && <Badge tone="success" icon={Check} label="Added" />}
@@ -105,7 +109,7 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
           autoCorrect={false}
           maxLength={recipientNameSchema.maxLength ?? undefined}
           value={draft.recipientName}
-          onChangeText={(recipientName) => proofDrafts.updateDraft(trip, { recipientName })}
+          onChangeText={(recipientName) => updateDraft({ recipientName })}
           style={styles.recipient}
         />
         <ProofSection {...signatureSection} trailing={draft.signature && clearButton}>
@@ -113,7 +117,6 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
             drawing={draft.signature?.drawing}
             isInvalid={signatureSection.isMissing}
             onChange={setSignature}
-            onStrokeActiveChange={setIsSigning}
           />
         </ProofSection>
       </FormScrollView>
@@ -123,7 +126,7 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
           icon={Check}
           label="Delivered"
           isLoading={delivery.isPending}
-          onPress={deliver}
+          onPress={submitDelivery}
           style={styles.button}
         />
       </FooterBar>

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import type { SignatureDrawing } from '../../platform/files';
 import { Text } from '../../ui/text';
@@ -18,82 +19,73 @@ interface SignaturePadProps {
   isInvalid: boolean;
   /** Called after each stroke. */
   onChange: (drawing: SignatureDrawing) => void;
-  /** The parent has to stop scrolling during a stroke. */
-  onStrokeActiveChange: (isActive: boolean) => void;
 }
 
-export function SignaturePad({ drawing, isInvalid, onChange, onStrokeActiveChange }: SignaturePadProps): ReactElement {
+export function SignaturePad({ drawing, isInvalid, onChange }: SignaturePadProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [padWidth, setPadWidth] = useState(CANVAS.width);
   const [strokePathData, setStrokePathData] = useState('');
-  const strokeRef = useRef({ padOrigin: { x: 0, y: 0 }, points: new Array<Point>() });
+  const strokePointsRef = useRef<Point[]>([]);
   const pathData = (drawing?.pathData ?? '') + strokePathData;
 
-  // `locationX` changes its reference view when the finger leaves the pad, so page coordinates are used.
-  function extendStroke({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    const { padOrigin, points } = strokeRef.current;
+  function extendStroke({ x, y }: Point): void {
     const scale = CANVAS.width / padWidth;
-    points.push({
-      x: clamp((pageX - padOrigin.x) * scale, 0, CANVAS.width),
-      y: clamp((pageY - padOrigin.y) * scale, 0, CANVAS.height),
-    });
-    setStrokePathData(toPathData(points));
-  }
-
-  function startStroke(event: GestureResponderEvent): boolean {
-    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
-    strokeRef.current = { padOrigin: { x: pageX - locationX, y: pageY - locationY }, points: [] };
-    extendStroke(event);
-    onStrokeActiveChange(true);
-    // Stops Android's scroll view from taking over the touch.
-    return true;
+    strokePointsRef.current.push({ x: clamp(x * scale, 0, CANVAS.width), y: clamp(y * scale, 0, CANVAS.height) });
+    setStrokePathData(toPathData(strokePointsRef.current));
   }
 
   function endStroke(): void {
-    const { points } = strokeRef.current;
+    const points = strokePointsRef.current;
     if (drawing || getStrokeLength(points) >= MIN_FIRST_STROKE_LENGTH) {
       onChange({ ...CANVAS, pathData: (drawing?.pathData ?? '') + toPathData(points) });
     }
+    strokePointsRef.current = [];
     setStrokePathData('');
-    onStrokeActiveChange(false);
   }
 
+  // A native gesture that starts on the first movement, so that the enclosing scroll view cannot take over a stroke.
+  const strokeGesture = usePanGesture({
+    testID: 'signature-stroke',
+    disableReanimated: true,
+    minDistance: 0,
+    maxPointers: 1,
+    onBegin: extendStroke,
+    onUpdate: extendStroke,
+    onFinalize: endStroke,
+  });
+
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={drawing ? 'Signature pad, signed' : 'Signature pad, empty'}
-      style={[styles.pad, isInvalid && styles.invalid]}
-      onLayout={(event) => setPadWidth(event.nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={startStroke}
-      onResponderMove={extendStroke}
-      onResponderRelease={endStroke}
-      onResponderTerminate={endStroke}
-    >
-      <View style={[StyleSheet.absoluteFill, styles.content]}>
-        {pathData === '' ? (
-          <View style={styles.prompt}>
-            <Text variant="secondary" color="textMuted" align="center" selectable={false}>
-              Ask the recipient to sign here
-            </Text>
-          </View>
-        ) : (
-          <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
-            <Path
-              d={pathData}
-              fill="none"
-              stroke={colors.text}
-              strokeWidth={2.5}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </Svg>
-        )}
+    <GestureDetector gesture={strokeGesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={drawing ? 'Signature pad, signed' : 'Signature pad, empty'}
+        style={[styles.pad, isInvalid && styles.invalid]}
+        onLayout={(event) => setPadWidth(event.nativeEvent.layout.width)}
+      >
+        <View style={[StyleSheet.absoluteFill, styles.content]}>
+          {pathData === '' ? (
+            <View style={styles.prompt}>
+              <Text variant="secondary" color="textMuted" align="center" selectable={false}>
+                Ask the recipient to sign here
+              </Text>
+            </View>
+          ) : (
+            <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
+              <Path
+                d={pathData}
+                fill="none"
+                stroke={colors.text}
+                strokeWidth={2.5}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            </Svg>
+          )}
+        </View>
       </View>
-    </View>
+    </GestureDetector>
   );
 }
 
