@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createRef } from 'react';
 import { View } from 'react-native';
 import { renderScreen } from '../../../testing/render-screen';
@@ -11,7 +12,7 @@ async function renderMap(props = {}, options = {}) {
   const ref = createRef<MapSurfaceHandle>();
   const onViewportChange = jest.fn();
   const onMarkerPress = jest.fn();
-  await renderScreen(
+  const { platform } = await renderScreen(
     <MapSurface ref={ref} initialCamera={{ center: PICKUP, zoom: 13 }} onViewportChange={onViewportChange} {...props}>
       <MapMarker coordinates={PICKUP} accessibilityLabel="Ana" appearanceKey="available" onPress={onMarkerPress}>
         <View />
@@ -19,7 +20,7 @@ async function renderMap(props = {}, options = {}) {
     </MapSurface>,
     options,
   );
-  return { map: ref.current, onMarkerPress, getViewport: () => onViewportChange.mock.lastCall[0] };
+  return { platform, map: ref.current, onMarkerPress, getViewport: () => onViewportChange.mock.lastCall[0] };
 }
 
 function resizeMap(width: number, height: number) {
@@ -78,6 +79,26 @@ describe('grid', () => {
     await fireEvent(screen.getByLabelText('Street map'), 'loadFailure');
 
     expect(screen.getByRole('img', { name: 'Grid map' })).toBeOnTheScreen();
+  });
+
+  it('is replaced by the street map when the network returns', async () => {
+    const { platform } = await renderMap({}, { device: { isOnline: false } });
+    await fireEvent(screen.getByLabelText('Street map'), 'loadFailure');
+
+    await act(() => platform.setOnline(true));
+
+    expect(screen.getByLabelText('Street map')).toBeOnTheScreen();
+  });
+
+  it('is replaced by a street map that timed out behind another screen', async () => {
+    await renderMap();
+    const streetMap = screen.getByLabelText('Street map');
+    await act(() => router.push('/elsewhere'));
+    await fireEvent(streetMap, 'loadFailure');
+
+    await act(() => router.back());
+
+    expect(screen.getByLabelText('Street map')).toBeOnTheScreen();
   });
 
   it('has pins that can be pressed', async () => {

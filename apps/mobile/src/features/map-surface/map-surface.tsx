@@ -25,6 +25,7 @@ import { useTheme } from '../../ui/theme';
 import { GridLine } from './grid/grid-line';
 import { GridMapView } from './grid/grid-map-view';
 import { GridMarker } from './grid/grid-marker';
+import { useTileFailure } from './use-tile-failure';
 
 export type MapLayer = 'streets' | 'grid';
 
@@ -82,15 +83,13 @@ export function MapSurface({
   const colorScheme = useTheme().isDark ? 'dark' : 'light';
   const windowSize = useWindowDimensions();
   const [camera, setCamera] = useState(initialCamera);
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const tileFailure = useTileFailure(layer === 'streets');
   const viewRef = useRef<MapViewHandle>(null);
   const readyProviderRef = useRef<MapProvider>(undefined);
   const sizeRef = useRef<MapSize>(windowSize);
   /** The last requested camera. It is resolved again after a resize, until a gesture replaces it. */
   const requestRef = useRef<CameraResolver>(undefined);
-  // Choosing the grid and then the streets again retries the street map.
-  if (layer === 'grid' && hasLoadFailed) setHasLoadFailed(false);
-  const provider = layer === 'streets' && streetMap && !hasLoadFailed ? streetMap : GRID_MAP;
+  const provider = layer === 'streets' && streetMap && !tileFailure.hasFailed ? streetMap : GRID_MAP;
 
   function applyRequest(isAnimated: boolean): void {
     if (readyProviderRef.current !== provider || !requestRef.current) return;
@@ -140,7 +139,7 @@ export function MapSurface({
             readyProviderRef.current = provider;
             syncCamera();
           }}
-          onLoadFailure={() => setHasLoadFailed(true)}
+          onLoadFailure={tileFailure.reportFailure}
           onPress={(coordinates) => onPress?.(coordinates)}
           onGestureStart={() => {
             requestRef.current = undefined;
