@@ -5,6 +5,7 @@ import { formatDecimalAmount, formatMoney, getCurrencyExponent, isCurrency, pars
 describe('formatMoney', () => {
   it.each([
     ['USD', '$\u00a035.00'],
+    ['UYU', '$\u00a035.00'],
     ['JPY', '¥\u00a03,500'],
     ['KWD', 'KWD\u00a03.500'],
   ])('formats 3500 minor units of %s as %s', (currency, expected) => {

@@ -1,4 +1,6 @@
 import currencyCodes from 'currency-codes';
+import { memoize } from 'es-toolkit';
+import { SYMBOL_BY_CURRENCY } from './currency-symbols.ts';
 
 export interface Currency {
   code: string;
@@ -38,18 +40,19 @@ export function formatDecimalAmount(amountMinor: number, currency: string): stri
 }
 
 export function getCurrencySymbol(currency: string): string {
-  const formatter = new Intl.NumberFormat('en-US', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' });
-  // NumberFormat.formatToParts does not exist in Hermes on iOS.
-  return formatter.format(0).replace(/[\d.\s]/g, '');
+  return SYMBOL_BY_CURRENCY[currency] ?? currency;
 }
+
+// Hermes creates a native formatter for each instance, which is too slow to do for every table cell.
+const getNumberFormat = memoize(
+  (exponent: number) =>
+    new Intl.NumberFormat('en-US', { minimumFractionDigits: exponent, maximumFractionDigits: exponent }),
+);
 
 /** For example `$ 15,250.00`. Passes the ISO exponent because `Intl` uses another for some currencies. */
 export function formatMoney(amountMinor: number, currency: string): string {
   const exponent = getCurrencyExponent(currency);
-  const formatter = new Intl.NumberFormat('en-US', {
-    minimumFractionDigits: exponent,
-    maximumFractionDigits: exponent,
-  });
+  const formatter = getNumberFormat(exponent);
   const sign = amountMinor < 0 ? '−' : '';
   return `${sign}${getCurrencySymbol(currency)}\u00a0${formatter.format(Math.abs(amountMinor) / 10 ** exponent)}`;
 }
