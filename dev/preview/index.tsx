@@ -11,12 +11,6 @@ import { createPreviewDevice } from './preview-platform';
 
 const INITIAL_SESSION_KEY = 'hasUsedInitialSession';
 
-function applySafeAreaInsets({ safeAreaInsets }: PreviewOptions): void {
-  if (!safeAreaInsets) return;
-  const { top, right, bottom, left } = safeAreaInsets;
-  document.body.style.setProperty('--safe-area-insets', `${top}px ${right}px ${bottom}px ${left}px`);
-}
-
 function findNextStop({ session, getDriverServices }: Services): Coordinates | undefined {
   const user = session.store.getState().account?.user;
   const trip = user?.role === 'driver' ? getDriverServices(user.id).shift.findActiveTrip() : undefined;
@@ -32,7 +26,6 @@ async function startPreview(options: PreviewOptions): Promise<void> {
   }
   setDestinationSource(() => findNextStop(services));
   window.previewControls = controls;
-  applySafeAreaInsets(options);
   registerRootComponent(() => <App platform={platform} services={services} />);
 }
 

@@ -26,7 +26,8 @@ export interface PreviewOptions {
   cameraPermission?: 'granted' | 'denied';
   /** `false` imitates an Android build without a Google Maps key. */
   hasStreetMap?: boolean;
-  safeAreaInsets?: { top: number; right: number; bottom: number; left: number };
+  /** The system text size as a multiple of the default. */
+  fontScale?: number;
 }
 
 /** Changes the fake device while the app runs. */

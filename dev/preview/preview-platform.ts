@@ -9,6 +9,7 @@ import { createLocation, type DestinationSource } from './fakes/location';
 import { createNetwork } from './fakes/network';
 import { createNotifications } from './fakes/notifications';
 import { createKeyValueStore, openDatabase } from './fakes/storage';
+import { createTextComponents } from './fakes/text';
 import { createTransfers } from './fakes/transfers';
 import { MapLine } from './map/map-line';
 import { MapMarker } from './map/map-marker';
@@ -54,6 +55,7 @@ export async function createPreviewDevice(options: PreviewOptions): Promise<Prev
       keepAwake: { activate: () => noop },
       links,
       streetMap: options.hasStreetMap === false ? undefined : { View: MapView, Marker: MapMarker, Line: MapLine },
+      text: createTextComponents(options.fontScale ?? 1),
       keyboard,
       DateTimePicker,
     },

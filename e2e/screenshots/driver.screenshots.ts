@@ -10,10 +10,7 @@ import { allowLocation, createDriverOnTrip, drawSignature, setAirplaneMode, take
 import { expect, test } from '../support/fixtures.ts';
 import { pressButton } from '../support/form-actions.ts';
 
-const PHONE = {
-  position: { lat: -34.9075, lng: -56.2005 },
-  safeAreaInsets: { top: 32, right: 0, bottom: 16, left: 0 },
-};
+const PHONE = { position: { lat: -34.9075, lng: -56.2005 } };
 const TRIP = {
   proofRequired: 'both',
   notes: 'Ring 3B. Keep the box upright.',

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { writeContactSheet } from './contact-sheet.ts';
-import { VIEWPORTS, type Device } from './devices.ts';
+import { SAFE_AREA_INSETS, VIEWPORTS, type Device } from './devices.ts';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -17,6 +17,14 @@ async function takeStableScreenshot(page: Page, filePath: string): Promise<void>
     if (previous?.equals(current)) return;
     previous = current;
   }
+}
+
+async function emulateDevice(page: Page, device: Device): Promise<void> {
+  // dev/preview/preview.css passes this property on to the app.
+  await page.evaluate(({ top, bottom }) => {
+    document.body.style.setProperty('--safe-area-insets', `${top}px 0 ${bottom}px`);
+  }, SAFE_AREA_INSETS[device]);
+  await page.setViewportSize(VIEWPORTS[device]);
 }
 
 async function checkAccessibility(page: Page, name: string): Promise<void> {
@@ -42,7 +50,7 @@ export async function captureState(page: Page, name: string, devices: Device[]):
     for (const colorScheme of COLOR_SCHEMES) {
       const variant = `${device}-${colorScheme}`;
       if (selectedVariants && !selectedVariants.includes(variant)) continue;
-      await page.setViewportSize(VIEWPORTS[device]);
+      await emulateDevice(page, device);
       await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
       const filePath = path.join(OUTPUT_DIRECTORY, name, `${variant}.png`);
       await takeStableScreenshot(page, filePath);

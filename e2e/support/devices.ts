@@ -7,5 +7,13 @@ export const VIEWPORTS = {
 
 export type Device = keyof typeof VIEWPORTS;
 
+/** Heights of the status bar and the home indicator. */
+export const SAFE_AREA_INSETS: Record<Device, { top: number; bottom: number }> = {
+  tablet: { top: 24, bottom: 20 },
+  'tablet-portrait': { top: 24, bottom: 20 },
+  phone: { top: 47, bottom: 34 },
+  'small-phone': { top: 24, bottom: 16 },
+};
+
 export const MANAGER_DEVICES: Device[] = ['tablet', 'tablet-portrait', 'phone'];
 export const DRIVER_DEVICES: Device[] = ['phone', 'small-phone'];

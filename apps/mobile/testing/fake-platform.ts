@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { LocalFile, PickResult } from '../src/platform/files';
+import { text } from '../src/platform/native/text';
 import type { Platform } from '../src/platform/platform';
 import { createFakeApi, FAKE_API_URL, type FakeApi } from './fake-api';
 import { FakeDateTimePicker, fakeKeyboard, fakeStreetMap } from './fake-components';
@@ -106,6 +107,7 @@ export function createFakePlatform(deviceOverrides: Partial<DeviceState> = {}): 
       openSettings: async () => void (await openUrl('app-settings:')),
     },
     streetMap: fakeStreetMap,
+    text,
     keyboard: fakeKeyboard,
     DateTimePicker: FakeDateTimePicker,
   };

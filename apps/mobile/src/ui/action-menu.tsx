@@ -36,7 +36,6 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
           title={action.label}
           titleColor={action.isDestructive ? 'danger' : 'text'}
           subtitle={action.description}
-
           leading={<IconTile icon={action.icon} tone={action.isDestructive ? 'danger' : undefined} />}
           hasDivider={false}
           isDisabled={action.isDisabled}

@@ -23,20 +23,37 @@ interface BarChartProps {
   highlightedKey: string | undefined;
   onBarPress: (key: string) => void;
   height?: number;
+  /** Adds a labelled line at the highest value. */
+  formatValue?: (value: number) => string;
 }
 
 /** Bars from a zero baseline. A long series labels only its first, middle and last bar. */
-export function BarChart({ label, bars, highlightedKey, onBarPress, height = 130 }: BarChartProps): ReactElement {
+export function BarChart({
+  label,
+  bars,
+  highlightedKey,
+  onBarPress,
+  height = 130,
+  formatValue,
+}: BarChartProps): ReactElement {
   const styles = useStyles();
   const values = bars.map((bar) => bar.value);
   const minValue = Math.min(0, ...values);
-  const pointsPerUnit = height / (Math.max(0, ...values) - minValue || 1);
+  const maxValue = Math.max(0, ...values);
+  const pointsPerUnit = height / (maxValue - minValue || 1);
   const isDense = bars.length > MAX_BAR_COUNT_WITH_ALL_LABELS;
   const middleIndex = Math.floor((bars.length - 1) / 2);
   const labelledBars = bars.filter((_, index) => !isDense || [0, middleIndex, bars.length - 1].includes(index));
 
   return (
-    <View role="group" aria-label={label} style={styles.chart}>
+    <View role="group" aria-label={label}>
+      {formatValue && (
+        <View aria-hidden style={styles.scaleLine}>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>
+            {formatValue(maxValue)}
+          </Text>
+        </View>
+      )}
       <View style={[styles.bars, { height }, isDense ? styles.denseGap : styles.gap]}>
         {bars.map((bar) => (
           <Touchable
@@ -80,7 +97,7 @@ export function BarChart({ label, bars, highlightedKey, onBarPress, height = 130
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  chart: { gap: spacing.xs },
+  scaleLine: { paddingBottom: 2, borderBottomWidth: 1, borderBottomColor: colors.border },
   bars: { flexDirection: 'row' },
   gap: { gap: 10 },
   denseGap: { gap: 3 },
@@ -90,6 +107,6 @@ const useStyles = createStyles(({ colors }) => ({
   highlightedBar: { backgroundColor: colors.info },
   negativeBar: { backgroundColor: colors.danger, opacity: 0.35 },
   highlightedNegativeBar: { backgroundColor: colors.danger },
-  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  labels: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: spacing.xs },
   label: { flex: 1 },
 }));

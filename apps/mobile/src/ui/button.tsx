@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsTextLarge } from './font-scale';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -49,6 +50,7 @@ interface BaseButtonProps {
 }
 
 export interface ButtonProps extends BaseButtonProps {
+  /** Omitted when the text is large, to leave the width to the label. */
   icon?: IconComponent;
   /** Defaults to `label`. Set it when several buttons share a label, as in list rows. */
   accessibilityLabel?: string;
@@ -79,6 +81,8 @@ function BaseButton({
   style,
 }: ButtonProps & { isLabelVisible: boolean }): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
+  const hasLargeLabel = isLabelVisible && isTextLarge;
   const { background, foreground } = VARIANTS[variant];
   const { iconSize, textVariant, ...box } = SIZES[size];
 
@@ -92,6 +96,7 @@ function BaseButton({
       style={[
         styles.button,
         box,
+        hasLargeLabel && { paddingHorizontal: spacing.md },
         background && { backgroundColor: colors[background] },
         variant === 'outline' && { borderWidth: 1, borderColor: colors.border },
         variant === 'floating' && { boxShadow: shadows.floating },
@@ -102,7 +107,9 @@ function BaseButton({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />}
-      {!isLoading && icon && <Icon icon={icon} size={isLabelVisible ? iconSize : iconSize + 2} color={foreground} />}
+      {!isLoading && !hasLargeLabel && icon && (
+        <Icon icon={icon} size={isLabelVisible ? iconSize : iconSize + 2} color={foreground} />
+      )}
       {isLabelVisible && (
         <Text variant={textVariant} weight="semibold" color={foreground} align="center" style={styles.label}>
           {label}

@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { RowData } from '@tanstack/react-table';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from './card';
+import { useFontScale } from './font-scale';
 import { useContentInsets } from './insets';
 import { useLayoutSize } from './layout-size';
+import { LiveList } from './live-list';
 import { useRefreshProps } from './refresh-props';
 import { useScreenGutter } from './screen';
 import { ListSkeleton } from './skeleton';
@@ -40,13 +41,13 @@ export function DataTable<Row extends RowData>(props: DataTableProps<Row>): Reac
   const gutter = useScreenGutter();
   const insets = useContentInsets();
   const windowSize = useWindowDimensions();
+  const fontScale = useFontScale();
   const refreshProps = useRefreshProps(props.onRefresh);
   const [containerWidth, setContainerWidth] = useState(windowSize.width);
   const [sort, setSort] = useState(props.initialSort);
   const rows = useSortedRows(props.rows, columns, sort);
 
-  const tableWidth = (containerWidth - 2 * gutter) / windowSize.fontScale;
-
+  const tableWidth = (containerWidth - 2 * gutter) / fontScale;
   const visibleColumns = columns.filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth);
   const isCompact = useLayoutSize() === 'compact' || tableWidth < getRequiredWidth(visibleColumns);
 
@@ -82,7 +83,7 @@ export function DataTable<Row extends RowData>(props: DataTableProps<Row>): Reac
   return (
     <View style={styles.container} onLayout={(event) => setContainerWidth(event.nativeEvent.layout.width)}>
       {!header && <View style={{ paddingHorizontal: gutter }}>{tableHeader}</View>}
-      <FlashList
+      <LiveList
         key={listKey}
         data={rows}
         keyExtractor={getRowId}
@@ -108,7 +109,7 @@ export function DataTable<Row extends RowData>(props: DataTableProps<Row>): Reac
 
 function Cells<Row>({ row, columns }: { row: Row; columns: readonly TableColumn<Row>[] }): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.cells}>
       {columns.map((column) => {
@@ -116,7 +117,7 @@ function Cells<Row>({ row, columns }: { row: Row; columns: readonly TableColumn<
         return (
           <View key={column.id} style={getCellStyle(column, fontScale)}>
             {typeof content === 'string' ? (
-              <Text isTabular={column.align === 'right'} align={column.align} numberOfLines={2}>
+              <Text isTabular={column.align === 'right'} align={column.align} maxLineCount={2}>
                 {content}
               </Text>
             ) : (

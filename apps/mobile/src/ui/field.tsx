@@ -99,7 +99,7 @@ export function PickerField({
           onPress={openPicker}
           style={styles.picker}
         >
-          <Text color={valueLabel && !isDisabled ? 'text' : 'textMuted'} numberOfLines={2} style={styles.value}>
+          <Text color={valueLabel && !isDisabled ? 'text' : 'textMuted'} maxLineCount={2} style={styles.value}>
             {text}
           </Text>
           {trailingIcon && !trailingButton && <Icon icon={trailingIcon} size={18} color="textMuted" />}

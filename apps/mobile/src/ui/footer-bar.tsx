@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from './font-scale';
 import { useContentInsets } from './insets';
 import { createStyles } from './theme';
 import { spacing } from './tokens';
@@ -14,10 +15,12 @@ export function FooterBar({
 }): ReactElement {
   const styles = useStyles();
   const insets = useContentInsets();
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       style={[
         styles.bar,
+        isTextLarge && styles.wrapping,
         hasDivider && styles.divider,
         { paddingBottom: Math.max(spacing.lg, insets.bottom + spacing.xs) },
       ]}
@@ -29,5 +32,6 @@ export function FooterBar({
 
 const useStyles = createStyles(({ colors }) => ({
   bar: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
+  wrapping: { flexWrap: 'wrap' },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsTextLarge } from './font-scale';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createStyles } from './theme';
@@ -17,6 +18,7 @@ interface RowContentProps {
   /** Line limit of the title and of the subtitle at the default text size. 0 removes the limit. */
   maxLineCount?: number;
   leading?: ReactNode;
+  /** Moves below the texts when they are large. */
   trailing?: ReactNode;
   /** Rendered below the subtitle. */
   children?: ReactNode;
@@ -35,25 +37,26 @@ export function RowContent({
   children,
 }: RowContentProps): ReactElement {
   const styles = useStyles();
-  const numberOfLines = Math.ceil(maxLineCount * PixelRatio.getFontScale());
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.content}>
       {leading}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text weight="semibold" color={titleColor} numberOfLines={numberOfLines} style={styles.title}>
+        <View style={[styles.titleLine, isTextLarge && styles.wrapping]}>
+          <Text weight="semibold" color={titleColor} maxLineCount={maxLineCount} style={styles.title}>
             {title}
           </Text>
           {titleAccessory}
         </View>
         {subtitle ? (
-          <Text variant="secondary" color={subtitleColor} numberOfLines={numberOfLines}>
+          <Text variant="secondary" color={subtitleColor} maxLineCount={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}
         {children}
+        {isTextLarge && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing}
+      {!isTextLarge && trailing}
     </View>
   );
 }
@@ -126,5 +129,7 @@ const useStyles = createStyles(({ colors }) => ({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   title: { flexShrink: 1 },
+  stackedTrailing: { flexDirection: 'row', paddingTop: spacing.xs },
 }));

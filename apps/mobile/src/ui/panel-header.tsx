@@ -3,16 +3,19 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from './button';
+import { useIsTextLarge } from './font-scale';
 import { Text } from './text';
 import { spacing } from './tokens';
 
 interface PanelHeaderProps {
   title: string;
+  maxTitleLineCount?: number;
   subtitle?: string | null;
   /** Follows the subtitle, for example a badge. */
   subtitleAccessory?: ReactNode;
   onBack?: () => void;
   onClose?: () => void;
+  /** Decorative: it is omitted when the text is large. */
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -21,6 +24,7 @@ interface PanelHeaderProps {
 /** Adds no safe-area inset: the enclosing screen or panel does. */
 export function PanelHeader({
   title,
+  maxTitleLineCount,
   subtitle,
   subtitleAccessory,
   onBack,
@@ -29,25 +33,31 @@ export function PanelHeader({
   trailing,
   style,
 }: PanelHeaderProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const subtitleLine = (
+    <View style={styles.subtitleLine}>
+      {subtitle ? (
+        <Text variant="secondary" color="textMuted" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      ) : null}
+      {subtitleAccessory}
+    </View>
+  );
+
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, isTextLarge && styles.wrapping, style]}>
       {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
-      {leading}
+      {!isTextLarge && leading}
       <View style={styles.texts}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" numberOfLines={maxTitleLineCount}>
           {title}
         </Text>
-        <View style={styles.subtitleLine}>
-          {subtitle ? (
-            <Text variant="secondary" color="textMuted" style={styles.subtitle}>
-              {subtitle}
-            </Text>
-          ) : null}
-          {subtitleAccessory}
-        </View>
+        {!isTextLarge && subtitleLine}
       </View>
       {trailing}
       {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
+      {isTextLarge && subtitleLine}
     </View>
   );
 }
@@ -61,7 +71,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
   subtitleLine: {
+    width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

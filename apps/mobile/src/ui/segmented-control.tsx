@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { CountBadge } from './badge';
+import { useFontScale } from './font-scale';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { radii, shadows, sizes, spacing } from './tokens';
@@ -35,7 +36,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const isTextEnlarged = useWindowDimensions().fontScale > 1;
+  const isTextEnlarged = useFontScale() > 1;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { NoResultsState } from './empty-state';
 import { PickerField, type FieldProps } from './field';
 import { Icon } from './icon';
 import { ListRow } from './list-row';
+import { LiveList } from './live-list';
 import { Sheet } from './sheet';
 import { SearchField } from './text-field';
 import { spacing } from './tokens';
@@ -67,7 +67,7 @@ export function SelectSheet<Value>({
       <View style={styles.search}>
         <SearchField label="Search" value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
+      <LiveList
         data={options.filter((option) => matchesSearch(query, [option.label, option.description ?? '']))}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from './card';
@@ -16,31 +17,38 @@ interface StatGroupProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Labelled figures side by side. They wrap when the text is large. */
+/** Labelled figures side by side. They wrap in pairs when the line is too narrow. */
 export function StatGroup({ stats, variant = 'muted', style }: StatGroupProps): ReactElement {
+  const statsPerGroup = stats.length % 2 === 0 ? 2 : 1;
   return (
-    <Card variant={variant} style={[styles.group, style]}>
-      {stats.map(({ label, value, color }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.stat}>
-          <Text variant="caption" color="textMuted">
-            {label}
-          </Text>
-          <Text variant="subheading" color={color} isTabular>
-            {value}
-          </Text>
+    <Card variant={variant} style={[styles.line, styles.card, style]}>
+      {chunk(stats, statsPerGroup).map((group, groupIndex) => (
+        <View key={groupIndex} style={[styles.line, styles.group]}>
+          {group.map((stat) => (
+            <StatFigure key={stat.label} {...stat} />
+          ))}
         </View>
       ))}
     </Card>
   );
 }
 
+function StatFigure({ label, value, color }: Stat): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="subheading" color={color} isTabular>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  group: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.lg,
-    rowGap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  stat: { flexGrow: 1, gap: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  card: { paddingVertical: spacing.md },
+  group: { flexGrow: 1, maxWidth: '100%' },
+  figure: { flexGrow: 1, gap: 1 },
 });

@@ -1,8 +1,9 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from './button';
+import { useFontScale } from './font-scale';
 import { Icon } from './icon';
 import { SelectSheet } from './select-field';
 import { getCellStyle, getNextSort, type TableColumn, type TableSort } from './table-columns';
@@ -22,7 +23,7 @@ function describeSort(header: string, sort: TableSort | undefined): string {
 }
 
 export function ColumnHeaders<Row>({ columns, sort, onSortChange }: TableHeaderProps<Row>): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.header}>
       {columns.map((column) => {

@@ -12,7 +12,8 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Keyboard, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { Keyboard, type StyleProp, type TextInput, type TextInputProps, type ViewStyle } from 'react-native';
+import { usePlatform } from '../platform/platform-context';
 import { IconButton } from './button';
 import { Field, InputBox, type FieldProps } from './field';
 import { useFocusNext } from './focus-order';
@@ -45,6 +46,7 @@ function Input({
 }: InputProps & { isInvalid?: boolean; boxStyle?: StyleProp<ViewStyle> }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { text } = usePlatform();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInputHandle>(null);
   useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(ref, () => inputRef.current, []);
@@ -55,7 +57,7 @@ function Input({
     <InputBox isFocused={isFocused} isInvalid={isInvalid} isDisabled={isDisabled} style={boxStyle}>
       {icon && <Icon icon={icon} size={19} color={inputProps.value ? 'text' : 'textMuted'} />}
       {prefix ? <Text color="textMuted">{prefix}</Text> : null}
-      <TextInput
+      <text.TextInput
         ref={inputRef}
         editable={!isDisabled}
         {...(!inputProps.multiline && returnKeyProps)}

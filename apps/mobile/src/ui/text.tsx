@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { usePlatform } from '../platform/platform-context';
+import { useFontScale } from './font-scale';
 import { useTheme } from './theme';
 import { fontFamilies, MAX_FONT_SCALE, typography, type ColorName, type FontWeight, type TextVariant } from './tokens';
 
 /** Headings grow less than body text, as in the system's own text styles. */
-const MAX_FONT_SIZE = 44;
+const MAX_FONT_SIZE_INCREASE = 15;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,6 +15,8 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** Gives all digits one width, for numbers that change or line up in a column. */
   isTabular?: boolean;
+  /** Line limit at the default text size. Unlike `numberOfLines`, it grows with the text. 0 removes the limit. */
+  maxLineCount?: number;
 }
 
 export function Text({
@@ -21,13 +25,17 @@ export function Text({
   weight,
   align,
   isTabular,
+  maxLineCount,
   style,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const { text } = usePlatform();
+  const fontScale = useFontScale();
   return (
-    <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
+    <text.Text
+      numberOfLines={maxLineCount && Math.ceil(maxLineCount * fontScale)}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, 1 + MAX_FONT_SIZE_INCREASE / typography[variant].fontSize)}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
