@@ -3,16 +3,17 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon } from '../../ui/icon';
-import { useLayoutSize, type LayoutSize } from '../../ui/layout-size';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { FIXED_SHAPE_MAX_FONT_SCALE, lightColors, radii, spacing } from '../../ui/tokens';
 import { CITY_COLORS, CityIllustration } from './city-illustration';
 
-const VIEW_BOX_BY_LAYOUT_SIZE: Record<LayoutSize, string> = {
-  compact: '-290 -205 580 340',
-  medium: '-430 -285 860 400',
-  expanded: '-310 -370 620 760',
+export type HeroVariant = 'small' | 'wide' | 'tall';
+
+const VIEW_BOX_BY_VARIANT: Record<HeroVariant, string> = {
+  small: '-260 -260 520 355',
+  wide: '-430 -290 860 385',
+  tall: '-310 -340 620 720',
 };
 
 /** Darkens the illustration behind the text. */
@@ -33,14 +34,13 @@ function EdgeFade({ hasHeadline }: { hasHeadline: boolean }): ReactElement {
   );
 }
 
-export function AuthHero({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
-  const layoutSize = useLayoutSize();
-  const hasHeadline = layoutSize === 'expanded';
+export function AuthHero({ variant, style }: { variant: HeroVariant; style: StyleProp<ViewStyle> }): ReactElement {
+  const hasHeadline = variant === 'tall';
   return (
     <View style={[styles.hero, style]}>
-      <CityIllustration viewBox={VIEW_BOX_BY_LAYOUT_SIZE[layoutSize]} hasAvailableDrivers={layoutSize !== 'compact'} />
+      <CityIllustration viewBox={VIEW_BOX_BY_VARIANT[variant]} hasAvailableDrivers={variant !== 'small'} />
       <EdgeFade hasHeadline={hasHeadline} />
-      <Column flex={1} justify="space-between" padding={layoutSize === 'compact' ? 'lg' : 'xxxl'}>
+      <Column flex={1} justify="space-between" padding={variant === 'small' ? 'lg' : 'xxxl'}>
         <Row gap="md">
           <View style={styles.logo}>
             <Icon icon={Navigation} size={18} color="white" />
@@ -54,7 +54,9 @@ export function AuthHero({ style }: { style: StyleProp<ViewStyle> }): ReactEleme
             <Text variant="display" color="white" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>
               Every driver and every delivery, on one map.
             </Text>
-            <Text color="onRailMuted">Dispatch the nearest driver in a tap, and see the proof as it arrives.</Text>
+            <Text color="onRailMuted" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>
+              Dispatch the nearest driver in a tap, and see the proof as it arrives.
+            </Text>
           </Column>
         )}
       </Column>

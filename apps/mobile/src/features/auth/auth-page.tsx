@@ -22,28 +22,28 @@ interface AuthPageProps {
   subtitle: string;
   /** Sign-in has no back button, and shows the illustration on a phone too. */
   isSignIn?: boolean;
+  /** Leaves a portrait tablet no room for the headline. */
+  isLongForm?: boolean;
   children: ReactNode;
 }
 
-function useHeroHeight(isSignIn: boolean): number | undefined {
-  const layoutSize = useLayoutSize();
-  const { height } = useWindowDimensions();
-  if (layoutSize === 'medium') return height * 0.28;
-  if (layoutSize === 'compact' && isSignIn) return height < SHORT_WINDOW_HEIGHT ? 156 : 220;
-  return undefined;
-}
-
-export function AuthPage({ title, subtitle, isSignIn = false, children }: AuthPageProps): ReactElement {
+export function AuthPage({
+  title,
+  subtitle,
+  isSignIn = false,
+  isLongForm = false,
+  children,
+}: AuthPageProps): ReactElement {
   const router = useRouter();
   const insets = useContentInsets();
-  const isCompact = useLayoutSize() === 'compact';
+  const layoutSize = useLayoutSize();
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const heroHeight = useHeroHeight(isSignIn);
 
   return (
     <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-      {heroHeight !== undefined && <AuthHero style={{ height: heroHeight }} />}
-      <Column gap={isShort ? 'md' : 'lg'} justify={isCompact ? 'flex-start' : 'center'} style={styles.form}>
+      {layoutSize === 'medium' && <AuthHero variant={isLongForm ? 'wide' : 'tall'} style={styles.hero} />}
+      {layoutSize === 'compact' && isSignIn && <AuthHero variant="small" style={styles.hero} />}
+      <Column gap={isShort ? 'md' : 'lg'} style={[styles.form, styles[layoutSize]]}>
         <Column gap="sm" style={styles.header}>
           <Row gap="md">
             {!isSignIn && <IconButton icon={ChevronLeft} label="Back" onPress={() => router.dismissTo('/sign-in')} />}
@@ -72,7 +72,12 @@ export function AuthErrorBanner({ error }: { error: unknown }): ReactElement | n
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.md, paddingHorizontal: spacing.md },
-  form: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 436, paddingHorizontal: spacing.sm },
+  // The illustration takes the height that the form leaves.
+  hero: { flexGrow: 1, minHeight: 132 },
+  form: { alignSelf: 'center', width: '100%', maxWidth: 436, paddingHorizontal: spacing.sm },
+  compact: { paddingTop: spacing.xs },
+  medium: { paddingVertical: spacing.xl },
+  expanded: { flexGrow: 1, justifyContent: 'center' },
   header: { paddingBottom: spacing.xs },
   title: { flex: 1 },
 });

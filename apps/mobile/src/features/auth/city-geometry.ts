@@ -49,7 +49,7 @@ function createWallPath(start: GridPoint, end: GridPoint, height: number): strin
 function createBlockRow(depth: number): BlockRow {
   const row = { parks: '', roofs: '', leftWalls: '', rightWalls: '' };
   const centreX = Math.round(depth / 2);
-  for (const cellX of range(centreX - 4, centreX + 5)) {
+  for (const cellX of range(centreX - 5, centreX + 6)) {
     const cellY = depth - cellX;
     const [x, y] = [cellX + STREET_MARGIN, cellY + STREET_MARGIN];
     if (PARK_CELLS.has(`${cellX},${cellY}`)) {
@@ -67,5 +67,5 @@ function createBlockRow(depth: number): BlockRow {
 
 /** Ordered from back to front. */
 export function listBlockRows(): BlockRow[] {
-  return range(-12, 15).map(createBlockRow);
+  return range(-15, 15).map(createBlockRow);
 }

@@ -66,7 +66,7 @@ function StopPin({ point, children }: { point: GridPoint; children: ReactNode })
 }
 
 interface CityIllustrationProps {
-  /** The part of the city that fills the parent. */
+  /** The part of the city that is always visible. The rest fills the parent around it. */
   viewBox: string;
   hasAvailableDrivers: boolean;
 }
@@ -74,7 +74,7 @@ interface CityIllustrationProps {
 export function CityIllustration({ viewBox, hasAvailableDrivers }: CityIllustrationProps): ReactElement {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="xMidYMin slice">
+      <Svg width="100%" height="100%" viewBox={viewBox}>
         {BLOCK_ROWS.map((row, index) => (
           <G key={index}>
             <Path d={row.parks} fill={CITY_COLORS.park} />

@@ -1,21 +1,25 @@
 import { createOrganisationSchema } from '@fleet/contract/organisations';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../ui/discard-guard';
 import { useAppForm, useIsFormDirty } from '../../ui/form';
 import { Divider, Row } from '../../ui/stack';
 import { NAME_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS, OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { getDeviceTimeZone, listCurrencyOptions, listTimeZoneOptions } from '../organisation/organisation-options';
 import { useCreateOrganisationMutation } from './auth-hooks';
 import { AuthErrorBanner, AuthPage } from './auth-page';
 
 export function CreateOrganisationScreen(): ReactElement {
   const createOrganisation = useCreateOrganisationMutation();
-  const { submit, error } = useFormSubmission({ invalid_setup_code: 'setupCode', email_in_use: 'admin.email' });
   const deviceTimeZone = getDeviceTimeZone();
+  const { formOptions, error } = useFormRequest({
+    schema: createOrganisationSchema,
+    fieldNameByErrorCode: { invalid_setup_code: 'setupCode', email_in_use: 'admin.email' },
+    send: createOrganisation.mutateAsync,
+  });
   const form = useAppForm({
+    ...formOptions,
     defaultValues: {
       setupCode: '',
       name: '',
@@ -23,15 +27,15 @@ export function CreateOrganisationScreen(): ReactElement {
       currency: '',
       admin: { name: '', email: '', password: '' },
     },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: createOrganisationSchema },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, () => createOrganisation.mutateAsync(createOrganisationSchema.parse(value))),
   });
   useDiscardGuard(useIsFormDirty(form) && !createOrganisation.isPending && !createOrganisation.isSuccess);
 
   return (
-    <AuthPage title="Create organisation" subtitle="You’ll be its first admin, and can invite your drivers next.">
+    <AuthPage
+      isLongForm
+      title="Create organisation"
+      subtitle="You’ll be its first admin, and can invite your drivers next."
+    >
       <form.AppField name="setupCode">
         {(field) => (
           <field.TextField

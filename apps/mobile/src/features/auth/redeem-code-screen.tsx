@@ -1,11 +1,10 @@
 import { redeemCodeSchema } from '@fleet/contract/auth';
-import { revalidateLogic } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAppForm } from '../../ui/form';
 import { Text } from '../../ui/text';
 import { NEW_PASSWORD_INPUT_PROPS, OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { useRedeemCodeMutation } from './auth-hooks';
 import { AuthErrorBanner, AuthPage } from './auth-page';
 
@@ -25,13 +24,8 @@ export function RedeemCodeScreen(): ReactElement {
   const { email = '', purpose } = useLocalSearchParams<{ email?: string; purpose?: 'reset' }>();
   const { help, ...pageTexts } = purpose === 'reset' ? RESET_TEXTS : INVITATION_TEXTS;
   const redeemCode = useRedeemCodeMutation();
-  const { submit, error } = useFormSubmission();
-  const form = useAppForm({
-    defaultValues: { email, oneTimeCode: '', password: '' },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: redeemCodeSchema },
-    onSubmit: ({ value, formApi }) => submit(formApi, () => redeemCode.mutateAsync(redeemCodeSchema.parse(value))),
-  });
+  const { formOptions, error } = useFormRequest({ schema: redeemCodeSchema, send: redeemCode.mutateAsync });
+  const form = useAppForm({ ...formOptions, defaultValues: { email, oneTimeCode: '', password: '' } });
 
   return (
     <AuthPage {...pageTexts}>

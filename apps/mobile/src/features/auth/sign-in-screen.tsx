@@ -1,5 +1,4 @@
 import { loginSchema } from '@fleet/contract/auth';
-import { revalidateLogic } from '@tanstack/react-form';
 import { useRouter } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
@@ -11,21 +10,16 @@ import { useAppForm } from '../../ui/form';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { useSignInMutation } from './auth-hooks';
 import { AuthErrorBanner, AuthPage } from './auth-page';
 
 export function SignInScreen(): ReactElement {
   const router = useRouter();
   const signIn = useSignInMutation();
-  const { submit, error } = useFormSubmission();
   const wasRevoked = useStore(useSession().store, (state) => state.wasRevoked);
-  const form = useAppForm({
-    defaultValues: { email: '', password: '' },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: loginSchema },
-    onSubmit: ({ value, formApi }) => submit(formApi, () => signIn.mutateAsync(loginSchema.parse(value))),
-  });
+  const { formOptions, error } = useFormRequest({ schema: loginSchema, send: signIn.mutateAsync });
+  const form = useAppForm({ ...formOptions, defaultValues: { email: '', password: '' } });
 
   function openWithEmail(pathname: '/forgot-password' | '/redeem-code'): void {
     router.push({ pathname, params: { email: form.getFieldValue('email') } });

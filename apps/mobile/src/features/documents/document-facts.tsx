@@ -18,9 +18,9 @@ export function DocumentFacts({ document }: { document: FleetDocument }): ReactE
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Row gap="lg" align="flex-start">
+    <Row isWrapping justify="space-between" style={{ columnGap: spacing.lg }}>
       <Text color="textMuted">{label}</Text>
-      <Text weight="semibold" align="right" style={{ flex: 1 }}>
+      <Text weight="semibold" style={{ flexShrink: 1 }}>
         {value}
       </Text>
     </Row>

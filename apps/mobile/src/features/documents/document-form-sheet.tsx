@@ -1,6 +1,6 @@
 import type { DocumentOwnerType } from '@fleet/contract/documents';
 import type { DocumentType } from '@fleet/domain/document-expiry';
-import { revalidateLogic, useStore } from '@tanstack/react-form';
+import { useStore } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../format/use-format';
@@ -8,7 +8,7 @@ import { usePlatform } from '../../platform/platform-context';
 import { findFieldError, useAppForm } from '../../ui/form';
 import { Row } from '../../ui/stack';
 import { FormSheet } from '../forms/form-sheet';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { documentDraftSchema, isLocalFile, type DocumentDraft, type DocumentFormValues } from './document-draft';
 import { useOwnerDocumentsQuery } from './document-hooks';
 import { DOCUMENT_TYPE_OPTIONS, formatFullDate } from './document-labels';
@@ -56,15 +56,10 @@ export function DocumentFormSheet({
 }: DocumentFormSheetProps): ReactElement {
   const { today } = useFormat();
   const { files: localFiles } = usePlatform();
-  const { submit, error } = useFormSubmission();
+  const { formOptions, error } = useFormRequest({ schema: documentDraftSchema, send: onSave });
   // Fixed at mount: a refetch renews the file links, which is not an edit.
   const [defaultValues] = useState(buildDefaultValues(initialValues));
-  const form = useAppForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: documentDraftSchema },
-    onSubmit: ({ value, formApi }) => submit(formApi, () => onSave(documentDraftSchema.parse(value))),
-  });
+  const form = useAppForm({ ...formOptions, defaultValues });
   const { ownerType, ownerId, type, files } = useStore(form.store, (state) => state.values);
   const replacementHint = useReplacementHint(ownerId, type);
   const typeOptions = DOCUMENT_TYPE_OPTIONS.filter(({ value }) => ownerType === 'driver' || value !== 'driver_license');

@@ -12,6 +12,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Shield from 'lucide-react-native/icons/shield';
 import type { IconComponent } from '../../ui/icon';
 import type { Tone } from '../../ui/tokens';
+import { NO_VALUE } from '../reports/report-format';
 
 export const DOCUMENT_TYPE_ICONS: Record<DocumentType, IconComponent> = {
   driver_license: IdCard,
@@ -32,7 +33,7 @@ export const DOCUMENT_STATE_BADGES: Record<DocumentState, { label: string; tone:
 
 /** `17 Jan 2027`, or a dash without a date. Documents last for years, so the year is always shown. */
 export function formatFullDate(date: LocalDate | null): string {
-  return date ? formatLocalDate(date, 'D MMM YYYY') : '–';
+  return date ? formatLocalDate(date, 'D MMM YYYY') : NO_VALUE;
 }
 
 /** `Expires 17 Jan 2027` or `Expired 3 Jan 2027`. */

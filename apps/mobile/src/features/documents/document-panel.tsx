@@ -4,19 +4,17 @@ import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../api/api-error';
 import { getErrorMessage } from '../../api/error-messages';
 import { Avatar } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
+import { DetailPanel } from '../../ui/detail-panel';
 import { EmptyState, ErrorState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon';
-import { useContentInsets } from '../../ui/insets';
 import { ListRow } from '../../ui/list-row';
 import { PanelHeader } from '../../ui/panel-header';
 import { SectionHeader } from '../../ui/section-header';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { Column, Divider } from '../../ui/stack';
 import { radii, spacing } from '../../ui/tokens';
 import { DocumentActions } from './document-actions';
 import { DocumentBadge } from './document-badge';
@@ -34,7 +32,6 @@ interface DocumentPanelProps {
 
 export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): ReactElement {
   const { data: document, error, refetch } = useDocumentQuery(documentId);
-  const insets = useContentInsets();
   const closePanel = (): void => onSelect(undefined);
 
   if (!document || hasErrorCode(error, 'not_found')) {
@@ -48,25 +45,22 @@ export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): Rea
 
   const { type, ownerType, ownerId, ownerName } = document;
   return (
-    <ScrollView
-      role="region"
-      aria-label="Document"
-      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+    <DetailPanel
+      label="Document"
+      leading={<IconTile icon={DOCUMENT_TYPE_ICONS[type]} size={56} />}
+      title={DOCUMENT_TYPE_LABELS[type]}
+      subtitle={ownerName}
+      subtitleAccessory={<DocumentBadge document={document} />}
+      onClose={closePanel}
+      summary={
+        <>
+          <DocumentActions document={document} onSelect={onSelect} />
+          <DocumentNotice document={document} />
+          <DocumentFacts document={document} />
+          <FileGrid files={document.files} />
+        </>
+      }
     >
-      <PanelHeader
-        leading={<IconTile icon={DOCUMENT_TYPE_ICONS[type]} size={56} />}
-        title={DOCUMENT_TYPE_LABELS[type]}
-        subtitle={ownerName}
-        subtitleAccessory={<DocumentBadge document={document} />}
-        onClose={closePanel}
-      />
-      <Column gap="lg" style={styles.summary}>
-        <DocumentActions document={document} onSelect={onSelect} />
-        <DocumentNotice document={document} />
-        <DocumentFacts document={document} />
-        <FileGrid files={document.files} />
-      </Column>
-      <Divider />
       <ListRow
         leading={ownerType === 'driver' ? <Avatar name={ownerName} /> : <IconTile icon={Truck} />}
         title={ownerName}
@@ -75,15 +69,16 @@ export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): Rea
         onPress={() => router.navigate(ownerType === 'driver' ? `/drivers?id=${ownerId}` : `/vehicles?id=${ownerId}`)}
       />
       {type !== 'other' && <OtherVersions document={document} />}
-    </ScrollView>
+    </DetailPanel>
   );
 }
 
 function MissingDocumentState({ error, onRetry }: { error: Error | null; onRetry: () => unknown }): ReactElement {
   if (hasErrorCode(error, 'not_found')) return <EmptyState icon={FileX} title="This document was deleted" />;
-  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  if (error)
+    return <ErrorState title="Couldn't load the document" message={getErrorMessage(error)} onRetry={onRetry} />;
   return (
-    <SkeletonGroup style={[styles.summary, { gap: spacing.lg }]}>
+    <SkeletonGroup style={{ gap: spacing.lg, paddingHorizontal: spacing.xl }}>
       <Skeleton height={44} radius={radii.control} />
       <Skeleton height={64} radius={radii.control} />
       <Skeleton height={220} radius={radii.control} />
@@ -107,8 +102,7 @@ function DocumentNotice({ document }: { document: DocumentDetail }): ReactElemen
   if (state === 'expired' && type === 'driver_license' && ownerType === 'driver') {
     return <Banner tone="danger" title="This driver can’t be dispatched until the license is renewed" />;
   }
-  if (state === 'expiring')
-    return <Banner tone="warning" title="Expiring" message="Ask for the renewed document before this one runs out." />;
+  if (state === 'expiring') return <Banner tone="warning" title="Ask for a renewal before it expires" />;
   return null;
 }
 
@@ -128,7 +122,3 @@ function OtherVersions({ document }: { document: DocumentDetail }): ReactElement
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
-});

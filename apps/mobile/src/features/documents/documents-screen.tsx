@@ -4,14 +4,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
-import { getErrorMessage } from '../../api/error-messages';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button, type ButtonProps } from '../../ui/button';
 import { TableSkeleton } from '../../ui/data-table';
 import { DetailLayout } from '../../ui/detail-layout';
-import { EmptyState, ErrorState, NoResultsState } from '../../ui/empty-state';
+import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
+import { QueryErrorState } from '../query-errors/query-error';
 import { DocumentFilterBar } from './document-filter-bar';
 import { useDocumentsQuery } from './document-hooks';
 import { DocumentPanel } from './document-panel';
@@ -54,8 +54,7 @@ export function DocumentsScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (documentsQuery.isPending) return <TableSkeleton />;
     if (documentsQuery.isLoadingError) {
-      const message = getErrorMessage(documentsQuery.error);
-      return <ErrorState title="Couldn't load the documents" message={message} onRetry={documentsQuery.refetch} />;
+      return <QueryErrorState title="Couldn't load the documents" query={documentsQuery} />;
     }
     if (hasNoDocuments) {
       const message = 'Keep licenses and insurance here, and get an alert 30 days before each one expires.';

@@ -1,20 +1,20 @@
 import type { FleetDocument } from '@fleet/contract/documents';
 import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
-import { FlashList } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import { formatNumber, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Button } from '../../ui/button';
-import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
 import { useContentInsets } from '../../ui/insets';
+import { LiveList } from '../../ui/live-list';
 import { useRefreshProps } from '../../ui/refresh-props';
 import { SectionHeader } from '../../ui/section-header';
 import { ListSkeleton } from '../../ui/skeleton';
 import { Column } from '../../ui/stack';
+import { QueryErrorState } from '../query-errors/query-error';
 import { useDueDocumentsQuery } from './document-hooks';
 import { DocumentRow } from './document-row';
 
@@ -48,13 +48,7 @@ export function ExpiringDocumentList(): ReactElement {
 
   if (dueQuery.isPending) return <ListSkeleton />;
   if (dueQuery.isLoadingError) {
-    return (
-      <ErrorState
-        title="Couldn't load the documents"
-        message={getErrorMessage(dueQuery.error)}
-        onRetry={dueQuery.refetch}
-      />
-    );
+    return <QueryErrorState title="Couldn't load the documents" query={dueQuery} />;
   }
   if (dueQuery.data.items.length === 0) {
     const message = 'Licenses and insurance show up here 30 days before they expire.';
@@ -76,7 +70,7 @@ export function ExpiringDocumentList(): ReactElement {
   }
 
   return (
-    <FlashList
+    <LiveList
       data={insertSectionTitles(dueQuery.data.items)}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}

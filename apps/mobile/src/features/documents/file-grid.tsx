@@ -66,7 +66,7 @@ export function FileGrid({ files, onRemove }: FileGridProps): ReactElement {
           ) : (
             <>
               <Icon icon={FileText} size={24} color="textMuted" />
-              <Text variant="caption" weight="semibold" color="textMuted" numberOfLines={1}>
+              <Text variant="caption" weight="semibold" color="textMuted" maxLineCount={1}>
                 {title}
               </Text>
             </>

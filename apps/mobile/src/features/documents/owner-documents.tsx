@@ -1,12 +1,11 @@
 import type { DocumentOwner } from '@fleet/contract/documents';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import { useIsOnline } from '../../realtime/use-is-online';
-import { Banner } from '../../ui/banner';
+import { SectionNotice } from '../../ui/detail-panel';
 import { SectionHeader } from '../../ui/section-header';
 import { ListSkeleton } from '../../ui/skeleton';
-import { Column, Divider } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { QueryErrorBanner } from '../query-errors/query-error';
 import { useOwnerDocumentsQuery } from './document-hooks';
 import { DocumentRow } from './document-row';
 import { AddDocumentSheet } from './document-sheets';
@@ -20,18 +19,17 @@ export function OwnerDocuments(owner: DocumentOwner): ReactElement {
   function renderContent(): ReactNode {
     if (documentsQuery.isPending) return <ListSkeleton rowCount={2} />;
     if (documentsQuery.isLoadingError) {
-      const action = { label: 'Retry', onPress: () => void documentsQuery.refetch() };
       return (
-        <Notice>
-          <Banner tone="danger" title={getErrorMessage(documentsQuery.error)} action={action} />
-        </Notice>
+        <SectionNotice>
+          <QueryErrorBanner title="Couldn't load the documents" query={documentsQuery} />
+        </SectionNotice>
       );
     }
     if (documentsQuery.data.length === 0) {
       return (
-        <Notice>
+        <SectionNotice>
           <Text color="textMuted">No documents yet.</Text>
-        </Notice>
+        </SectionNotice>
       );
     }
     return documentsQuery.data.map((document) => <DocumentRow key={document.id} document={document} />);
@@ -50,15 +48,6 @@ export function OwnerDocuments(owner: DocumentOwner): ReactElement {
       />
       {renderContent()}
       {isAdding && <AddDocumentSheet owner={owner} onClose={() => setIsAdding(false)} />}
-    </>
-  );
-}
-
-function Notice({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <>
-      <Column padding="xl">{children}</Column>
-      <Divider />
     </>
   );
 }

@@ -1,12 +1,11 @@
 import type { LocalDate } from '@fleet/domain/calendar';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import { formatNumber } from '../../format/text';
-import { ErrorState } from '../../ui/empty-state';
 import { Skeleton } from '../../ui/skeleton';
 import { StatGroup } from '../../ui/stat-group';
 import { radii } from '../../ui/tokens';
 import { EarningsSummary, EarningsSummarySkeleton } from '../earnings/earnings-summary';
+import { QueryErrorState } from '../query-errors/query-error';
 import { formatAverageMinutes, formatRate } from '../reports/report-format';
 import { useDriverPerformanceQuery, useRecentDateRange } from '../reports/report-hooks';
 
@@ -23,13 +22,7 @@ export function DriverPerformance({ driverId, dayCount }: { driverId: string; da
     );
   }
   if (performanceQuery.isLoadingError) {
-    return (
-      <ErrorState
-        title="Couldn't load the figures"
-        message={getErrorMessage(performanceQuery.error)}
-        onRetry={performanceQuery.refetch}
-      />
-    );
+    return <QueryErrorState title="Couldn't load the figures" query={performanceQuery} />;
   }
 
   const performance = performanceQuery.data;

@@ -2,12 +2,10 @@ import type { Driver } from '@fleet/contract/drivers';
 import type { DriverReport } from '@fleet/contract/reports';
 import { getPerformance, sumTripTotals, type Performance } from '@fleet/domain/performance';
 import type { ReactElement, ReactNode } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import type { Formatter } from '../../format/formatter';
 import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Avatar } from '../../ui/avatar';
-import { Banner } from '../../ui/banner';
 import { DataTable, TableSkeleton } from '../../ui/data-table';
 import { RowContent } from '../../ui/list-row';
 import { ScreenToolbar } from '../../ui/screen';
@@ -16,6 +14,7 @@ import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
 import { DRIVER_STATUS_ORDER, DRIVER_STATUS_TONES } from '../drivers/driver-labels';
 import { DriverStatusBadge } from '../drivers/driver-status-badge';
+import { QueryErrorBanner } from '../query-errors/query-error';
 import {
   AVERAGE_DELIVERY_COLUMN,
   createMoneyColumn,
@@ -136,13 +135,7 @@ export function DriverTable({
     <>
       {reportQuery.isLoadingError && (
         <ScreenToolbar>
-          <Banner
-            tone="warning"
-            title="Couldn't load trips and earnings"
-            message={getErrorMessage(reportQuery.error)}
-            action={{ label: 'Retry', onPress: () => void reportQuery.refetch() }}
-            style={{ flex: 1 }}
-          />
+          <QueryErrorBanner title="Couldn't load trips and earnings" query={reportQuery} style={{ flex: 1 }} />
         </ScreenToolbar>
       )}
       <DataTable

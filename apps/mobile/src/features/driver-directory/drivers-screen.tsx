@@ -4,19 +4,19 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/error-messages';
 import { matchesSearch } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Button, type ButtonProps } from '../../ui/button';
 import { TableSkeleton } from '../../ui/data-table';
 import { DetailLayout } from '../../ui/detail-layout';
-import { EmptyState, ErrorState, NoResultsState } from '../../ui/empty-state';
+import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SearchField } from '../../ui/text-field';
 import { useDriver, useDriversQuery } from '../drivers/driver-hooks';
 import { InviteSheet } from '../invitations/invite-sheet';
+import { QueryErrorState } from '../query-errors/query-error';
 import { DAY_COUNT_BY_PERIOD, PERIOD_OPTIONS, type RecentPeriod } from '../reports/periods';
 import { DriverProfile } from './driver-profile';
 import { DriverTable } from './driver-table';
@@ -55,13 +55,7 @@ export function DriversScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (driversQuery.isPending) return <TableSkeleton />;
     if (driversQuery.isLoadingError) {
-      return (
-        <ErrorState
-          title="Couldn't load the drivers"
-          message={getErrorMessage(driversQuery.error)}
-          onRetry={driversQuery.refetch}
-        />
-      );
+      return <QueryErrorState title="Couldn't load the drivers" query={driversQuery} />;
     }
     if (isFleetEmpty) return <NoDriversState inviteButton={isAdmin ? inviteButton : undefined} />;
 

@@ -1,24 +1,20 @@
 import { driverIssueSchema, type Driver } from '@fleet/contract/drivers';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useAppForm } from '../../ui/form';
 import { useFlagIssueMutation } from '../drivers/driver-hooks';
 import { FormSheet } from '../forms/form-sheet';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 
 export function FlagIssueSheet({ driver, onClose }: { driver: Driver; onClose: () => void }): ReactElement {
   const flagIssue = useFlagIssueMutation();
-  const { submit, error } = useFormSubmission();
-  const form = useAppForm({
-    defaultValues: { reason: '' },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: driverIssueSchema.pick({ reason: true }) },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, async () => {
-        await flagIssue.mutateAsync({ driverId: driver.id, reason: value.reason });
-        onClose();
-      }),
+  const { formOptions, error } = useFormRequest({
+    schema: driverIssueSchema.pick({ reason: true }),
+    send: async (input) => {
+      await flagIssue.mutateAsync({ driverId: driver.id, reason: input.reason });
+      onClose();
+    },
   });
+  const form = useAppForm({ ...formOptions, defaultValues: { reason: '' } });
 
   return (
     <FormSheet

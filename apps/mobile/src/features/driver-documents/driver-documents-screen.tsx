@@ -3,17 +3,17 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
-import { getErrorMessage } from '../../api/error-messages';
 import { useAccount } from '../../session/session-hooks';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
 import { useRefreshProps } from '../../ui/refresh-props';
 import { Screen, ScreenHeader, useScreenGutter } from '../../ui/screen';
 import { ListSkeleton } from '../../ui/skeleton';
 import { spacing } from '../../ui/tokens';
 import { useOwnerDocumentsQuery } from '../documents/document-hooks';
 import { ExpiringDocumentBanner } from '../documents/expiring-document-banner';
+import { QueryErrorState } from '../query-errors/query-error';
 import { DocumentCard } from './document-card';
 import { OwnDocumentSheet } from './own-document-sheet';
 import { QueuedDocuments, useQueuedDocuments } from './queued-documents';
@@ -45,13 +45,7 @@ export function DriverDocumentsScreen(): ReactElement {
       );
     }
     if (documentsQuery.isLoadingError) {
-      return (
-        <ErrorState
-          title="Couldn't load your documents"
-          message={getErrorMessage(documentsQuery.error)}
-          onRetry={refetch}
-        />
-      );
+      return <QueryErrorState title="Couldn't load your documents" query={documentsQuery} />;
     }
     const documents = documentsQuery.data;
     if (documents.length === 0) {

@@ -16,6 +16,7 @@ import { radii } from '../../ui/tokens';
 import { DocumentFacts } from '../documents/document-facts';
 import { useDeleteDocumentMutation, useDocumentQuery } from '../documents/document-hooks';
 import { FileGrid } from '../documents/file-grid';
+import { QueryErrorBanner } from '../query-errors/query-error';
 
 interface OwnDocumentSheetProps {
   document: FleetDocument;
@@ -83,16 +84,6 @@ function DocumentFiles({ documentId }: { documentId: string }): ReactElement {
       </SkeletonGroup>
     );
   }
-  if (documentQuery.isLoadingError) {
-    const action = { label: 'Retry', onPress: () => void documentQuery.refetch() };
-    return (
-      <Banner
-        tone="warning"
-        title="Couldn't load the files"
-        message={getErrorMessage(documentQuery.error)}
-        action={action}
-      />
-    );
-  }
+  if (documentQuery.isLoadingError) return <QueryErrorBanner title="Couldn't load the files" query={documentQuery} />;
   return <FileGrid files={documentQuery.data.files} />;
 }

@@ -4,10 +4,9 @@ import { isInProgress, isOpenState } from '@fleet/domain/trip-state';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/error-messages';
 import { useLocalTrip, useShift, useShiftRefreshQuery } from '../../driver/driver-hooks';
 import { Button } from '../../ui/button';
-import { ErrorState } from '../../ui/empty-state';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { radii, sizes, spacing } from '../../ui/tokens';
 import { RejectionBanner, SyncBanner } from '../driver-outbox/sync-banner';
@@ -18,6 +17,7 @@ import { ShiftDialog } from '../driver-shift/shift-dialog';
 import { TrackingBanner } from '../driver-shift/tracking-banner';
 import { useShiftActor } from '../driver-shift/use-shift-actor';
 import { NextStopSummary } from '../driver-trip/next-stop-summary';
+import { QueryErrorState } from '../query-errors/query-error';
 import { IdlePanel } from './idle-panel';
 import { OfferPanel } from './offer-panel';
 import { useResumeTripOnLaunch } from './use-resume-trip-on-launch';
@@ -33,19 +33,22 @@ function LoadedHome({ shift }: { shift: Shift }): ReactElement {
   const localTrip = useLocalTrip();
   const openTrip = localTrip && isOpenState(localTrip.state) ? localTrip : undefined;
   const scene = useDriverScene(openTrip);
+  const hasOffer = openTrip?.state === 'assigned';
+  // With large text, the shift card would push the offer out of view.
+  const isShiftCardHidden = useIsTextLarge() && hasOffer;
 
   const header = (
     <>
-      <ShiftCard shift={shift} actor={shiftActor} />
+      {!isShiftCardHidden && <ShiftCard shift={shift} actor={shiftActor} />}
       <TrackingBanner actor={shiftActor} />
-      {openTrip?.state !== 'assigned' && <SyncBanner />}
+      {!hasOffer && <SyncBanner />}
     </>
   );
 
   return (
     <MapLayout scene={scene} header={header}>
       {!openTrip && <IdlePanel shift={shift} shiftActor={shiftActor} endedTrip={localTrip} />}
-      {openTrip?.state === 'assigned' && <OfferPanel key={openTrip.id} trip={openTrip} />}
+      {hasOffer && <OfferPanel key={openTrip.id} trip={openTrip} />}
       {openTrip && isInProgress(openTrip.state) && <ActiveTripPanel trip={openTrip} />}
       <ShiftDialog actor={shiftActor} />
     </MapLayout>
@@ -65,12 +68,12 @@ function ActiveTripPanel({ trip }: { trip: Trip }): ReactElement {
 }
 
 function LoadingHome(): ReactElement {
-  const { error, refetch } = useShiftRefreshQuery('driver');
+  const shiftQuery = useShiftRefreshQuery('driver');
   return (
     <MapLayout scene={undefined} header={null}>
       <MapPanel>
-        {error ? (
-          <ErrorState title="Couldn't load your shift" message={getErrorMessage(error)} onRetry={refetch} />
+        {shiftQuery.error ? (
+          <QueryErrorState title="Couldn't load your shift" query={shiftQuery} />
         ) : (
           <SkeletonGroup style={styles.skeleton}>
             <Skeleton width={190} height={24} />

@@ -7,21 +7,19 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../format/use-format';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Banner } from '../../ui/banner';
-import { Button, IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/stack';
 import { StatGroup } from '../../ui/stat-group';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
 import { ExpiringDocumentBanner } from '../documents/expiring-document-banner';
 import { RejectionBanner } from '../driver-outbox/sync-banner';
 import { MapPanel } from '../driver-shell/map-layout';
 import type { ShiftActor } from '../driver-shift/use-shift-actor';
 import { IssueSheet } from '../driver-trip/problem-sheets';
 import { EndedTripBanner, WithdrawnTripBanner } from '../driver-trip/trip-notices';
+import { NO_VALUE } from '../reports/report-format';
 import { useOwnTodayPerformanceQuery } from '../reports/report-hooks';
 import { NotificationsOffBanner } from '../settings/notifications-off-banner';
-
-const UNKNOWN_VALUE = '–';
 
 interface IdlePanelProps {
   shift: Shift;
@@ -62,18 +60,19 @@ export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): Rea
 
   return (
     <MapPanel actions={isOnShift ? undefined : startButton}>
-      <Column>
-        <Row gap="md">
-          <Text role="heading" variant="heading" style={styles.fill}>
+      <Column gap="xs">
+        <Row gap="sm" justify="space-between" isWrapping>
+          <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
           {isOnShift && !shift.issueReason && (
-            <IconButton
+            <Button
+              variant="secondary"
               size="small"
               icon={TriangleAlert}
-              label="Report a problem"
+              label="Problem"
+              accessibilityLabel="Report a problem"
               onPress={() => setIsIssueSheetOpen(true)}
-              style={styles.reportButton}
             />
           )}
         </Row>
@@ -97,12 +96,12 @@ function TodayStats({ vehiclePlate }: Pick<Shift, 'vehiclePlate'>): ReactElement
   return (
     <StatGroup
       stats={[
-        { label: 'Earned today', value: today ? formatMoney(today.earningsMinor) : UNKNOWN_VALUE },
-        { label: 'Trips', value: today ? String(today.tripCount) : UNKNOWN_VALUE },
+        { label: 'Earned today', value: today ? formatMoney(today.earningsMinor) : NO_VALUE },
+        { label: 'Trips', value: today ? String(today.tripCount) : NO_VALUE },
         { label: 'Vehicle', value: vehiclePlate ?? 'None' },
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, reportButton: { marginTop: -spacing.sm } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, title: { flexShrink: 1 } });

@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { FooterBar } from '../../ui/footer-bar';
 import { useContentInsets } from '../../ui/insets';
 import { createStyles } from '../../ui/theme';
@@ -9,6 +10,9 @@ import { SceneMap } from '../map/scene-map';
 import { StreetBackdrop } from './street-backdrop';
 
 const MAX_CONTENT_WIDTH = 560;
+
+/** With large text, the header scrolls inside the panel: over the map it would leave the panel no height. */
+const PanelHeaderContext = createContext<ReactNode>(null);
 
 interface MapLayoutProps {
   scene: MapScene | undefined;
@@ -22,6 +26,7 @@ interface MapLayoutProps {
 export function MapLayout({ scene, header, children }: MapLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useContentInsets();
+  const isTextLarge = useIsTextLarge();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const padding = { top: headerHeight, bottom: panelHeight, left: insets.left, right: insets.right };
@@ -39,10 +44,10 @@ export function MapLayout({ scene, header, children }: MapLayoutProps): ReactEle
         style={[styles.column, styles.header, { paddingTop: insets.top + spacing.md }]}
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       >
-        {header}
+        {!isTextLarge && header}
       </View>
       <View style={[styles.column, styles.panel]} onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}>
-        {children}
+        <PanelHeaderContext value={isTextLarge && header}>{children}</PanelHeaderContext>
       </View>
     </View>
   );
@@ -51,13 +56,16 @@ export function MapLayout({ scene, header, children }: MapLayoutProps): ReactEle
 /** The content scrolls when it does not fit. `actions` stay at the bottom, within reach of the thumb. */
 export function MapPanel({ actions, children }: { actions?: ReactNode; children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const header = use(PanelHeaderContext);
   return (
     <>
       <ScrollView
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, !actions && styles.lastContent]}
       >
+        {header}
         {children}
       </ScrollView>
       {actions ? <FooterBar hasDivider={false}>{actions}</FooterBar> : null}

@@ -4,11 +4,10 @@ import { FlashList } from '@shopify/flash-list';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getErrorMessage } from '../../api/error-messages';
 import { useFormat } from '../../format/use-format';
 import { useAccount } from '../../session/session-hooks';
 import { Card } from '../../ui/card';
-import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
 import { useRefreshProps } from '../../ui/refresh-props';
 import { useScreenGutter } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
@@ -16,6 +15,7 @@ import { ListSkeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
+import { QueryErrorState } from '../query-errors/query-error';
 import { useEarningsQuery } from '../reports/report-hooks';
 import { EarningRow } from './earning-row';
 
@@ -62,13 +62,7 @@ export function EarningList({ range, days, header, onRefresh }: EarningListProps
 
   function renderPlaceholder(): ReactElement {
     if (earningsQuery.isLoadingError) {
-      return (
-        <ErrorState
-          title="Couldn't load your trips"
-          message={getErrorMessage(earningsQuery.error)}
-          onRetry={earningsQuery.refetch}
-        />
-      );
+      return <QueryErrorState title="Couldn't load your trips" query={earningsQuery} />;
     }
     if (earningsQuery.isPending) {
       return (

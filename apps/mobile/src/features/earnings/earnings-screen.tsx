@@ -1,17 +1,16 @@
 import type { LocalDate } from '@fleet/domain/calendar';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
-import { ErrorState } from '../../ui/empty-state';
 import { Screen, ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Column } from '../../ui/stack';
+import { QueryErrorState } from '../query-errors/query-error';
 import { DAY_COUNT_BY_PERIOD, PERIOD_OPTIONS, type RecentPeriod } from '../reports/periods';
 import { useDriverPerformanceQuery, useRecentDateRange } from '../reports/report-hooks';
 import { EarningList } from './earning-list';
@@ -44,13 +43,7 @@ function PeriodEarnings({ dayCount }: { dayCount: number }): ReactElement {
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
 
   if (performanceQuery.isLoadingError) {
-    return (
-      <ErrorState
-        title="Couldn't load your earnings"
-        message={getErrorMessage(performanceQuery.error)}
-        onRetry={performanceQuery.refetch}
-      />
-    );
+    return <QueryErrorState title="Couldn't load your earnings" query={performanceQuery} />;
   }
 
   const performance = performanceQuery.data;

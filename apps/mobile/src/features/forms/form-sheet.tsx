@@ -17,7 +17,7 @@ interface FormSheetProps {
   isDestructive?: boolean;
   /** For a form that saves on the device. */
   worksOffline?: boolean;
-  /** The `error` of `useFormSubmission`. */
+  /** The `error` of `useFormRequest`. */
   error: unknown;
   onClose: () => void;
   children: ReactNode;

@@ -1,10 +1,9 @@
 import { inviteSchema, type InviteInput } from '@fleet/contract/users';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useAppForm } from '../../ui/form';
 import { FormSheet } from '../forms/form-sheet';
 import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '../forms/input-props';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { ROLE_DESCRIPTIONS, TEAM_ROLE_OPTIONS } from '../users/role-labels';
 import { useInviteMutation } from '../users/user-hooks';
 import { InvitationCodeSheet } from './invitation-code-sheet';
@@ -17,15 +16,14 @@ interface InviteSheetProps {
 
 export function InviteSheet({ invitee, onClose }: InviteSheetProps): ReactElement {
   const invite = useInviteMutation();
-  const { submit, error } = useFormSubmission({ email_in_use: 'email' });
   const isDriver = invitee === 'driver';
-  const defaultValues: InviteInput = { name: '', email: '', phone: '', role: isDriver ? 'driver' : 'manager' };
-  const form = useAppForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: inviteSchema },
-    onSubmit: ({ value, formApi }) => submit(formApi, () => invite.mutateAsync(inviteSchema.parse(value))),
+  const { formOptions, error } = useFormRequest({
+    schema: inviteSchema,
+    fieldNameByErrorCode: { email_in_use: 'email' },
+    send: invite.mutateAsync,
   });
+  const defaultValues: InviteInput = { name: '', email: '', phone: '', role: isDriver ? 'driver' : 'manager' };
+  const form = useAppForm({ ...formOptions, defaultValues });
 
   if (invite.data) return <InvitationCodeSheet invitation={invite.data} onClose={onClose} />;
   return (

@@ -1,28 +1,25 @@
 import { deleteOrganisationSchema } from '@fleet/contract/organisations';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../session/session-hooks';
 import { useAppForm } from '../../ui/form';
 import { Text } from '../../ui/text';
 import { showSuccessToast } from '../../ui/toast';
 import { FormSheet } from '../forms/form-sheet';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { useDeleteOrganisationMutation } from './organisation-hooks';
 
 export function DeleteOrganisationSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { organisation } = useAccount();
   const deleteOrganisation = useDeleteOrganisationMutation();
-  const { submit, error } = useFormSubmission({ invalid_password: 'password' });
-  const form = useAppForm({
-    defaultValues: { name: '', password: '' },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: deleteOrganisationSchema },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, async () => {
-        await deleteOrganisation.mutateAsync(deleteOrganisationSchema.parse(value));
-        showSuccessToast(`${organisation.name} is deleted`);
-      }),
+  const { formOptions, error } = useFormRequest({
+    schema: deleteOrganisationSchema,
+    fieldNameByErrorCode: { invalid_password: 'password' },
+    send: async (input) => {
+      await deleteOrganisation.mutateAsync(input);
+      showSuccessToast(`${organisation.name} is deleted`);
+    },
   });
+  const form = useAppForm({ ...formOptions, defaultValues: { name: '', password: '' } });
 
   return (
     <FormSheet

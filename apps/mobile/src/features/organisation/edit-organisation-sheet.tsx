@@ -3,14 +3,13 @@ import {
   updateOrganisationSchema,
   type UpdateOrganisationInput,
 } from '@fleet/contract/organisations';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../session/session-hooks';
 import { useAppForm } from '../../ui/form';
 import { showSuccessToast } from '../../ui/toast';
 import { FormSheet } from '../forms/form-sheet';
 import { NAME_INPUT_PROPS } from '../forms/input-props';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { useIsCurrencyLocked, useUpdateOrganisationMutation } from './organisation-hooks';
 import { DISTANCE_UNIT_LABELS, listCurrencyOptions, listTimeZoneOptions } from './organisation-options';
 
@@ -23,19 +22,17 @@ export function EditOrganisationSheet({ onClose }: { onClose: () => void }): Rea
   const { name, timeZone, currency, distanceUnit } = useAccount().organisation;
   const isCurrencyLocked = useIsCurrencyLocked();
   const updateOrganisation = useUpdateOrganisationMutation();
-  const { submit, error } = useFormSubmission({ currency_locked: 'currency' });
-  const defaultValues: UpdateOrganisationInput = { name, timeZone, currency, distanceUnit };
-  const form = useAppForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: updateOrganisationSchema },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, async () => {
-        await updateOrganisation.mutateAsync(updateOrganisationSchema.parse(value));
-        showSuccessToast('Changes saved');
-        onClose();
-      }),
+  const { formOptions, error } = useFormRequest({
+    schema: updateOrganisationSchema,
+    fieldNameByErrorCode: { currency_locked: 'currency' },
+    send: async (input) => {
+      await updateOrganisation.mutateAsync(input);
+      showSuccessToast('Changes saved');
+      onClose();
+    },
   });
+  const defaultValues: UpdateOrganisationInput = { name, timeZone, currency, distanceUnit };
+  const form = useAppForm({ ...formOptions, defaultValues });
 
   return (
     <FormSheet form={form} title="Edit organisation" submitLabel="Save" error={error} onClose={onClose}>

@@ -1,7 +1,6 @@
 import type { DateRange } from '@fleet/domain/calendar';
 import type { Revenue } from '@fleet/domain/performance';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import type { Formatter } from '../../format/formatter';
 import { formatCount, formatNumber, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
@@ -14,6 +13,7 @@ import { Column, Row } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { QueryErrorBanner } from '../query-errors/query-error';
 import { createMoneyColumn, FAILED_COLUMN, ON_TIME_COLUMN, TRIPS_COLUMN } from './performance-columns';
 import { formatRate } from './report-format';
 import { useCustomerReportQuery, useDriverReportQuery } from './report-hooks';
@@ -100,13 +100,7 @@ export function ReportTable({ range, overview, onRefresh }: ReportTableProps): R
           style={{ flexShrink: 1, width: 400 }}
         />
       </Row>
-      {query.isLoadingError && (
-        <Banner
-          tone="danger"
-          title={getErrorMessage(query.error)}
-          action={{ label: 'Retry', onPress: () => void query.refetch() }}
-        />
-      )}
+      {query.isLoadingError && <QueryErrorBanner title={`Couldn't load the figures by ${breakdown}`} query={query} />}
       {totalRowCount > rows.length && (
         <Banner
           tone="neutral"

@@ -2,15 +2,15 @@ import type { DateRange } from '@fleet/domain/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 
-import { getErrorMessage } from '../../api/error-messages';
 import { useFormat } from '../../format/use-format';
 import { TableSkeleton } from '../../ui/data-table';
-import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
 import { useLayoutSize } from '../../ui/layout-size';
 import { Screen, ScreenHeader, ScreenToolbar, useScreenGutter } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Column } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
+import { QueryErrorState } from '../query-errors/query-error';
 import { DateRangeSheet } from './date-range-sheet';
 import { ExportButton } from './export-button';
 import { DAY_COUNT_BY_PERIOD, PERIOD_OPTIONS, type RecentPeriod } from './periods';
@@ -84,13 +84,7 @@ function Report({ range, onChooseDates }: { range: DateRange; onChooseDates: () 
     );
   }
   if (summaryQuery.isLoadingError) {
-    return (
-      <ErrorState
-        title="Couldn't load the report"
-        message={getErrorMessage(summaryQuery.error)}
-        onRetry={summaryQuery.refetch}
-      />
-    );
+    return <QueryErrorState title="Couldn't load the report" query={summaryQuery} />;
   }
   if (summaryQuery.data.tripCount + summaryQuery.data.failedCount === 0) {
     return (

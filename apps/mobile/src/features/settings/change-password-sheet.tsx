@@ -1,27 +1,24 @@
 import { changePasswordSchema } from '@fleet/contract/auth';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useAppForm } from '../../ui/form';
 import { showSuccessToast } from '../../ui/toast';
 import { FormSheet } from '../forms/form-sheet';
 import { NEW_PASSWORD_INPUT_PROPS } from '../forms/input-props';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { useChangePasswordMutation } from './account-hooks';
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const changePassword = useChangePasswordMutation();
-  const { submit, error } = useFormSubmission({ invalid_password: 'currentPassword' });
-  const form = useAppForm({
-    defaultValues: { currentPassword: '', newPassword: '' },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: changePasswordSchema },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, async () => {
-        await changePassword.mutateAsync(value);
-        showSuccessToast('Password changed');
-        onClose();
-      }),
+  const { formOptions, error } = useFormRequest({
+    schema: changePasswordSchema,
+    fieldNameByErrorCode: { invalid_password: 'currentPassword' },
+    send: async (input) => {
+      await changePassword.mutateAsync(input);
+      showSuccessToast('Password changed');
+      onClose();
+    },
   });
+  const form = useAppForm({ ...formOptions, defaultValues: { currentPassword: '', newPassword: '' } });
 
   return (
     <FormSheet

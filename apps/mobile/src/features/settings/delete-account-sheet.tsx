@@ -1,5 +1,4 @@
 import { deleteAccountSchema } from '@fleet/contract/auth';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '../../api/api-error';
 import { useAccount } from '../../session/session-hooks';
@@ -7,7 +6,7 @@ import { useAppForm } from '../../ui/form';
 import { Text } from '../../ui/text';
 import { showSuccessToast } from '../../ui/toast';
 import { FormSheet } from '../forms/form-sheet';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { DeleteOrganisationSheet } from '../organisation/delete-organisation-sheet';
 import { useDeleteAccountMutation } from './account-hooks';
 
@@ -20,17 +19,15 @@ interface DeleteAccountSheetProps {
 export function DeleteAccountSheet({ isLastAdmin = false, onClose }: DeleteAccountSheetProps): ReactElement {
   const { user, organisation } = useAccount();
   const deleteAccount = useDeleteAccountMutation();
-  const { submit, error } = useFormSubmission({ invalid_password: 'password' });
-  const form = useAppForm({
-    defaultValues: { password: '' },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: deleteAccountSchema },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, async () => {
-        await deleteAccount.mutateAsync(value);
-        showSuccessToast('Your account is deleted');
-      }),
+  const { formOptions, error } = useFormRequest({
+    schema: deleteAccountSchema,
+    fieldNameByErrorCode: { invalid_password: 'password' },
+    send: async (input) => {
+      await deleteAccount.mutateAsync(input);
+      showSuccessToast('Your account is deleted');
+    },
   });
+  const form = useAppForm({ ...formOptions, defaultValues: { password: '' } });
 
   if (isLastAdmin || hasErrorCode(error, 'last_admin')) return <DeleteOrganisationSheet onClose={onClose} />;
 

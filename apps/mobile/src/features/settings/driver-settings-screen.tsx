@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useDriverSignOutWarning, useOutboxEntries } from '../../driver/use-sign-out-warning';
+import { useOutboxEntries } from '../../driver/driver-hooks';
+import { useDriverSignOutWarning } from '../../driver/use-sign-out-warning';
 import { AboutSection } from './about-section';
 import { AccountSection } from './account-section';
 import { NotificationsOffBanner } from './notifications-off-banner';

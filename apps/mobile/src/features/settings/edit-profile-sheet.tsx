@@ -1,5 +1,4 @@
 import { contactDetailsSchema } from '@fleet/contract/users';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import type { z } from 'zod';
 import { useAccount } from '../../session/session-hooks';
@@ -7,25 +6,22 @@ import { useAppForm } from '../../ui/form';
 import { showSuccessToast } from '../../ui/toast';
 import { FormSheet } from '../forms/form-sheet';
 import { NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '../forms/input-props';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { useUpdateProfileMutation } from './account-hooks';
 
 export function EditProfileSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { user } = useAccount();
   const updateProfile = useUpdateProfileMutation();
-  const { submit, error } = useFormSubmission();
-  const defaultValues: z.input<typeof contactDetailsSchema> = { name: user.name, phone: user.phone ?? '' };
-  const form = useAppForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: contactDetailsSchema },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, async () => {
-        await updateProfile.mutateAsync(contactDetailsSchema.parse(value));
-        showSuccessToast('Changes saved');
-        onClose();
-      }),
+  const { formOptions, error } = useFormRequest({
+    schema: contactDetailsSchema,
+    send: async (input) => {
+      await updateProfile.mutateAsync(input);
+      showSuccessToast('Changes saved');
+      onClose();
+    },
   });
+  const defaultValues: z.input<typeof contactDetailsSchema> = { name: user.name, phone: user.phone ?? '' };
+  const form = useAppForm({ ...formOptions, defaultValues });
 
   return (
     <FormSheet

@@ -24,10 +24,10 @@ export function ManagerSettingsScreen(): ReactElement {
         <Column gap="lg" flex={columnFlex}>
           <ProfileCard />
           <AlertSettingsSection />
-          {isAdmin && <OrganisationSection />}
+          <AccountSection signOutMessage="This device will stop getting alerts." isLastAdmin={isLastAdmin} />
         </Column>
         <Column gap="lg" flex={columnFlex}>
-          <AccountSection signOutMessage="This device will stop getting alerts." isLastAdmin={isLastAdmin} />
+          {isAdmin && <OrganisationSection />}
           <AboutSection />
         </Column>
       </Column>

@@ -6,14 +6,16 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../session/session-hooks';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Text } from '../../ui/text';
 import { EditOrganisationSheet } from '../organisation/edit-organisation-sheet';
 import { DISTANCE_UNIT_LABELS, toTimeZoneOption } from '../organisation/organisation-options';
 import { SettingsRow, SettingsSection } from './settings-section';
 
 function SettingValue({ value }: { value: string }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Text color="textMuted" align="right" style={{ maxWidth: '55%' }}>
+    <Text color="textMuted" style={!isTextLarge && { maxWidth: '55%', textAlign: 'right' }}>
       {value}
     </Text>
   );
@@ -30,6 +32,12 @@ export function OrganisationSection(): ReactElement {
         title="Organisation"
         action={{ label: 'Edit', accessibilityLabel: 'Edit organisation', onPress: () => setIsEditing(true) }}
       >
+        <SettingsRow
+          icon={UsersRound}
+          title="Team"
+          subtitle="Managers and admins"
+          onPress={() => router.push('/settings/team')}
+        />
         <SettingsRow icon={Building} title="Name" trailing={<SettingValue value={name} />} />
         <SettingsRow
           icon={Globe}
@@ -41,12 +49,6 @@ export function OrganisationSection(): ReactElement {
           icon={Ruler}
           title="Distances"
           trailing={<SettingValue value={DISTANCE_UNIT_LABELS[distanceUnit]} />}
-        />
-        <SettingsRow
-          icon={UsersRound}
-          title="Team"
-          subtitle="Managers and admins"
-          onPress={() => router.push('/settings/team')}
         />
       </SettingsSection>
       {isEditing && <EditOrganisationSheet onClose={() => setIsEditing(false)} />}

@@ -5,6 +5,7 @@ import { useAccount } from '../../session/session-hooks';
 import { Avatar } from '../../ui/avatar';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { ROLE_LABELS } from '../users/role-labels';
@@ -12,17 +13,18 @@ import { EditProfileSheet } from './edit-profile-sheet';
 
 export function ProfileCard(): ReactElement {
   const { user, organisation } = useAccount();
+  const isTextLarge = useIsTextLarge();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={user.name} tone="info" size={56} />
+        {!isTextLarge && <Avatar name={user.name} tone="info" size={56} />}
         <Column flex={1}>
           <Text variant="subheading">{user.name}</Text>
           <Text variant="secondary" color="textMuted">
             {joinDetails(ROLE_LABELS[user.role], organisation.name)}
           </Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={1}>
+          <Text variant="secondary" color="textMuted">
             {user.email}
           </Text>
         </Column>

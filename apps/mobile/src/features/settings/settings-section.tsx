@@ -17,6 +17,7 @@ export function SettingsPage({ children }: { children: ReactNode }): ReactElemen
     <Screen>
       <ScreenHeader title="Settings" />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: spacing.lg, paddingHorizontal: gutter, paddingBottom: insets.bottom + gutter }}
       >
         {children}

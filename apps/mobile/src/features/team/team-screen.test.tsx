@@ -61,7 +61,7 @@ it('saves an edited member', async () => {
 
 it('loads the team again on Retry', async () => {
   const { api } = await renderTeam({ 'GET /users': createErrorResponse(403, 'forbidden') });
-  await screen.findByText("Couldn't load this");
+  await screen.findByText("Couldn't load the team");
   api.setHandlers({ 'GET /users': createPage([manager]) });
 
   await pressButton('Retry');

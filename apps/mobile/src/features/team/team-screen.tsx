@@ -1,15 +1,14 @@
 import { Redirect, useRouter } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Button } from '../../ui/button';
 import { TableSkeleton } from '../../ui/data-table';
 import { DetailLayout } from '../../ui/detail-layout';
-import { ErrorState } from '../../ui/empty-state';
 import { ScreenHeader } from '../../ui/screen';
 import { InviteSheet } from '../invitations/invite-sheet';
+import { QueryErrorState } from '../query-errors/query-error';
 import { useTeamQuery } from '../users/user-hooks';
 import { MemberPanel } from './member-panel';
 import { TeamTable } from './team-table';
@@ -26,8 +25,7 @@ export function TeamScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (teamQuery.isPending) return <TableSkeleton />;
-    if (teamQuery.isLoadingError)
-      return <ErrorState message={getErrorMessage(teamQuery.error)} onRetry={teamQuery.refetch} />;
+    if (teamQuery.isLoadingError) return <QueryErrorState title="Couldn't load the team" query={teamQuery} />;
     return (
       <TeamTable
         members={teamQuery.data}

@@ -1,12 +1,13 @@
 import type { User } from '@fleet/contract/users';
 import type { ReactElement } from 'react';
-import { formatCount, joinDetails } from '../../format/text';
+import { formatCount } from '../../format/text';
 import { useAccount } from '../../session/session-hooks';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
 import { DataTable } from '../../ui/data-table';
 import { RowContent } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
+import { NO_VALUE } from '../reports/report-format';
 import { ROLE_LABELS } from '../users/role-labels';
 import { getMemberStatus } from './member-status';
 
@@ -17,8 +18,7 @@ function MemberSummary({ member, isCompact = false }: { member: User; isCompact?
     <RowContent
       title={member.name}
       titleAccessory={isSignedInUser && <Badge label="You" tone="info" />}
-      subtitle={joinDetails(isCompact && ROLE_LABELS[member.role], member.email)}
-      maxLineCount={1}
+      subtitle={isCompact ? ROLE_LABELS[member.role] : member.email}
       leading={<Avatar name={member.name} tone={status.tone} />}
       trailing={isCompact && <Badge {...status} />}
     />
@@ -32,7 +32,7 @@ const COLUMNS: TableColumn<User>[] = [
     renderCell: (member) => <MemberSummary member={member} />,
     getSortValue: (member) => member.name,
   },
-  { id: 'phone', header: 'Phone', width: 190, minTableWidth: 860, renderCell: (member) => member.phone ?? '–' },
+  { id: 'phone', header: 'Phone', width: 190, minTableWidth: 860, renderCell: (member) => member.phone ?? NO_VALUE },
   {
     id: 'role',
     header: 'Role',

@@ -1,34 +1,31 @@
 import { updateUserSchema } from '@fleet/contract/users';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import type { z } from 'zod';
 import { useAppForm } from '../../ui/form';
 import { showSuccessToast } from '../../ui/toast';
 import { FormSheet } from '../forms/form-sheet';
 import { NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '../forms/input-props';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { ROLE_DESCRIPTIONS, ROLE_LABELS, TEAM_ROLE_OPTIONS } from './role-labels';
 import { useUpdateUserMutation, type ManagedUser } from './user-hooks';
 
 export function EditUserSheet({ user, onClose }: { user: ManagedUser; onClose: () => void }): ReactElement {
   const updateUser = useUpdateUserMutation(user.id);
-  const { submit, error } = useFormSubmission({ last_admin: 'role' });
+  const { formOptions, error } = useFormRequest({
+    schema: updateUserSchema,
+    fieldNameByErrorCode: { last_admin: 'role' },
+    send: async (input) => {
+      await updateUser.mutateAsync(input);
+      showSuccessToast('Changes saved');
+      onClose();
+    },
+  });
   const defaultValues: z.input<typeof updateUserSchema> = {
     name: user.name,
     phone: user.phone ?? '',
     role: user.role === 'driver' ? undefined : user.role,
   };
-  const form = useAppForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: updateUserSchema },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, async () => {
-        await updateUser.mutateAsync(updateUserSchema.parse(value));
-        showSuccessToast('Changes saved');
-        onClose();
-      }),
-  });
+  const form = useAppForm({ ...formOptions, defaultValues });
 
   return (
     <FormSheet

@@ -1,12 +1,11 @@
 import type { Driver } from '@fleet/contract/drivers';
 import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import { joinDetails } from '../../format/text';
-import { ErrorState } from '../../ui/empty-state';
 import { SelectSheet } from '../../ui/select-field';
 import { Sheet } from '../../ui/sheet';
 import { ListSkeleton } from '../../ui/skeleton';
+import { QueryErrorState } from '../query-errors/query-error';
 import { useAssignVehicleMutation, useVehiclesQuery } from './vehicle-hooks';
 
 const TITLE = 'Assign a vehicle';
@@ -21,7 +20,7 @@ export function AssignVehicleSheet({ driver, onClose }: { driver: Driver; onClos
         {vehiclesQuery.isPending ? (
           <ListSkeleton rowCount={3} hasAvatar={false} />
         ) : (
-          <ErrorState message={getErrorMessage(vehiclesQuery.error)} onRetry={vehiclesQuery.refetch} />
+          <QueryErrorState title="Couldn't load the vehicles" query={vehiclesQuery} />
         )}
       </Sheet>
     );

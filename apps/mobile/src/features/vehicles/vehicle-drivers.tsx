@@ -6,10 +6,10 @@ import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Avatar } from '../../ui/avatar';
 import { IconButton } from '../../ui/button';
+import { SectionNotice } from '../../ui/detail-panel';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { SelectSheet } from '../../ui/select-field';
-import { Column, Divider } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useDriversQuery } from '../drivers/driver-hooks';
 import { DRIVER_STATUS_LABELS, DRIVER_STATUS_TONES, formatVehicle } from '../drivers/driver-labels';
@@ -59,12 +59,9 @@ export function VehicleDrivers({ vehicle }: { vehicle: Vehicle }): ReactElement 
       <SectionHeader title="Drivers" action={canAssign ? assignAction : undefined} />
       {vehicle.drivers.map(renderDriver)}
       {vehicle.drivers.length === 0 && (
-        <>
-          <Column padding="xl">
-            <Text color="textMuted">Nobody is assigned to this vehicle.</Text>
-          </Column>
-          <Divider />
-        </>
+        <SectionNotice>
+          <Text color="textMuted">Nobody is assigned to this vehicle.</Text>
+        </SectionNotice>
       )}
       {isAssigning && (
         <SelectSheet

@@ -2,17 +2,13 @@ import type { Vehicle } from '@fleet/contract/vehicles';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
+import { DetailPanel } from '../../ui/detail-panel';
 import { IconTile } from '../../ui/icon';
-import { useContentInsets } from '../../ui/insets';
-import { PanelHeader } from '../../ui/panel-header';
-import { Column, Divider } from '../../ui/stack';
 import { StatGroup } from '../../ui/stat-group';
-import { spacing } from '../../ui/tokens';
 import { formatFullDate } from '../documents/document-labels';
 import { OwnerDocuments } from '../documents/owner-documents';
 import { VehicleDrivers } from './vehicle-drivers';
@@ -22,25 +18,19 @@ import { VehicleSheet } from './vehicle-sheet';
 export function VehiclePanel({ vehicle, onClose }: { vehicle: Vehicle; onClose: () => void }): ReactElement {
   const isAdmin = useAccount().user.role === 'admin';
   const isOnline = useIsOnline();
-  const insets = useContentInsets();
   const [isEditing, setIsEditing] = useState(false);
   const statusBadge = VEHICLE_STATUS_BADGES[vehicle.status];
 
   return (
-    <>
-      <ScrollView
-        role="region"
-        aria-label="Vehicle"
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
-      >
-        <PanelHeader
-          leading={<IconTile icon={Truck} size={56} tone={statusBadge.tone} />}
-          title={vehicle.plate}
-          subtitle={vehicle.makeModel}
-          subtitleAccessory={<Badge {...statusBadge} />}
-          onClose={onClose}
-        />
-        <Column gap="lg" style={styles.summary}>
+    <DetailPanel
+      label="Vehicle"
+      leading={<IconTile icon={Truck} size={56} tone={statusBadge.tone} />}
+      title={vehicle.plate}
+      subtitle={vehicle.makeModel}
+      subtitleAccessory={<Badge {...statusBadge} />}
+      onClose={onClose}
+      summary={
+        <>
           {isAdmin && (
             <Button
               variant="secondary"
@@ -56,16 +46,12 @@ export function VehiclePanel({ vehicle, onClose }: { vehicle: Vehicle; onClose: 
               { label: 'Earliest document expiry', value: formatFullDate(vehicle.documentsExpireOn) },
             ]}
           />
-        </Column>
-        <Divider />
-        <VehicleDrivers vehicle={vehicle} />
-        <OwnerDocuments ownerType="vehicle" ownerId={vehicle.id} />
-      </ScrollView>
+        </>
+      }
+    >
+      <VehicleDrivers vehicle={vehicle} />
+      <OwnerDocuments ownerType="vehicle" ownerId={vehicle.id} />
       {isEditing && <VehicleSheet vehicle={vehicle} onClose={() => setIsEditing(false)} />}
-    </>
+    </DetailPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
-});

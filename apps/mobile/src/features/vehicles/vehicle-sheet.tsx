@@ -1,11 +1,10 @@
 import { vehicleFieldsSchema, type Vehicle, type VehicleStatus } from '@fleet/contract/vehicles';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useAppForm } from '../../ui/form';
 import { showSuccessToast } from '../../ui/toast';
 import { FormSheet } from '../forms/form-sheet';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { useSaveVehicleMutation } from './vehicle-hooks';
 import { VEHICLE_STATUS_OPTIONS } from './vehicle-labels';
 
@@ -35,23 +34,23 @@ interface VehicleSheetProps {
 
 export function VehicleSheet({ vehicle, onClose, onSaved }: VehicleSheetProps): ReactElement {
   const saveVehicle = useSaveVehicleMutation(vehicle?.id);
-  const { submit, error } = useFormSubmission();
+  const { formOptions, error } = useFormRequest({
+    schema: vehicleFormSchema,
+    send: async (input) => {
+      const { id, plate } = await saveVehicle.mutateAsync(input);
+      showSuccessToast(vehicle ? 'Changes saved' : `${plate} added`);
+      onClose();
+      onSaved?.(id);
+    },
+  });
   const form = useAppForm({
+    ...formOptions,
     defaultValues: {
       plate: vehicle?.plate ?? '',
       makeModel: vehicle?.makeModel ?? '',
       capacityKg: vehicle ? String(vehicle.capacityKg) : '',
       status: vehicle?.status ?? 'active',
     },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: vehicleFormSchema },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, async () => {
-        const { id, plate } = await saveVehicle.mutateAsync(vehicleFormSchema.parse(value));
-        showSuccessToast(vehicle ? 'Changes saved' : `${plate} added`);
-        onClose();
-        onSaved?.(id);
-      }),
   });
 
   return (

@@ -1,8 +1,10 @@
 import { vehicleStatusSchema, type Vehicle } from '@fleet/contract/vehicles';
+import { getDocumentState } from '@fleet/domain/document-expiry';
 import { sortBy } from 'es-toolkit';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { formatCount, joinDetails } from '../../format/text';
+import { useFormat } from '../../format/use-format';
 import { Badge } from '../../ui/badge';
 import { DataTable } from '../../ui/data-table';
 import { IconTile } from '../../ui/icon';
@@ -10,6 +12,7 @@ import { RowContent } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
 import { ExpiryBadge } from '../documents/document-badge';
+import { DOCUMENT_STATE_BADGES } from '../documents/document-labels';
 import { formatCapacity, VEHICLE_STATUS_BADGES } from './vehicle-labels';
 
 function formatDriverNames({ drivers }: Vehicle): string {
@@ -58,14 +61,24 @@ const COLUMNS: TableColumn<Vehicle>[] = [
   },
 ];
 
-function renderCompactRow(vehicle: Vehicle): ReactElement {
+function CompactVehicleRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { today } = useFormat();
+  const { documentsExpireOn } = vehicle;
+  const documentState = documentsExpireOn ? getDocumentState(documentsExpireOn, today) : 'valid';
+  const { label, tone } = DOCUMENT_STATE_BADGES[documentState];
   return (
     <RowContent
       leading={<IconTile icon={Truck} />}
       title={vehicle.plate}
       subtitle={joinDetails(vehicle.makeModel, formatDriverNames(vehicle))}
       trailing={<Badge {...VEHICLE_STATUS_BADGES[vehicle.status]} />}
-    />
+    >
+      {documentState !== 'valid' && (
+        <Text variant="secondary" weight="semibold" color={tone}>
+          {`${label} document`}
+        </Text>
+      )}
+    </RowContent>
   );
 }
 
@@ -83,7 +96,7 @@ export function VehicleTable({ vehicles, selectedVehicleId, onSelect, onRefresh 
       rows={sortBy(vehicles, ['plate'])}
       columns={COLUMNS}
       getRowId={({ id }) => id}
-      renderCompactRow={renderCompactRow}
+      renderCompactRow={(vehicle) => <CompactVehicleRow vehicle={vehicle} />}
       initialSort={{ columnId: 'status', isDescending: false }}
       selectedRowId={selectedVehicleId}
       onRowPress={({ id }) => onSelect(id)}

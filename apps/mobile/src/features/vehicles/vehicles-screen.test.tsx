@@ -43,6 +43,12 @@ it("shows the state of a vehicle's documents in its row", async () => {
   expect(await screen.findByRole('button', { name: /SCA 1937/ })).toHaveTextContent(/Expired/);
 });
 
+it("warns of a vehicle's expired document on a phone", async () => {
+  await renderVehicles([VEHICLE], { windowSize: 'phone' });
+
+  expect(await screen.findByRole('button', { name: /SCA 1937/ })).toHaveTextContent(/Expired document/);
+});
+
 it('finds a plate that is typed without its space', async () => {
   await renderVehicles([VEHICLE, { ...VEHICLE, id: 'vehicle-2', plate: 'SBT 4821' }]);
   await screen.findByText('SBT 4821');
