@@ -13,12 +13,42 @@ it.each([
   '13-Jan-27',
   'Jan 13, 2027',
   '13/01',
+  '13-01-2027',
+  '13. 1. 2027',
+  '13.01.2027.',
+  '13.1.2027 г.',
+  '2027. 01. 13.',
+  '2027.01.13',
+  '2027年1月13日',
 ])('reads the date %s', (text) => {
   expect(parseDateTime(text, TODAY)).toEqual({ value: { date: '2027-01-13' } });
 });
 
-it.each(['14:30', '14:30:00', '2:30 PM', '2:30 p. m.', '14h30'])('reads the time %s', (text) => {
+it.each([
+  '14:30',
+  '14:30:00',
+  '2:30 PM',
+  '2:30 p. m.',
+  '14h30',
+  '14.30',
+  '14.30.00',
+  '2:30:00\u202fPM',
+  '下午 02:30:00',
+  '오후 2:30',
+  '14:30:00.000000000',
+])('reads the time %s', (text) => {
   expect(parseDateTime(text, TODAY)).toEqual({ value: { time: '14:30' } });
+});
+
+it.each(['2027-01-13T14:30:00', '13.01.2027 14:30', '1/13/2027 2:30:00 PM', '2027/1/13 14:30', '13.1.2027 14.30'])(
+  'reads the local date and time %s',
+  (text) => {
+    expect(parseDateTime(text, TODAY)).toEqual({ value: { date: '2027-01-13', time: '14:30' } });
+  },
+);
+
+it.each(['9.00', '9:00', '09.00.00'])('reads the morning time %s', (text) => {
+  expect(parseDateTime(text, TODAY)).toEqual({ value: { time: '09:00' } });
 });
 
 it('reads a range of times', () => {
@@ -42,6 +72,6 @@ it.each([
   expect(parseDateTime('03/04', TODAY, dateOrder)).toEqual({ value: { date } });
 });
 
-it.each(['31/02/2027', '25:00', 'soon', '10', 'after 10:00 please', 'morning'])('rejects %s', (text) => {
+it.each(['31/02/2027', '25:00', '09.10', 'soon', '10', 'after 10:00 please', 'morning'])('rejects %s', (text) => {
   expect(parseDateTime(text, TODAY)).toEqual({ problem: expect.stringContaining("isn't a date or time") });
 });

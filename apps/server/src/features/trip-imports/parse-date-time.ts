@@ -33,13 +33,37 @@ function toParts(components: ParsedComponents): DateTimeParts {
   };
 }
 
-/** Rewrites the spellings that the parser lacks: "20270112", "10h30" and "2:30 p. m.". */
+const MERIDIEM_BY_PREFIX: Record<string, string> = {
+  上午: 'am',
+  下午: 'pm',
+  午前: 'am',
+  午後: 'pm',
+  오전: 'am',
+  오후: 'pm',
+};
+
+/** Rewrites the spellings that the parser lacks, most of which are a spreadsheet's formats in some locale. */
 function normalizeSpelling(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/^(20\d\d)(\d\d)(\d\d)\b/, '$1-$2-$3')
-    .replace(/\b(\d{1,2})h(\d\d)\b/gi, '$1:$2')
-    .replace(/\b([ap])\. ?m\.?/gi, '$1m');
+  return (
+    text
+      .normalize('NFKC')
+      // "20270113", "2027. 01. 13." and "2027年1月13日"
+      .replace(/^(20\d\d)(\d\d)(\d\d)\b/, '$1-$2-$3')
+      .replace(/^(20\d\d)[.年년] ?(\d\d?)[.月월] ?(\d\d?)[.日일]?/, '$1/$2/$3')
+      // "13. 1. 2027", "13.01.2027." and "13.01.2027 г."
+      .replace(/^(\d\d?)\. ?(\d\d?)\. ?(20\d\d)(\.| г\.)?/, '$1.$2.$3')
+      // "09.10.00" and "14.30", but not "09.10", which can be a day and a month
+      .replace(/(?<=^| )(\d\d?)\.(\d\d)\.00$/, '$1:$2')
+      .replace(/(?<=^| )(\d\d?)\.(00|1[3-9]|[2-5]\d)$/, '$1:$2')
+      // "09:00:00.000", "下午 2:30", "10h30" and "2:30 p. m."
+      .replace(/(:\d\d:\d\d)\.\d+/, '$1')
+      .replace(
+        /(上午|下午|午前|午後|오전|오후) ?([\d:]+)/,
+        (_, prefix: string, time: string) => `${time} ${MERIDIEM_BY_PREFIX[prefix]}`,
+      )
+      .replace(/\b(\d{1,2})h(\d\d)\b/gi, '$1:$2')
+      .replace(/\b([ap])\. ?m\.?/gi, '$1m')
+  );
 }
 
 function parseWholeText(text: string, today: LocalDate, dateOrder: DateOrder): ParsedResult | undefined {

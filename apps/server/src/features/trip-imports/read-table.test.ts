@@ -80,6 +80,25 @@ describe('XLSX', () => {
     ]);
   });
 
+  it.each([
+    ['dd\\.mm\\.yyyy', 46_400, '2027-01-13'],
+    ['[$-F800]dddd\\,\\ mmmm\\ dd\\,\\ yyyy', 46_400, '2027-01-13'],
+    ['[$-F400]h:mm:ss\\ AM/PM', 0.388_888_888_888_888_8, '09:20:00'],
+    ['[h]:mm:ss', 0.604_166_666_666_666_6, '14:30:00'],
+    ['m/d/yy h:mm;@', 46_400.388_888_888_8, '2027-01-13 09:20:00'],
+  ])('reads a serial number in the format %s', async (format, value, expectedCell) => {
+    const workbook = await createWorkbook([['Address'], [{ value, format }]]);
+
+    expect((await read(workbook)).rows[0].cells).toEqual([expectedCell]);
+  });
+
+  it("reads a strict workbook's date and time without a time zone", async () => {
+    const row = '<row r="3"><c r="A3" t="d"><v>2027-01-13T09:20:00</v></c><c r="B3" t="d"><v>14:30:00</v></c></row>';
+    const workbook = await editSheet((xml) => xml.replace('</sheetData>', `${row}</sheetData>`));
+
+    expect((await read(workbook)).rows[1].cells).toEqual(['2027-01-13T09:20:00', '14:30:00']);
+  });
+
   it('rejects a truncated workbook', async () => {
     const workbook = await createWorkbook([['Address'], ['Rúa 1']]);
 

@@ -1,5 +1,6 @@
 // A worker thread's entry point. `workerData` is an XLSX file. Posts its first sheet's rows, or a `FileProblem`.
 import { parentPort, workerData } from 'node:worker_threads';
+import { mapValues } from 'es-toolkit';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { cleanText, isEmptyRow, type Cell, type SheetRow } from './cell.ts';
@@ -50,10 +51,19 @@ function toCell(value: unknown): Cell {
   return cleanText(String(value ?? ''));
 }
 
+/** A strict workbook stores dates as ISO 8601 text, which the parser would read in the server's time zone. */
+function keepIsoDatesAsText(xml: Uint8Array): Uint8Array {
+  return Buffer.from(
+    Buffer.from(xml)
+      .toString()
+      .replace(/(<c\b[^<>]* t=)"d"/g, '$1"str"'),
+  );
+}
+
 async function readRows(archive: Uint8Array): Promise<SheetRow[] | FileProblem> {
   const files = unpackWithinLimit(archive);
   if (!files) return 'too_large_unpacked';
-  const sheet = await readSheet(Buffer.from(zipSync(files, { level: 0 })));
+  const sheet = await readSheet(Buffer.from(zipSync(mapValues(files, keepIsoDatesAsText), { level: 0 })));
   return sheet
     .map((row, index) => ({ rowNumber: index + 1, cells: row.map(toCell) }))
     .filter((row) => !isEmptyRow(row));
