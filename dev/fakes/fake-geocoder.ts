@@ -1,3 +1,4 @@
+import type { GeocodeResult } from '@fleet/contract/geocoding';
 import type { Geocoder } from '@fleet/server/adapters/geocoder';
 
 /** Montevideo addresses. `nearDriver` is 2,004 m from `pickup`, and `farDriver` is 7,994 m from it. */
@@ -8,18 +9,13 @@ export const KNOWN_ADDRESSES = {
   farDriver: { label: 'Avenida Italia 4939', lat: -34.88568, lng: -56.10199 },
 };
 
+function listMatches(text: string): GeocodeResult[] {
+  return Object.values(KNOWN_ADDRESSES)
+    .filter(({ label }) => label.toLowerCase().includes(text.toLowerCase()))
+    .map((address) => ({ ...address, precision: 'address', area: 'Montevideo', isExact: address.label === text }));
+}
+
 export const fakeGeocoder: Geocoder = {
-  search({ text }) {
-    const matches = Object.values(KNOWN_ADDRESSES).filter(({ label }) =>
-      label.toLowerCase().includes(text.toLowerCase()),
-    );
-    return Promise.resolve(
-      matches.map((address) => ({
-        ...address,
-        precision: 'address',
-        area: 'Montevideo',
-        isExact: address.label === text,
-      })),
-    );
-  },
+  search: ({ text }) => Promise.resolve(listMatches(text)),
+  searchExact: (texts) => Promise.resolve(texts.map((text) => listMatches(text).filter(({ isExact }) => isExact))),
 };

@@ -87,3 +87,11 @@ export const importResultSchema = z.object({
   skippedCount: z.int(),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
+
+export const importProgressSchema = z.object({
+  /** `reading` counts rows, `geocoding` distinct addresses and `saving` trips. */
+  stage: z.enum(['reading', 'geocoding', 'saving']),
+  completedCount: z.int(),
+  totalCount: z.int(),
+});
+export type ImportProgress = z.infer<typeof importProgressSchema>;

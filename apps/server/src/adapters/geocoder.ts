@@ -12,4 +12,6 @@ export interface Geocoder {
   /** Loads the data that searches need. Optional to call: the first search does the same. */
   prepare?(): Promise<void>;
   search(query: GeocodeQuery): Promise<GeocodeResult[]>;
+  /** For each of `texts`, only the results with `isExact`. Much faster than one `search` per text. */
+  searchExact(texts: string[], near: Coordinates | undefined): Promise<GeocodeResult[][]>;
 }

@@ -21,6 +21,10 @@ export interface StreetAddress extends Coordinates {
   houseNumber: string;
 }
 
+export interface ExactCandidate extends Place, StreetAddress {
+  textIndex: number;
+}
+
 export interface Locality extends Coordinates {
   name: string;
   area: string;
@@ -73,6 +77,27 @@ export async function listAddressesByPrefix(
       order by number_key
       limit ${MAX_ADDRESS_COUNT_PER_STREET}
     ) as address
+  `.execute(database);
+  return rows;
+}
+
+/** For each lookup, the addresses with the house number `digits`, with or without a suffix, on the matching streets. */
+export async function listExactCandidates(
+  database: Database,
+  lookups: { textIndex: number; textQuery: string; digits: string }[],
+): Promise<ExactCandidate[]> {
+  // `offset 0` keeps the lateral subquery from being flattened, so the search index is always the first step.
+  const { rows } = await sql<ExactCandidate>`
+    select lookup."textIndex", candidate.*
+    from json_to_recordset(${JSON.stringify(lookups)}) as lookup ("textIndex" integer, "textQuery" tsquery, digits text)
+    cross join lateral (
+      select place.id, place.name, place.business_address, place.area, place.is_number_first, address.*
+      from gazetteer_places as place
+      join gazetteer_addresses as address on address.place_id = place.id
+      where place.search_terms @@ lookup."textQuery"
+        and address.number_key >= lookup.digits and address.number_key < lookup.digits || '!'
+      offset 0
+    ) as candidate
   `.execute(database);
   return rows;
 }

@@ -96,3 +96,20 @@ describe('localities', () => {
     });
   });
 });
+
+describe('exact search', () => {
+  it.each([
+    'Avenida 18 de Julio 1360',
+    '2339 bvar espana, Montevideo',
+    'defensa 2459 bis',
+    'pasaje 12 3507',
+    'Avenida Brasil 2891',
+    'avenida barsil 2890',
+    'Montevideo',
+    '?',
+  ])('returns the exact results of a search for %s', async (text) => {
+    const results = await geocoder.search({ text, near: MONTEVIDEO, limit: 6 });
+
+    expect(await geocoder.searchExact([text], MONTEVIDEO)).toEqual([results.filter(({ isExact }) => isExact)]);
+  });
+});

@@ -1,14 +1,16 @@
 import type { Coordinates } from '@fleet/domain/geo';
 import { range, uniq } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/database.ts';
 import { isGenericWord, isNumeric, splitWords } from './address-words.ts';
-import { listCandidateLocalities } from './gazetteer-search-queries.ts';
+import { listCandidateLocalities, type Locality } from './gazetteer-search-queries.ts';
 import { matchName } from './name-match.ts';
 import type { Candidate } from './ranking.ts';
 import { allowsTypo } from './search-terms.ts';
 
 const LOCALITY_COST = 0.2;
 const MIN_NAME_LENGTH = 3;
+const MAX_CACHED_LOOKUP_COUNT = 200;
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
 
 /** Every text that is one deletion, transposition, substitution or insertion from `text`. */
@@ -42,18 +44,33 @@ function listPossibleNames(words: string[]): string[] {
     .filter((name) => name.length >= MIN_NAME_LENGTH && !isGenericWord(name));
 }
 
+/** Lists the localities that can match the segments of a query. */
+export type LocalityLookup = (segments: string[][], near: Coordinates | undefined) => Promise<Locality[]>;
+
+/** The rows of an import repeat their town, and localities never change once loaded, so the lookups are cached. */
+export function createLocalityLookup(database: Database): LocalityLookup {
+  const cache = new LRUCache<string, Locality[]>({ max: MAX_CACHED_LOOKUP_COUNT });
+  return async (segments, near) => {
+    const firstSegment = segments[0]?.join(' ') ?? '';
+    if (firstSegment.length < MIN_NAME_LENGTH) return [];
+    const cacheKey = JSON.stringify([segments, near]);
+    const cachedLocalities = cache.get(cacheKey);
+    if (cachedLocalities) return cachedLocalities;
+
+    const nameKeys = uniq([...segments.flatMap(listPossibleNames), ...listEdits(firstSegment)]);
+    const localities = await listCandidateLocalities(database, nameKeys, firstSegment, near);
+    cache.set(cacheKey, localities);
+    return localities;
+  };
+}
+
 export async function searchLocalities(
-  database: Database,
+  lookUpLocalities: LocalityLookup,
   text: string,
   words: string[],
   near: Coordinates | undefined,
 ): Promise<Candidate[]> {
-  const segments = listSegments(text);
-  const firstSegment = segments[0]?.join(' ') ?? '';
-  if (firstSegment.length < MIN_NAME_LENGTH) return [];
-
-  const nameKeys = uniq([...segments.flatMap(listPossibleNames), ...listEdits(firstSegment)]);
-  const localities = await listCandidateLocalities(database, nameKeys, firstSegment, near);
+  const localities = await lookUpLocalities(listSegments(text), near);
   return localities.flatMap(({ name, area, areaCodes, lat, lng }): Candidate[] => {
     const target = { nameWords: splitWords(name), areaWords: splitWords(`${area} ${areaCodes}`) };
     const match = matchName({ queryWords: words, contextWords: [] }, target);

@@ -33,6 +33,8 @@ function isPrefix(queryWord: string, nameWord: string): boolean {
 
 function isTypo(queryWord: string, nameWord: string): boolean {
   if (!allowsTypo(queryWord) && !allowsTypo(nameWord)) return false;
+  // One edit leaves the first or the last letter in place. This test is much cheaper than the edit distance.
+  if (queryWord.at(0) !== nameWord.at(0) && queryWord.at(-1) !== nameWord.at(-1)) return false;
   return Math.abs(queryWord.length - nameWord.length) <= 1 && getEditDistance(queryWord, nameWord).steps === 1;
 }
 

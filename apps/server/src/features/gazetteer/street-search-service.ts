@@ -28,7 +28,7 @@ const COST = {
   unknownNumber: 0.6,
 };
 
-function toAddressCandidate(match: PlaceMatch, address: StreetAddress): Candidate | undefined {
+export function toAddressCandidate(match: PlaceMatch, address: StreetAddress): Candidate | undefined {
   const { place, parse } = match;
   const addressWords = address.numberKey.split(' ');
   const isSameNumber = addressWords.every((word, index) => word === parse.numberWords[index]);

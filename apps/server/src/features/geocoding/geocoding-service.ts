@@ -1,7 +1,7 @@
 import type { Page } from '@fleet/contract/common';
 import type { GeocodeResult } from '@fleet/contract/geocoding';
 import { getDistanceM, type Coordinates } from '@fleet/domain/geo';
-import { limitAsync, partition, uniq, uniqBy } from 'es-toolkit';
+import { chunk, limitAsync, partition, uniqBy } from 'es-toolkit';
 import timeZoneMetadata from 'moment-timezone/data/meta/latest.json' with { type: 'json' };
 import type { Actor } from '../../actor.ts';
 import type { Geocoder } from '../../adapters/geocoder.ts';
@@ -24,6 +24,12 @@ const MAX_SAVED_RESULT_COUNT = 4;
 const MAX_PIN_CORRECTION_M = 2000;
 // Leaves most of the connection pool to other requests.
 const BATCH_CONCURRENCY = 4;
+const BATCH_SIZE = 50;
+
+interface Search {
+  text: string;
+  results: GeocodeResult[];
+}
 
 function toSavedResult(address: SavedAddress, isExact: boolean): GeocodeResult {
   const { label, lat, lng, useCount, customerName, customerPhone } = address;
@@ -68,22 +74,53 @@ function applySavedAddresses(
   return savedAsText ? [toSavedResult(savedAsText, true), ...correctedResults] : correctedResults;
 }
 
-/** The results for each of `texts`, without partial matches among the saved addresses. */
+async function loadSavedAddresses(
+  database: Database,
+  orgId: string,
+  searches: Search[],
+): Promise<Map<string, SavedAddress>> {
+  const labels = searches.flatMap(({ text, results }) => [text, ...results.map(({ label }) => label)]);
+  const savedAddresses = await listSavedAddressesByKey(database, orgId, labels.map(normalizeText));
+  return new Map(savedAddresses.map((address) => [address.addressKey, address]));
+}
+
+async function geocodeText(
+  { database, geocoder }: Dependencies,
+  orgId: string,
+  text: string,
+): Promise<GeocodeResult[]> {
+  const results = await searchText(geocoder, text, await findSearchCenter(database, orgId));
+  return applySavedAddresses(text, results, await loadSavedAddresses(database, orgId, [{ text, results }]));
+}
+
+/** Only a text without an exact match gets the slower, tolerant search. */
+async function searchBatch(geocoder: Geocoder, texts: string[], near: Coordinates | undefined): Promise<Search[]> {
+  const exactResults = await geocoder.searchExact(texts, near);
+  const searches: Search[] = [];
+  for (const [index, text] of texts.entries()) {
+    const results = exactResults[index] ?? [];
+    searches.push({ text, results: results.length > 0 ? results : await searchText(geocoder, text, near) });
+  }
+  return searches;
+}
+
+/** For each of the distinct `texts`, its exact results or else the closest ones. */
 export async function geocodeTexts(
   { database, geocoder }: Dependencies,
   orgId: string,
   texts: string[],
+  onProgress: (completedCount: number) => void,
 ): Promise<Map<string, GeocodeResult[]>> {
   const near = await findSearchCenter(database, orgId);
-  const search = limitAsync(
-    async (text: string) => ({ text, results: await searchText(geocoder, text, near) }),
-    BATCH_CONCURRENCY,
-  );
-  const searches = await Promise.all(uniq(texts).map(search));
-  const labels = searches.flatMap(({ text, results }) => [text, ...results.map(({ label }) => label)]);
-  const savedAddresses = await listSavedAddressesByKey(database, orgId, labels.map(normalizeText));
-  const savedByKey = new Map(savedAddresses.map((address) => [address.addressKey, address]));
-  return new Map(searches.map(({ text, results }) => [text, applySavedAddresses(text, results, savedByKey)]));
+  const resultsByText = new Map<string, GeocodeResult[]>();
+  const geocodeBatch = limitAsync(async (batch: string[]) => {
+    const searches = await searchBatch(geocoder, batch, near);
+    const savedByKey = await loadSavedAddresses(database, orgId, searches);
+    for (const { text, results } of searches) resultsByText.set(text, applySavedAddresses(text, results, savedByKey));
+    onProgress(resultsByText.size);
+  }, BATCH_CONCURRENCY);
+  await Promise.all(chunk(texts, BATCH_SIZE).map(geocodeBatch));
+  return resultsByText;
 }
 
 /** Exact matches first; then the organisation's own addresses, with their corrected pins; then the rest. */
@@ -95,11 +132,11 @@ export async function searchAddresses(
   const words = splitQueryWords(text);
   if (text && words.length === 0) return { items: [], nextCursor: null };
 
-  const [savedMatches, resultsByText] = await Promise.all([
+  const [savedMatches, geocodedResults] = await Promise.all([
     searchSavedAddresses(dependencies.database, orgId, buildAllWordsQuery(words), MAX_SAVED_RESULT_COUNT),
-    geocodeTexts(dependencies, orgId, [text]),
+    geocodeText(dependencies, orgId, text),
   ]);
-  const [exactResults, otherResults] = partition(resultsByText.get(text) ?? [], ({ isExact }) => isExact);
+  const [exactResults, otherResults] = partition(geocodedResults, ({ isExact }) => isExact);
   const results = [...exactResults, ...savedMatches.map((address) => toSavedResult(address, false)), ...otherResults];
   const items = uniqBy(results, ({ label, lat, lng }) => `${label}|${lat}|${lng}`);
   return { items: items.slice(0, MAX_RESULT_COUNT), nextCursor: null };

@@ -8,6 +8,7 @@ import { geocodeTexts } from '../geocoding/geocoding-service.ts';
 import { getOrganisation } from '../organisations/organisation-queries.ts';
 import type { Cell, SheetRow } from './cell.ts';
 import { findColumnField, mapColumns } from './column-mapping.ts';
+import type { ReportProgress } from './import-progress.ts';
 import { findAmbiguousAmount } from './parse-amount.ts';
 import { findAmbiguousDate, parseDateTime } from './parse-date-time.ts';
 import { AMOUNT_FIELDS, collectCells, readRow, validateDraft } from './read-row.ts';
@@ -50,6 +51,7 @@ async function parseRows(
   sheetRows: SheetRow[],
   fields: (ImportField | null)[],
   context: RowContext,
+  reportProgress: ReportProgress,
 ): Promise<ParsedRow[]> {
   const createRowId = createRowIdGenerator(orgId);
 
@@ -67,6 +69,7 @@ async function parseRows(
   const rows: ParsedRow[] = [];
   for (const batch of chunk(sheetRows, ROWS_PER_EVENT_LOOP_TURN)) {
     rows.push(...batch.map(parseRow));
+    reportProgress({ stage: 'reading', completedCount: rows.length, totalCount: sheetRows.length });
     await yieldToEventLoop();
   }
   return rows;
@@ -107,16 +110,19 @@ export async function previewImport(
   dependencies: Dependencies,
   { orgId }: Actor,
   { content, mapping = {}, defaults = {} }: PreviewInput,
+  reportProgress: ReportProgress,
 ): Promise<ImportPreview> {
   const { database } = dependencies;
   const rememberedFields = await getRememberedFields(database, orgId);
   const table = await readTable(content, (name) => findColumnField(name, rememberedFields) !== null);
   const fields = mapColumns(table.columnNames, mapping, rememberedFields);
   const context = await createRowContext(dependencies, orgId, defaults);
-  const rows = await parseRows(orgId, table.rows, fields, context);
+  const rows = await parseRows(orgId, table.rows, fields, context, reportProgress);
 
-  const addresses = rows.flatMap(({ draft }) => listUnlocatedStops(draft)).map(({ address }) => address);
-  const resultsByAddress = await geocodeTexts(dependencies, orgId, addresses);
+  const addresses = uniq(rows.flatMap(({ draft }) => listUnlocatedStops(draft)).map(({ address }) => address));
+  const resultsByAddress = await geocodeTexts(dependencies, orgId, addresses, (completedCount) =>
+    reportProgress({ stage: 'geocoding', completedCount, totalCount: addresses.length }),
+  );
   for (const { draft } of rows) {
     locateStops(draft, resultsByAddress);
     // The rules that compare fields apply only to a complete trip.

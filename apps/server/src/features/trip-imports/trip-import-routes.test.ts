@@ -3,7 +3,7 @@ import { startTestServer } from '@fleet/dev/testing/test-server';
 import { buildTripFields } from '@fleet/dev/testing/trip-factories';
 import { getPreview, sendPreviewRequest } from '@fleet/dev/testing/trip-import-requests';
 import { createAdmin, createDriver, type TestUser } from '@fleet/dev/testing/user-factories';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 const testServer = await startTestServer();
 const { database, sendRequest } = testServer;
@@ -31,6 +31,49 @@ it('imports its own template', async () => {
   await importFile(admin, String(template.body));
 
   expect(await listTrips(admin)).toMatchObject([{ state: 'unassigned', customerPhone: '099 123 456', feeMinor: 3000 }]);
+});
+
+/** Starts a preview that waits after reading its rows. It finishes with the test. */
+async function startHeldPreview(admin: TestUser) {
+  const isGeocoding = Promise.withResolvers();
+  const exactResults = Promise.withResolvers();
+  const spy = vi.spyOn(testServer.geocoder, 'searchExact').mockImplementation(() => {
+    isGeocoding.resolve(undefined);
+    return exactResults.promise;
+  });
+  const preview = getPreview(testServer, admin, `${HEADER}\n${ROW}\n${ROW}`);
+  onTestFinished(async () => {
+    exactResults.resolve([]);
+    await preview;
+    spy.mockRestore();
+  });
+  await isGeocoding.promise;
+}
+
+async function getProgress(admin: TestUser) {
+  return (await sendRequest(admin, 'GET', '/trip-imports/progress')).body.progress;
+}
+
+it('reports the progress of a running preview', async () => {
+  const admin = await createAdmin(testServer);
+
+  await startHeldPreview(admin);
+
+  expect(await getProgress(admin)).toEqual({ stage: 'reading', completedCount: 2, totalCount: 2 });
+});
+
+it("does not report another user's progress", async () => {
+  await startHeldPreview(await createAdmin(testServer));
+
+  expect(await getProgress(await createAdmin(testServer))).toBeNull();
+});
+
+it('reports no progress after an import', async () => {
+  const admin = await createAdmin(testServer);
+
+  await importFile(admin, `${HEADER}\n${ROW}`);
+
+  expect(await getProgress(admin)).toBeNull();
 });
 
 it('creates no trip in a preview', async () => {

@@ -2,6 +2,7 @@ import {
   columnMappingSchema,
   importDefaultsSchema,
   importPreviewSchema,
+  importProgressSchema,
   importResultSchema,
   importTripsSchema,
 } from '@fleet/contract/trip-imports';
@@ -11,6 +12,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
 import { parseFormFields, readMultipartForm } from '../uploads/multipart-form.ts';
 import { previewImport } from './import-preview-service.ts';
+import { createProgressTracker } from './import-progress.ts';
 import { buildImportTemplate, importTrips } from './trip-import-service.ts';
 
 // The trips of the largest file, with their field names and defaults.
@@ -32,6 +34,19 @@ const previewFieldsSchema = z.object({
 
 export function registerTripImportRoutes(server: Server, dependencies: Dependencies): void {
   const config = { roles: MANAGER_ROLES };
+  const progressTracker = createProgressTracker();
+
+  server.get(
+    '/trip-imports/progress',
+    {
+      config,
+      schema: {
+        summary: "Get the progress of the caller's running preview or import",
+        response: { 200: z.object({ progress: importProgressSchema.nullable() }) },
+      },
+    },
+    (request) => ({ progress: progressTracker.find(request.actor.userId) ?? null }),
+  );
 
   server.get(
     '/trip-imports/template.csv',
@@ -59,7 +74,10 @@ export function registerTripImportRoutes(server: Server, dependencies: Dependenc
     },
     async (request) => {
       const { fields, content } = await readMultipartForm(request);
-      return previewImport(dependencies, request.actor, { content, ...parseFormFields(previewFieldsSchema, fields) });
+      const input = { content, ...parseFormFields(previewFieldsSchema, fields) };
+      return progressTracker.track(request.actor.userId, (reportProgress) =>
+        previewImport(dependencies, request.actor, input, reportProgress),
+      );
     },
   );
 
@@ -74,6 +92,11 @@ export function registerTripImportRoutes(server: Server, dependencies: Dependenc
         response: { 201: importResultSchema },
       },
     },
-    async (request, reply) => reply.status(201).send(await importTrips(dependencies, request.actor, request.body)),
+    async ({ actor, body }, reply) => {
+      const result = await progressTracker.track(actor.userId, (reportProgress) =>
+        importTrips(dependencies, actor, body, reportProgress),
+      );
+      return reply.status(201).send(result);
+    },
   );
 }

@@ -1,31 +1,38 @@
 import type { ImportResult, ImportTripsInput } from '@fleet/contract/trip-imports';
 import { addDays, getLocalDate } from '@fleet/domain/calendar';
 import { stringify } from 'csv-stringify/sync';
-import { uniqBy } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { saveTripAddresses } from '../geocoding/saved-address-service.ts';
 import { getOrganisation } from '../organisations/organisation-queries.ts';
-import { insertTrips } from '../trips/trip-service.ts';
+import { insertUnassignedTrips } from '../trips/trip-service.ts';
 import { getColumnKey } from './column-mapping.ts';
+import type { ReportProgress } from './import-progress.ts';
 import { upsertRememberedFields } from './trip-import-queries.ts';
+
+const SAVE_BATCH_SIZE = 250;
 
 /** Creates all the trips or none. Repeating a request creates no second copy of a trip that has an `id`. */
 export function importTrips(
   dependencies: Dependencies,
   actor: Actor,
   { trips, mapping = {} }: ImportTripsInput,
+  reportProgress: ReportProgress,
 ): Promise<ImportResult> {
   const fields = new Map(Object.entries(mapping).map(([name, field]) => [getColumnKey(name), field]));
   fields.delete('');
+  const distinctTrips = uniqBy(trips, (trip) => trip.id ?? trip);
   return dependencies.database.transaction().execute(async (transaction) => {
-    const tripIds = await insertTrips(
-      dependencies,
-      transaction,
-      actor,
-      uniqBy(trips, (trip) => trip.id ?? trip),
-    );
+    const newTrips = [];
+    for (const [index, batch] of chunk(distinctTrips, SAVE_BATCH_SIZE).entries()) {
+      reportProgress({ stage: 'saving', completedCount: index * SAVE_BATCH_SIZE, totalCount: distinctTrips.length });
+      newTrips.push(...(await insertUnassignedTrips(dependencies, transaction, actor, batch)));
+    }
+    // Once for all batches, so that the address rows are locked in sorted order.
+    await saveTripAddresses(transaction, actor.orgId, newTrips, dependencies.clock.now());
     await upsertRememberedFields(transaction, actor.orgId, fields);
-    return { importedCount: tripIds.length, skippedCount: trips.length - tripIds.length };
+    return { importedCount: newTrips.length, skippedCount: trips.length - newTrips.length };
   });
 }
 
