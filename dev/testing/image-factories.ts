@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import sharp from 'sharp';
 
 const PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
@@ -12,12 +13,8 @@ const SIGNATURE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="600" heigh
     40-60 45-25 20 20 40-5 10 45 45 10 40-90 35-45 5 70 40 35 25 15 85-5M120 225q170-30 390-32"/>
 </svg>`;
 
-/** A JPEG of a parcel at a door. */
-export function createPhoto(): Promise<Buffer> {
-  return sharp(Buffer.from(PHOTO_SVG)).jpeg().toBuffer();
-}
+/** A JPEG of a parcel at a door. Rendered once, so callers must not modify the buffer. */
+export const createPhoto = once((): Promise<Buffer> => sharp(Buffer.from(PHOTO_SVG)).jpeg().toBuffer());
 
 /** A PNG with a transparent background. */
-export function createSignature(): Promise<Buffer> {
-  return sharp(Buffer.from(SIGNATURE_SVG)).png().toBuffer();
-}
+export const createSignature = once((): Promise<Buffer> => sharp(Buffer.from(SIGNATURE_SVG)).png().toBuffer());

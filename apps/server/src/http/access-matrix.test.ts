@@ -4,6 +4,7 @@ import {
   createRouteFixture,
   listPrivateIds,
   type CallerName,
+  type RouteFixture,
 } from '@fleet/dev/testing/routes/route-fixture';
 import { sendRouteRequest } from '@fleet/dev/testing/routes/route-request';
 import { recordRouteTable } from '@fleet/dev/testing/routes/route-table';
@@ -24,11 +25,12 @@ interface CallResult {
   revealedIds: string[];
 }
 
-/** Calls the route once as each caller. After a successful write, the next caller gets a new fixture. */
+/** Shared by all calls until one of them changes it. */
+let fixture: RouteFixture | undefined;
+
 async function callAsEveryCaller(routeName: string) {
   const { buildRequest } = ROUTE_CASES[routeName];
   const results = {} as Record<CallerName, CallResult>;
-  let fixture;
   for (const callerName of CALLER_NAMES) {
     fixture ??= await createRouteFixture(testServer);
     const request = await buildRequest(fixture, fixture[callerName]);

@@ -11,6 +11,7 @@ import { z } from 'zod';
 
 const routeByName = recordRouteTable();
 const testServer = await startTestServer();
+const readOnlyFixture = await createRouteFixture(testServer);
 
 const BAD_TEXTS = [
   '',
@@ -83,7 +84,7 @@ function* generateVariants(routeName: string, request: RouteRequest): Generator<
 
 async function listServerErrors(routeName: string): Promise<string[]> {
   const { policy, buildRequest } = ROUTE_CASES[routeName];
-  const fixture = await createRouteFixture(testServer);
+  const fixture = routeName.startsWith('GET') ? readOnlyFixture : await createRouteFixture(testServer);
   const caller = policy.admin === 'allowed' ? fixture.admin : fixture.driver;
   const variants = [...generateVariants(routeName, await buildRequest(fixture, caller))];
 
