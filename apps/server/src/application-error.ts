@@ -19,3 +19,8 @@ export class ApplicationError extends Error {
     this.retryAfterSeconds = options.retryAfterSeconds;
   }
 }
+
+/** Also for a record that the caller may not see, so that the response does not reveal that it exists. */
+export function createNotFoundError(idName: string, id: string): ApplicationError {
+  return new ApplicationError('not_found', `${idName}=${id} does not exist`);
+}

@@ -45,6 +45,7 @@ export const TRIP_ROUTE_CASES: RouteCases = {
     body: { assignments: [{ tripId: unassignedTripId, driverId: otherDriver.userId }] },
   })),
 
+  'GET /trip-imports/progress': createCase(MANAGERS),
   'GET /trip-imports/template.csv': createCase(MANAGERS),
   'POST /trip-imports/preview': createCase(MANAGERS, () => ({
     file: Buffer.from('Customer,Drop-off\nFarmacia,Avenida Brasil 2890\n'),

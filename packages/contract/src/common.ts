@@ -44,6 +44,17 @@ export const nameSchema = createTextSchema(80).min(1, 'Enter a name');
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email('Enter a valid e-mail address'));
 export const phoneSchema = createTextSchema(30).regex(/^\+?[\d\s()./-]*\d[\d\s()./-]*$/, 'Enter a valid phone number');
 
+/** A list in one query parameter. */
+export function createCommaSeparatedSchema<Item extends z.ZodType<unknown, string>>(
+  itemSchema: Item,
+  maxItemCount: number,
+): z.ZodPipe<z.ZodPipe<z.ZodString, z.ZodTransform<string[], string>>, z.ZodArray<Item>> {
+  return z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(itemSchema).max(maxItemCount));
+}
+
 export const pageQuerySchema = z.object({
   cursor: createTextSchema(200).optional(),
   limit: z.coerce.number().int().min(1).max(1000).default(50),

@@ -26,7 +26,6 @@ export const documentDetailsSchema = z
     path: ['issuedOn'],
     error: 'Choose a date that is not after the expiry date',
   });
-export type DocumentDetails = z.infer<typeof documentDetailsSchema>;
 
 /** The same limits apply to the files in a form and to the keys in a request. */
 export function createFileListSchema<Item extends z.ZodType>(itemSchema: Item): z.ZodArray<Item> {

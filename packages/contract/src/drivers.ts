@@ -1,6 +1,6 @@
 import { DRIVER_STATUSES } from '@fleet/domain/driver-status';
 import { z } from 'zod';
-import { createTextSchema, idSchema, pageQuerySchema, timestampSchema } from './common.ts';
+import { createCommaSeparatedSchema, createTextSchema, idSchema, pageQuerySchema, timestampSchema } from './common.ts';
 
 export const driverSchema = z.object({
   id: idSchema,
@@ -28,12 +28,7 @@ export const driverSchema = z.object({
 export type Driver = z.infer<typeof driverSchema>;
 
 export const driverListQuerySchema = pageQuerySchema.extend({
-  /** Comma-separated. */
-  ids: z
-    .string()
-    .transform((text) => text.split(','))
-    .pipe(z.array(idSchema).max(200))
-    .optional(),
+  ids: createCommaSeparatedSchema(idSchema, 200).optional(),
 });
 export type DriverListQuery = z.infer<typeof driverListQuerySchema>;
 

@@ -7,7 +7,7 @@ import { currentPasswordSchema, passwordSchema } from './users.ts';
 export const distanceUnitSchema = z.enum(['km', 'mi']);
 export type DistanceUnit = z.infer<typeof distanceUnitSchema>;
 
-export const organisationFieldsSchema = z.object({
+const organisationFieldsSchema = z.object({
   name: createTextSchema(80).min(2, 'Use at least 2 characters'),
   timeZone: z.string().refine(isTimeZone, 'Choose a time zone'),
   currency: z.string().refine(isCurrency, 'Choose a currency'),

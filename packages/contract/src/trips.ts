@@ -4,6 +4,7 @@ import { TRIP_EVENT_TYPES, TRIP_STATES } from '@fleet/domain/trip-state';
 import { z } from 'zod';
 import {
   amountMinorSchema,
+  createCommaSeparatedSchema,
   createTextSchema,
   idSchema,
   latitudeSchema,
@@ -154,19 +155,12 @@ export const tripEventInputSchema = z
   });
 export type TripEventInput = z.infer<typeof tripEventInputSchema>;
 
-function createCommaSeparatedSchema<Item extends z.ZodType<unknown, string>>(itemSchema: Item) {
-  return z
-    .string()
-    .transform((text) => text.split(','))
-    .pipe(z.array(itemSchema).max(100));
-}
-
 /** Trips are ordered by the start of the pickup window, latest first. A driver lists only their own. */
 export const tripListQuerySchema = pageQuerySchema.extend({
   /** `current` trips have not ended; `recent` trips ended in the last 24 hours. */
   scope: z.enum(['all', 'current', 'recent']).default('all'),
-  ids: createCommaSeparatedSchema(idSchema).optional(),
-  states: createCommaSeparatedSchema(z.enum(TRIP_STATES)).optional(),
+  ids: createCommaSeparatedSchema(idSchema, 100).optional(),
+  states: createCommaSeparatedSchema(z.enum(TRIP_STATES), 100).optional(),
   driverId: idSchema.optional(),
   /** Words of the reference, the customer's name or an address. */
   search: createTextSchema(100).optional(),

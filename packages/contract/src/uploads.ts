@@ -1,6 +1,7 @@
 import { PROOF_KINDS } from '@fleet/domain/proof';
 import { z } from 'zod';
 import { createTextSchema, idSchema, latitudeSchema, longitudeSchema, timestampSchema } from './common.ts';
+import { documentOwnerSchema } from './documents.ts';
 import { proofSourceSchema } from './proofs.ts';
 
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
@@ -21,11 +22,7 @@ export const proofUploadFieldsSchema = z.object({
 export type ProofUploadFields = z.infer<typeof proofUploadFieldsSchema>;
 
 /** The text fields of a multipart document upload. The bytes are in the part named `file`. */
-export const documentUploadFieldsSchema = z.object({
-  id: idSchema,
-  ownerType: z.enum(['driver', 'vehicle']),
-  ownerId: idSchema,
-});
+export const documentUploadFieldsSchema = documentOwnerSchema.extend({ id: idSchema });
 export type DocumentUploadFields = z.infer<typeof documentUploadFieldsSchema>;
 
 export const uploadResultSchema = z.object({ fileKey: z.string() });

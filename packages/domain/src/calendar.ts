@@ -32,10 +32,6 @@ export function listTimeZones(): string[] {
   return moment.tz.names();
 }
 
-export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
-  return moment.tz(new Date(instant), timeZone).utcOffset();
-}
-
 export function getLocalDate(instant: Instant, timeZone: string): LocalDate {
   return formatInstant(instant, timeZone, LOCAL_DATE_FORMAT);
 }

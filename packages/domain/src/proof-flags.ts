@@ -4,7 +4,7 @@ export const PROOF_FLAGS = ['far_from_dropoff', 'no_location', 'mocked_location'
 export type ProofFlag = (typeof PROOF_FLAGS)[number];
 
 const MAX_DROPOFF_DISTANCE_M = 200;
-// A less accurate fix would place a proof "at the address" from anywhere in the city.
+// A less accurate fix would pass the distance check from anywhere in the city.
 const MAX_ACCURACY_M = 500;
 
 export interface ProofCapture {

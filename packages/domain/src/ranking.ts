@@ -1,6 +1,6 @@
 export interface RankingCriteria {
   /** Whether the driver declined this trip or let its offer expire. */
-  hasPassedOnTrip: boolean;
+  hasPreviousOffer: boolean;
   distanceM: number;
   tripCountToday: number;
 }
@@ -8,7 +8,7 @@ export interface RankingCriteria {
 /** A sort comparator that puts the best available driver first. Distances compare in whole metres. */
 export function compareCandidates(first: RankingCriteria, second: RankingCriteria): number {
   return (
-    Number(first.hasPassedOnTrip) - Number(second.hasPassedOnTrip) ||
+    Number(first.hasPreviousOffer) - Number(second.hasPreviousOffer) ||
     Math.round(first.distanceM) - Math.round(second.distanceM) ||
     first.tripCountToday - second.tripCountToday
   );

@@ -28,7 +28,7 @@ export const OFFER_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** The states in which a trip occupies its driver. A driver has at most one such trip. */
 export const OPEN_TRIP_STATES = ['assigned', 'accepted', 'at_pickup', 'picked_up', 'at_dropoff'] as const;
-export const FINAL_TRIP_STATES = ['delivered', 'failed', 'cancelled'] as const;
+const FINAL_TRIP_STATES = ['delivered', 'failed', 'cancelled'] as const;
 
 const TERMINATIONS = { failed: 'failed', cancelled: 'cancelled' } as const;
 // `unassigned` is the event of a trip that is released because its driver is deactivated.

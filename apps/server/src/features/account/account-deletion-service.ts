@@ -6,7 +6,7 @@ import { deleteLocationHistory, updateDriverState } from '../drivers/driver-quer
 import { withDriverLock } from '../trips/driver-trip-service.ts';
 import { deleteDocumentUploads } from '../uploads/upload-cleanup-service.ts';
 import { deleteUser } from '../users/user-deletion-service.ts';
-import { assertNotLastAdmin } from '../users/user-service.ts';
+import { checkNotLastAdmin } from '../users/user-service.ts';
 
 function deleteDriverAccount(dependencies: Dependencies, actor: Actor): Promise<void> {
   const { orgId, userId } = actor;
@@ -32,7 +32,7 @@ export async function deleteAccount(dependencies: Dependencies, actor: Actor, pa
   if (actor.role === 'driver') return deleteDriverAccount(dependencies, actor);
 
   await dependencies.database.transaction().execute(async (transaction) => {
-    await assertNotLastAdmin(transaction, actor);
+    await checkNotLastAdmin(transaction, actor);
     await deleteUser(transaction, actor, actor.role, dependencies.clock.now());
   });
 }

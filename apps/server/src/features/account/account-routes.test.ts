@@ -52,13 +52,20 @@ describe('POST /me/password', () => {
     expect(await sendLogin(testServer, admin.email, NEW_PASSWORD)).toMatchObject({ statusCode: 200 });
   });
 
-  it('revokes the other sessions and keeps the current one', async () => {
+  it('revokes the other sessions', async () => {
     const admin = await createAdmin(testServer);
     const otherSession = await logIn(testServer, admin.email);
 
     await sendPasswordChange(admin);
 
     expect(await getStatusWithToken(testServer, otherSession.accessToken)).toBe(401);
+  });
+
+  it('keeps the current session', async () => {
+    const admin = await createAdmin(testServer);
+
+    await sendPasswordChange(admin);
+
     expect(await sendRequest(admin, 'GET', '/me')).toMatchObject({ statusCode: 200 });
   });
 

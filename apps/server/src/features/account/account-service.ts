@@ -6,7 +6,7 @@ import { deleteOneTimeCode } from '../auth/one-time-code-queries.ts';
 import { hashSecret } from '../auth/secret-hash.ts';
 import { deleteUserSessions } from '../auth/session-queries.ts';
 import { publishUserChange } from '../users/publish-user-change.ts';
-import { updateUser } from '../users/user-queries.ts';
+import { updateUserRow } from '../users/user-queries.ts';
 import { getAccount } from './account-queries.ts';
 
 export function getOwnAccount({ database }: Dependencies, actor: Actor): Promise<Account> {
@@ -19,7 +19,7 @@ export function updateOwnAccount(
   { name, phone, alertPrefs }: UpdateAccountInput,
 ): Promise<Account> {
   return database.transaction().execute(async (transaction) => {
-    await updateUser(transaction, actor, {
+    await updateUserRow(transaction, actor, {
       name,
       phone,
       alertsTripEvents: alertPrefs?.tripEvents,
@@ -40,7 +40,7 @@ export async function changePassword(
   await confirmPassword(dependencies, actor, currentPassword);
   const passwordHash = await hashSecret(newPassword);
   await dependencies.database.transaction().execute(async (transaction) => {
-    await updateUser(transaction, actor, { passwordHash });
+    await updateUserRow(transaction, actor, { passwordHash });
     await deleteOneTimeCode(transaction, actor.userId);
     await deleteUserSessions(transaction, actor, actor.sessionId);
   });

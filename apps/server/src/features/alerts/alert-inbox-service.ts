@@ -8,7 +8,7 @@ import {
 import { timestampSchema, type Page } from '@fleet/contract/common';
 import { z } from 'zod';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
+import { createNotFoundError } from '../../application-error.ts';
 import { parseCursor, toPage } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
@@ -44,7 +44,7 @@ export async function getUnreadCount({ database }: Dependencies, actor: Actor): 
 export async function markAlertRead({ database }: Dependencies, actor: Actor, alertId: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     const isFound = await addAlertReader(transaction, actor, alertId);
-    if (!isFound) throw new ApplicationError('not_found', `alertId=${alertId} does not exist`);
+    if (!isFound) throw createNotFoundError('alertId', alertId);
     await publishChange(transaction, { orgId: actor.orgId, resource: 'alert', ids: [alertId] });
   });
 }

@@ -5,7 +5,7 @@ import { ApplicationError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishUserChange } from '../users/publish-user-change.ts';
-import { updateUser } from '../users/user-queries.ts';
+import { updateUserRow } from '../users/user-queries.ts';
 import { deleteAttemptCounter } from './attempt-queries.ts';
 import { lockCredentials } from './credential-queries.ts';
 import {
@@ -59,7 +59,7 @@ export async function redeemCode(
     await deleteOneTimeCode(transaction, user.userId);
     await deleteUserSessions(transaction, user);
     await deleteAttemptCounter(transaction, { kind: 'wrong_password', email });
-    await updateUser(transaction, user, { passwordHash });
+    await updateUserRow(transaction, user, { passwordHash });
     await publishUserChange(transaction, user, user.role);
     return startSession(dependencies, transaction, user);
   });

@@ -5,7 +5,7 @@ import type { Database } from '../../database/database.ts';
 
 export interface PlanTripRow extends Pick<Trip, 'id' | 'ref' | 'state' | 'customerName' | 'pickupLat' | 'pickupLng'> {
   /** The drivers who declined this trip or let its offer expire. */
-  passedDriverIds: string[];
+  previouslyOfferedDriverIds: string[];
 }
 
 /** Either the given trips in any state, or the unassigned trips whose window opens by the given time. */
@@ -19,7 +19,7 @@ export function listPlanTrips(database: Database, orgId: string, filter: PlanTri
     .select(
       sql<string[]>`array(
         select driver_id from trip_offers where trip_id = trips.id and outcome in ('declined', 'expired')
-      )`.as('passedDriverIds'),
+      )`.as('previouslyOfferedDriverIds'),
     )
     .where('orgId', '=', orgId)
     .orderBy('windowEnd')

@@ -8,11 +8,10 @@ import type {
 import { addMilliseconds, HOUR_MS } from '@fleet/domain/time';
 import { difference, limitAsync } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
+import { ApplicationError, createNotFoundError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listDriverEligibility } from '../dispatch/candidate-service.ts';
 import { dispatchTrip } from '../dispatch/dispatch-service.ts';
-import { createTripNotFoundError } from '../trips/trip-queries.ts';
 import { listPlanTrips, type PlanTripRow } from './dispatch-plan-queries.ts';
 import type { MatchingPool } from './matching-pool.ts';
 
@@ -32,7 +31,7 @@ async function listCoveredTrips(
     tripIds,
     trips.map(({ id }) => id),
   );
-  if (missingId) throw createTripNotFoundError(missingId);
+  if (missingId) throw createNotFoundError('tripId', missingId);
   return trips;
 }
 
@@ -51,9 +50,11 @@ export async function planDispatch(
   const indexByDriverId = new Map(drivers.map(({ driverId }, index) => [driverId, index]));
   const matches = await dependencies.matchingPool.matchTrips({
     drivers: drivers.map(({ lat, lng }) => ({ lat, lng })),
-    trips: trips.map(({ pickupLat, pickupLng, passedDriverIds }) => ({
+    trips: trips.map(({ pickupLat, pickupLng, previouslyOfferedDriverIds }) => ({
       pickup: { lat: pickupLat, lng: pickupLng },
-      passedDriverIndexes: passedDriverIds.flatMap((driverId) => indexByDriverId.get(driverId) ?? []),
+      previouslyOfferedDriverIndexes: previouslyOfferedDriverIds.flatMap(
+        (driverId) => indexByDriverId.get(driverId) ?? [],
+      ),
     })),
   });
 
@@ -76,7 +77,7 @@ export async function planDispatch(
   return { assignments, unassignedTripIds };
 }
 
-/** Each pair has its own transaction, so one that has become invalid is reported and the others go through. */
+/** Each pair has its own transaction, so one that has become invalid is reported and the others are dispatched. */
 export async function dispatchBatch(
   dependencies: Dependencies,
   actor: Actor,
@@ -94,7 +95,7 @@ export async function dispatchBatch(
     }
   }
 
-  const dispatchWhenFree = limitAsync(dispatchPair, MAX_CONCURRENT_DISPATCH_COUNT);
-  await Promise.all(pairs.map((pair) => dispatchWhenFree(pair)));
+  const dispatchPairWithLimit = limitAsync(dispatchPair, MAX_CONCURRENT_DISPATCH_COUNT);
+  await Promise.all(pairs.map((pair) => dispatchPairWithLimit(pair)));
   return result;
 }

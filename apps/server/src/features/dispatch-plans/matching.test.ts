@@ -17,7 +17,7 @@ const problemArbitrary = fc
     fc.array(pointArbitrary, { minLength: 1, maxLength: 6 }),
   )
   .map(([pickups, drivers]) => ({
-    trips: pickups.slice(0, drivers.length).map((pickup) => ({ pickup, passedDriverIndexes: [] })),
+    trips: pickups.slice(0, drivers.length).map((pickup) => ({ pickup, previouslyOfferedDriverIndexes: [] })),
     drivers,
   }));
 
@@ -57,7 +57,7 @@ it('gives every trip a different driver', () => {
 });
 
 it('reports the distance that dispatching one by one would give each trip', () => {
-  const trips = [2, 5].map((km) => ({ pickup: getPointOnEquator(km), passedDriverIndexes: [] }));
+  const trips = [2, 5].map((km) => ({ pickup: getPointOnEquator(km), previouslyOfferedDriverIndexes: [] }));
 
   const matches = matchTrips({ trips, drivers: [0, 3].map(getPointOnEquator) });
 
@@ -67,8 +67,8 @@ it('reports the distance that dispatching one by one would give each trip', () =
   ]);
 });
 
-it('uses a driver who passed on the trip when there is no other', () => {
-  const trips = [{ pickup: getPointOnEquator(0), passedDriverIndexes: [0] }];
+it('uses a driver with a previous offer of the trip when there is no other', () => {
+  const trips = [{ pickup: getPointOnEquator(0), previouslyOfferedDriverIndexes: [0] }];
 
   const matches = matchTrips({ trips, drivers: [getPointOnEquator(1)] });
 

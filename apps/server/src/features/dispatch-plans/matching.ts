@@ -1,13 +1,13 @@
 import { getDistanceM, type Coordinates } from '@fleet/domain/geo';
 import { munkres } from 'munkres';
 
-/** Greater than the total distance of any plan, so a driver who passed on a trip gets it only as a last resort. */
-const PASSED_ON_TRIP_COST = 1e11;
+/** Greater than the total distance of any plan, so a driver with a previous offer is matched only when no other is free. */
+const PREVIOUS_OFFER_COST = 1e11;
 
 export interface MatchingTrip {
   pickup: Coordinates;
   /** The drivers who declined this trip or let its offer expire. */
-  passedDriverIndexes: number[];
+  previouslyOfferedDriverIndexes: number[];
 }
 
 export interface MatchingProblem {
@@ -23,10 +23,10 @@ export interface Match {
   oneByOneDistanceM: number;
 }
 
-function listCosts({ pickup, passedDriverIndexes }: MatchingTrip, drivers: Coordinates[]): number[] {
+function listCosts({ pickup, previouslyOfferedDriverIndexes }: MatchingTrip, drivers: Coordinates[]): number[] {
   return drivers.map((driver, index) => {
     const distanceM = Math.round(getDistanceM(driver, pickup));
-    return passedDriverIndexes.includes(index) ? distanceM + PASSED_ON_TRIP_COST : distanceM;
+    return previouslyOfferedDriverIndexes.includes(index) ? distanceM + PREVIOUS_OFFER_COST : distanceM;
   });
 }
 
@@ -51,7 +51,7 @@ export function matchTrips({ trips, drivers }: MatchingProblem): Match[] {
     .sort(([firstTripIndex], [secondTripIndex]) => firstTripIndex - secondTripIndex)
     .map(([tripIndex, driverIndex]) => ({
       driverIndex,
-      distanceM: (costMatrix[tripIndex]?.[driverIndex] ?? 0) % PASSED_ON_TRIP_COST,
-      oneByOneDistanceM: (oneByOneCosts[tripIndex] ?? 0) % PASSED_ON_TRIP_COST,
+      distanceM: (costMatrix[tripIndex]?.[driverIndex] ?? 0) % PREVIOUS_OFFER_COST,
+      oneByOneDistanceM: (oneByOneCosts[tripIndex] ?? 0) % PREVIOUS_OFFER_COST,
     }));
 }

@@ -28,7 +28,11 @@ interface DriverEligibility {
   ineligible: IneligibleCandidate[];
 }
 
-async function getContext({ clock }: Dependencies, database: Database, orgId: string): Promise<EligibilityContext> {
+async function getEligibilityContext(
+  { clock }: Dependencies,
+  database: Database,
+  orgId: string,
+): Promise<EligibilityContext> {
   const { timeZone } = await getOrganisation(database, orgId);
   const now = clock.now();
   return { orgId, now, timeZone, today: getLocalDate(now, timeZone) };
@@ -48,7 +52,7 @@ function rankCandidates(rows: (CandidateRow & Coordinates)[], pickup: Coordinate
     .map((row) => ({
       ...row,
       distanceM: getDistanceM(row, pickup),
-      hasPassedOnTrip: row.previousOfferOutcome !== null,
+      hasPreviousOffer: row.previousOfferOutcome !== null,
     }))
     .sort(compareCandidates)
     .slice(0, CANDIDATE_LIMIT)
@@ -93,7 +97,7 @@ export async function listCandidates(
 ): Promise<Candidates> {
   const { database } = dependencies;
   const pickup = await getGoodsPosition(database, await getTrip(database, { orgId, id: tripId }));
-  const context = await getContext(dependencies, database, orgId);
+  const context = await getEligibilityContext(dependencies, database, orgId);
   const rows = await searchCandidates(database, context, { tripId, pickup, limit: CANDIDATE_LIMIT });
   return { eligible: rankCandidates(rows.filter(isEligible), pickup), ineligible: rows.filter(isIneligible) };
 }
@@ -103,7 +107,7 @@ export async function listDriverEligibility(
   database: Database,
   orgId: string,
 ): Promise<DriverEligibility> {
-  const rows = await listEligibilityRows(database, await getContext(dependencies, database, orgId));
+  const rows = await listEligibilityRows(database, await getEligibilityContext(dependencies, database, orgId));
   return { eligible: rows.filter(isEligible), ineligible: rows.filter(isIneligible) };
 }
 
@@ -114,7 +118,9 @@ export async function checkEligibility(
   driverKey: DriverKey,
 ): Promise<void> {
   const { orgId, driverId } = driverKey;
-  const [row] = await listEligibilityRows(transaction, await getContext(dependencies, transaction, orgId), [driverId]);
+  const [row] = await listEligibilityRows(transaction, await getEligibilityContext(dependencies, transaction, orgId), [
+    driverId,
+  ]);
   if (row && isEligible(row)) return;
   const { status } = await getDriver(transaction, driverKey);
   throw new ApplicationError('driver_not_eligible', `driverId=${driverId} is not eligible: ${row?.reason ?? status}`);

@@ -34,16 +34,16 @@ it('ranks by distance and estimates the arrival at 30 km/h', async () => {
 
 it("breaks a tie with today's trip count", async () => {
   const { admin, driver, trip } = await createFleetWithTrip(testServer);
-  const restedDriver = await createAvailableDriver(testServer, admin.orgId);
+  const driverWithFewerTrips = await createAvailableDriver(testServer, admin.orgId);
   await createTrip(testServer, admin, { driver, state: 'delivered' });
   await createTrip(testServer, admin, {
-    driver: restedDriver,
+    driver: driverWithFewerTrips,
     state: 'delivered',
     deliveredAt: '2027-01-11T02:59:00Z',
   });
 
   expect((await getCandidates(admin, trip)).eligible).toMatchObject([
-    { driverId: restedDriver.userId, tripCountToday: 0 },
+    { driverId: driverWithFewerTrips.userId, tripCountToday: 0 },
     { driverId: driver.userId, tripCountToday: 1 },
   ]);
 });

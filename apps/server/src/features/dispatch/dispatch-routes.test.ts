@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { KNOWN_ADDRESSES } from '@fleet/dev/fakes/fake-geocoder';
 import { createPushToken } from '@fleet/dev/testing/alert-factories';
+import { countStatusCodes } from '@fleet/dev/testing/auth-requests';
 import { createAvailableDriver, createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { sendTripEvent } from '@fleet/dev/testing/trip-requests';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
 import { MINUTE_MS } from '@fleet/domain/time';
-import { countBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 const testServer = await startTestServer();
@@ -16,20 +16,12 @@ function dispatchTrip(admin, trip, driver?) {
   return sendRequest(admin, 'POST', '/dispatch', { tripId: trip.id, driverId: driver?.userId });
 }
 
-function sendEvent(driver, trip, type) {
-  return sendRequest(driver, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type });
-}
-
 async function getTrip(admin, trip) {
   return (await sendRequest(admin, 'GET', `/trips/${trip.id}`)).body;
 }
 
-function createTwenty(createRecord) {
-  return Promise.all(Array.from({ length: 20 }, createRecord));
-}
-
-function countStatusCodes(responses) {
-  return countBy(responses, ({ statusCode }) => statusCode);
+function createRecords(recordCount, createRecord) {
+  return Promise.all(Array.from({ length: recordCount }, createRecord));
 }
 
 describe('POST /dispatch', () => {
@@ -78,7 +70,7 @@ describe('POST /dispatch', () => {
 
   it('lets exactly one of 20 concurrent dispatches of one trip succeed', async () => {
     const { admin, trip } = await createFleetWithTrip(testServer);
-    const drivers = await createTwenty(() => createAvailableDriver(testServer, admin.orgId));
+    const drivers = await createRecords(20, () => createAvailableDriver(testServer, admin.orgId));
 
     const responses = await Promise.all(drivers.map((driver) => dispatchTrip(admin, trip, driver)));
 
@@ -87,7 +79,7 @@ describe('POST /dispatch', () => {
 
   it('lets exactly one of 20 concurrent dispatches to one driver succeed', async () => {
     const { admin, driver } = await createFleetWithTrip(testServer);
-    const trips = await createTwenty(() => createTrip(testServer, admin));
+    const trips = await createRecords(20, () => createTrip(testServer, admin));
 
     const responses = await Promise.all(trips.map((trip) => dispatchTrip(admin, trip, driver)));
 
@@ -96,8 +88,8 @@ describe('POST /dispatch', () => {
 
   it('takes the next driver when a concurrent Auto wins the best one', async () => {
     const admin = await createAdmin(testServer);
-    const trips = await createTwenty(() => createTrip(testServer, admin));
-    await createTwenty(() => createAvailableDriver(testServer, admin.orgId));
+    const trips = await createRecords(20, () => createTrip(testServer, admin));
+    await createRecords(20, () => createAvailableDriver(testServer, admin.orgId));
 
     const responses = await Promise.all(trips.map((trip) => dispatchTrip(admin, trip)));
 
@@ -106,7 +98,7 @@ describe('POST /dispatch', () => {
 });
 
 describe('the offer timeout', () => {
-  it('returns the trip to unassigned with an alert', async () => {
+  it('returns the trip to unassigned', async () => {
     const { admin, trip } = await createFleetWithTrip(testServer);
     await dispatchTrip(admin, trip);
 
@@ -117,6 +109,15 @@ describe('the offer timeout', () => {
       state: 'unassigned',
       events: [{}, {}, { type: 'offer_expired', actorId: null }],
     });
+  });
+
+  it('raises an alert', async () => {
+    const { admin, trip } = await createFleetWithTrip(testServer);
+    await dispatchTrip(admin, trip);
+
+    await clock.advance(3 * MINUTE_MS);
+    await runDueJobs();
+
     expect((await sendRequest(admin, 'GET', '/alerts')).body.items).toMatchObject([
       { kind: 'driver_issue', refId: trip.id },
     ]);
@@ -126,7 +127,7 @@ describe('the offer timeout', () => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer);
     await dispatchTrip(admin, trip);
     await clock.advance(2 * MINUTE_MS);
-    await sendEvent(driver, trip, 'declined');
+    await sendTripEvent(testServer, driver, trip, 'declined');
     await dispatchTrip(admin, trip);
 
     await clock.advance(2 * MINUTE_MS);
@@ -139,18 +140,26 @@ describe('the offer timeout', () => {
     const { driver, trip } = await createFleetWithTrip(testServer, { state: 'assigned' });
     await clock.advance(3 * MINUTE_MS);
 
-    expect((await sendEvent(driver, trip, 'accepted')).body.errorCode).toBe('offer_expired');
+    expect((await sendTripEvent(testServer, driver, trip, 'accepted')).body.errorCode).toBe('offer_expired');
   });
 });
 
 describe('POST /trips/{id}/reassign', () => {
-  it('offers the trip to the next driver and frees the previous one', async () => {
-    const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'at_pickup' });
+  it('offers the trip to the next driver', async () => {
+    const { admin, trip } = await createFleetWithTrip(testServer, { state: 'at_pickup' });
     const nextDriver = await createAvailableDriver(testServer, admin.orgId);
 
     const response = await sendRequest(admin, 'POST', `/trips/${trip.id}/reassign`, { driverId: nextDriver.userId });
 
     expect(response.body).toMatchObject({ id: trip.id, state: 'assigned', driverId: nextDriver.userId });
+  });
+
+  it('frees the previous driver', async () => {
+    const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'at_pickup' });
+    const nextDriver = await createAvailableDriver(testServer, admin.orgId);
+
+    await sendRequest(admin, 'POST', `/trips/${trip.id}/reassign`, { driverId: nextDriver.userId });
+
     expect((await sendRequest(admin, 'GET', `/drivers/${driver.userId}`)).body.status).toBe('available');
   });
 

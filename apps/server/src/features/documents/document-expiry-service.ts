@@ -9,7 +9,7 @@ import { addMilliseconds, DAY_MS } from '@fleet/domain/time';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { raiseAlert } from '../alerts/alert-service.ts';
-import { lockOwner, notifyOwner, publishDocumentChange } from './document-owner.ts';
+import { lockOwner, notifyOwner, publishDocumentChange } from './document-owner-service.ts';
 import { findDocumentRow, listAlertDueDocumentRows, type DocumentRow } from './document-queries.ts';
 import { updateDocumentRow } from './document-write-queries.ts';
 

@@ -4,13 +4,13 @@ import { getLocalDate, type LocalDate } from '@fleet/domain/calendar';
 import { getDocumentState } from '@fleet/domain/document-expiry';
 import { z } from 'zod';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
+import { createNotFoundError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import { parseCursor, toPage } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getOrganisation } from '../organisations/organisation-queries.ts';
 import { createFileLinks } from '../uploads/file-links.ts';
-import { canAccessOwner } from './document-owner.ts';
+import { canAccessOwner } from './document-owner-service.ts';
 import { findDocumentRow, listDocumentRows, listDueDocumentRows, type DocumentRow } from './document-queries.ts';
 
 const MAX_DUE_DOCUMENT_COUNT = 200;
@@ -28,7 +28,7 @@ export async function getLocalToday({ database, clock }: Dependencies, orgId: st
 
 export async function getAccessibleDocumentRow(database: Database, actor: Actor, id: string): Promise<DocumentRow> {
   const row = await findDocumentRow(database, actor.orgId, id);
-  if (!row || !canAccessOwner(actor, row)) throw new ApplicationError('not_found', `documentId=${id} does not exist`);
+  if (!row || !canAccessOwner(actor, row)) throw createNotFoundError('documentId', id);
   return row;
 }
 

@@ -19,7 +19,7 @@ beforeEach(async () => {
   ownerId = driver.userId;
 });
 
-async function readDocument({ id }: { id: string }) {
+async function getDocument({ id }: { id: string }) {
   return (await sendRequest(admin, 'GET', `/documents/${id}`)).body;
 }
 
@@ -75,7 +75,7 @@ describe('renewal', () => {
 
     await createDocument(testServer, admin, { ownerId });
 
-    expect(await readDocument(previous)).toMatchObject({ approvalStatus: 'replaced' });
+    expect(await getDocument(previous)).toMatchObject({ approvalStatus: 'replaced' });
   });
 
   it('keeps every document of type other current', async () => {
@@ -83,7 +83,7 @@ describe('renewal', () => {
 
     await createDocument(testServer, admin, { ownerId, type: 'other' });
 
-    expect(await readDocument(previous)).toMatchObject({ approvalStatus: 'current' });
+    expect(await getDocument(previous)).toMatchObject({ approvalStatus: 'current' });
   });
 
   it('leaves one current document after concurrent renewals', async () => {
@@ -98,7 +98,7 @@ describe('renewal', () => {
 
     await sendRequest(admin, 'DELETE', `/documents/${renewal.id}`);
 
-    expect(await readDocument(previous)).toMatchObject({ approvalStatus: 'current' });
+    expect(await getDocument(previous)).toMatchObject({ approvalStatus: 'current' });
   });
 
   it('restores the previous document when the renewal gets another type', async () => {
@@ -107,8 +107,8 @@ describe('renewal', () => {
 
     await sendRequest(admin, 'PUT', `/documents/${renewal.id}`, { ...renewal, type: 'insurance' });
 
-    expect(await readDocument(previous)).toMatchObject({ approvalStatus: 'current' });
-    expect(await readDocument(renewal)).toMatchObject({ approvalStatus: 'current' });
+    expect(await getDocument(previous)).toMatchObject({ approvalStatus: 'current' });
+    expect(await getDocument(renewal)).toMatchObject({ approvalStatus: 'current' });
   });
 
   it('leaves a replaced document in the history when it is corrected', async () => {

@@ -4,13 +4,13 @@ import type { LocalDate } from '@fleet/domain/calendar';
 import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
 import { difference, uniq } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
+import { ApplicationError, createNotFoundError } from '../../application-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteRecordAlerts } from '../alerts/alert-service.ts';
 import { listUploads } from '../uploads/upload-queries.ts';
 import { evaluateExpiry } from './document-expiry-service.ts';
-import { canAccessOwner, lockOwner, notifyOwner, publishDocumentChange } from './document-owner.ts';
+import { canAccessOwner, lockOwner, notifyOwner, publishDocumentChange } from './document-owner-service.ts';
 import { findDocumentRow, type DocumentRow } from './document-queries.ts';
 import { getAccessibleDocumentRow, getDocument, getLocalToday } from './document-read-service.ts';
 import {
@@ -29,7 +29,7 @@ interface DocumentChange {
   today: LocalDate;
 }
 
-async function runChange(
+async function runDocumentChange(
   dependencies: Dependencies,
   actor: Actor,
   apply: (change: DocumentChange) => Promise<void>,
@@ -102,9 +102,9 @@ export async function createDocument(
   { id = randomUUID(), ...input }: DocumentInput,
 ): Promise<DocumentDetail> {
   const { orgId, userId } = actor;
-  if (!canAccessOwner(actor, input)) throw new ApplicationError('not_found', `ownerId=${input.ownerId} does not exist`);
+  if (!canAccessOwner(actor, input)) throw createNotFoundError('ownerId', input.ownerId);
 
-  await runChange(dependencies, actor, async (change) => {
+  await runDocumentChange(dependencies, actor, async (change) => {
     const { transaction } = change;
     await lockOwner(transaction, orgId, input);
     await checkOwnUploads(change, input, input.fileKeys);
@@ -129,7 +129,7 @@ export async function updateDocument(
   id: string,
   fields: DocumentFields,
 ): Promise<DocumentDetail> {
-  await runChange(dependencies, actor, async (change) => {
+  await runDocumentChange(dependencies, actor, async (change) => {
     const previous = await lockEditableDocument(change, id);
     await checkOwnUploads(change, previous, difference(fields.fileKeys, previous.fileKeys));
     const hasNewType = fields.type !== previous.type;
@@ -151,7 +151,7 @@ export async function updateDocument(
 
 /** Changes nothing when the document is already approved. */
 export async function approveDocument(dependencies: Dependencies, actor: Actor, id: string): Promise<DocumentDetail> {
-  await runChange(dependencies, actor, async (change) => {
+  await runDocumentChange(dependencies, actor, async (change) => {
     const document = await lockEditableDocument(change, id);
     if (document.approvalStatus !== 'pending') return;
     await makeCurrent(change, document);
@@ -163,7 +163,7 @@ export async function approveDocument(dependencies: Dependencies, actor: Actor, 
 
 /** A manager rejects a driver's upload by deleting it. The orphan upload job removes the files. */
 export function deleteDocument(dependencies: Dependencies, actor: Actor, id: string): Promise<void> {
-  return runChange(dependencies, actor, async (change) => {
+  return runDocumentChange(dependencies, actor, async (change) => {
     const { transaction } = change;
     const document = await lockEditableDocument(change, id);
     await deleteDocumentRow(transaction, document);

@@ -2,7 +2,7 @@ import type { Driver } from '@fleet/contract/drivers';
 import { getDriverStatus } from '@fleet/domain/driver-status';
 import { OPEN_TRIP_STATES } from '@fleet/domain/trip-state';
 import { sql, type InferResult, type Updateable } from 'kysely';
-import { ApplicationError } from '../../application-error.ts';
+import { createNotFoundError } from '../../application-error.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { DriverStates } from '../../database/generated/tables.d.ts';
 
@@ -72,7 +72,7 @@ export async function listDriverRows(
 
 export async function getDriver(database: Database, { orgId, driverId }: DriverKey): Promise<Driver> {
   const [driver] = await listDriverRows(database, orgId, { ids: [driverId] });
-  if (!driver) throw new ApplicationError('not_found', `driverId=${driverId} does not exist`);
+  if (!driver) throw createNotFoundError('driverId', driverId);
   return driver;
 }
 

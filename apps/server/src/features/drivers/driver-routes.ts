@@ -8,7 +8,7 @@ import {
 import { MANAGER_ROLES } from '@fleet/domain/roles';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
-import { assignVehicle, clearDriverIssue, flagDriverIssue, listDrivers, readDriver } from './driver-service.ts';
+import { assignVehicle, clearDriverIssue, flagDriverIssue, listDrivers, getDriverDetail } from './driver-service.ts';
 
 export function registerDriverRoutes(server: Server, dependencies: Dependencies): void {
   const config = { roles: MANAGER_ROLES };
@@ -28,7 +28,7 @@ export function registerDriverRoutes(server: Server, dependencies: Dependencies)
   );
 
   server.get('/drivers/:id', { config, schema: { summary: 'Get a driver', ...oneDriver } }, (request) =>
-    readDriver(dependencies, request.actor, request.params.id),
+    getDriverDetail(dependencies, request.actor, request.params.id),
   );
 
   server.post(

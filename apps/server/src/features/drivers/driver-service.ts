@@ -21,7 +21,7 @@ export async function listDrivers(
   return toPage(rows, limit, ({ id }) => ({ id }));
 }
 
-export function readDriver({ database }: Dependencies, { orgId }: Actor, driverId: string): Promise<Driver> {
+export function getDriverDetail({ database }: Dependencies, { orgId }: Actor, driverId: string): Promise<Driver> {
   return getDriver(database, { orgId, driverId });
 }
 

@@ -7,10 +7,10 @@ import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getAccount } from '../account/account-queries.ts';
 import { issueOneTimeCode } from '../auth/one-time-code-service.ts';
-import { createUser } from '../users/create-user.ts';
+import { createUser } from '../users/user-creation-service.ts';
 import { publishUserChange } from '../users/publish-user-change.ts';
 import { deleteUser } from '../users/user-deletion-service.ts';
-import { lockUser, updateUser, type UserKey } from '../users/user-queries.ts';
+import { lockUser, updateUserRow, type UserKey } from '../users/user-queries.ts';
 
 interface IssuedInvitation extends Account {
   oneTimeCode: string;
@@ -81,7 +81,7 @@ export async function resendInvitation(
   const userKey = { orgId, userId };
   const invitation = await dependencies.database.transaction().execute(async (transaction) => {
     await lockInvitee(transaction, userKey);
-    await updateUser(transaction, userKey, { active: true });
+    await updateUserRow(transaction, userKey, { active: true });
     return issueInvitation(transaction, userKey, dependencies.clock.now());
   });
   return sendInvitation(dependencies, invitation);

@@ -30,7 +30,7 @@ export async function insertOrganisation(database: Database, organisation: Inser
   return id;
 }
 
-export async function updateOrganisation(
+export async function updateOrganisationRow(
   database: Database,
   orgId: string,
   changes: Updateable<Organisations>,
@@ -39,6 +39,6 @@ export async function updateOrganisation(
 }
 
 /** Cascades to every row of the organisation. */
-export async function deleteOrganisationRows(database: Database, orgId: string): Promise<void> {
+export async function deleteOrganisationRow(database: Database, orgId: string): Promise<void> {
   await database.deleteFrom('organisations').where('id', '=', orgId).execute();
 }

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
 import {
-  changeOrganisationSettings,
+  updateOrganisationSettings,
   createOrganisation,
   deleteOrganisation,
   getOrganisationSettings,
@@ -48,7 +48,7 @@ export function registerOrganisationRoutes(server: Server, dependencies: Depende
         response: { 200: organisationSettingsSchema },
       },
     },
-    (request) => changeOrganisationSettings(dependencies, request.actor, request.body),
+    (request) => updateOrganisationSettings(dependencies, request.actor, request.body),
   );
 
   server.post(

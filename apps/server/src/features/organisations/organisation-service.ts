@@ -14,14 +14,14 @@ import { FILE_REMOVAL_QUEUE } from './file-removal-service.ts';
 import { confirmPassword } from '../auth/login-service.ts';
 import { hashSecret } from '../auth/secret-hash.ts';
 import { startSession } from '../auth/session-service.ts';
-import { createUser } from '../users/create-user.ts';
+import { createUser } from '../users/user-creation-service.ts';
 import { lockActiveAdminIds } from '../users/user-queries.ts';
 import {
-  deleteOrganisationRows,
+  deleteOrganisationRow,
   getOrganisation,
   hasTrips,
   insertOrganisation,
-  updateOrganisation,
+  updateOrganisationRow,
 } from './organisation-queries.ts';
 import { consumeSetupCode } from './setup-code-service.ts';
 
@@ -50,7 +50,7 @@ export async function getOrganisationSettings(
   return { ...(await getOrganisation(database, orgId)), isCurrencyLocked: await hasTrips(database, orgId) };
 }
 
-export function changeOrganisationSettings(
+export function updateOrganisationSettings(
   { database }: Dependencies,
   actor: Actor,
   changes: UpdateOrganisationInput,
@@ -62,7 +62,7 @@ export function changeOrganisationSettings(
     if (settings.isCurrencyLocked && changes.currency && changes.currency !== settings.currency) {
       throw new ApplicationError('currency_locked', `orgId=${orgId} has trips in currency=${settings.currency}`);
     }
-    await updateOrganisation(transaction, orgId, changes);
+    await updateOrganisationRow(transaction, orgId, changes);
     await publishChange(transaction, { orgId, resource: 'organisation', ids: [orgId] });
     return { ...settings, ...changes };
   });
@@ -87,7 +87,7 @@ export async function deleteOrganisation(
     if (adminIds.some((adminId) => adminId !== actor.userId)) {
       throw new ApplicationError('forbidden', `orgId=${orgId} has other active admins`);
     }
-    await deleteOrganisationRows(transaction, orgId);
+    await deleteOrganisationRow(transaction, orgId);
     await enqueueJob(jobQueue, transaction, FILE_REMOVAL_QUEUE, { orgId });
   });
 }

@@ -4,7 +4,7 @@ import type { Queue } from '../../jobs/job-queue.ts';
 
 const pushPayloadSchema = recordReferenceSchema.extend({
   orgId: z.string(),
-  /** Resolved to tokens when the job runs, so that a device that changed hands meanwhile gets nothing. */
+  /** Resolved to tokens when the job runs, so that a token that another user has registered since is omitted. */
   userIds: z.array(z.string()),
   title: z.string(),
   body: z.string(),

@@ -6,7 +6,7 @@ import { getPerformance, sumTripTotals } from '@fleet/domain/performance';
 import { getStopCoordinates } from '@fleet/domain/trip-stops';
 import { z } from 'zod';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
+import { createNotFoundError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import { parseCursor, toPage } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -24,7 +24,7 @@ async function getDriverPeriod(
   range: DateRange,
 ): Promise<ReportPeriod> {
   if (actor.role === 'driver' && actor.userId !== driverId) {
-    throw new ApplicationError('not_found', `driverId=${driverId} does not exist`);
+    throw createNotFoundError('driverId', driverId);
   }
   await getDriver(database, { orgId: actor.orgId, driverId });
   return { ...(await getReportPeriod(database, actor.orgId, range)), driverId };

@@ -110,10 +110,15 @@ it('returns the open trip without its fee', async () => {
 });
 
 describe('issue', () => {
-  it('sets the status and alerts the managers', async () => {
+  it('sets the status', async () => {
     const response = await sendRequest(driver, 'POST', '/shift/issues', { reason: 'Flat tyre' });
 
     expect(response.body).toMatchObject({ status: 'issue', issueReason: 'Flat tyre' });
+  });
+
+  it('alerts the managers', async () => {
+    await sendRequest(driver, 'POST', '/shift/issues', { reason: 'Flat tyre' });
+
     expect((await sendRequest(admin, 'GET', '/alerts')).body).toMatchObject({
       items: [{ kind: 'driver_issue', title: 'Camila Rossi reported a problem', body: 'Flat tyre' }],
     });

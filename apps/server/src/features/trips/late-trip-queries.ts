@@ -5,7 +5,7 @@ import type { TripRow } from './trip-queries.ts';
 type LateTrip = Pick<TripRow, 'orgId' | 'id' | 'ref' | 'customerName'> & { deduplicationKey: string };
 
 // Contains the deadline, so that a trip whose window was extended can become late again.
-const DEDUPLICATION_KEY = sql<string>`'late_trip:' || trips.id || ':' || extract(epoch from trips.window_end)`;
+const DEDUPLICATION_KEY = sql<string>`'late-trip:' || trips.id || ':' || extract(epoch from trips.window_end)`;
 
 /** The trips of every organisation that missed their pickup deadline and have no alert for it. */
 export function listUnreportedLateTrips(database: Database, now: Date): Promise<LateTrip[]> {

@@ -3,6 +3,7 @@ import type { TripDetail } from '@fleet/contract/trips';
 import { listProofFlags } from '@fleet/domain/proof-flags';
 import { getStopCoordinates } from '@fleet/domain/trip-stops';
 import type { Actor } from '../../actor.ts';
+import { createNotFoundError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listProofRows, type ProofRow } from '../proofs/proof-queries.ts';
@@ -10,7 +11,7 @@ import { buildTrackingUrl, isTrackingExpired } from '../tracking/tracking-link.t
 import { findTrackingToken } from '../tracking/tracking-queries.ts';
 import { createFileLinks } from '../uploads/file-links.ts';
 import { listTripEvents } from './trip-event-queries.ts';
-import { createTripNotFoundError, findNextTrip, getTrip, type TripRow } from './trip-queries.ts';
+import { findNextTrip, getTrip, type TripRow } from './trip-queries.ts';
 import { redactTripDetail } from './trip-visibility.ts';
 
 function toProof(dependencies: Dependencies, trip: TripRow, row: ProofRow): Proof {
@@ -44,6 +45,6 @@ export async function loadTripDetail(
 
 export async function getTripDetail(dependencies: Dependencies, actor: Actor, tripId: string): Promise<TripDetail> {
   const trip = await loadTripDetail(dependencies, dependencies.database, actor, tripId);
-  if (actor.role === 'driver' && trip.driverId !== actor.userId) throw createTripNotFoundError(tripId);
+  if (actor.role === 'driver' && trip.driverId !== actor.userId) throw createNotFoundError('tripId', tripId);
   return trip;
 }

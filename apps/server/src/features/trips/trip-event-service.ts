@@ -4,7 +4,7 @@ import { getElapsedMs, toEpochMs } from '@fleet/domain/time';
 import { hasGoodsOnBoard, isFinalState } from '@fleet/domain/trip-state';
 import { clamp } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
+import { ApplicationError, createNotFoundError } from '../../application-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listDriverOfferOutcomes } from '../dispatch/offer-queries.ts';
@@ -16,7 +16,7 @@ import { publishTripChange } from './publish-trip-change.ts';
 import { loadTripDetail } from './trip-detail-service.ts';
 import { findTripEvent, getLastTransitionTime, insertTripEvents } from './trip-event-queries.ts';
 import { notifyTripDriver, raiseTripEventAlert } from './trip-notification-service.ts';
-import { createTripNotFoundError, lockTrip, updateTripRow, type TripRow } from './trip-queries.ts';
+import { lockTrip, updateTripRow, type TripRow } from './trip-queries.ts';
 import { applyTransition, getNextState } from './trip-transition-service.ts';
 
 type ActorEvent = TripEventInput & { actorId: string; at: string };
@@ -42,7 +42,7 @@ async function refuseLostTripEvent(
   { type, actorId: driverId }: ActorEvent,
 ): Promise<ApplicationError> {
   const lastOutcome = (await listDriverOfferOutcomes(transaction, trip, driverId)).at(-1);
-  if (lastOutcome === undefined) return createTripNotFoundError(trip.id);
+  if (lastOutcome === undefined) return createNotFoundError('tripId', trip.id);
   if (lastOutcome === 'accepted' && (type === 'picked_up' || type === 'delivered')) {
     await raiseLostTripAlert(dependencies, transaction, trip, driverId, type);
   }

@@ -3,16 +3,13 @@ import { createAvailableDriver, createFleetWithTrip } from '@fleet/dev/testing/f
 import { createProof, createProofForm } from '@fleet/dev/testing/proof-factories';
 import { startTestServer, TEST_START_TIME } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { sendTripEvent } from '@fleet/dev/testing/trip-requests';
 import { createAdmin } from '@fleet/dev/testing/user-factories';
 import { MINUTE_MS } from '@fleet/domain/time';
 import { describe, expect, it } from 'vitest';
 
 const testServer = await startTestServer();
 const { sendRequest, clock } = testServer;
-
-function sendEvent(user, trip, type, fields = {}) {
-  return sendRequest(user, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type, ...fields });
-}
 
 async function getBody(user, url) {
   return (await sendRequest(user, 'GET', url)).body;
@@ -29,7 +26,7 @@ describe('transitions', () => {
   ])('from %s, %s leaves the trip %s and the driver %s', async (state, type, expectedState, expectedStatus) => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer, { state });
 
-    const response = await sendEvent(driver, trip, type, { note: 'Reason' });
+    const response = await sendTripEvent(testServer, driver, trip, type, { note: 'Reason' });
 
     expect(response.body.state).toBe(expectedState);
     expect(await getBody(admin, `/drivers/${driver.userId}`)).toMatchObject({ status: expectedStatus });
@@ -39,7 +36,7 @@ describe('transitions', () => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'accepted' });
     const tripBefore = await getBody(admin, `/trips/${trip.id}`);
 
-    const response = await sendEvent(driver, trip, 'picked_up');
+    const response = await sendTripEvent(testServer, driver, trip, 'picked_up');
 
     expect(response).toMatchObject({ statusCode: 409, body: { errorCode: 'invalid_transition' } });
     expect(await getBody(admin, `/trips/${trip.id}`)).toEqual(tripBefore);
@@ -49,19 +46,19 @@ describe('transitions', () => {
   it('changes nothing when an id is repeated', async () => {
     const { driver, trip } = await createFleetWithTrip(testServer, { state: 'at_pickup' });
     const id = randomUUID();
-    const firstResponse = await sendEvent(driver, trip, 'picked_up', { id });
+    const firstResponse = await sendTripEvent(testServer, driver, trip, 'picked_up', { id });
 
-    expect((await sendEvent(driver, trip, 'picked_up', { id })).body).toEqual(firstResponse.body);
+    expect((await sendTripEvent(testServer, driver, trip, 'picked_up', { id })).body).toEqual(firstResponse.body);
   });
 
   it('acknowledges a repeated decline without revealing the next driver', async () => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'assigned' });
     const id = randomUUID();
-    await sendEvent(driver, trip, 'declined', { id });
+    await sendTripEvent(testServer, driver, trip, 'declined', { id });
     await createAvailableDriver(testServer, admin.orgId);
     await sendRequest(admin, 'POST', '/dispatch', { tripId: trip.id });
 
-    const response = await sendEvent(driver, trip, 'declined', { id });
+    const response = await sendTripEvent(testServer, driver, trip, 'declined', { id });
 
     expect(response.body).toMatchObject({ state: 'assigned', driverId: null, driverName: null, customerPhone: null });
   });
@@ -69,15 +66,19 @@ describe('transitions', () => {
   it("rejects the id of another trip's event", async () => {
     const { admin, trip } = await createFleetWithTrip(testServer);
     const id = randomUUID();
-    await sendEvent(admin, await createTrip(testServer, admin), 'cancelled', { id });
+    await sendTripEvent(testServer, admin, await createTrip(testServer, admin), 'cancelled', { id });
 
-    expect((await sendEvent(admin, trip, 'cancelled', { id })).body).toMatchObject({ errorCode: 'id_conflict' });
+    expect((await sendTripEvent(testServer, admin, trip, 'cancelled', { id })).body).toMatchObject({
+      errorCode: 'id_conflict',
+    });
   });
 
   it('requires a reason to fail a trip', async () => {
     const { driver, trip } = await createFleetWithTrip(testServer, { state: 'accepted' });
 
-    expect((await sendEvent(driver, trip, 'failed')).body).toMatchObject({ fields: { note: 'Give a reason' } });
+    expect((await sendTripEvent(testServer, driver, trip, 'failed')).body).toMatchObject({
+      fields: { note: 'Give a reason' },
+    });
   });
 
   it("copies the driver's vehicle to the trip on acceptance", async () => {
@@ -86,25 +87,32 @@ describe('transitions', () => {
     const vehicleId = (await sendRequest(admin, 'POST', '/vehicles', vehicleFields)).body.id;
     await sendRequest(admin, 'PUT', `/drivers/${driver.userId}/vehicle`, { vehicleId });
 
-    expect((await sendEvent(driver, trip, 'accepted')).body.vehicleId).toBe(vehicleId);
+    expect((await sendTripEvent(testServer, driver, trip, 'accepted')).body.vehicleId).toBe(vehicleId);
   });
 
   it('raises an alert for a pickup', async () => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'at_pickup' });
 
-    await sendEvent(driver, trip, 'picked_up');
+    await sendTripEvent(testServer, driver, trip, 'picked_up');
 
     expect(await getBody(admin, '/alerts')).toMatchObject({
       items: [{ kind: 'trip_event', refId: trip.id, title: 'Camila Rossi picked up T-000001' }],
     });
   });
 
-  it('flags the driver for an issue and leaves the trip as it is', async () => {
-    const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'picked_up' });
+  it('leaves the state as it is for an issue', async () => {
+    const { admin, trip } = await createFleetWithTrip(testServer, { state: 'picked_up' });
 
-    const response = await sendEvent(admin, trip, 'issue', { note: 'Flat tyre' });
+    const response = await sendTripEvent(testServer, admin, trip, 'issue', { note: 'Flat tyre' });
 
     expect(response.body.state).toBe('picked_up');
+  });
+
+  it('flags the driver for an issue', async () => {
+    const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'picked_up' });
+
+    await sendTripEvent(testServer, admin, trip, 'issue', { note: 'Flat tyre' });
+
     expect(await getBody(admin, `/drivers/${driver.userId}`)).toMatchObject({
       status: 'issue',
       issueReason: 'Flat tyre',
@@ -121,7 +129,7 @@ describe('the time of a step', () => {
     const { driver, trip } = await createFleetWithTrip(testServer, { state: 'at_pickup' });
     await clock.advance(10 * MINUTE_MS);
 
-    expect((await sendEvent(driver, trip, 'picked_up', { at })).body.pickedUpAt).toBe(expectedAt);
+    expect((await sendTripEvent(testServer, driver, trip, 'picked_up', { at })).body.pickedUpAt).toBe(expectedAt);
   });
 });
 
@@ -131,7 +139,7 @@ describe('delivery', () => {
     await createProof(testServer, trip, { kind: 'photo' });
     await createProof(testServer, trip, { kind: 'signature' });
 
-    expect((await sendEvent(driver, trip, 'delivered')).body).toMatchObject({
+    expect((await sendTripEvent(testServer, driver, trip, 'delivered')).body).toMatchObject({
       state: 'delivered',
       deliveredAt: TEST_START_TIME,
     });
@@ -141,7 +149,7 @@ describe('delivery', () => {
     const { driver, trip } = await createFleetWithTrip(testServer, { state: 'at_dropoff', proofRequired: 'both' });
     await createProof(testServer, trip, { kind: 'photo' });
 
-    expect(await sendEvent(driver, trip, 'delivered')).toMatchObject({
+    expect(await sendTripEvent(testServer, driver, trip, 'delivered')).toMatchObject({
       statusCode: 409,
       body: { errorCode: 'signature_required' },
     });
@@ -151,7 +159,9 @@ describe('delivery', () => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'at_dropoff' });
     await createProof(testServer, await createTrip(testServer, admin, { driver, state: 'delivered' }));
 
-    expect((await sendEvent(driver, trip, 'delivered')).body).toMatchObject({ errorCode: 'photo_required' });
+    expect((await sendTripEvent(testServer, driver, trip, 'delivered')).body).toMatchObject({
+      errorCode: 'photo_required',
+    });
   });
 
   it("does not count the previous driver's proof", async () => {
@@ -159,21 +169,25 @@ describe('delivery', () => {
     const nextDriver = await createAvailableDriver(testServer, admin.orgId);
     await sendRequest(driver, 'POST', '/uploads', await createProofForm(trip.id));
     await sendRequest(admin, 'POST', `/trips/${trip.id}/reassign`, {});
-    await sendEvent(nextDriver, trip, 'accepted');
-    await sendEvent(nextDriver, trip, 'at_pickup');
-    await sendEvent(nextDriver, trip, 'picked_up');
-    await sendEvent(nextDriver, trip, 'at_dropoff');
+    await sendTripEvent(testServer, nextDriver, trip, 'accepted');
+    await sendTripEvent(testServer, nextDriver, trip, 'at_pickup');
+    await sendTripEvent(testServer, nextDriver, trip, 'picked_up');
+    await sendTripEvent(testServer, nextDriver, trip, 'at_dropoff');
 
-    expect((await sendEvent(nextDriver, trip, 'delivered')).body).toMatchObject({ errorCode: 'photo_required' });
+    expect((await sendTripEvent(testServer, nextDriver, trip, 'delivered')).body).toMatchObject({
+      errorCode: 'photo_required',
+    });
   });
 });
 
 describe('access', () => {
   it('tells the driver that the trip was cancelled', async () => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'accepted' });
-    await sendEvent(admin, trip, 'cancelled');
+    await sendTripEvent(testServer, admin, trip, 'cancelled');
 
-    expect((await sendEvent(driver, trip, 'at_pickup')).body).toMatchObject({ errorCode: 'trip_cancelled' });
+    expect((await sendTripEvent(testServer, driver, trip, 'at_pickup')).body).toMatchObject({
+      errorCode: 'trip_cancelled',
+    });
   });
 
   it('tells the driver that the trip was reassigned', async () => {
@@ -181,7 +195,9 @@ describe('access', () => {
     await createAvailableDriver(testServer, admin.orgId);
     await sendRequest(admin, 'POST', `/trips/${trip.id}/reassign`, {});
 
-    expect((await sendEvent(driver, trip, 'at_pickup')).body).toMatchObject({ errorCode: 'trip_reassigned' });
+    expect((await sendTripEvent(testServer, driver, trip, 'at_pickup')).body).toMatchObject({
+      errorCode: 'trip_reassigned',
+    });
   });
 
   it.each([
@@ -190,20 +206,21 @@ describe('access', () => {
   ])('forbids the %s to record %s', async (role, type) => {
     const fleet = await createFleetWithTrip(testServer, { state: 'accepted' });
 
-    expect((await sendEvent(fleet[role], fleet.trip, type, { note: 'Reason' })).statusCode).toBe(403);
+    expect((await sendTripEvent(testServer, fleet[role], fleet.trip, type, { note: 'Reason' })).statusCode).toBe(403);
   });
 
   it('is a 404 for a driver who never had the trip', async () => {
     const { admin, trip } = await createFleetWithTrip(testServer, { state: 'accepted' });
 
-    expect((await sendEvent(await createAvailableDriver(testServer, admin.orgId), trip, 'at_pickup')).statusCode).toBe(
-      404,
-    );
+    expect(
+      (await sendTripEvent(testServer, await createAvailableDriver(testServer, admin.orgId), trip, 'at_pickup'))
+        .statusCode,
+    ).toBe(404);
   });
 
   it('is a 404 for another organisation', async () => {
     const { trip } = await createFleetWithTrip(testServer);
 
-    expect((await sendEvent(await createAdmin(testServer), trip, 'cancelled')).statusCode).toBe(404);
+    expect((await sendTripEvent(testServer, await createAdmin(testServer), trip, 'cancelled')).statusCode).toBe(404);
   });
 });

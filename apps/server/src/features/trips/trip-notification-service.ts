@@ -36,7 +36,7 @@ function findAlertContent(trip: TripRow, { type, note }: AlertedEvent): AlertCon
   }
 }
 
-/** Does nothing for an event that managers need not hear of. `trip` is the row before the event. */
+/** Does nothing for an event that raises no alert. `trip` is the row before the event. */
 export async function raiseTripEventAlert(
   dependencies: Dependencies,
   transaction: Database,
@@ -47,7 +47,7 @@ export async function raiseTripEventAlert(
   if (!content) return;
   const { orgId, id: refId, driverId, driverName } = trip;
   const reference = { orgId, refType: 'trip', refId, driverId, driverName } as const;
-  await raiseAlert(dependencies, transaction, { ...reference, ...content, deduplicationKey: `trip_event:${event.id}` });
+  await raiseAlert(dependencies, transaction, { ...reference, ...content, deduplicationKey: `trip-event:${event.id}` });
 }
 
 /** Does nothing for a trip without a driver. The text appears on lock screens, so it names no customer. */

@@ -2,7 +2,7 @@ import type { Trip } from '@fleet/contract/trips';
 import { OPEN_TRIP_STATES } from '@fleet/domain/trip-state';
 import { chunk } from 'es-toolkit';
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
-import { ApplicationError } from '../../application-error.ts';
+import { createNotFoundError } from '../../application-error.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { DB, Trips } from '../../database/generated/tables.d.ts';
 import type { DriverKey } from '../drivers/driver-queries.ts';
@@ -41,13 +41,9 @@ export function findTrip(database: Database, { orgId, id }: TripKey): Promise<Tr
   return selectTrips(database, orgId).where('id', '=', id).executeTakeFirst();
 }
 
-export function createTripNotFoundError(tripId: string): ApplicationError {
-  return new ApplicationError('not_found', `tripId=${tripId} does not exist`);
-}
-
 export async function getTrip(database: Database, tripKey: TripKey): Promise<TripRow> {
   const trip = await findTrip(database, tripKey);
-  if (!trip) throw createTripNotFoundError(tripKey.id);
+  if (!trip) throw createNotFoundError('tripId', tripKey.id);
   return trip;
 }
 

@@ -5,6 +5,7 @@ import type { Transaction } from '../../database/database.ts';
 import type { OfferOutcome } from '../../database/generated/tables.d.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
 import { closePendingOffer } from '../dispatch/offer-queries.ts';
+import { publishDriverChange } from '../drivers/publish-driver-change.ts';
 import { insertTripEvents, type NewTripEvent } from './trip-event-queries.ts';
 import { updateTripRow, type TripChanges, type TripRow } from './trip-queries.ts';
 
@@ -55,6 +56,5 @@ export async function applyTransition(
 
   const driverIds = compact([trip.driverId, changes.driverId]);
   await publishChange(transaction, { orgId, resource: 'trip', ids: [trip.id], driverIds });
-  for (const id of driverIds)
-    await publishChange(transaction, { orgId, resource: 'driver', ids: [id], driverIds: [id] });
+  for (const id of driverIds) await publishDriverChange(transaction, { orgId, driverId: id });
 }

@@ -1,8 +1,8 @@
 import type { DocumentUploadFields, UploadResult } from '@fleet/contract/uploads';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
+import { createNotFoundError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { canAccessOwner, lockOwner } from '../documents/document-owner.ts';
+import { canAccessOwner, lockOwner } from '../documents/document-owner-service.ts';
 import { inspectFile } from './inspect-file.ts';
 import { storeUpload } from './upload-service.ts';
 
@@ -14,7 +14,7 @@ export async function uploadDocumentFile(
   content: Buffer,
 ): Promise<UploadResult> {
   const { id, ownerType, ownerId } = fields;
-  if (!canAccessOwner(actor, fields)) throw new ApplicationError('not_found', `ownerId=${ownerId} does not exist`);
+  if (!canAccessOwner(actor, fields)) throw createNotFoundError('ownerId', ownerId);
   const upload = { id, ownerType, ownerId, recordPath: `${ownerType}/${ownerId}`, file: await inspectFile(content) };
 
   return dependencies.database.transaction().execute(async (transaction) => {

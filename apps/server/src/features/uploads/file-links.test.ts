@@ -1,6 +1,6 @@
 import { createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { createPhoto } from '@fleet/dev/testing/image-factories';
-import { createProof } from '@fleet/dev/testing/proof-factories';
+import { createProof, createProofForm } from '@fleet/dev/testing/proof-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { MINUTE_MS } from '@fleet/domain/time';
 import sharp from 'sharp';
@@ -48,4 +48,16 @@ it('shows a transparent signature on white in its thumbnail', async () => {
   const response = await sendRequest(null, 'GET', thumbnailUrl);
 
   expect((await sharp(response.body).stats()).channels[0].mean).toBeGreaterThan(240);
+});
+
+it('applies the EXIF orientation to the thumbnail', async () => {
+  const { driver, trip } = await createFleetWithTrip(testServer, { state: 'delivered' });
+  const content = await sharp(await createPhoto())
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
+  const upload = await sendRequest(driver, 'POST', '/uploads', await createProofForm(trip.id, { content }));
+
+  const response = await sendRequest(null, 'GET', createFileLinks(testServer, upload.body.fileKey).thumbnailUrl);
+
+  expect(await sharp(response.body).metadata()).toMatchObject({ width: 600, height: 800 });
 });

@@ -1,14 +1,14 @@
 import type { ProofUploadFields, UploadResult } from '@fleet/contract/uploads';
 import { toEpochMs } from '@fleet/domain/time';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
+import { ApplicationError, createNotFoundError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listDriverOfferOutcomes } from '../dispatch/offer-queries.ts';
 import { insertProof, listProofRows, type NewProofRow } from '../proofs/proof-queries.ts';
 import { refreshProofSummary } from '../proofs/proof-service.ts';
 import { hasLostTrip, raiseLostTripAlert } from '../trips/lost-trip-service.ts';
-import { createTripNotFoundError, lockTrip, type TripRow } from '../trips/trip-queries.ts';
+import { lockTrip, type TripRow } from '../trips/trip-queries.ts';
 import { inspectFile, isBlankImage } from './inspect-file.ts';
 import { storeUpload } from './upload-service.ts';
 
@@ -19,7 +19,7 @@ const MAX_PROOF_COUNT = 20;
 async function checkDriverAccepted(database: Database, trip: TripRow, driverId: string): Promise<void> {
   const outcomes = await listDriverOfferOutcomes(database, trip, driverId);
   if (outcomes.includes('accepted')) return;
-  if (trip.driverId !== driverId) throw createTripNotFoundError(trip.id);
+  if (trip.driverId !== driverId) throw createNotFoundError('tripId', trip.id);
   throw new ApplicationError('invalid_transition', `driverId=${driverId} has not accepted tripId=${trip.id}`);
 }
 

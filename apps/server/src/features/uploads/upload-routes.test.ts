@@ -66,13 +66,21 @@ describe('a proof upload', () => {
     expect(await listProofs(admin, trip)).toMatchObject([{ lat: null, lng: null, flags: ['no_location'] }]);
   });
 
-  it('keeps the proofs of a cancelled trip and raises one alert', async () => {
+  it('keeps the proofs of a cancelled trip', async () => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'cancelled' });
 
     await sendProof(driver, trip, { kind: 'photo' });
     await sendProof(driver, trip, { kind: 'signature' });
 
     expect(await listProofs(admin, trip)).toHaveLength(2);
+  });
+
+  it('raises one alert for the proofs of a cancelled trip', async () => {
+    const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'cancelled' });
+
+    await sendProof(driver, trip, { kind: 'photo' });
+    await sendProof(driver, trip, { kind: 'signature' });
+
     expect((await sendRequest(admin, 'GET', '/alerts')).body.items).toMatchObject([
       { title: 'Camila Rossi sent proof for T-000001 after it was cancelled' },
     ]);

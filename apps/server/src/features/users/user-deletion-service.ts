@@ -6,7 +6,7 @@ import { deleteOneTimeCode } from '../auth/one-time-code-queries.ts';
 import { deleteUserSessions } from '../auth/session-queries.ts';
 import { deleteDriverDocuments } from '../documents/document-write-queries.ts';
 import { publishUserChange } from './publish-user-change.ts';
-import { updateUser, type UserKey } from './user-queries.ts';
+import { updateUserRow, type UserKey } from './user-queries.ts';
 
 const DELETED_USER_NAME = 'Deleted user';
 
@@ -16,7 +16,7 @@ const DELETED_USER_NAME = 'Deleted user';
  */
 export async function deleteUser(transaction: Transaction, userKey: UserKey, role: Role, now: Date): Promise<void> {
   const { orgId, userId } = userKey;
-  await updateUser(transaction, userKey, {
+  await updateUserRow(transaction, userKey, {
     name: DELETED_USER_NAME,
     email: null,
     phone: null,

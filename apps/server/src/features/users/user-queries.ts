@@ -1,7 +1,7 @@
 import type { User } from '@fleet/contract/users';
 import { MANAGER_ROLES } from '@fleet/domain/roles';
 import type { Insertable, Selectable, Updateable } from 'kysely';
-import { ApplicationError } from '../../application-error.ts';
+import { createNotFoundError } from '../../application-error.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { Users } from '../../database/generated/tables.d.ts';
 
@@ -37,18 +37,14 @@ function toUser(row: Selectable<Users> & { email: string }): User {
   };
 }
 
-function createNotFoundError(userId: string): ApplicationError {
-  return new ApplicationError('not_found', `userId=${userId} does not exist`);
-}
-
 export async function getUser(database: Database, { orgId, userId }: UserKey): Promise<User> {
   const query = selectUsers(database, orgId).where('id', '=', userId);
-  return toUser(await query.executeTakeFirstOrThrow(() => createNotFoundError(userId)));
+  return toUser(await query.executeTakeFirstOrThrow(() => createNotFoundError('userId', userId)));
 }
 
 export async function lockUser(transaction: Transaction, { orgId, userId }: UserKey): Promise<User> {
   const query = selectUsers(transaction, orgId).where('id', '=', userId).forNoKeyUpdate();
-  return toUser(await query.executeTakeFirstOrThrow(() => createNotFoundError(userId)));
+  return toUser(await query.executeTakeFirstOrThrow(() => createNotFoundError('userId', userId)));
 }
 
 /** The admins and managers, by name. */
@@ -84,7 +80,7 @@ export function insertUser(database: Database, user: Insertable<Users>): Promise
 }
 
 /** Leaves the columns whose value in `changes` is `undefined` as they are. */
-export async function updateUser(
+export async function updateUserRow(
   database: Database,
   { orgId, userId }: UserKey,
   changes: Updateable<Users>,

@@ -134,13 +134,21 @@ describe('POST /users/:id/deactivate', () => {
 });
 
 describe('POST /users/:id/reactivate', () => {
-  it('allows a new sign-in and does not restore the old session', async () => {
+  it('allows a new sign-in', async () => {
     const { admin, driver } = await createOrganisation();
     await sendDeactivation(admin, driver);
 
     await sendRequest(admin, 'POST', `/users/${driver.userId}/reactivate`);
 
     expect(await sendLogin(testServer, driver.email)).toMatchObject({ statusCode: 200 });
+  });
+
+  it('does not restore the old session', async () => {
+    const { admin, driver } = await createOrganisation();
+    await sendDeactivation(admin, driver);
+
+    await sendRequest(admin, 'POST', `/users/${driver.userId}/reactivate`);
+
     expect(await sendRequest(driver, 'GET', '/me')).toMatchObject({ statusCode: 401 });
   });
 });

@@ -3,7 +3,7 @@ import { updateUserSchema, userSchema } from '@fleet/contract/users';
 import { MANAGER_ROLES } from '@fleet/domain/roles';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
-import { deactivateUser, editUser, listTeam, reactivateUser } from './user-service.ts';
+import { deactivateUser, updateUser, listTeam, reactivateUser } from './user-service.ts';
 
 export function registerUserRoutes(server: Server, dependencies: Dependencies): void {
   server.get(
@@ -26,7 +26,7 @@ export function registerUserRoutes(server: Server, dependencies: Dependencies): 
         response: { 200: userSchema },
       },
     },
-    (request) => editUser(dependencies, request.actor, request.params.id, request.body),
+    (request) => updateUser(dependencies, request.actor, request.params.id, request.body),
   );
 
   server.post(

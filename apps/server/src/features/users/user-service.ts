@@ -8,14 +8,14 @@ import { deleteUserSessions } from '../auth/session-queries.ts';
 import { updateDriverState } from '../drivers/driver-queries.ts';
 import { releaseTrip, withDriverLock } from '../trips/driver-trip-service.ts';
 import { publishUserChange } from './publish-user-change.ts';
-import { getUser, listTeamMembers, lockActiveAdminIds, updateUser, type UserKey } from './user-queries.ts';
+import { getUser, listTeamMembers, lockActiveAdminIds, updateUserRow, type UserKey } from './user-queries.ts';
 
 export async function listTeam({ database }: Dependencies, { orgId }: Actor): Promise<Page<User>> {
   return { items: await listTeamMembers(database, orgId), nextCursor: null };
 }
 
 /** Holds a lock on the organisation's admins until `transaction` ends. */
-export async function assertNotLastAdmin(transaction: Transaction, { orgId, userId }: UserKey): Promise<void> {
+export async function checkNotLastAdmin(transaction: Transaction, { orgId, userId }: UserKey): Promise<void> {
   const adminIds = await lockActiveAdminIds(transaction, orgId);
   if (adminIds.length === 1 && adminIds.includes(userId)) {
     throw new ApplicationError('last_admin', `userId=${userId} is the last active admin of orgId=${orgId}`);
@@ -23,7 +23,7 @@ export async function assertNotLastAdmin(transaction: Transaction, { orgId, user
 }
 
 /** Managers edit drivers. Admins edit anyone, and change roles between manager and admin. */
-export function editUser(
+export function updateUser(
   { database }: Dependencies,
   actor: Actor,
   userId: string,
@@ -39,15 +39,15 @@ export function editUser(
       const fields = { role: 'A driver’s role can’t be changed' };
       throw new ApplicationError('invalid_request', `userId=${userId} has role=driver, which is fixed`, { fields });
     }
-    if (changes.role === 'manager') await assertNotLastAdmin(transaction, userKey);
-    await updateUser(transaction, userKey, changes);
+    if (changes.role === 'manager') await checkNotLastAdmin(transaction, userKey);
+    await updateUserRow(transaction, userKey, changes);
     await publishUserChange(transaction, userKey, role);
     return getUser(transaction, userKey);
   });
 }
 
 async function setActive(transaction: Transaction, userKey: UserKey, active: boolean): Promise<User> {
-  await updateUser(transaction, userKey, { active });
+  await updateUserRow(transaction, userKey, { active });
   // Deleting the sessions also deletes their push tokens.
   if (!active) await deleteUserSessions(transaction, userKey);
   const user = await getUser(transaction, userKey);
@@ -69,7 +69,7 @@ export async function deactivateUser(dependencies: Dependencies, actor: Actor, u
     });
   }
   return database.transaction().execute(async (transaction) => {
-    await assertNotLastAdmin(transaction, userKey);
+    await checkNotLastAdmin(transaction, userKey);
     return setActive(transaction, userKey, false);
   });
 }

@@ -1,6 +1,6 @@
 import type { Vehicle, VehicleFields, VehicleStatus } from '@fleet/contract/vehicles';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { ApplicationError } from '../../application-error.ts';
+import { createNotFoundError } from '../../application-error.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 
 export interface VehicleKey {
@@ -32,10 +32,6 @@ function selectVehicles(database: Database, orgId: string) {
     .where('orgId', '=', orgId);
 }
 
-function createNotFoundError(vehicleId: string): ApplicationError {
-  return new ApplicationError('not_found', `vehicleId=${vehicleId} does not exist`);
-}
-
 /** Ordered by id. */
 export function listVehicleRows(
   database: Database,
@@ -49,7 +45,7 @@ export function listVehicleRows(
 export function getVehicle(database: Database, { orgId, vehicleId }: VehicleKey): Promise<Vehicle> {
   return selectVehicles(database, orgId)
     .where('id', '=', vehicleId)
-    .executeTakeFirstOrThrow(() => createNotFoundError(vehicleId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('vehicleId', vehicleId));
 }
 
 /** Lock the vehicle before any of its drivers. */
@@ -63,7 +59,7 @@ export function lockVehicle(
     .where('orgId', '=', orgId)
     .where('id', '=', vehicleId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createNotFoundError(vehicleId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('vehicleId', vehicleId));
 }
 
 export async function insertVehicle(

@@ -3,7 +3,7 @@ import { vehicleFieldsSchema, vehicleSchema } from '@fleet/contract/vehicles';
 import { MANAGER_ROLES } from '@fleet/domain/roles';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
-import { createVehicle, listVehicles, readVehicle, updateVehicle } from './vehicle-service.ts';
+import { createVehicle, listVehicles, getVehicleDetail, updateVehicle } from './vehicle-service.ts';
 
 export function registerVehicleRoutes(server: Server, dependencies: Dependencies): void {
   const response = { 200: vehicleSchema };
@@ -24,7 +24,7 @@ export function registerVehicleRoutes(server: Server, dependencies: Dependencies
   server.get(
     '/vehicles/:id',
     { config: { roles: MANAGER_ROLES }, schema: { summary: 'Get a vehicle', params: idParamsSchema, response } },
-    (request) => readVehicle(dependencies, request.actor, request.params.id),
+    (request) => getVehicleDetail(dependencies, request.actor, request.params.id),
   );
 
   server.post(

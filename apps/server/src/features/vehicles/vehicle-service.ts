@@ -33,7 +33,7 @@ export async function listVehicles(
   return toPage(rows, limit, ({ id }) => ({ id }));
 }
 
-export function readVehicle({ database }: Dependencies, { orgId }: Actor, vehicleId: string): Promise<Vehicle> {
+export function getVehicleDetail({ database }: Dependencies, { orgId }: Actor, vehicleId: string): Promise<Vehicle> {
   return getVehicle(database, { orgId, vehicleId });
 }
 

@@ -5,7 +5,7 @@ import { lockCredentials, type Credentials } from '../auth/credential-queries.ts
 import { findUnexpiredCodeHash } from '../auth/one-time-code-queries.ts';
 import { insertDriverState } from '../drivers/driver-queries.ts';
 import { deleteUser } from './user-deletion-service.ts';
-import { insertUser, updateUser, type UserKey } from './user-queries.ts';
+import { insertUser, updateUserRow, type UserKey } from './user-queries.ts';
 
 interface NewUser {
   orgId: string;
@@ -31,7 +31,7 @@ export async function createUser(transaction: Transaction, user: NewUser, now: D
   const invitee = await lockExpiredInvitee(transaction, user.email, now);
   if (invitee?.orgId === user.orgId && invitee.role === user.role) {
     // Inviting the same person again keeps their vehicle and documents.
-    await updateUser(transaction, invitee, { name: user.name, phone: user.phone, active: true });
+    await updateUserRow(transaction, invitee, { name: user.name, phone: user.phone, active: true });
     return invitee;
   }
   if (invitee) await deleteUser(transaction, invitee, invitee.role, now);
