@@ -38,6 +38,16 @@ it('restarts tracking that the system stopped', async () => {
   expect(platform.device.isTracking).toBe(true);
 });
 
+it('renews an existing registration once the permission is granted again', async () => {
+  const { platform, driver } = await createDriverDevice({}, { isTracking: true, locationPermission: 'blocked' });
+  const startTracking = jest.spyOn(platform.location, 'startTracking');
+  platform.device.locationPermission = 'precise';
+
+  await driver.tracker.reconcile();
+
+  expect(startTracking).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   [{ locationPermission: 'denied' }, 'permission_required'],
   [{ locationPermission: 'blocked' }, 'permission_blocked'],

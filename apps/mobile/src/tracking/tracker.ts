@@ -89,7 +89,9 @@ export function createTracker({ platform: { location, battery }, clock, shift, r
     if (!wasTracking) awaitingFixSince = clock.now();
     // The registration can outlive a service that the system has killed, so a fix timeout also causes a restart.
     const hasTimedOut = !isRecent(awaitingFixSince);
-    if (!wasTracking || hasTimedOut) await location.startTracking();
+    // Android delivers nothing to a registration that it restored without permission or location services.
+    const hadProblem = store.getState().problem !== undefined;
+    if (!wasTracking || hasTimedOut || hadProblem) await location.startTracking();
     // Not awaited, because it can take indefinitely. A failure leads to the fix timeout.
     if (!findRecentFix()) recordCurrentFix().catch(noop);
     return hasTimedOut ? 'stopped' : undefined;
