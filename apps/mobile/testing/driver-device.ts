@@ -4,11 +4,8 @@ import { createServices, type Services } from '../src/services/create-services';
 import type { FakeApi } from './fake-api';
 import type { DeviceState } from './fake-device';
 import { createFakePlatform, type FakePlatform } from './fake-platform';
-import { buildSession, TEST_USER_ID } from './session-factories';
+import { buildSession, TEST_NOW, TEST_USER_ID } from './session-factories';
 import { createShiftHandlers } from './shift-factories';
-
-/** 10:00 in the test organisation's time zone. */
-const START_TIME = '2027-01-11T13:00:00.000Z';
 
 interface DriverDevice {
   platform: FakePlatform;
@@ -28,7 +25,7 @@ export async function createDriverDevice(
   shift: Partial<Shift> = {},
   deviceState: Partial<DeviceState> = {},
 ): Promise<DriverDevice> {
-  jest.useFakeTimers({ now: new Date(START_TIME) });
+  jest.useFakeTimers({ now: new Date(TEST_NOW) });
   const device = restartServices(createFakePlatform(deviceState));
   device.api.setHandlers(createShiftHandlers(shift));
   await device.services.session.signIn(buildSession({ role: 'driver' }));

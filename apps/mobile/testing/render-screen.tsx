@@ -12,10 +12,7 @@ import { createServices, type Services } from '../src/services/create-services';
 import type { ApiHandlers, FakeApi } from './fake-api';
 import type { DeviceState } from './fake-device';
 import { createFakePlatform, type FakePlatform } from './fake-platform';
-import { buildSession } from './session-factories';
-
-/** 10:00 in the test organisation's time zone. */
-export const TEST_NOW = '2027-01-11T13:00:00.000Z';
+import { buildSession, TEST_NOW } from './session-factories';
 
 const WINDOW_SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1194, height: 834 } };
 

@@ -2,6 +2,9 @@ import type { Session } from '@fleet/contract/auth';
 import type { Organisation } from '@fleet/contract/organisations';
 import type { User } from '@fleet/contract/users';
 
+/** 10:00 in the test organisation's time zone. */
+export const TEST_NOW = '2027-01-11T13:00:00.000Z';
+
 export const TEST_ORG_ID = '00000000-0000-4000-8000-000000000001';
 export const TEST_USER_ID = '00000000-0000-4000-8000-000000000002';
 

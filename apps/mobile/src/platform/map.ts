@@ -2,7 +2,7 @@ import type { Coordinates } from '@fleet/domain/geo';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 
 /** Apple Maps skips a marker animation that is shorter than this. */
-export const MARKER_GLIDE_MS = 1000;
+export const MARKER_ANIMATION_MS = 1000;
 
 /** The distance between the dots of a dotted line, in line widths. */
 export const DOT_SPACING = 2.2;
@@ -60,7 +60,7 @@ export interface MapMarkerProps {
   /** Must change whenever `children` looks different, because Android draws a marker from a cached bitmap. */
   appearanceKey: string;
   zIndex?: number;
-  /** Whether the marker glides to new coordinates. */
+  /** Whether the marker animates to new coordinates. */
   isAnimated?: boolean;
   onPress?: () => void;
   /** Makes the marker draggable. */

@@ -17,8 +17,7 @@ export interface Caches {
 
 interface CachePersistence {
   stop: () => void;
-  /** Stops, and deletes what is stored. */
-  erase: () => void;
+  stopAndDelete: () => void;
 }
 
 /** Includes a query whose last refetch failed, because that is the data to show offline. */
@@ -70,10 +69,10 @@ export function startCachePersistence(
     writePositions.cancel();
   }
 
-  function erase(): void {
+  function stopAndDelete(): void {
     stop();
     Promise.all([storage.removeItem(queriesKey), storage.removeItem(positionsKey)]).catch(noop);
   }
 
-  return { stop, erase };
+  return { stop, stopAndDelete };
 }

@@ -14,7 +14,7 @@ export interface ChangeQueue {
 }
 
 async function refreshQuery(queryClient: QueryClient, query: Query, ids: string[] | 'all'): Promise<void> {
-  // A response that is on its way may predate the change, so it has to arrive first.
+  // A response that is in flight may predate the change, so it has to arrive first.
   await query.promise?.catch(noop);
 
   const invalidate = (): Promise<void> => queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
@@ -29,7 +29,7 @@ export function createChangeQueue(queryClient: QueryClient, resource: Resource):
   let isAnyRecordChanged = false;
   let isDraining = false;
 
-  async function drain(): Promise<void> {
+  async function drainQueue(): Promise<void> {
     isDraining = true;
     while (isAnyRecordChanged || changedIds.size > 0) {
       const ids = isAnyRecordChanged || changedIds.size > MAX_REFETCHED_ID_COUNT ? 'all' : [...changedIds];
@@ -46,7 +46,7 @@ export function createChangeQueue(queryClient: QueryClient, resource: Resource):
     enqueue: (ids) => {
       ids.forEach((id) => changedIds.add(id));
       isAnyRecordChanged ||= ids.length === 0;
-      if (!isDraining) void drain();
+      if (!isDraining) void drainQueue();
     },
   };
 }

@@ -34,7 +34,7 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
     if (!userId) return;
     const persistence = startCachePersistence(platform, caches, userId);
     const unsubscribe = session.onSignOut(() => {
-      persistence.erase();
+      persistence.stopAndDelete();
       caches.queryClient.clear();
       caches.positionStore.clear();
     });

@@ -28,7 +28,7 @@ export function AppProviders({ platform, services, children }: PropsWithChildren
   );
 }
 
-/** Holds back the router until the role is known, so that the route guards do not discard a deep link. */
+/** Defers mounting the router until the role is known, so that the route guards do not discard a deep link. */
 function SessionGate({ children }: PropsWithChildren): ReactNode {
   return useSessionStatus() === 'loading' ? null : children;
 }

@@ -14,7 +14,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   // A crash in the first render would otherwise stay behind the splash screen.
   useEffect(() => SplashScreen.hide(), []);
 
-  async function restart(): Promise<void> {
+  async function retryRender(): Promise<void> {
     // If cached data caused the crash, rendering it again would repeat the crash.
     queryClient.removeQueries();
     await retry();
@@ -26,7 +26,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
       tone="danger"
       title="Something went wrong"
       message="The app hit an unexpected problem. Everything you saved is safe."
-      action={{ label: 'Try again', icon: RotateCw, onPress: () => void restart() }}
+      action={{ label: 'Try again', icon: RotateCw, onPress: () => void retryRender() }}
       style={styles.screen}
     />
   );

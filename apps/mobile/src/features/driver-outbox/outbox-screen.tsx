@@ -27,7 +27,7 @@ import { showErrorToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 import { OutboxRow } from './outbox-row';
 
-/** A single ping is in the queue whenever one is on its way to the server. */
+/** A single ping is in the queue whenever a request is in flight. */
 const MIN_DISPLAYED_PING_COUNT = 2;
 
 export function OutboxScreen(): ReactElement {
@@ -38,7 +38,7 @@ export function OutboxScreen(): ReactElement {
     count >= MIN_DISPLAYED_PING_COUNT ? count : 0,
   );
   const isWaiting = pendingEntries.length > 0 || pingCount > 0;
-  const isTripLost = rejectedEntries.some(
+  const isTripWithdrawn = rejectedEntries.some(
     ({ rejectionCode }) => rejectionCode === 'trip_cancelled' || rejectionCode === 'trip_reassigned',
   );
 
@@ -54,7 +54,7 @@ export function OutboxScreen(): ReactElement {
             message="These will upload by themselves."
           />
         )}
-        {isTripLost && <Banner title="Dispatch still gets any proof you added." />}
+        {isTripWithdrawn && <Banner title="Dispatch still gets any proof you added." />}
         {rejectedEntries.length > 0 && <RejectedSection entries={rejectedEntries} />}
         {isWaiting && <PendingSection entries={pendingEntries} pingCount={pingCount} />}
         {!isWaiting && rejectedEntries.length === 0 && (

@@ -11,7 +11,7 @@ import { useOutboxEntries } from '../../driver/driver-hooks';
 import { useConnectionStatus } from '../../realtime/realtime-provider';
 import { Banner } from '../../ui/banner';
 import { shadows } from '../../ui/tokens';
-import { useIsLasting } from './use-is-lasting';
+import { useDelayedCondition } from './use-delayed-condition';
 
 /** A step that is sent at once, or a socket that is replaced, does not flash a banner. */
 const BANNER_DELAY_MS = 3 * SECOND_MS;
@@ -24,8 +24,8 @@ function openOutbox(): void {
 export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const connectionStatus = useConnectionStatus();
   const pendingCount = listPendingItems(useOutboxEntries()).length;
-  const isUploadSlow = useIsLasting(pendingCount > 0, BANNER_DELAY_MS);
-  const isReconnectSlow = useIsLasting(connectionStatus === 'reconnecting', BANNER_DELAY_MS);
+  const isUploadSlow = useDelayedCondition(pendingCount > 0, BANNER_DELAY_MS);
+  const isReconnectSlow = useDelayedCondition(connectionStatus === 'reconnecting', BANNER_DELAY_MS);
   const props = { style: [{ boxShadow: shadows.raised }, style], onPress: pendingCount > 0 ? openOutbox : undefined };
 
   if (connectionStatus === 'offline') {

@@ -14,7 +14,7 @@ const ROW_INDEXES = range(-2, 18);
 const PARK_BLOCKS = new Set(['0,4', '4,3', '4,4', '1,8', '5,10']);
 const AVENUE_PATH = 'M-20 250C90 300 250 230 410 120M120-20C150 220 300 420 280 860';
 
-/** An invented town that stands in for the map while the app has no position. */
+/** A street illustration that replaces the map while the app has no position. */
 export function StreetBackdrop({ padding }: { padding: MapPadding }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();

@@ -2,7 +2,7 @@ import type { Coordinates } from '@fleet/domain/geo';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import { Marker, Polyline, type LatLng, type MapMarker as NativeMarker } from 'react-native-maps';
-import { DOT_SPACING, MARKER_GLIDE_MS, type MapLineProps, type MapMarkerProps } from '../map';
+import { DOT_SPACING, MARKER_ANIMATION_MS, type MapLineProps, type MapMarkerProps } from '../map';
 
 /** Google-only; Apple centres a marker by default. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -15,16 +15,16 @@ export function MapMarker(props: MapMarkerProps): ReactElement {
   const { coordinates, accessibilityLabel, appearanceKey, zIndex, isAnimated, onPress, onDragEnd, children } = props;
   const { lat, lng } = coordinates;
   const markerRef = useRef<NativeMarker>(null);
-  const [settledCoordinates, setSettledCoordinates] = useState(coordinates);
-  const isGliding = isAnimated === true && (lat !== settledCoordinates.lat || lng !== settledCoordinates.lng);
+  const [restingCoordinates, setRestingCoordinates] = useState(coordinates);
+  const isAnimating = isAnimated === true && (lat !== restingCoordinates.lat || lng !== restingCoordinates.lng);
 
   // Apple Maps ignores an animation that overlaps another, so the `coordinate` prop is corrected after each one.
   useEffect(() => {
-    if (!isGliding) return;
-    markerRef.current?.animateMarkerToCoordinate(toLatLng({ lat, lng }), MARKER_GLIDE_MS);
-    const timer = setTimeout(() => setSettledCoordinates({ lat, lng }), MARKER_GLIDE_MS);
+    if (!isAnimating) return;
+    markerRef.current?.animateMarkerToCoordinate(toLatLng({ lat, lng }), MARKER_ANIMATION_MS);
+    const timer = setTimeout(() => setRestingCoordinates({ lat, lng }), MARKER_ANIMATION_MS);
     return () => clearTimeout(timer);
-  }, [isGliding, lat, lng]);
+  }, [isAnimating, lat, lng]);
 
   function redrawBitmap(): void {
     if (Platform.OS === 'android') markerRef.current?.redraw();
@@ -35,7 +35,7 @@ export function MapMarker(props: MapMarkerProps): ReactElement {
   return (
     <Marker
       ref={markerRef}
-      coordinate={toLatLng(isGliding ? settledCoordinates : coordinates)}
+      coordinate={toLatLng(isAnimating ? restingCoordinates : coordinates)}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       accessibilityLabel={accessibilityLabel}

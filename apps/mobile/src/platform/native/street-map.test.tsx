@@ -106,7 +106,7 @@ describe('MapMarker', () => {
     );
   }
 
-  it('glides to new coordinates for the shortest duration that Apple Maps animates', async () => {
+  it('moves to new coordinates in the shortest duration that Apple Maps animates', async () => {
     await render(createMarker());
 
     await screen.rerender(createMarker({ lat: 3 }));

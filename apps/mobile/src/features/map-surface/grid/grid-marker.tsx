@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { MARKER_GLIDE_MS, type MapMarkerProps } from '../../../platform/map';
+import { MARKER_ANIMATION_MS, type MapMarkerProps } from '../../../platform/map';
 import { projectCoordinates, unprojectPoint } from '../../../platform/map-projection';
 import { useGridContext } from './grid-context';
 import { offsetWorldPoint, toViewPoint } from './grid-frame';
@@ -14,7 +14,7 @@ export function GridMarker(props: MapMarkerProps): ReactElement {
   const point = useSharedValue({ x, y });
 
   useEffect(() => {
-    point.set(isAnimated ? withTiming({ x, y }, { duration: MARKER_GLIDE_MS, easing: Easing.linear }) : { x, y });
+    point.set(isAnimated ? withTiming({ x, y }, { duration: MARKER_ANIMATION_MS, easing: Easing.linear }) : { x, y });
   }, [point, x, y, isAnimated]);
 
   const drag = usePanGesture({
