@@ -1,15 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { createAvailableDriver, createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { createProof } from '@fleet/dev/testing/proof-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
+import { sendTripEvent } from '@fleet/dev/testing/trip-requests';
 import { expect, it } from 'vitest';
 
 const testServer = await startTestServer();
 const { sendRequest } = testServer;
-
-function sendEvent(user, trip, type) {
-  return sendRequest(user, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type });
-}
 
 async function listAlertTitles(admin) {
   return (await sendRequest(admin, 'GET', '/alerts')).body.items.map(({ title }) => title);
@@ -20,7 +16,7 @@ it('alerts the managers to a pickup after reassignment', async () => {
   await createAvailableDriver(testServer, admin.orgId, { name: 'Mateo Silva' });
   await sendRequest(admin, 'POST', `/trips/${trip.id}/reassign`, {});
 
-  await sendEvent(driver, trip, 'picked_up');
+  await sendTripEvent(testServer, driver, trip, 'picked_up');
 
   expect(await listAlertTitles(admin)).toEqual(['Camila Rossi picked up T-000001 after it was reassigned']);
 });
@@ -28,9 +24,9 @@ it('alerts the managers to a pickup after reassignment', async () => {
 it('alerts the managers to a delivery whose proof arrived before the cancellation', async () => {
   const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'at_dropoff' });
   await createProof(testServer, trip);
-  await sendEvent(admin, trip, 'cancelled');
+  await sendTripEvent(testServer, admin, trip, 'cancelled');
 
-  await sendEvent(driver, trip, 'delivered');
+  await sendTripEvent(testServer, driver, trip, 'delivered');
 
   expect(await listAlertTitles(admin)).toEqual(['Camila Rossi delivered T-000001 after it was cancelled']);
 });
@@ -39,7 +35,7 @@ it('raises one alert for the proof and the step of one delivery', async () => {
   const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'cancelled' });
 
   await createProof(testServer, trip);
-  await sendEvent(driver, trip, 'delivered');
+  await sendTripEvent(testServer, driver, trip, 'delivered');
 
   expect(await listAlertTitles(admin)).toHaveLength(1);
 });
@@ -47,7 +43,7 @@ it('raises one alert for the proof and the step of one delivery', async () => {
 it('raises no alert for a step that moves no goods', async () => {
   const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'cancelled' });
 
-  await sendEvent(driver, trip, 'at_pickup');
+  await sendTripEvent(testServer, driver, trip, 'at_pickup');
 
   expect(await listAlertTitles(admin)).toEqual([]);
 });
