@@ -33,6 +33,31 @@ it('imports its own template', async () => {
   expect(await listTrips(admin)).toMatchObject([{ state: 'unassigned', customerPhone: '099 123 456', feeMinor: 3000 }]);
 });
 
+it.each([
+  ['German', ';', '13.01.2027', '09:00', '30,50'],
+  ['Czech', ';', '13. 1. 2027', '9:00:00', '30,5'],
+  ['Finnish', ';', '13.1.2027', '9.00', '30,50'],
+  ['Hungarian', ';', '2027. 01. 13.', '9:00', '30,5'],
+  ['American', ',', '1/13/2027', '9:00:00 AM', '30.5'],
+  ['Japanese', ',', '2027/1/13', '9:00', '30.5'],
+])("imports the template's columns as %s spreadsheets save them", async (_, delimiter, date, time, fee) => {
+  const admin = await createAdmin(testServer);
+  const [header] = String((await sendRequest(admin, 'GET', '/trip-imports/template.csv')).body).split('\n');
+  const cells = ['Avenida 18 de Julio 1360', 'Avenida Brasil 2890', date, time, '11:00', '', 'Sur', '', 'Photo', fee];
+
+  await importFile(admin, `${header.replaceAll(',', delimiter)}\r\n${cells.join(delimiter)}\r\n`);
+
+  expect(await listTrips(admin)).toMatchObject([{ windowStart: '2027-01-13T12:00:00.000Z', feeMinor: 3050 }]);
+});
+
+it('imports more trips than one batch holds', async () => {
+  const admin = await createAdmin(testServer);
+
+  await sendRequest(admin, 'POST', '/trip-imports', { trips: Array(251).fill(buildTripFields()) });
+
+  expect(await listTrips(admin)).toHaveLength(251);
+});
+
 /** Starts a preview that waits after reading its rows. It finishes with the test. */
 async function startHeldPreview(admin: TestUser) {
   const isGeocoding = Promise.withResolvers();
