@@ -49,7 +49,7 @@ test('shows a preview that arrived while another tab was open', async ({ backend
   const release = Promise.withResolvers();
   await page.route('**/trip-imports/preview', (route) => release.promise.then(() => route.continue()));
   await chooseCsvFile(page, LINES);
-  await expect(page.getByText(/finding its addresses/)).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Sending the file' })).toBeVisible();
   await page.getByRole('tab', { name: 'Vehicles' }).click();
   release.resolve(undefined);
   await page.waitForResponse('**/trip-imports/preview');

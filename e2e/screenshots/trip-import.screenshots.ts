@@ -26,7 +26,12 @@ test('choosing a file', async ({ openApp }) => {
 
   const response = Promise.withResolvers();
   await page.route('**/trip-imports/preview', (route) => response.promise.then(() => route.continue()));
+  const progress = { stage: 'geocoding', completedCount: 1250, totalCount: 2000 };
+  await page.route('**/trip-imports/progress', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { progress } }),
+  );
   await chooseCsvFile(page, LINES.slice(0, 1));
+  await expect(page.getByText('1,250 of 2,000')).toBeVisible();
   await captureState(page, 'trip-import/loading', MANAGER_DEVICES);
 
   response.resolve();

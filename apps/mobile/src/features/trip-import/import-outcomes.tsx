@@ -7,8 +7,25 @@ import { ApiError } from '../../api/api-error';
 import { getErrorMessage } from '../../api/error-messages';
 import { formatCount } from '../../format/text';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { TableSkeleton } from '../../ui/data-table';
 import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { useScreenGutter } from '../../ui/screen';
+import { spacing } from '../../ui/tokens';
+import { ImportProgressBar } from './import-progress';
 import type { ImportDraft } from './use-import-draft';
+
+export function PreviewProgress(): ReactElement {
+  const gutter = useScreenGutter();
+  return (
+    <>
+      <Card style={{ marginHorizontal: gutter, marginBottom: spacing.md }}>
+        <ImportProgressBar initialLabel="Sending the file" />
+      </Card>
+      <TableSkeleton hasAvatar={false} />
+    </>
+  );
+}
 
 /** A fault of the file asks for another file. Any other failure can be retried. */
 export function PreviewFailure({ draft, error }: { draft: ImportDraft; error: Error }): ReactElement {

@@ -1,4 +1,4 @@
-import type { ImportDefaults, ImportPreview } from '@fleet/contract/trip-imports';
+import type { ImportDefaults, ImportError, ImportPreview } from '@fleet/contract/trip-imports';
 import { formatLocalDate } from '@fleet/domain/calendar';
 import { uniq } from 'es-toolkit';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -12,7 +12,7 @@ import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
-import { getErrorSubject } from './import-labels';
+import { describeError, getErrorSubject } from './import-labels';
 import type { ReviewedRow } from './reviewed-rows';
 
 interface Question {
@@ -41,6 +41,18 @@ function toAmountQuestion(text: string): Question {
   };
 }
 
+function canFillOnce({ field, isMissing }: ImportError): boolean {
+  return isMissing && field !== 'dropoffAddress';
+}
+
+/** The problems that every row to fix has, and that a banner or a question already offers to solve. */
+export function listSharedErrorTexts({ ambiguousDate }: ImportPreview, problemRows: ReviewedRow[]): string[] {
+  const isAsked = (error: ImportError): boolean =>
+    canFillOnce(error) || (ambiguousDate !== null && error.message.includes(`“${ambiguousDate.text}”`));
+  const askedTexts = problemRows[0]?.errors.filter(isAsked).map(describeError) ?? [];
+  return askedTexts.filter((text) => problemRows.every(({ errors }) => errors.map(describeError).includes(text)));
+}
+
 interface ImportQuestionsProps {
   preview: ImportPreview;
   rows: ReviewedRow[];
@@ -56,7 +68,7 @@ function MissingValuesBanner({ preview, rows, onOpenPanel }: ImportQuestionsProp
   }
   const missingErrorsByRow = rows
     .filter(({ status }) => status === 'problem')
-    .map(({ errors }) => errors.filter(({ field, isMissing }) => isMissing && field !== 'dropoffAddress'))
+    .map(({ errors }) => errors.filter(canFillOnce))
     .filter((errors) => errors.length > 0);
   if (missingErrorsByRow.length === 0) return null;
 

@@ -3,7 +3,7 @@ import { countBy } from 'es-toolkit';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
 import { formatCount, formatNumber, joinDetails } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
@@ -13,10 +13,11 @@ import { Chip, ChipBar } from '../../ui/chip';
 import { FooterBar } from '../../ui/footer-bar';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { createStyles, useTheme } from '../../ui/theme';
+import { createStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import type { PanelSelection } from './import-panel';
-import { ImportQuestions } from './import-questions';
+import { ImportProgressBar } from './import-progress';
+import { ImportQuestions, listSharedErrorTexts } from './import-questions';
 import { ImportTable } from './import-table';
 import type { ImportDraft } from './use-import-draft';
 
@@ -31,26 +32,25 @@ interface ImportReviewProps {
 
 function ImportFooter({ draft, selection, isImporting, onImport }: ImportReviewProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const counts = countBy(draft.rows, ({ status }) => status);
   const { ready = 0, problem = 0, imported = 0, excluded = 0 } = counts;
   const summary = joinDetails(
-    problem > 0 && `${formatNumber(problem)} to fix`,
+    problem > 0 && `${formatNumber(ready)} of ${formatCount(draft.rows.length, 'row')} ready`,
     imported > 0 && `${formatNumber(imported)} already imported`,
     excluded > 0 && `${formatNumber(excluded)} left out`,
   );
   const verb = isImporting ? 'Importing' : 'Import';
-  const idleStatus = summary || 'Every row is ready';
 
   return (
     <View style={styles.footer}>
       <FooterBar>
         <View role="status" style={styles.status}>
-          {draft.isReading && <ActivityIndicator aria-hidden color={colors.textMuted} />}
-          <Text color="textMuted" style={styles.statusText}>
-            {draft.isReading ? 'Checking the rows again…' : idleStatus}
-          </Text>
+          {draft.isReading || isImporting ? (
+            <ImportProgressBar initialLabel={isImporting ? 'Sending the trips' : 'Checking the rows again'} />
+          ) : (
+            <Text color="textMuted">{summary || 'Every row is ready'}</Text>
+          )}
         </View>
         <Button
           variant={selection === undefined ? 'primary' : 'secondary'}
@@ -92,7 +92,7 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
       <ChipBar>
         {problemRows.length > 0 && (
           <Chip
-            label={`To fix ${formatNumber(problemRows.length)}`}
+            label={`To fix · ${formatNumber(problemRows.length)}`}
             isSelected={isFiltered}
             onPress={() => setIsFilterOn(!isFiltered)}
           />
@@ -108,6 +108,7 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
       <ImportTable
         rows={isFiltered ? problemRows : draft.rows}
         header={header}
+        sharedErrorTexts={listSharedErrorTexts(preview, problemRows)}
         selectedRowNumber={typeof selection === 'number' ? selection : undefined}
         onRowPress={({ rowNumber }) => onSelect(rowNumber)}
       />
@@ -119,6 +120,5 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   header: { paddingBottom: spacing.sm },
   footer: { backgroundColor: colors.surface },
-  status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  statusText: { flex: 1 },
+  status: { flex: 1, justifyContent: 'center', paddingRight: spacing.sm },
 }));

@@ -20,9 +20,10 @@ const BADGE_BY_STATUS: Record<RowStatus, { label: string; tone: Tone }> = {
   excluded: { label: 'Left out', tone: 'neutral' },
 };
 
-/** The missing values share one line, because the banner above the table already offers to fill them. */
-function RowErrors({ row: { status, errors } }: { row: ReviewedRow }): ReactElement | null {
-  if (status !== 'problem') return null;
+/** Lists the row's own problems. The missing values share one line. */
+function RowErrors({ row, sharedErrorTexts }: { row: ReviewedRow; sharedErrorTexts: string[] }): ReactElement | null {
+  if (row.status !== 'problem') return null;
+  const errors = row.errors.filter((error) => !sharedErrorTexts.includes(describeError(error)));
   const missingSubjects = errors.filter(({ isMissing }) => isMissing).map(getErrorSubject);
   const lines = errors.filter(({ isMissing }) => !isMissing).map(describeError);
   if (missingSubjects.length > 0) lines.push(`Missing: ${missingSubjects.join(', ').toLowerCase()}`);
@@ -40,11 +41,19 @@ function RowErrors({ row: { status, errors } }: { row: ReviewedRow }): ReactElem
 interface ImportTableProps {
   rows: ReviewedRow[];
   header: ReactNode;
+  /** The problems that `header` already shows. */
+  sharedErrorTexts: string[];
   selectedRowNumber: number | undefined;
   onRowPress: (row: ReviewedRow) => void;
 }
 
-export function ImportTable({ rows, header, selectedRowNumber, onRowPress }: ImportTableProps): ReactElement {
+export function ImportTable({
+  rows,
+  header,
+  sharedErrorTexts,
+  selectedRowNumber,
+  onRowPress,
+}: ImportTableProps): ReactElement {
   const { formatTimeRange, formatMoney } = useFormat();
 
   function formatWindow({ trip: { windowStart, windowEnd } }: ReviewedRow): string | undefined {
@@ -65,10 +74,10 @@ export function ImportTable({ rows, header, selectedRowNumber, onRowPress }: Imp
     {
       id: 'dropoff',
       header: 'Drop-off',
-      flex: 2,
+      flex: 2.4,
       renderCell: (row) => (
         <RowContent title={row.trip.dropoffAddress ?? 'No drop-off'} subtitle={row.trip.customerName}>
-          <RowErrors row={row} />
+          <RowErrors row={row} sharedErrorTexts={sharedErrorTexts} />
         </RowContent>
       ),
     },
@@ -79,7 +88,7 @@ export function ImportTable({ rows, header, selectedRowNumber, onRowPress }: Imp
       minTableWidth: 900,
       renderCell: ({ trip }) => trip.pickupAddress ?? NO_VALUE,
     },
-    { id: 'window', header: 'Pickup window', width: 170, renderCell: (row) => formatWindow(row) ?? NO_VALUE },
+    { id: 'window', header: 'Pickup window', width: 150, renderCell: (row) => formatWindow(row) ?? NO_VALUE },
     {
       id: 'fee',
       header: 'Fee',
@@ -112,7 +121,7 @@ export function ImportTable({ rows, header, selectedRowNumber, onRowPress }: Imp
           subtitle={joinDetails(`Row ${row.rowNumber}`, row.trip.customerName, formatWindow(row))}
           trailing={<Badge {...BADGE_BY_STATUS[row.status]} />}
         >
-          <RowErrors row={row} />
+          <RowErrors row={row} sharedErrorTexts={sharedErrorTexts} />
         </RowContent>
       )}
     />

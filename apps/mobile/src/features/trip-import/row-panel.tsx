@@ -53,7 +53,7 @@ export function RowPanel({ row, onDecide, onClose, onDirtyChange }: RowPanelProp
       <FormScrollView>
         {isImported && <Banner title="This row is already a trip" message="Importing it again creates a second one." />}
         {row.errors.length > 0 && (
-          <Banner tone="danger" title="Check before saving" message={row.errors.map(describeError).join('\n')} />
+          <Banner tone="warning" title="Check before saving" message={row.errors.map(describeError).join('\n')} />
         )}
         <TripFormFields form={form} stopEditor={stopEditor} />
       </FormScrollView>

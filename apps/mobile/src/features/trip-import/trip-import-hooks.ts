@@ -3,14 +3,18 @@ import {
   type ColumnMapping,
   type ImportDefaults,
   type ImportPreview,
+  type ImportProgress,
   type ImportResult,
   type ImportTripsInput,
 } from '@fleet/contract/trip-imports';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useId } from 'react';
 import { unwrap } from '../../api/unwrap';
 import type { LocalFile } from '../../platform/files';
 import { useApi } from '../../session/session-hooks';
 import { useShareDownload } from '../../session/use-share-download';
+
+const PROGRESS_POLL_INTERVAL_MS = 300;
 
 export interface PreviewRequest {
   file: LocalFile;
@@ -43,6 +47,21 @@ export function useImportMutation(onSuccess: () => void): UseMutationResult<Impo
       onSuccess();
     },
   });
+}
+
+/** Polls while it is mounted. Keeps the last value, because only the server process that does the work reports one. */
+export function useImportProgress(): ImportProgress | null | undefined {
+  const api = useApi();
+  const instanceId = useId();
+  return useQuery({
+    queryKey: ['import-progress', instanceId],
+    queryFn: async ({ client, queryKey }): Promise<ImportProgress | null> => {
+      const { progress } = await unwrap(api.GET('/trip-imports/progress'));
+      return progress ?? client.getQueryData<ImportProgress>(queryKey) ?? null;
+    },
+    refetchInterval: PROGRESS_POLL_INTERVAL_MS,
+    gcTime: 0,
+  }).data;
 }
 
 export function useTemplateMutation(): UseMutationResult<void, Error, void> {

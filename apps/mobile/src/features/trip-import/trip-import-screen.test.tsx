@@ -43,6 +43,7 @@ async function renderPreview(preview: object, api: ApiHandlers = {}) {
   const result = await renderScreen(<TripImportScreen />, {
     api: {
       'GET /geocode': createPage([]),
+      'GET /trip-imports/progress': { progress: null },
       'POST /trip-imports/preview': {
         columns,
         rows: [buildRow(2)],
@@ -66,6 +67,20 @@ it('shares the template', async () => {
   expect(device.sharedDownloads).toMatchObject([{ fileName: 'trips.csv' }]);
 });
 
+it("shows the server's progress while the file is checked", async () => {
+  const progress = { stage: 'geocoding', completedCount: 500, totalCount: 2000 };
+  const response = Promise.withResolvers();
+
+  await renderPreview(
+    {},
+    { 'POST /trip-imports/preview': () => response.promise, 'GET /trip-imports/progress': { progress } },
+  );
+
+  expect(await screen.findByRole('progressbar', { name: 'Finding addresses' })).toHaveTextContent(/500 of 2,000/);
+  response.resolve(createErrorResponse(503, 'service_unavailable'));
+  await screen.findByText("Couldn't check the file");
+});
+
 it('imports the rows that are ready and not yet imported', async () => {
   const { api } = await renderPreview({ rows: [buildRow(2), buildRow(3, { isImported: true })] });
 
@@ -82,6 +97,14 @@ it('removes its copy of the file after the import', async () => {
 
   await screen.findByRole('heading', { name: '1 trip imported' });
   expect(device.files.size).toBe(0);
+});
+
+it('states a value that every row lacks once, above the rows', async () => {
+  const errors = [{ field: 'customerName', message: 'No name', isMissing: true }];
+
+  await renderPreview({ rows: [buildRow(2, { errors }), buildRow(3, { errors })] });
+
+  expect(await screen.findAllByText(/^Missing/)).toHaveLength(1);
 });
 
 it('asks before it leaves out a row with a problem', async () => {

@@ -4,21 +4,19 @@ import { formatCount, joinDetails } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button } from '../../ui/button';
 import { confirmDiscard, requestConfirmation } from '../../ui/confirm';
-import { TableSkeleton } from '../../ui/data-table';
 import { DetailLayout } from '../../ui/detail-layout';
 import { useDiscardGuard } from '../../ui/discard-guard';
 import { ScreenHeader } from '../../ui/screen';
 import { FilePrompt } from './file-prompt';
-import { ImportSuccess, PreviewFailure } from './import-outcomes';
+import { ImportSuccess, PreviewFailure, PreviewProgress } from './import-outcomes';
 import { ImportPanel, type PanelSelection } from './import-panel';
 import { ImportReview } from './import-review';
 import { listReadyTrips } from './reviewed-rows';
 import { useImportMutation } from './trip-import-hooks';
 import { useImportDraft, type ImportDraft } from './use-import-draft';
 
-function describeFile({ request, preview, isReading }: ImportDraft): string | undefined {
-  if (preview) return joinDetails(request?.file.name, formatCount(preview.rows.length, 'row'));
-  return isReading ? `Reading ${request?.file.name} and finding its addresses…` : request?.file.name;
+function describeFile({ request, preview }: ImportDraft): string | undefined {
+  return preview ? joinDetails(request?.file.name, formatCount(preview.rows.length, 'row')) : request?.file.name;
 }
 
 function confirmOmission(problemCount: number): Promise<boolean> {
@@ -67,7 +65,7 @@ export function TripImportScreen(): ReactElement {
     if (importMutation.data) return <ImportSuccess result={importMutation.data} onRestart={importMutation.reset} />;
     if (!draft.request) return <FilePrompt onChooseFile={() => void draft.chooseFile()} />;
     if (!draft.preview) {
-      return draft.error ? <PreviewFailure draft={draft} error={draft.error} /> : <TableSkeleton hasAvatar={false} />;
+      return draft.error ? <PreviewFailure draft={draft} error={draft.error} /> : <PreviewProgress />;
     }
     return (
       <ImportReview
