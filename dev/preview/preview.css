@@ -21,13 +21,9 @@ body > div[style*='safe-area-inset'] {
 .system-banner,
 .system-picker {
   box-sizing: border-box;
-  padding: 14px 16px;
   border: 0;
-  border-radius: 20px;
   background: light-dark(#fff, #2a3241);
   color: light-dark(#111827, #f3f5f8);
-  box-shadow: 0 8px 32px #0004;
-  font: 14px/19px Inter_400Regular;
 }
 
 .system-banner {
@@ -37,12 +33,29 @@ body > div[style*='safe-area-inset'] {
   display: grid;
   width: min(380px, 100% - 20px);
   margin: auto;
+  padding: 8px 12px;
+  border-radius: 14px;
+  font: 12px/16px Inter_400Regular;
   text-align: left;
   overflow-wrap: anywhere;
+  box-shadow: 0 8px 32px #0004;
   cursor: pointer;
 }
 
-.system-banner strong,
+.system-banner strong {
+  font-family: Inter_600SemiBold;
+  font-weight: normal;
+}
+
+/* A tablet shows it in a corner, clear of the app's toasts. */
+@media (width >= 700px) {
+  .system-banner {
+    inset: 6px auto auto 6px;
+    width: auto;
+    max-width: 280px;
+  }
+}
+
 .system-picker label,
 .system-picker button {
   font: 15px/20px Inter_600SemiBold;
@@ -55,6 +68,7 @@ body > div[style*='safe-area-inset'] {
   width: 320px;
   margin: auto;
   padding: 20px;
+  border-radius: 20px;
   box-shadow: 0 0 0 100vmax #0006;
 }
 
@@ -83,9 +97,33 @@ body > div[style*='safe-area-inset'] {
   color: light-dark(#fff, #111827);
 }
 
+/* A phone's slider: a thin track and a round thumb, whose left border image is the filled part of the track. */
+input[type='range'] {
+  margin: 0;
+  overflow: hidden;
+  appearance: none;
+  background: linear-gradient(light-dark(#e5e8ed, #3a4456)) center / 100% 4px no-repeat;
+  cursor: pointer;
+}
+
+input[type='range']::-webkit-slider-thumb {
+  width: 22px;
+  height: 22px;
+  appearance: none;
+  border-radius: 50%;
+  border-image: linear-gradient(#1f5eea) 0 0 0 1 / 9px 0 9px 100vw / 0 0 0 100vw;
+  background: #fff;
+  box-shadow:
+    inset 0 0 0 1px #cfd5de,
+    0 1px 3px #11182740;
+}
+
 .map-attribution {
   position: absolute;
-  margin: 4px 10px;
+  margin: 5px 10px;
+  padding: 2px 6px;
+  border-radius: 7px;
+  background: light-dark(#fffffff0, #171c26f0);
   color: light-dark(#5b6575, #9ba5b5);
   font: 10px Inter_400Regular;
   pointer-events: none;

@@ -1,4 +1,5 @@
-import { keyBy } from 'es-toolkit';
+import type { MapCamera } from '@fleet/mobile/platform/map';
+import { inRange, keyBy } from 'es-toolkit';
 import type { ExpressionSpecification, LayerSpecification, Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
 
 const PALETTES = {
@@ -96,6 +97,8 @@ function createLayers(colorScheme: 'light' | 'dark'): LayerSpecification[] {
         'text-field': ['get', 'name'],
         'text-font': ['Inter_500Medium'],
         'text-size': 10.5,
+        'text-padding': 24,
+        'symbol-spacing': 400,
       },
       paint: labelPaint,
     },
@@ -126,6 +129,11 @@ function createLayers(colorScheme: 'light' | 'dark'): LayerSpecification[] {
     ...worldLayers.map((layer) => ({ ...layer, maxzoom: CITY_MIN_ZOOM })),
     ...cityLayers.map((layer) => ({ minzoom: CITY_MIN_ZOOM, ...layer })),
   ];
+}
+
+/** False when the camera is zoomed in outside the city, where the map is plain land. */
+export function hasBasemapData({ center: { lat, lng }, zoom }: MapCamera): boolean {
+  return zoom < CITY_MIN_ZOOM || (inRange(lat, -35, -34.75) && inRange(lng, -56.4, -55.95));
 }
 
 /** The style has no `glyphs` URL, so labels are drawn with the fonts that the app has loaded. */

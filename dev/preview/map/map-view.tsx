@@ -4,7 +4,7 @@ import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import type { MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { applyColorScheme, createBasemapStyle } from './basemap-style';
+import { applyColorScheme, createBasemapStyle, hasBasemapData } from './basemap-style';
 import { MapContext } from './map-context';
 
 const CAMERA_ANIMATION_MS = 400;
@@ -14,6 +14,7 @@ setWorkerUrl('/generated/maplibre-gl-worker.mjs');
 export function MapView({ ref, padding, colorScheme, children, ...props }: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
+  const [hasData, setHasData] = useState(hasBasemapData(props.initialCamera));
 
   const createMap = useEffectEvent(
     (container: HTMLElement) =>
@@ -37,7 +38,9 @@ export function MapView({ ref, padding, colorScheme, children, ...props }: MapVi
   );
   const handleMoveEnd = useEffectEvent((movedMap: MapLibreMap) => {
     const { lat, lng } = movedMap.getCenter();
-    props.onCameraChange({ center: { lat, lng }, zoom: movedMap.getZoom() });
+    const camera = { center: { lat, lng }, zoom: movedMap.getZoom() };
+    setHasData(hasBasemapData(camera));
+    props.onCameraChange(camera);
   });
 
   useEffect(() => {
@@ -79,7 +82,7 @@ export function MapView({ ref, padding, colorScheme, children, ...props }: MapVi
     <>
       <div ref={containerRef} data-map-busy="true" style={{ position: 'absolute', inset: 0, isolation: 'isolate' }} />
       <span className="map-attribution" style={{ right: 0, bottom: padding.bottom }}>
-        © OpenStreetMap contributors
+        {hasData ? '© OpenStreetMap contributors' : 'The preview has streets for Montevideo only'}
       </span>
       {map && <MapContext value={map}>{children}</MapContext>}
     </>
