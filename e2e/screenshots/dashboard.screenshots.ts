@@ -83,7 +83,7 @@ test('error', async ({ backend, openApp }) => {
     user: await createAdmin(backend),
     beforeLoad: (page) => page.route(LIST_REQUEST_PATTERN, (route) => route.abort()),
   });
-  await expect(page.getByText("Couldn't load trips")).toBeVisible();
+  await expect(page.getByText("Couldn't load the trips")).toBeVisible();
   await captureState(page, 'dashboard/error', MANAGER_DEVICES);
 });
 

@@ -83,7 +83,7 @@ test('try again', async ({ backend, openApp }) => {
   await captureState(page, 'trip-editor/loading', MANAGER_DEVICES);
 
   response.resolve();
-  await expect(page.getByText("Couldn't load the trip")).toBeVisible();
+  await expect(page.getByText("Couldn't load this trip")).toBeVisible();
   await captureState(page, 'trip-editor/error', MANAGER_DEVICES);
 
   await page.unrouteAll();

@@ -11,7 +11,7 @@ test.describe('with demo data', () => {
 
   test('history', async ({ openApp }) => {
     const page = await openApp({ user: DEMO_ADMIN, path: '/trips' });
-    const deliveredRow = page.getByRole('button', { name: /To review/ }).first();
+    const deliveredRow = page.getByRole('button', { name: /New proof/ }).first();
     await expect(deliveredRow).toBeVisible();
     await captureState(page, 'trips/filled', MANAGER_DEVICES);
 

@@ -51,7 +51,7 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
     if (exactResult) pinAutomatically(exactResult);
   }, [exactResult]);
 
-  function choose(result: GeocodeResult): void {
+  function chooseSuggestion(result: GeocodeResult): void {
     editor.changeStop(kind, chooseResult(stop.address, result));
     editor.finish();
     onChoose?.(result);
@@ -74,7 +74,7 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
           editor.changeStop(kind, { ...stop, address });
           editor.startSearch(kind);
         }}
-        {...(firstResult && (!pin || pin.isAutomatic) && { onSubmitEditing: () => choose(firstResult) })}
+        {...(firstResult && (!pin || pin.isAutomatic) && { onSubmitEditing: () => chooseSuggestion(firstResult) })}
         trailing={
           pin?.precision === 'address' && (
             <Touchable aria-label="Adjust pin" onPress={() => editor.startPlacing(kind)} style={styles.pinButton}>
@@ -87,7 +87,7 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
         <AddressSuggestions
           search={search}
           hasText={hasText}
-          onChoose={choose}
+          onChoose={chooseSuggestion}
           onPlacePin={() => editor.startPlacing(kind)}
         />
       )}

@@ -17,7 +17,7 @@ export function useAddressSearch(text: string, isEnabled: boolean): AddressSearc
   const api = useApi();
   const [searchedText] = useDebounce(text.trim(), SEARCH_DELAY_MS);
   const query = useQuery({
-    // Not under `trip`: a refetch on every trip change would reorder the list under a finger.
+    // Not under `trip`: a refetch on every trip change would reorder the list during a touch.
     queryKey: ['address', searchedText],
     queryFn: ({ signal }) => unwrap(api.GET('/geocode', { params: { query: { query: searchedText } }, signal })),
     select: (page) => page.items,

@@ -48,11 +48,11 @@ function SuggestionRow({ icon, label, detail, isHighlighted, onPress }: Suggesti
     >
       <Icon icon={icon} size={17} color="textMuted" />
       <View style={styles.texts}>
-        <Text numberOfLines={2} style={styles.text}>
+        <Text maxLineCount={2} style={styles.text}>
           {label}
         </Text>
         {detail ? (
-          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.text}>
+          <Text variant="caption" color="textMuted" maxLineCount={1} style={styles.text}>
             {detail}
           </Text>
         ) : null}

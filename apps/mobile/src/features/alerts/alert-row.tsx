@@ -36,13 +36,20 @@ const APPEARANCE_BY_KIND: Record<AlertKind, AlertAppearance> = {
 };
 const ROUTINE_APPEARANCE: AlertAppearance = { icon: PackageCheck, tone: 'success' };
 
+interface AlertRowProps {
+  alert: Alert;
+  /** Gives the time a column of its own. */
+  isWide: boolean;
+}
+
 /** Opens the alert's record, which marks it read. The dot marks it read without opening it. */
-export function AlertRow({ alert }: { alert: Alert }): ReactElement {
+export function AlertRow({ alert, isWide }: AlertRowProps): ReactElement {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const markRead = useMarkAlertReadMutation();
   const time = useFormat().formatTime(alert.createdAt);
   const { icon, tone } = alert.needsAttention ? APPEARANCE_BY_KIND[alert.kind] : ROUTINE_APPEARANCE;
+  const detail = joinDetails(!isWide && time, alert.body);
   // Rows are recycled, so the mutation's state counts only for the alert that started it.
   const isUnread = !alert.isRead && !(markRead.isPending && markRead.variables === alert.id);
 
@@ -55,17 +62,22 @@ export function AlertRow({ alert }: { alert: Alert }): ReactElement {
     <View style={styles.row}>
       <Touchable
         feedback="highlight"
-        aria-label={joinDetails(isUnread && 'Unread', alert.title, time, alert.body)}
+        aria-label={joinDetails(isUnread && 'Unread', alert.title, detail, isWide && time)}
         onPress={openRecord}
-        style={[styles.content, isUnread && styles.unreadContent]}
+        style={[styles.content, (isUnread || isWide) && styles.contentBesideDot]}
       >
         <IconTile icon={icon} tone={tone} />
         <Column flex={1}>
           <Text weight={isUnread ? 'semibold' : 'regular'}>{alert.title}</Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={2}>
-            {joinDetails(time, alert.body)}
+          <Text variant="secondary" color="textMuted" maxLineCount={2}>
+            {detail}
           </Text>
         </Column>
+        {isWide && (
+          <Text variant="secondary" color="textMuted" isTabular>
+            {time}
+          </Text>
+        )}
       </Touchable>
       {isUnread && (
         <Touchable
@@ -90,7 +102,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xl,
   },
-  unreadContent: { paddingRight: sizes.touchTarget + spacing.xs },
+  contentBesideDot: { paddingRight: sizes.touchTarget + spacing.xs },
   markRead: {
     position: 'absolute',
     top: 0,

@@ -28,7 +28,7 @@ export function AlertsScreen(): ReactElement {
         isFlush
         style={isCompact ? styles.edgeToEdge : [styles.inset, { marginHorizontal: gutter, marginBottom: gutter }]}
       >
-        <AlertList />
+        <AlertList isWide={!isCompact} />
       </Card>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { MapPadding } from '../../platform/map';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { useContentInsets } from '../../ui/insets';
 import { useLayoutSize } from '../../ui/layout-size';
 import { useTheme } from '../../ui/theme';
@@ -19,8 +20,9 @@ function DashboardMap({ sceneStore, padding }: { sceneStore: MapSceneStore; padd
 /** The position that the user chose, until another panel opens or the panel asks for the map. */
 function useSheetPosition(sceneStore: MapSceneStore): [SheetPosition, (position: SheetPosition) => void] {
   const pathname = usePathname();
+  const initialPosition = getInitialPosition(pathname, useIsTextLarge());
   const isCollapsed = useStore(sceneStore, (scene) => scene.isPanelCollapsed ?? false);
-  const defaultPosition = isCollapsed ? 'collapsed' : getInitialPosition(pathname);
+  const defaultPosition = isCollapsed ? 'collapsed' : initialPosition;
   const panelKey = `${pathname} ${defaultPosition}`;
   const [choice, setChoice] = useState({ panelKey, position: defaultPosition });
   if (choice.panelKey !== panelKey) setChoice({ panelKey, position: defaultPosition });

@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber, joinDetails, shortenText } from '../../format/text';
+import { formatNumber, joinDetails } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { useLayoutSize } from '../../ui/layout-size';
 import { PanelHeader } from '../../ui/panel-header';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -16,10 +16,9 @@ import { useDueDocumentCount } from '../documents/document-hooks';
 import { ExpiringDocumentList } from '../documents/expiring-document-list';
 import { formatRate } from '../reports/report-format';
 import { useTodaySummaryQuery } from '../reports/report-hooks';
+import { openNewTrip } from '../trips/panel-navigation';
 import { FleetScene } from './fleet-scene';
 import { TripsTab } from './trips-tab';
-
-const MAX_TITLE_LENGTH = 30;
 
 type DashboardTab = 'trips' | 'alerts' | 'expiring';
 
@@ -35,6 +34,8 @@ function useTodaySummary(): string {
 export function DashboardPanel(): ReactElement {
   const { organisation } = useAccount();
   const isOnline = useIsOnline();
+  const isCompact = useLayoutSize() === 'compact';
+  const HeaderButton = useIsTextLarge() ? IconButton : Button;
   const todaySummary = useTodaySummary();
   const unreadAlertCount = useUnreadAlertCount();
   const expiringDocumentCount = useDueDocumentCount();
@@ -45,14 +46,16 @@ export function DashboardPanel(): ReactElement {
     <View style={styles.panel}>
       <FleetScene selectedDriverId={selectedDriverId} onSelectDriver={setSelectedDriverId} />
       <PanelHeader
-        title={shortenText(organisation.name, MAX_TITLE_LENGTH)}
+        title={organisation.name}
+        maxTitleLineCount={isCompact ? 1 : 2}
         subtitle={todaySummary}
         trailing={
-          <Button
+          <HeaderButton
+            variant="primary"
             icon={Plus}
             label="New trip"
             isDisabled={!isOnline}
-            onPress={() => router.push('/dashboard/new-trip')}
+            onPress={() => openNewTrip()}
           />
         }
       />

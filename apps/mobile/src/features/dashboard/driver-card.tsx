@@ -24,7 +24,8 @@ import { DriverStatusBadge } from '../drivers/driver-status-badge';
 import { IssueBanner } from '../drivers/issue-banner';
 import { useCallPhone } from '../drivers/use-call-phone';
 import { NO_VALUE } from '../reports/report-format';
-import { formatArrival, getLiveTiming, PUNCTUALITY_COLORS } from './trip-urgency';
+import { openTripDetail } from '../trips/panel-navigation';
+import { formatArrival, getLiveTiming, PUNCTUALITY_COLORS } from '../trips/trip-urgency';
 
 interface DriverCardProps {
   driver: Driver;
@@ -82,11 +83,7 @@ export function DriverCard({ driver, trip, onClose }: DriverCardProps): ReactEle
       <LiveStats driver={driver} trip={trip} />
       <Row gap="sm">
         {trip ? (
-          <Button
-            label={`Open trip ${trip.ref}`}
-            onPress={() => router.push(`/dashboard/trips/${trip.id}`)}
-            style={styles.mainAction}
-          />
+          <Button label={`Open trip ${trip.ref}`} onPress={() => openTripDetail(trip.id)} style={styles.mainAction} />
         ) : (
           <Button
             variant="secondary"

@@ -22,7 +22,7 @@ export function FleetNotice(): ReactElement | null {
       <Card variant="floating" role="alert" style={styles.card}>
         <RowContent
           leading={<IconTile icon={MapPinOff} tone="danger" />}
-          title="Couldn't load drivers"
+          title="Couldn't load the drivers"
           subtitle={getErrorMessage(driversQuery.error)}
           maxLineCount={0}
           trailing={
@@ -45,7 +45,7 @@ export function FleetNotice(): ReactElement | null {
       <RowContent
         leading={<IconTile icon={Users} tone="info" />}
         title={needsFirstDriver ? 'Invite your first driver' : 'No drivers on the map yet'}
-        subtitle="Drivers appear here as soon as they start a shift."
+        subtitle="Drivers on shift appear here."
         maxLineCount={0}
       />
     </Card>

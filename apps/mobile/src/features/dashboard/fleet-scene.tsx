@@ -4,7 +4,6 @@ import type { DriverStatus } from '@fleet/domain/driver-status';
 import type { Coordinates } from '@fleet/domain/geo';
 import { SECOND_MS } from '@fleet/domain/time';
 import { getStopCoordinates } from '@fleet/domain/trip-stops';
-import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,14 +13,15 @@ import type { PositionsByDriverId } from '../../realtime/position-store';
 import { IconButton } from '../../ui/button';
 import { spacing } from '../../ui/tokens';
 import { useDriversQuery } from '../drivers/driver-hooks';
+import { useHomeLocation } from '../map/use-home-location';
 import { useMapScene } from '../map/use-map-scene';
+import { openTripDetail } from '../trips/panel-navigation';
 import { useCurrentTripsQuery, useTripPathQuery } from '../trips/trip-hooks';
 import { listTripLines, listTripStops } from '../trips/trip-scene';
 import { DriverCard } from './driver-card';
 import { FleetNotice } from './fleet-notice';
 import { FleetSearchSheet } from './fleet-search-sheet';
 import { StatusFilterBar } from './status-filter-bar';
-import { useHomeLocation } from './use-home-location';
 
 const CAMERA_POSITION_INTERVAL_MS = 5 * SECOND_MS;
 const FLEET_MAX_ZOOM = 14;
@@ -34,7 +34,7 @@ interface FleetSceneProps {
 
 type CameraTarget = [subject: string, points: Coordinates[]];
 
-/** Drivers on shift come first, because one who ended a shift far away would zoom the map out for everyone. */
+/** Drivers on shift have priority, because one who ended a shift far away would zoom the map out for everyone. */
 function getCameraTarget(drivers: Driver[], trips: Trip[], positions: PositionsByDriverId): CameraTarget {
   const listPositions = (group: Driver[]): Coordinates[] => group.flatMap(({ id }) => positions.get(id) ?? []);
   const targets: CameraTarget[] = [
@@ -114,7 +114,7 @@ export function FleetScene({ selectedDriverId, onSelectDriver }: FleetSceneProps
       }}
       onTripPress={(tripId) => {
         setSearch(undefined);
-        router.push(`/dashboard/trips/${tripId}`);
+        openTripDetail(tripId);
       }}
       onClose={() => setSearch(undefined)}
     />

@@ -9,7 +9,7 @@ import { createStyles } from '../../ui/theme';
 import { MOTION_DURATION_MS, radii, shadows, sizes, spacing } from '../../ui/tokens';
 import { getNearestPosition, type SheetHeights, type SheetPosition } from './sheet-position';
 
-/** A flick settles where it would be after this long. */
+/** A released drag snaps to the position nearest to where its velocity would take it in this time. */
 const FLICK_PROJECTION_SECONDS = 0.15;
 const HANDLE_HEIGHT = 12;
 
@@ -38,7 +38,7 @@ export function PanelFrame({ heights, position, onPositionChange, children }: Pa
     height.set(withTiming(restingHeight, { duration: MOTION_DURATION_MS }));
   }, [height, restingHeight]);
 
-  function settle(projectedHeight: number): void {
+  function snapToNearestPosition(projectedHeight: number): void {
     const nextPosition = getNearestPosition(heights, projectedHeight);
     height.set(withTiming(heights[nextPosition], { duration: MOTION_DURATION_MS }));
     onPositionChange(nextPosition);
@@ -51,7 +51,7 @@ export function PanelFrame({ heights, position, onPositionChange, children }: Pa
     },
     onDeactivate: ({ velocityY }) => {
       'worklet';
-      scheduleOnRN(settle, height.get() - velocityY * FLICK_PROJECTION_SECONDS);
+      scheduleOnRN(snapToNearestPosition, height.get() - velocityY * FLICK_PROJECTION_SECONDS);
     },
   });
 
@@ -94,7 +94,7 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: shadows.floating,
   },
   content: { flex: 1, overflow: 'hidden', borderTopLeftRadius: radii.control, borderTopRightRadius: radii.control },
-  // Overlaps the top padding of a panel's header and the map, to be large enough for a thumb.
+  // Overlaps the top padding of a panel's header and the map, to reach the minimum touch target.
   handleArea: { position: 'absolute', top: -spacing.md, left: 0, right: 0 },
   hidden: { display: 'none' },
   handleTarget: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },

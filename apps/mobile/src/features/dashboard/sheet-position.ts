@@ -17,7 +17,8 @@ export function getNearestPosition(heights: SheetHeights, height: number): Sheet
   return minBy(SHEET_POSITIONS, (position) => Math.abs(heights[position] - height)) ?? 'half';
 }
 
-/** A form needs the whole screen. Every other panel shares it with the map. */
-export function getInitialPosition(pathname: string): SheetPosition {
-  return /\/(new-trip|edit)$/.test(pathname) ? 'full' : 'half';
+/** A form needs the full height, and with large text so does every panel. */
+export function getInitialPosition(pathname: string, isTextLarge: boolean): SheetPosition {
+  const isForm = /\/(new-trip|edit)$/.test(pathname);
+  return isForm || isTextLarge ? 'full' : 'half';
 }

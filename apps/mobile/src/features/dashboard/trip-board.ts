@@ -1,10 +1,10 @@
 import type { Trip } from '@fleet/contract/trips';
 import { partition } from 'es-toolkit';
-import type { TripWithTiming } from './trip-urgency';
+import type { TripWithTiming } from '../trips/trip-urgency';
 
 export type BoardSection = 'unassigned' | 'active' | 'recent';
 
-/** A long section starts shortened, so that the sections under it stay within reach. */
+/** A long section is collapsed at first, so that the sections below it need little scrolling. */
 const COLLAPSED_ROW_COUNTS = { unassigned: 5, active: 20 } as const;
 
 export type BoardItem = { key: string } & (

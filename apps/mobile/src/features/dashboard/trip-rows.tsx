@@ -1,6 +1,5 @@
 import type { Trip } from '@fleet/contract/trips';
 import { getElapsedMs, SECOND_MS } from '@fleet/domain/time';
-import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,19 +10,18 @@ import { useNow } from '../../session/use-now';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { openTripDetail, openTripDispatch } from '../trips/panel-navigation';
 import { TRIP_STATE_LABELS } from '../trips/trip-labels';
 import { TripProgressBar } from '../trips/trip-progress-bar';
 import { TripStateBadge } from '../trips/trip-state-badge';
-import { findUrgencyBadge, formatArrival, type TripWithTiming } from './trip-urgency';
-
-function openTrip(trip: Trip): void {
-  router.push(`/dashboard/trips/${trip.id}`);
-}
+import { findUrgencyBadge, formatArrival, type TripWithTiming } from '../trips/trip-urgency';
+import { UnreviewedProofLabel } from '../trips/unreviewed-proof-label';
 
 interface TimedRowProps extends TripWithTiming {
   now: Date;
@@ -32,6 +30,7 @@ interface TimedRowProps extends TripWithTiming {
 export function UnassignedTripRow({ trip, timing, now, isFirst }: TimedRowProps & { isFirst: boolean }): ReactElement {
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const isStacked = useIsTextLarge();
   const { formatTimeRange } = useFormat();
   const badge = findUrgencyBadge({ trip, timing }, now) ?? {
     label: `Pick up ${formatTimeRange(trip.windowStart, trip.windowEnd)}`,
@@ -39,12 +38,12 @@ export function UnassignedTripRow({ trip, timing, now, isFirst }: TimedRowProps 
 
   // The button is a sibling of the row's touchable, because a screen reader cannot reach nested controls.
   return (
-    <Row style={[styles.divider, styles.rowWithButton]}>
-      <Touchable onPress={() => openTrip(trip)} style={[styles.row, styles.unassignedDetails]}>
-        <Text weight="semibold" numberOfLines={1}>
+    <View style={[styles.divider, !isStacked && styles.rowWithButton]}>
+      <Touchable onPress={() => openTripDetail(trip.id)} style={[styles.row, !isStacked && styles.unassignedDetails]}>
+        <Text weight="semibold" maxLineCount={1}>
           {trip.customerName}
         </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={1}>
+        <Text variant="secondary" color="textMuted" maxLineCount={1}>
           {trip.pickupAddress} → {trip.dropoffAddress}
         </Text>
         <Badge icon={Clock} {...badge} style={styles.deadlineBadge} />
@@ -55,9 +54,10 @@ export function UnassignedTripRow({ trip, timing, now, isFirst }: TimedRowProps 
         label="Dispatch"
         accessibilityLabel={`Dispatch ${trip.ref}`}
         isDisabled={!isOnline}
-        onPress={() => router.push(`/dashboard/trips/${trip.id}/dispatch`)}
+        onPress={() => openTripDispatch(trip.id)}
+        style={isStacked && styles.stackedButton}
       />
-    </Row>
+    </View>
   );
 }
 
@@ -73,30 +73,32 @@ interface DriverTripRowProps {
 
 function DriverTripRow({ trip, detail, status, progress, isSelected = false }: DriverTripRowProps): ReactElement {
   const styles = useStyles();
+  // At a large text size the reference and the status would leave no width for the names.
+  const isWrapping = useIsTextLarge();
   return (
     <Touchable
       feedback="highlight"
-      onPress={() => openTrip(trip)}
+      onPress={() => openTripDetail(trip.id)}
       style={[styles.row, styles.divider, isSelected && styles.selected]}
     >
-      <Row gap="sm" style={styles.line}>
-        <Text weight="semibold" numberOfLines={1} style={styles.shrinking}>
+      <Row gap="sm" isWrapping={isWrapping} style={styles.line}>
+        <Text weight="semibold" maxLineCount={1} style={styles.shrinking}>
           {trip.customerName}
         </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.reference}>
+        <Text variant="secondary" color="textMuted" maxLineCount={1} style={styles.reference}>
           {trip.ref}
         </Text>
         {status}
       </Row>
-      <Row gap="sm" style={styles.line}>
+      <Row gap="sm" isWrapping={isWrapping} style={styles.line}>
         {trip.driverName !== null && (
           <Avatar name={trip.driverName} tone={trip.endedAt ? 'neutral' : 'info'} size={24} />
         )}
-        <View style={styles.detail}>
-          <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.shrinking}>
+        <View style={[styles.detail, isWrapping && styles.wrappedDetail]}>
+          <Text variant="secondary" color="textMuted" maxLineCount={1} style={styles.shrinking}>
             {trip.driverName ?? 'No driver'}
           </Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.fixed}>
+          <Text variant="secondary" color="textMuted" maxLineCount={1} style={styles.fixed}>
             {`\u00a0· ${detail}`}
           </Text>
         </View>
@@ -148,18 +150,12 @@ export function ActiveTripRow({
 
 export function RecentTripRow({ trip }: { trip: Trip }): ReactElement {
   const { formatDateTime } = useFormat();
-  const reviewPrompt = trip.hasUnreviewedProof && (
-    <Text variant="caption" weight="semibold" color={trip.hasFlaggedProof ? 'warning' : 'info'}>
-      {trip.hasFlaggedProof ? 'Proof flagged' : 'New proof'}
-    </Text>
-  );
-
   return (
     <DriverTripRow
       trip={trip}
       detail={formatDateTime(trip.endedAt ?? trip.createdAt)}
       status={<TripStateBadge state={trip.state} />}
-      progress={reviewPrompt}
+      progress={<UnreviewedProofLabel trip={trip} />}
     />
   );
 }
@@ -168,7 +164,8 @@ const useStyles = createStyles(({ colors }) => ({
   row: { gap: 2, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
   selected: { backgroundColor: colors.surfaceSelected },
-  rowWithButton: { paddingRight: spacing.xl },
+  rowWithButton: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xl },
+  stackedButton: { marginHorizontal: spacing.xl, marginBottom: spacing.md },
   unassignedDetails: { flex: 1, paddingRight: spacing.md },
   deadlineBadge: { marginTop: 3 },
   line: { minHeight: 24 },
@@ -176,4 +173,5 @@ const useStyles = createStyles(({ colors }) => ({
   fixed: { flexShrink: 0 },
   reference: { flexGrow: 1, flexShrink: 0 },
   detail: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  wrappedDetail: { flexBasis: '80%', flexWrap: 'wrap' },
 }));

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDriver, TEST_DRIVER_ID } from '../../../testing/driver-factories';
-import { createErrorResponse } from '../../../testing/fake-api';
+import { createErrorResponse, createPage } from '../../../testing/fake-api';
 import { advanceTime, receiveMessage, renderDashboard } from '../../../testing/render-dashboard';
 import { buildTrip } from '../../../testing/trip-factories';
 import { pressButton } from '../../../testing/user-actions';
 
-const HELD_BY_CAMILA = { driverId: TEST_DRIVER_ID, driverName: 'Camila Rossi' };
+const ASSIGNED_TO_CAMILA = { driverId: TEST_DRIVER_ID, driverName: 'Camila Rossi' };
 
 function listCustomerNames(): unknown[] {
   return screen.getAllByText(/^Customer /).map((text) => text.children.join(''));
@@ -45,7 +45,7 @@ it('sorts a trip whose driver cannot make its deadline before one that is due ea
 });
 
 it('counts down the time left to accept an offer', async () => {
-  const trip = buildTrip({ ...HELD_BY_CAMILA, state: 'assigned', offerExpiresAt: '2027-01-11T13:02:38Z' });
+  const trip = buildTrip({ ...ASSIGNED_TO_CAMILA, state: 'assigned', offerExpiresAt: '2027-01-11T13:02:38Z' });
 
   await renderDashboard({ trips: [trip] });
 
@@ -54,7 +54,7 @@ it('counts down the time left to accept an offer', async () => {
 
 it('opens a delivered trip that has a new proof', async () => {
   const delivery = { state: 'delivered', endedAt: '2027-01-11T12:40:00Z', hasUnreviewedProof: true } as const;
-  const trip = buildTrip({ ...HELD_BY_CAMILA, ...delivery });
+  const trip = buildTrip({ ...ASSIGNED_TO_CAMILA, ...delivery });
   const { getPathname } = await renderDashboard({ trips: [trip] });
 
   await pressButton(/Farmacia del Centro.*New proof/);
@@ -74,13 +74,13 @@ it('mounts only a few rows of 500 open trips, even when the section is expanded'
   expect(listCustomerNames().length).toBeLessThan(40);
 });
 
-it('keeps the rows in place while a finger is on the list', async () => {
+it('does not reorder the rows during a touch', async () => {
   await addUrgentTripDuringTouch();
 
   expect(listCustomerNames()).toEqual(['Customer first']);
 });
 
-it('shows a new trip once the finger lifts', async () => {
+it('shows a new trip once the touch ends', async () => {
   await addUrgentTripDuringTouch();
 
   await fireEvent(screen.getByText('Customer first'), 'touchEnd');
@@ -93,6 +93,21 @@ it('prompts the admin of a new organisation to add a vehicle and invite a driver
 
   expect(await screen.findByRole('button', { name: /Add a vehicle/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Invite a driver/ })).toBeOnTheScreen();
+});
+
+it('adds the first vehicle without leaving the Dashboard', async () => {
+  await renderDashboard({});
+
+  await pressButton(/Add a vehicle/);
+
+  expect(screen.getByRole('heading', { name: 'Add a vehicle' })).toBeOnTheScreen();
+  expect(screen.getByText('Set up your fleet')).toBeOnTheScreen();
+});
+
+it('keeps the setup steps until the first trip exists', async () => {
+  await renderDashboard({ drivers: [buildDriver()] }, { api: { 'GET /vehicles': createPage([{ id: 'vehicle' }]) } });
+
+  expect(await screen.findByText('2 of 3 steps done.')).toBeOnTheScreen();
 });
 
 it('shows a manager no admin-only prompt', async () => {

@@ -3,23 +3,22 @@ import { xor } from 'es-toolkit';
 import { router } from 'expo-router';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import { formatNumber } from '../../format/text';
 import { usePositionSnapshot } from '../../realtime/position-hooks';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
-import { ErrorState } from '../../ui/empty-state';
 import { useContentInsets } from '../../ui/insets';
 import { LiveList } from '../../ui/live-list';
 import { useRefreshProps } from '../../ui/refresh-props';
 import { SectionHeader } from '../../ui/section-header';
 import { ListSkeleton } from '../../ui/skeleton';
+import { QueryErrorState } from '../query-errors/query-error';
 import { useCurrentTripsQuery, useTripListQuery } from '../trips/trip-hooks';
+import { sortByUrgency } from '../trips/trip-urgency';
 import { NoTripsState } from './no-trips-state';
 import { listBoardItems, type BoardItem, type BoardSection } from './trip-board';
 import { ActiveTripRow, RecentTripRow, UnassignedTripRow } from './trip-rows';
-import { sortByUrgency } from './trip-urgency';
 
 const TIMING_INTERVAL_MS = 5 * SECOND_MS;
 const RECENT_TRIP_COUNT = 20;
@@ -55,8 +54,7 @@ export function TripsTab({ selectedDriverId }: { selectedDriverId: string | unde
   const items = listBoardItems(currentTrips, recentQuery.data ?? [], expandedSections);
 
   if (currentQuery.isLoadingError) {
-    const message = getErrorMessage(currentQuery.error);
-    return <ErrorState title="Couldn't load trips" message={message} onRetry={currentQuery.refetch} />;
+    return <QueryErrorState title="Couldn't load the trips" query={currentQuery} />;
   }
   if (currentQuery.isPending || (items.length === 0 && recentQuery.isPending)) return <ListSkeleton />;
   if (items.length === 0) return <NoTripsState />;

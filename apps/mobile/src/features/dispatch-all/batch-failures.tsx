@@ -13,8 +13,8 @@ import { FooterBar } from '../../ui/footer-bar';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { spacing } from '../../ui/tokens';
-import { closePanel } from '../map/close-panel';
 import { useMapScene } from '../map/use-map-scene';
+import { closePanel } from '../trips/panel-navigation';
 import { getPlanScene } from './plan-scene';
 
 function describeFailure({ driverName, errorCode }: PlannedAssignment & { errorCode: ErrorCode }): string {

@@ -11,7 +11,7 @@ import { PanelHeader } from '../../ui/panel-header';
 import { ListSkeleton } from '../../ui/skeleton';
 import { Column } from '../../ui/stack';
 import { showSuccessToast } from '../../ui/toast';
-import { closePanel } from '../map/close-panel';
+import { closePanel } from '../trips/panel-navigation';
 import { BatchFailures } from './batch-failures';
 import { useDispatchBatchMutation, useDispatchPlanQuery } from './dispatch-plan-hooks';
 import { PlanReview } from './plan-review';
@@ -53,8 +53,9 @@ function PlanContent(): ReactElement {
   }
 
   const plan = planQuery.data;
-  if (plan.assignments.length === 0)
+  if (plan.assignments.length === 0) {
     return <EmptyPlan waitingCount={plan.unassignedTripIds.length} onRetry={planAgain} />;
+  }
   if (dispatchBatch.isSuccess && dispatchBatch.data.failures.length > 0) {
     return <BatchFailures assignments={plan.assignments} result={dispatchBatch.data} onPlanAgain={planAgain} />;
   }

@@ -1,7 +1,7 @@
 import type { DispatchPlan, PlannedAssignment } from '@fleet/contract/dispatch-plans';
 import { getEtaMinutes } from '@fleet/domain/geo';
 import { FlashList } from '@shopify/flash-list';
-import { sumBy, xor } from 'es-toolkit';
+import { compact, sumBy, xor } from 'es-toolkit';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
@@ -32,19 +32,17 @@ function PlanSummary({ pairs, waitingCount }: { pairs: PlannedAssignment[]; wait
     <>
       <Column gap="sm" style={styles.summary}>
         <StatGroup
-          stats={[
+          stats={compact([
             { label: 'Trips', value: formatNumber(pairs.length) },
             { label: 'To pickups', value: formatDistance(totalM) },
-            savedM > 0
-              ? { label: 'Saved vs one by one', value: formatDistance(savedM), color: 'success' }
-              : { label: 'Saved vs one by one', value: 'None' },
-          ]}
+            savedM > 0 && { label: 'Saved vs one by one', value: formatDistance(savedM), color: 'success' },
+          ])}
         />
         {waitingCount > 0 && (
           <Banner
             tone="warning"
-            title={`${formatCount(waitingCount, 'trip stays', 'trips stay')} unassigned`}
-            message="No other driver is free. The earliest deadlines go first."
+            title={`No free driver for ${formatCount(waitingCount, 'more trip')}`}
+            message="Dispatch again once a driver is free."
           />
         )}
       </Column>

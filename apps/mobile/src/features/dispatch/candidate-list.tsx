@@ -1,10 +1,12 @@
 import type { Candidates, EligibleCandidate, IneligibleCandidate } from '@fleet/contract/dispatch';
+import { sortBy } from 'es-toolkit';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/empty-state';
 import { LiveList } from '../../ui/live-list';
 import { SectionHeader } from '../../ui/section-header';
 import { EligibleRow, IneligibleRow } from './candidate-rows';
+import { isDriverBusy } from './ineligibility';
 
 type CandidateItem = { key: string } & (
   | { type: 'header'; title: string }
@@ -23,7 +25,9 @@ function listItems({ eligible, ineligible }: Candidates): CandidateItem[] {
     items.push({ key: candidate.driverId, type: 'eligible', candidate, isBestMatch: index === 0 });
   }
   if (ineligible.length > 0) items.push({ key: 'ineligible', type: 'header', title: "Can't take this trip" });
-  for (const candidate of ineligible) items.push({ key: candidate.driverId, type: 'ineligible', candidate });
+  for (const candidate of sortBy(ineligible, [isDriverBusy])) {
+    items.push({ key: candidate.driverId, type: 'ineligible', candidate });
+  }
   return items;
 }
 

@@ -1,9 +1,7 @@
 import type { EligibleCandidate, IneligibleCandidate } from '@fleet/contract/dispatch';
-import { getElapsedMs } from '@fleet/domain/time';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { formatDuration, formatMinutes } from '../../format/durations';
-import type { Formatter } from '../../format/formatter';
+import { formatMinutes } from '../../format/durations';
 import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { useNow } from '../../session/use-now';
@@ -13,8 +11,8 @@ import { ListRow } from '../../ui/list-row';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import type { ColorName } from '../../ui/tokens';
 import { useDriver } from '../drivers/driver-hooks';
+import { describeIneligibility } from './ineligibility';
 
 const WARNING_LABELS = {
   declined: 'Declined this trip',
@@ -81,28 +79,6 @@ export function EligibleRow({
       )}
     </ListRow>
   );
-}
-
-function describeIneligibility(
-  { reason, licenseExpiresOn, fixAt }: IneligibleCandidate,
-  now: Date,
-  format: Formatter,
-): [text: string, color: ColorName] {
-  switch (reason) {
-    case 'license_expired':
-      return [
-        licenseExpiresOn ? `License expired on ${format.formatDate(licenseExpiresOn)}` : 'License expired',
-        'danger',
-      ];
-    case 'issue':
-      return ['Has an open issue', 'danger'];
-    case 'stale_location':
-      return [fixAt ? `No location for ${formatDuration(getElapsedMs(fixAt, now))}` : 'No location yet', 'warning'];
-    case 'offer_pending':
-      return ['Answering an offer', 'textMuted'];
-    case 'on_trip':
-      return ['On a trip', 'textMuted'];
-  }
 }
 
 export function IneligibleRow({ candidate }: { candidate: IneligibleCandidate }): ReactElement {

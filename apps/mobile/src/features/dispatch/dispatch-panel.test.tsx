@@ -104,3 +104,23 @@ it('asks before reassigning a trip whose driver has the goods', async () => {
   expect(await screen.findByRole('heading', { name: 'Hand over the goods?' })).toBeOnTheScreen();
   expect(api.listRequests('POST /trips/{id}/reassign')).toEqual([]);
 });
+
+it('says that a deleted trip no longer exists', async () => {
+  await renderPanel({}, { 'GET /trips/{id}': createErrorResponse(404, 'not_found') });
+
+  expect(await screen.findByText('This trip no longer exists')).toBeOnTheScreen();
+});
+
+it('lists a driver with a problem before one who is only busy', async () => {
+  const busyDriver = { driverId: 'mateo', driverName: 'Mateo Silva', licenseExpiresOn: null, fixAt: null };
+  await renderPanel({
+    ineligible: [
+      { ...busyDriver, reason: 'on_trip' },
+      { ...busyDriver, driverId: 'julian', driverName: 'Julián Mora', reason: 'issue' },
+    ],
+  });
+
+  const [firstReason] = await screen.findAllByText(/On a trip|Has an open issue/);
+
+  expect(firstReason).toHaveTextContent('Has an open issue');
+});

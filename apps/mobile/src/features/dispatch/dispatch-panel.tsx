@@ -6,28 +6,28 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/error-messages';
 import { joinDetails, shortenText } from '../../format/text';
 import { usePlatform } from '../../platform/platform-context';
 import { usePositionStore } from '../../realtime/position-hooks';
 import { useIsOnline } from '../../realtime/use-is-online';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { requestConfirmation } from '../../ui/confirm';
-import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { FooterBar } from '../../ui/footer-bar';
 import { PanelHeader } from '../../ui/panel-header';
 import { ListSkeleton } from '../../ui/skeleton';
-import { Column, Divider } from '../../ui/stack';
+import { Column } from '../../ui/stack';
 import { showSuccessToast } from '../../ui/toast';
-import { spacing } from '../../ui/tokens';
-import { closePanel } from '../map/close-panel';
 import { useMapScene } from '../map/use-map-scene';
+import { QueryErrorState } from '../query-errors/query-error';
+import { closePanel } from '../trips/panel-navigation';
 import { useTripQuery } from '../trips/trip-hooks';
-import { TripStopRows } from '../trips/trip-stop-rows';
+import { isTripMissing, TripLoadError } from '../trips/trip-load-error';
 import { CandidateList } from './candidate-list';
 import { useAssignTripMutation, useCandidatesQuery } from './dispatch-hooks';
 import { getDispatchScene } from './dispatch-scene';
+import { TripSummary } from './trip-summary';
 
 const MAX_AUTO_NAME_LENGTH = 22;
 const NO_CANDIDATES: Candidates = { eligible: [], ineligible: [] };
@@ -40,27 +40,10 @@ function confirmHandover(trip: Trip): Promise<boolean> {
   });
 }
 
-function TripSummary({ trip }: { trip: Trip }): ReactElement {
-  return (
-    <>
-      <Column gap="md" style={styles.summary}>
-        <TripStopRows trip={trip} />
-        {trip.driverName !== null && (
-          <Banner
-            tone={hasGoodsOnBoard(trip.state) ? 'warning' : 'info'}
-            title={`${trip.driverName} has ${hasGoodsOnBoard(trip.state) ? 'the goods' : 'this trip'}`}
-            message="Both drivers are told when you reassign it."
-          />
-        )}
-      </Column>
-      <Divider />
-    </>
-  );
-}
-
-function DriverChoice({ trip: liveTrip }: { trip: Trip }): ReactElement {
+function CandidatePanel({ trip: liveTrip }: { trip: Trip }): ReactElement {
   const { haptics } = usePlatform();
   const isOnline = useIsOnline();
+  const isTextLarge = useIsTextLarge();
   const positionStore = usePositionStore();
   const assignTrip = useAssignTripMutation();
   const isSubmitted = assignTrip.isPending || assignTrip.isSuccess;
@@ -73,7 +56,7 @@ function DriverChoice({ trip: liveTrip }: { trip: Trip }): ReactElement {
   const candidates = (needsDriver && candidatesQuery.data) || NO_CANDIDATES;
   useMapScene(getDispatchScene(trip, candidates, positionStore));
 
-  async function assign(driverId?: string): Promise<void> {
+  async function assignDriver(driverId?: string): Promise<void> {
     if (hasGoodsOnBoard(trip.state) && !(await confirmHandover(trip))) return;
     assignTrip.mutate(
       { trip, driverId },
@@ -93,8 +76,7 @@ function DriverChoice({ trip: liveTrip }: { trip: Trip }): ReactElement {
       return <EmptyState icon={CircleSlash} title={title} message="It no longer needs a driver." />;
     }
     if (candidatesQuery.isLoadingError) {
-      const message = getErrorMessage(candidatesQuery.error);
-      return <ErrorState title="Couldn't rank the drivers" message={message} onRetry={candidatesQuery.refetch} />;
+      return <QueryErrorState title="Couldn't rank the drivers" query={candidatesQuery} />;
     }
     if (candidatesQuery.isPending) {
       return (
@@ -110,12 +92,13 @@ function DriverChoice({ trip: liveTrip }: { trip: Trip }): ReactElement {
         header={<TripSummary trip={trip} />}
         assigningDriverId={isSubmitted ? assignTrip.variables.driverId : undefined}
         isDisabled={!isOnline || isSubmitted}
-        onAssign={(driverId) => void assign(driverId)}
+        onAssign={(driverId) => void assignDriver(driverId)}
       />
     );
   }
 
   const [bestCandidate] = candidates.eligible;
+  const bestName = bestCandidate && shortenText(bestCandidate.driverName, MAX_AUTO_NAME_LENGTH);
   return (
     <Column flex={1}>
       <PanelHeader
@@ -128,10 +111,10 @@ function DriverChoice({ trip: liveTrip }: { trip: Trip }): ReactElement {
         <Button
           size="large"
           icon={Zap}
-          label={joinDetails('Auto', bestCandidate && shortenText(bestCandidate.driverName, MAX_AUTO_NAME_LENGTH))}
+          label={joinDetails('Auto', !isTextLarge && bestName)}
           isDisabled={!isOnline || !bestCandidate}
           isLoading={isSubmitted}
-          onPress={() => void assign()}
+          onPress={() => void assignDriver()}
           style={styles.autoButton}
         />
       </FooterBar>
@@ -141,27 +124,18 @@ function DriverChoice({ trip: liveTrip }: { trip: Trip }): ReactElement {
 
 export function DispatchPanel(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const tripQuery = useTripQuery(id);
-  if (tripQuery.data) return <DriverChoice trip={tripQuery.data} />;
+  const { data: trip, error, refetch } = useTripQuery(id);
+  if (trip && !isTripMissing(error)) return <CandidatePanel trip={trip} />;
 
   return (
     <Column flex={1}>
       <PanelHeader title="Dispatch" onBack={closePanel} />
-      {tripQuery.isError ? (
-        <ErrorState
-          title="Couldn't load this trip"
-          message={getErrorMessage(tripQuery.error)}
-          onRetry={tripQuery.refetch}
-        />
-      ) : (
-        <ListSkeleton />
-      )}
+      {error ? <TripLoadError error={error} onRetry={refetch} /> : <ListSkeleton />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   clipped: { overflow: 'hidden' },
   autoButton: { flex: 1 },
 });

@@ -5,7 +5,8 @@ import { getStopCoordinates } from '@fleet/domain/trip-stops';
 import { formatMinutes } from '../../format/durations';
 import type { PositionStore } from '../../realtime/position-store';
 import type { MapScene, SceneDriver, SceneLine } from '../map/map-scene';
-import { getStopToStopLine, listTripStops } from '../trips/trip-scene';
+import { listTripStops } from '../trips/trip-scene';
+import { isDriverBusy } from './ineligibility';
 
 /** More labelled pins than this would cover each other. */
 const MAX_ELIGIBLE_PIN_COUNT = 8;
@@ -14,7 +15,6 @@ const MAX_INELIGIBLE_PIN_COUNT = 12;
 const FRAMED_DRIVER_COUNT = 3;
 
 export function getDispatchScene(trip: Trip, { eligible, ineligible }: Candidates, positions: PositionStore): MapScene {
-  const stops = listTripStops(trip);
   const eligibleDrivers = eligible
     .slice(0, MAX_ELIGIBLE_PIN_COUNT)
     .map(({ driverId, etaMinutes }, index): SceneDriver => ({
@@ -24,16 +24,14 @@ export function getDispatchScene(trip: Trip, { eligible, ineligible }: Candidate
     }));
   // Drivers who are busy with other trips would only clutter the choice.
   const ineligibleDrivers = ineligible
-    .filter(
-      ({ driverId, reason }) => driverId === trip.driverId || (reason !== 'on_trip' && reason !== 'offer_pending'),
-    )
+    .filter((candidate) => candidate.driverId === trip.driverId || !isDriverBusy(candidate))
     .slice(0, MAX_INELIGIBLE_PIN_COUNT)
     .map(({ driverId }): SceneDriver => ({ driverId, isMuted: true }));
 
   // After pickup, the next driver collects the goods from the current one.
-  const holderPosition =
+  const handoverPoint =
     hasGoodsOnBoard(trip.state) && trip.driverId ? positions.findPosition(trip.driverId) : undefined;
-  const collectionPoint = holderPosition ?? getStopCoordinates(trip, 'pickup');
+  const collectionPoint = handoverPoint ?? getStopCoordinates(trip, 'pickup');
   const approachLines = eligible.slice(0, 1).map(({ driverId }): SceneLine => ({
     id: 'approach',
     kind: 'estimate',
@@ -45,11 +43,15 @@ export function getDispatchScene(trip: Trip, { eligible, ineligible }: Candidate
   return {
     cameraKey: `dispatch ${trip.id}`,
     cameraPoints: [
-      ...stops.map(({ coordinates }) => coordinates),
+      collectionPoint,
+      getStopCoordinates(trip, 'dropoff'),
       ...eligible.slice(0, FRAMED_DRIVER_COUNT).flatMap(({ driverId }) => positions.findPosition(driverId) ?? []),
     ],
-    stops,
-    lines: [getStopToStopLine(trip), ...approachLines],
+    stops: listTripStops(trip),
+    lines: [
+      { id: 'delivery', kind: 'estimate', points: [collectionPoint, getStopCoordinates(trip, 'dropoff')] },
+      ...approachLines,
+    ],
     drivers: [...ineligibleDrivers, ...eligibleDrivers],
   };
 }

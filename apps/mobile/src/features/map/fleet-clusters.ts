@@ -6,9 +6,9 @@ import type { MapViewport } from '../../platform/map';
 /** Leaves room for a scene's own stops and drivers within 300 mounted markers. */
 const MAX_CLUSTER_COUNT = 200;
 
-/** In a small fleet only pins that cover each other are merged. In a large one that would leave no map visible. */
+/** In a small fleet only pins that cover each other's initials are merged. In a large one that would leave no map visible. */
 const LARGE_FLEET_SIZE = 60;
-const SMALL_FLEET_RADIUS = 18;
+const SMALL_FLEET_RADIUS = 26;
 const LARGE_FLEET_RADIUS = 56;
 const RADIUS_GROWTH_FACTOR = 1.5;
 

@@ -19,7 +19,7 @@ export interface SceneLine {
   kind: 'path' | 'estimate';
   points: Coordinates[];
   /** The default is `info` for a path and `text` for an estimate. */
-  color?: 'text' | 'info' | 'success';
+  color?: 'text' | 'neutral' | 'info' | 'success';
   /** Joins the line to this driver's live position: the end of a path, or the start of an estimate. */
   driverId?: string;
 }
@@ -47,11 +47,11 @@ export interface ScenePin extends PinOptions {
   /** Degrees clockwise from north; null while stationary. */
   heading?: number | null;
   isStale?: boolean;
-  /** Whether the pin glides to new coordinates. The default is true. */
+  /** Whether the pin animates to new coordinates. The default is true. */
   isAnimated?: boolean;
 }
 
-/** Drivers that are merged into clusters where they crowd. */
+/** Drivers that are merged into clusters where their pins would overlap. */
 export interface SceneFleet {
   driverIds: string[];
   onDriverPress: (driverId: string) => void;

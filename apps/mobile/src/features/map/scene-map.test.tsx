@@ -67,7 +67,7 @@ it('renders only the marker of the driver who moved', async () => {
   expect(renderedLabels).toEqual(['Moving driver · Available']);
 });
 
-it('leaves the camera alone after a pan, when another driver starts a shift', async () => {
+it('does not move the camera after a pan, when another driver starts a shift', async () => {
   const { streetMap, cameras } = createRecordingMap();
   const records = { drivers: [buildDriver()] };
   const { device } = await renderDashboard(records, { platform: { streetMap } });

@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { MapCamera, MapPadding, MapViewport } from '../../platform/map';
+import { NO_PADDING, type MapCamera, type MapPadding, type MapViewport } from '../../platform/map';
 import { useLayoutSize } from '../../ui/layout-size';
 import { spacing } from '../../ui/tokens';
 import { MapSurface, type MapLayer, type MapSurfaceHandle } from '../map-surface/map-surface';
@@ -11,7 +11,7 @@ import { MapControls } from './map-controls';
 import type { MapScene } from './map-scene';
 import { SceneLines } from './scene-lines';
 import { StopMarker } from './stop-marker';
-import { NO_PADDING, useSceneCamera } from './use-scene-camera';
+import { useSceneCamera } from './use-scene-camera';
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 1 };
 
@@ -36,14 +36,16 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
   const [layer, setLayer] = useState<MapLayer>('streets');
   const [viewport, setViewport] = useState<MapViewport>();
   const [bottomOverlayHeight, setBottomOverlayHeight] = useState(0);
-  const isNarrow = useLayoutSize() !== 'expanded';
+  const layoutSize = useLayoutSize();
+  const isNarrow = layoutSize !== 'expanded';
   const bottomOverlayInset = bottomOverlay ? bottomOverlayHeight + LEGAL_NOTICE_HEIGHT : 0;
   const margin = isNarrow ? 0 : WIDE_MAP_MARGIN;
   const camera = useSceneCamera(surfaceRef, scene, {
     viewport,
     fitPadding: {
       top: padding.top + (topOverlay ? TOP_OVERLAY_HEIGHT : margin),
-      right: padding.right + (hasControls ? CONTROLS_WIDTH : 0),
+      // A tablet in portrait has a tall map, whose controls are far below the fitted points.
+      right: padding.right + (hasControls && layoutSize !== 'medium' ? CONTROLS_WIDTH : 0),
       bottom: padding.bottom + Math.max(bottomOverlayInset, LEGAL_NOTICE_HEIGHT),
       left: padding.left + margin,
     },
@@ -62,7 +64,7 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
         onPress={scene.onPress}
         onGestureStart={camera.handleGestureStart}
         onViewportChange={(nextViewport) => {
-          camera.handleCameraRest();
+          camera.handleCameraIdle();
           setViewport(nextViewport);
         }}
       >

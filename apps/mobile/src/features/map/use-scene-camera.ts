@@ -1,7 +1,7 @@
 import type { Coordinates } from '@fleet/domain/geo';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { MapPadding, MapViewport } from '../../platform/map';
+import { NO_PADDING, type MapPadding, type MapViewport } from '../../platform/map';
 import { getCoordinatesAtOffset, getWorldSize, projectCoordinates } from '../../platform/map-projection';
 import { usePositionStore } from '../../realtime/position-hooks';
 import type { PositionStore } from '../../realtime/position-store';
@@ -10,8 +10,6 @@ import type { MapScene } from './map-scene';
 
 const CLUSTER_MAX_ZOOM = 18;
 const SELECTED_PIN_MARGIN = 40;
-
-export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface SceneCameraOptions {
   viewport: MapViewport | undefined;
@@ -25,7 +23,7 @@ interface SceneCamera {
   fitScene: () => void;
   zoomTo: (points: Coordinates[]) => void;
   handleGestureStart: () => void;
-  handleCameraRest: () => void;
+  handleCameraIdle: () => void;
 }
 
 function listScenePoints(scene: MapScene, positionStore: PositionStore): Coordinates[] {
@@ -116,7 +114,7 @@ export function useSceneCamera(
       stateRef.current.isGestureActive = true;
       stateRef.current.isMovedByUser = true;
     },
-    handleCameraRest: () => {
+    handleCameraIdle: () => {
       stateRef.current.isGestureActive = false;
     },
   };

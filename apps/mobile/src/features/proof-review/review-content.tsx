@@ -6,8 +6,9 @@ import { useScreenGutter } from '../../ui/screen';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Column } from '../../ui/stack';
 import { radii, sizes, spacing } from '../../ui/tokens';
+import { ProofMap } from './proof-map';
 import { ProofTiles } from './proof-tiles';
-import { ProofMap, ReviewCard } from './review-card';
+import { ReviewCard } from './review-card';
 
 /** The tree is the same in every layout, so rotation keeps the map and an open viewer. */
 export function ReviewContent({ trip }: { trip: TripDetail }): ReactElement {

@@ -5,14 +5,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/error-messages';
 import { joinDetails } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button, IconButton } from '../../ui/button';
-import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
 import { FooterBar } from '../../ui/footer-bar';
 import { useLayoutSize } from '../../ui/layout-size';
 import { Screen, ScreenHeader } from '../../ui/screen';
+import { QueryErrorState } from '../query-errors/query-error';
 import { useReviewProofsMutation, useTripQuery } from '../trips/trip-hooks';
 import { ReviewContent, ReviewSkeleton } from './review-content';
 import { useReviewQueueQuery } from './review-hooks';
@@ -26,7 +26,9 @@ export function ReviewScreen(): ReactElement {
   const isOnline = useIsOnline();
   const isCompact = useLayoutSize() === 'compact';
   const queueQuery = useReviewQueueQuery();
-  const { trips, currentTrip, index, nextTrip, select, completeReview } = useReviewCursor(queueQuery.data?.items ?? []);
+  const { trips, currentTrip, index, nextTrip, selectTrip, completeReview } = useReviewCursor(
+    queueQuery.data?.items ?? [],
+  );
   const tripQuery = useTripQuery(currentTrip?.id);
   // Loaded ahead, so that the next trip appears without a wait.
   useTripQuery(nextTrip?.id);
@@ -44,13 +46,7 @@ export function ReviewScreen(): ReactElement {
   function renderContent(): ReactElement {
     const failedQuery = [queueQuery, tripQuery].find((query) => query.isLoadingError);
     if (failedQuery) {
-      return (
-        <ErrorState
-          title="Couldn't load the proofs"
-          message={getErrorMessage(failedQuery.error)}
-          onRetry={failedQuery.refetch}
-        />
-      );
+      return <QueryErrorState title="Couldn't load the proofs" query={failedQuery} />;
     }
     if (trip) return <ReviewContent trip={trip} />;
     if (queueQuery.isPending || currentTrip) return <ReviewSkeleton />;
@@ -83,14 +79,14 @@ export function ReviewScreen(): ReactElement {
             icon={ChevronLeft}
             label="Previous"
             isDisabled={index === 0}
-            onPress={() => select(trips[index - 1])}
+            onPress={() => selectTrip(trips[index - 1])}
           />
           <StepButton
             variant="outline"
             icon={ChevronRight}
             label="Skip"
             isDisabled={index === trips.length - 1}
-            onPress={() => select(nextTrip)}
+            onPress={() => selectTrip(nextTrip)}
           />
           {!isCompact && <View style={styles.filler} />}
           <Button

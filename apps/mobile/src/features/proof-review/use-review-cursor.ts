@@ -9,7 +9,7 @@ interface ReviewCursor {
   index: number;
   /** The trip that follows when the current one is reviewed. */
   nextTrip: Trip | undefined;
-  select: (trip: Trip | undefined) => void;
+  selectTrip: (trip: Trip | undefined) => void;
   /** Removes `trip` without waiting for the queue's refetch. A proof that arrives later brings it back. */
   completeReview: (trip: Trip) => void;
 }
@@ -32,7 +32,7 @@ export function useReviewCursor(queuedTrips: Trip[]): ReviewCursor {
     currentTrip,
     index,
     nextTrip,
-    select: (trip) => setCurrentTripId(trip?.id),
+    selectTrip: (trip) => setCurrentTripId(trip?.id),
     completeReview: ({ id, version }) => {
       setReviewedVersionById((versionById) => ({ ...versionById, [id]: version }));
       if (id === currentTripId) setCurrentTripId(nextTrip?.id);

@@ -11,6 +11,9 @@ import { joinDetails } from '../../format/text';
 import type { ColorName } from '../../ui/tokens';
 import { STOP_LABELS } from '../trips/trip-labels';
 
+/** A shorter distance is within the error of a fix. */
+const AT_STOP_DISTANCE_M = 10;
+
 export interface TimelineEntry {
   id: string;
   title: string;
@@ -36,8 +39,11 @@ function describeLocation(
   format: Formatter,
 ): string | undefined {
   if (lat === null || lng === null) return undefined;
-  const distance = format.formatDistance(getDistanceM({ lat, lng }, getStopCoordinates(trip, stopKind)));
-  return `${distance} from the ${STOP_LABELS[stopKind].toLowerCase()}`;
+  const distanceM = getDistanceM({ lat, lng }, getStopCoordinates(trip, stopKind));
+  const stopName = STOP_LABELS[stopKind].toLowerCase();
+  return distanceM < AT_STOP_DISTANCE_M
+    ? `At the ${stopName}`
+    : `${format.formatDistance(distanceM)} from the ${stopName}`;
 }
 
 function describeTimeSince(prefix: string, event: TripEvent, startEvent: TripEvent | undefined): string | undefined {

@@ -4,21 +4,21 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { ActionMenu } from '../../ui/action-menu';
 import { Button } from '../../ui/button';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { FooterBar } from '../../ui/footer-bar';
 import { spacing } from '../../ui/tokens';
 import { TripNoteSheet, type NoteEventType } from './trip-note-sheet';
 import { useTripActions } from './use-trip-actions';
 
-const BUTTON_COUNT = 2;
-
 export function TripActionBar({ trip }: { trip: TripDetail }): ReactElement {
   const isOnline = useIsOnline();
+  const buttonCount = useIsTextLarge() ? 1 : 2;
   const [noteType, setNoteType] = useState<NoteEventType>();
   const actions = useTripActions(trip, setNoteType);
 
   return (
     <FooterBar>
-      {actions.slice(0, BUTTON_COUNT).map(({ label, icon, isLoading, onPress }, index) => (
+      {actions.slice(0, buttonCount).map(({ label, icon, isLoading, onPress }, index) => (
         <Button
           key={label}
           variant={index === 0 ? 'primary' : 'secondary'}
@@ -30,7 +30,7 @@ export function TripActionBar({ trip }: { trip: TripDetail }): ReactElement {
           style={[styles.button, index === 0 && styles.primaryButton]}
         />
       ))}
-      <ActionMenu title={trip.ref} actions={actions.slice(BUTTON_COUNT)} isDisabled={!isOnline} />
+      <ActionMenu title={trip.ref} actions={actions.slice(buttonCount)} isDisabled={!isOnline} />
       {noteType && <TripNoteSheet trip={trip} type={noteType} onClose={() => setNoteType(undefined)} />}
     </FooterBar>
   );

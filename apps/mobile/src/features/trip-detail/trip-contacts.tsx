@@ -15,11 +15,11 @@ import { IconButton } from '../../ui/button';
 import { IconTile } from '../../ui/icon';
 import { RowContent } from '../../ui/list-row';
 import { Column } from '../../ui/stack';
-import { getLiveTiming } from '../dashboard/trip-urgency';
 import { useDriver } from '../drivers/driver-hooks';
 import { DRIVER_STATUS_TONES } from '../drivers/driver-labels';
 import { useCallPhone } from '../drivers/use-call-phone';
 import { TRIP_STATE_LABELS } from '../trips/trip-labels';
+import { getLiveTiming } from '../trips/trip-urgency';
 
 function CallButton({ name, phone }: { name: string; phone: string | null | undefined }): ReactElement | null {
   const callPhone = useCallPhone();

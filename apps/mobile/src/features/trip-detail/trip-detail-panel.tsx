@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useLayoutSize } from '../../ui/layout-size';
-import { closePanel } from '../map/close-panel';
+import { closePanel } from '../trips/panel-navigation';
 import { TripDetailScene } from './trip-detail-scene';
 import { TripDetailView } from './trip-detail-view';
 import { TripStats } from './trip-stats';
 
 export function TripDetailPanel(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // A phone's map has no room for the figures.
-  const hasStats = useLayoutSize() === 'compact';
+  // Only a wide map has room for the figures.
+  const hasWideMap = useLayoutSize() === 'expanded';
   return (
     <TripDetailView
       key={id}
@@ -17,8 +17,8 @@ export function TripDetailPanel(): ReactElement {
       onBack={closePanel}
       renderSummary={(trip) => (
         <>
-          <TripDetailScene trip={trip} />
-          {hasStats && <TripStats trip={trip} />}
+          <TripDetailScene trip={trip} hasStats={hasWideMap} />
+          {!hasWideMap && <TripStats trip={trip} />}
         </>
       )}
     />

@@ -1,7 +1,6 @@
 import type { TripDetail } from '@fleet/contract/trips';
 import { isOpenState } from '@fleet/domain/trip-state';
 import { useFormat } from '../../format/use-format';
-import { useLayoutSize } from '../../ui/layout-size';
 import { useMapScene } from '../map/use-map-scene';
 import { ReplayBar } from '../trip-replay/replay-bar';
 import { useReplay } from '../trip-replay/use-replay';
@@ -10,9 +9,8 @@ import { listTripLines, listTripStops } from '../trips/trip-scene';
 import { TripStats } from './trip-stats';
 
 /** Shows the trip on the Dashboard's map. A component of its own, so that a replay frame does not render the panel. */
-export function TripDetailScene({ trip }: { trip: TripDetail }): null {
+export function TripDetailScene({ trip, hasStats }: { trip: TripDetail; hasStats: boolean }): null {
   const { formatTime } = useFormat();
-  const isCompact = useLayoutSize() === 'compact';
   const isLive = isOpenState(trip.state);
   const pathPoints = useTripPathQuery(trip.id, { isLive }).data?.points ?? [];
   const replay = useReplay(trip.endedAt === null ? [] : pathPoints);
@@ -26,13 +24,13 @@ export function TripDetailScene({ trip }: { trip: TripDetail }): null {
 
   useMapScene({
     cameraKey: `trip-detail ${trip.id}`,
-    // The replay's pin comes and goes, which must not move the camera.
+    // The replay's pin is mounted and unmounted, which must not move the camera.
     cameraPoints: replay && [...stops.map((stop) => stop.coordinates), ...pathPoints],
     stops,
     lines: listTripLines(trip, pathPoints),
     drivers: isLive && trip.driverId ? [{ driverId: trip.driverId, isSelected: true }] : [],
     pins: replay?.position ? [{ ...replayPin, coordinates: replay.position }] : [],
-    topOverlay: isCompact ? undefined : <TripStats trip={trip} isFloating />,
+    topOverlay: hasStats && <TripStats trip={trip} isFloating />,
     bottomOverlay: replay && <ReplayBar replay={replay} />,
   });
   return null;

@@ -1,6 +1,5 @@
 import { MISSING_REASON_MESSAGE, tripNoteSchema, type Trip } from '@fleet/contract/trips';
 import { hasGoodsOnBoard } from '@fleet/domain/trip-state';
-import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { Banner } from '../../ui/banner';
@@ -8,7 +7,7 @@ import { useAppForm } from '../../ui/form';
 import { Text } from '../../ui/text';
 import { showSuccessToast } from '../../ui/toast';
 import { FormSheet } from '../forms/form-sheet';
-import { useFormSubmission } from '../forms/use-form-submission';
+import { useFormRequest } from '../forms/use-form-request';
 import { useTripEventMutation } from '../trips/trip-hooks';
 
 const VARIANTS = {
@@ -46,18 +45,15 @@ export function TripNoteSheet({ trip, type, onClose }: TripNoteSheetProps): Reac
   const { title, submitLabel, fieldLabel, successMessage, schema } = VARIANTS[type];
   const isCancellation = type === 'cancelled';
   const recordEvent = useTripEventMutation();
-  const { submit, error } = useFormSubmission();
-  const form = useAppForm({
-    defaultValues: { note: '' },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
-    onSubmit: ({ value, formApi }) =>
-      submit(formApi, async () => {
-        await recordEvent.mutateAsync({ tripId: trip.id, type, note: value.note });
-        onClose();
-        showSuccessToast(successMessage);
-      }),
+  const { formOptions, error } = useFormRequest({
+    schema,
+    send: async ({ note }) => {
+      await recordEvent.mutateAsync({ tripId: trip.id, type, note });
+      onClose();
+      showSuccessToast(successMessage);
+    },
   });
+  const form = useAppForm({ ...formOptions, defaultValues: { note: '' } });
 
   return (
     <FormSheet

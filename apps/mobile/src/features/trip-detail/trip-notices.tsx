@@ -8,8 +8,8 @@ import { useFormat } from '../../format/use-format';
 import { useDriverPosition } from '../../realtime/position-hooks';
 import { useNow } from '../../session/use-now';
 import { Banner } from '../../ui/banner';
-import { getLiveTiming } from '../dashboard/trip-urgency';
-import { openTripDetail } from './trip-navigation';
+import { openTripDetail } from '../trips/panel-navigation';
+import { getLiveTiming } from '../trips/trip-urgency';
 
 const TIMING_REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 

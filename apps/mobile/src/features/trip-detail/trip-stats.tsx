@@ -4,6 +4,7 @@ import { getElapsedMs, MINUTE_MS } from '@fleet/domain/time';
 import { getStopCoordinates } from '@fleet/domain/trip-stops';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatMinutes } from '../../format/durations';
 import { useFormat } from '../../format/use-format';
 import { StatGroup } from '../../ui/stat-group';
@@ -18,7 +19,7 @@ export function TripStats({ trip, isFloating = false }: { trip: Trip; isFloating
 
   const stats = compact([
     drivenKm
-      ? { label: endedAt ? 'Distance' : 'Driven so far', value: formatDistance(drivenKm * 1000) }
+      ? { label: endedAt ? 'Driven' : 'Driven so far', value: formatDistance(drivenKm * 1000) }
       : { label: 'Straight line', value: formatDistance(straightDistanceM) },
     pickedUpAt &&
       deliveredAt && {
@@ -28,7 +29,11 @@ export function TripStats({ trip, isFloating = false }: { trip: Trip; isFloating
     feeMinor !== undefined && { label: 'Fee', value: formatMoney(feeMinor) },
     { label: 'Driver pay', value: formatMoney(trip.driverPayMinor) },
   ]);
-  if (isFloating)
-    return <StatGroup stats={stats} variant="floating" style={{ maxWidth: '100%', columnGap: spacing.xxl }} />;
-  return <StatGroup stats={stats} style={{ columnGap: spacing.sm, paddingHorizontal: spacing.md }} />;
+  if (!isFloating) return <StatGroup stats={stats} style={styles.inline} />;
+  return <StatGroup stats={stats} variant="floating" style={styles.floating} />;
 }
+
+const styles = StyleSheet.create({
+  inline: { paddingHorizontal: spacing.md },
+  floating: { minWidth: 420, maxWidth: '100%' },
+});

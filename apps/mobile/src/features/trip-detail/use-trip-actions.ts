@@ -5,60 +5,17 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import Link2 from 'lucide-react-native/icons/link-2';
-import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
-import { usePlatform } from '../../platform/platform-context';
-import { useAccount } from '../../session/session-hooks';
-import type { MenuAction } from '../../ui/action-menu';
-import { requestConfirmation } from '../../ui/confirm';
 import { showSuccessToast } from '../../ui/toast';
+import { openNewTrip, openTripDispatch, openTripEditor } from '../trips/panel-navigation';
 import { useReviewProofsMutation } from '../trips/trip-hooks';
-import { openNewTrip, openTripDispatch, openTripEditor } from './trip-navigation';
 import type { NoteEventType } from './trip-note-sheet';
-import {
-  useCreateTrackingLinkMutation,
-  useRevokeTrackingLinkMutation,
-  useShareReceiptMutation,
-} from './trip-sharing-hooks';
-
-export type TripAction = MenuAction & { isLoading?: boolean };
-
-function useTrackingActions(trip: TripDetail): { shareAction: TripAction; revokeAction: TripAction } {
-  const { sharing } = usePlatform();
-  const { organisation } = useAccount();
-  const createLink = useCreateTrackingLinkMutation();
-  const revokeLink = useRevokeTrackingLinkMutation();
-
-  function shareLink({ trackingUrl }: TripDetail): void {
-    void sharing.shareText(`Follow your delivery from ${organisation.name}: ${trackingUrl}`);
-  }
-
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Turn off the tracking link?',
-      message: 'The link stops working for everyone who has it. Sharing again creates a new one.',
-      confirmLabel: 'Turn off link',
-      isDestructive: true,
-    });
-    if (isConfirmed) revokeLink.mutate(trip.id, { onSuccess: () => showSuccessToast('Tracking link turned off') });
-  }
-
-  return {
-    shareAction: {
-      label: 'Share link',
-      description: 'The customer follows the delivery without signing in',
-      icon: Link2,
-      isLoading: createLink.isPending,
-      onPress: () => createLink.mutate(trip.id, { onSuccess: shareLink }),
-    },
-    revokeAction: { label: 'Turn off tracking link', icon: Link2Off, onPress: confirmRevocation },
-  };
-}
+import { useShareReceiptMutation } from './trip-sharing-hooks';
+import { useTrackingActions, type TripAction } from './use-tracking-actions';
 
 /** The actions that the trip's state allows, the most likely one first. */
 export function useTripActions(trip: TripDetail, openNoteSheet: (type: NoteEventType) => void): TripAction[] {

@@ -25,7 +25,7 @@ function DeliverBySheet({
   const now = useNow();
   const [deadline, setDeadline] = useState(value ?? addMilliseconds(windowEnd ?? now, HOUR_MS).toISOString());
 
-  function save(newValue: string | null): void {
+  function saveDeadline(newValue: string | null): void {
     onChange(newValue);
     onClose();
   }
@@ -37,8 +37,8 @@ function DeliverBySheet({
       onClose={onClose}
       footer={
         <>
-          <Button variant="secondary" label="No deadline" onPress={() => save(null)} style={styles.button} />
-          <Button label="Set deadline" onPress={() => save(deadline)} style={styles.button} />
+          <Button variant="secondary" label="No deadline" onPress={() => saveDeadline(null)} style={styles.button} />
+          <Button label="Set deadline" onPress={() => saveDeadline(deadline)} style={styles.button} />
         </>
       }
     >

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../session/session-hooks';
 import { EmptyState } from '../../ui/empty-state';
-import { closePanel } from '../map/close-panel';
+import { closePanel } from '../trips/panel-navigation';
 import { useTripQuery } from '../trips/trip-hooks';
 import { EditorPlaceholder, LoadingEditor } from './editor-placeholder';
 import { TripEditor } from './trip-editor';

@@ -1,13 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/error-messages';
-import { ErrorState } from '../../ui/empty-state';
 import { PanelHeader } from '../../ui/panel-header';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Column } from '../../ui/stack';
 import { radii, sizes, spacing } from '../../ui/tokens';
-import { closePanel } from '../map/close-panel';
+import { closePanel } from '../trips/panel-navigation';
+import { TripLoadError } from '../trips/trip-load-error';
 
 const SKELETON_LABEL_WIDTHS = [52, 64, 104, 72, 120, 40];
 
@@ -25,7 +24,7 @@ export function LoadingEditor({ title, query }: { title: string; query: UseQuery
   return (
     <EditorPlaceholder title={title}>
       {query.isError ? (
-        <ErrorState title="Couldn't load the trip" message={getErrorMessage(query.error)} onRetry={query.refetch} />
+        <TripLoadError error={query.error} onRetry={query.refetch} />
       ) : (
         <SkeletonGroup style={styles.skeleton}>
           {SKELETON_LABEL_WIDTHS.map((width) => (

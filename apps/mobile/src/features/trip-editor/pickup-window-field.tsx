@@ -46,7 +46,7 @@ function PickupWindowSheet({ value, onChange, onClose }: WindowProps & { onClose
     setDraft({ start, end: durationMs > 0 ? addMilliseconds(start, durationMs).toISOString() : draft.end });
   }
 
-  function save(): void {
+  function saveWindow(): void {
     onChange(draft);
     onClose();
   }
@@ -56,7 +56,7 @@ function PickupWindowSheet({ value, onChange, onClose }: WindowProps & { onClose
       title={LABEL}
       subtitle="The trip is late if it isn't picked up by the end."
       onClose={onClose}
-      footer={<Button label="Set window" isDisabled={durationMs <= 0} onPress={save} style={styles.button} />}
+      footer={<Button label="Set window" isDisabled={durationMs <= 0} onPress={saveWindow} style={styles.button} />}
     >
       <Row isWrapping style={styles.presets}>
         {listPresets(now, timeZone).map((preset) => (

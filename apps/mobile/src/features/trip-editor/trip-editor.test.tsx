@@ -45,24 +45,49 @@ async function chooseStops() {
 }
 
 describe('new trip', () => {
-  it("saves a typed pickup, a suggested drop-off with its customer, and the next hour's window", async () => {
+  it('pins a typed address that has one exact match', async () => {
+    const { api } = await renderNewTrip();
+    await chooseStops();
+
+    await pressButton('Save');
+
+    expect(api.listRequests('POST /trips')[0].body).toMatchObject({ pickupLat: -34.9 });
+  });
+
+  it('saves a chosen suggestion with its customer', async () => {
+    const { api } = await renderNewTrip();
+    await chooseStops();
+
+    await pressButton('Save');
+
+    expect(api.listRequests('POST /trips')[0].body).toMatchObject({
+      dropoffAddress: 'Avenida Brasil 2890',
+      dropoffLat: -34.91,
+      customerName: 'Clínica Sur',
+      customerPhone: '099 123 456',
+    });
+  });
+
+  it('defaults the pickup window to the next hour', async () => {
+    const { api } = await renderNewTrip();
+    await chooseStops();
+
+    await pressButton('Save');
+
+    expect(api.listRequests('POST /trips')[0].body).toMatchObject({
+      windowStart: '2027-01-11T13:00:00.000Z',
+      windowEnd: '2027-01-11T14:00:00.000Z',
+    });
+  });
+
+  it('saves amounts in minor units, and an empty one as 0', async () => {
     const { api } = await renderNewTrip();
     await chooseStops();
     await fillField('Fee', '19.99');
 
     await pressButton('Save');
 
-    expect(api.listRequests('POST /trips')[0].body).toMatchObject({
-      pickupLat: -34.9,
-      dropoffAddress: 'Avenida Brasil 2890',
-      dropoffLat: -34.91,
-      customerName: 'Clínica Sur',
-      customerPhone: '099 123 456',
-      windowStart: '2027-01-11T13:00:00.000Z',
-      windowEnd: '2027-01-11T14:00:00.000Z',
-      feeMinor: 1999,
-      driverPayMinor: 0,
-    });
+    expect(api.listRequests('POST /trips')[0].body).toMatchObject({ feeMinor: 1999, driverPayMinor: 0 });
   });
 
   it('refuses an address without a pin', async () => {

@@ -19,8 +19,8 @@ import { PanelHeader } from '../../ui/panel-header';
 import { Column } from '../../ui/stack';
 import { showSuccessToast } from '../../ui/toast';
 import type { StopEditor } from '../address-search/use-stop-editor';
-import { closePanel } from '../map/close-panel';
 import { useMapScene } from '../map/use-map-scene';
+import { closePanel } from '../trips/panel-navigation';
 import { useCreateTripMutation, useDeleteTripMutation, useUpdateTripMutation } from '../trips/trip-hooks';
 import { TripFormFields } from './trip-form-fields';
 import { TripFormFooter } from './trip-form-footer';
@@ -63,7 +63,7 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
   const isSaving = createMutation.isPending || updateMutation.isPending;
   const isDisabled = !isOnline || isSaving || deleteMutation.isPending;
 
-  function save(fields: TripFields, shouldDispatch: boolean): void {
+  function saveTrip(fields: TripFields, shouldDispatch: boolean): void {
     function onSuccess({ id, ref }: TripDetail): void {
       releaseGuard();
       if (shouldDispatch) return router.replace(`/dashboard/trips/${id}/dispatch`);
@@ -76,9 +76,9 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
     else createMutation.mutate({ ...fields, id: newTripId, previousTripId }, { onSuccess });
   }
 
-  function submit(shouldDispatch: boolean): void {
+  function submitForm(shouldDispatch: boolean): void {
     stopEditor.finish();
-    void form.handleSubmit({ onValid: (fields) => save(fields, shouldDispatch) });
+    void form.handleSubmit({ onValid: (fields) => saveTrip(fields, shouldDispatch) });
   }
 
   async function confirmDeletion({ id, ref, customerName }: TripDetail): Promise<void> {
@@ -127,7 +127,7 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
           label="Save"
           isDisabled={isDisabled}
           isLoading={isSaving && !isDispatching}
-          onPress={() => submit(false)}
+          onPress={() => submitForm(false)}
           style={styles.button}
         />
         {isUnassigned && (
@@ -135,7 +135,7 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
             label="Save and dispatch"
             isDisabled={isDisabled}
             isLoading={isSaving && isDispatching}
-            onPress={() => submit(true)}
+            onPress={() => submitForm(true)}
             style={styles.wideButton}
           />
         )}

@@ -3,9 +3,10 @@ import { PROOF_REQUIREMENTS } from '@fleet/domain/proof';
 import { useStore } from '@tanstack/react-form';
 import { mapValues } from 'es-toolkit';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, type ViewStyle } from 'react-native';
+import { Keyboard, type ViewStyle } from 'react-native';
 import { useFormat } from '../../format/use-format';
 import { useAccount } from '../../session/session-hooks';
+import { useFontScale } from '../../ui/font-scale';
 import { findFieldError } from '../../ui/form';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -22,7 +23,7 @@ export const PROOF_OPTIONS = PROOF_REQUIREMENTS.map((value) => ({ value, label: 
 const FIELD_WIDTHS = { window: 170, deliverBy: 130, customerName: 180, customerPhone: 150, amount: 140 };
 
 function useFieldStyles(): Record<keyof typeof FIELD_WIDTHS, ViewStyle> {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return mapValues(FIELD_WIDTHS, (width) => ({ flexGrow: 1, flexShrink: 1, flexBasis: width * fontScale }));
 }
 

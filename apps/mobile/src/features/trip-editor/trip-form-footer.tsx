@@ -1,11 +1,9 @@
 import { useStore } from '@tanstack/react-form';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../format/text';
 import { FooterBar } from '../../ui/footer-bar';
-import { Row } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
 import type { TripForm } from './use-trip-form';
 
 /** The form's buttons, below a count of the invalid fields, which may be scrolled out of view. */
@@ -16,7 +14,7 @@ export function TripFormFooter({ form, children }: Pick<TripForm, 'form'> & { ch
   );
   return (
     <FooterBar>
-      <View style={styles.content}>
+      <Column flex={1} gap="sm">
         {invalidFieldCount > 0 && (
           <Text variant="secondary" color="danger" align="center">
             Check {formatCount(invalidFieldCount, 'field')} above.
@@ -25,9 +23,7 @@ export function TripFormFooter({ form, children }: Pick<TripForm, 'form'> & { ch
         <Row gap="sm" align="stretch">
           {children}
         </Row>
-      </View>
+      </Column>
     </FooterBar>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1, gap: spacing.sm } });

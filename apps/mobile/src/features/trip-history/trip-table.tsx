@@ -1,35 +1,45 @@
 import type { Trip } from '@fleet/contract/trips';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Formatter } from '../../format/formatter';
 import { formatCount, formatNumber, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
+import { Avatar } from '../../ui/avatar';
 import { DataTable } from '../../ui/data-table';
 import { RowContent } from '../../ui/list-row';
-import { Column } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
-import { NO_VALUE } from '../reports/report-format';
 import { TripStateBadge } from '../trips/trip-state-badge';
+import { UnreviewedProofLabel } from '../trips/unreviewed-proof-label';
 
 function StatusCell({ trip, align }: { trip: Trip; align: 'flex-start' | 'flex-end' }): ReactElement {
   return (
-    <Column align={align} style={{ gap: 2 }}>
+    <Column align={align} style={styles.status}>
       <TripStateBadge state={trip.state} />
-      {trip.hasUnreviewedProof && (
-        <Text variant="caption" weight="medium" color={trip.hasFlaggedProof ? 'warning' : 'textMuted'}>
-          {trip.hasFlaggedProof ? 'Proof flagged' : 'To review'}
-        </Text>
-      )}
+      <UnreviewedProofLabel trip={trip} />
     </Column>
+  );
+}
+
+function DriverCell({ name }: { name: string | null }): ReactElement {
+  if (name === null) return <Text color="textMuted">No driver</Text>;
+  return (
+    <Row gap="sm">
+      <Avatar name={name} size={28} />
+      <Text maxLineCount={1} style={styles.driverName}>
+        {name}
+      </Text>
+    </Row>
   );
 }
 
 function RouteCell({ trip }: { trip: Trip }): ReactElement {
   return (
     <>
-      <Text numberOfLines={1}>{trip.dropoffAddress}</Text>
-      <Text variant="secondary" color="textMuted" numberOfLines={1}>
+      <Text maxLineCount={1}>{trip.dropoffAddress}</Text>
+      <Text variant="secondary" color="textMuted" maxLineCount={1}>
         From {trip.pickupAddress}
       </Text>
     </>
@@ -52,7 +62,7 @@ function createColumns({ formatDateTime, formatMoney }: Formatter): TableColumn<
       ),
     },
     { id: 'route', header: 'Route', flex: 4, minTableWidth: 800, renderCell: (trip) => <RouteCell trip={trip} /> },
-    { id: 'driver', header: 'Driver', flex: 2, renderCell: (trip) => trip.driverName ?? NO_VALUE },
+    { id: 'driver', header: 'Driver', flex: 3, renderCell: (trip) => <DriverCell name={trip.driverName} /> },
     { id: 'status', header: 'Status', width: 100, renderCell: (trip) => <StatusCell trip={trip} align="flex-start" /> },
     { id: 'fee', header: 'Fee', width: 96, align: 'right', renderCell: (trip) => formatMoney(trip.feeMinor ?? 0) },
   ];
@@ -85,7 +95,7 @@ export function TripTable({ trips, tripsQuery, selectedTripId, onSelect }: TripT
           maxLineCount={1}
           trailing={<StatusCell trip={trip} align="flex-end" />}
         >
-          <Text variant="secondary" color="textMuted" numberOfLines={1}>
+          <Text variant="secondary" color="textMuted" maxLineCount={1}>
             {trip.dropoffAddress}
           </Text>
         </RowContent>
@@ -98,3 +108,5 @@ export function TripTable({ trips, tripsQuery, selectedTripId, onSelect }: TripT
     />
   );
 }
+
+const styles = StyleSheet.create({ status: { gap: 2 }, driverName: { flexShrink: 1 } });

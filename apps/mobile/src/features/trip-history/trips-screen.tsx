@@ -7,19 +7,19 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { getErrorMessage } from '../../api/error-messages';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton, type ButtonProps } from '../../ui/button';
 import { TableSkeleton } from '../../ui/data-table';
 import { DetailLayout } from '../../ui/detail-layout';
-import { EmptyState, ErrorState, NoResultsState } from '../../ui/empty-state';
+import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { useLayoutSize } from '../../ui/layout-size';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
+import { QueryErrorState } from '../query-errors/query-error';
 import { TripDetailView } from '../trip-detail/trip-detail-view';
-import { openNewTrip, openTripDetail } from '../trip-detail/trip-navigation';
 import { TripStats } from '../trip-detail/trip-stats';
+import { openNewTrip, openTripDetail } from '../trips/panel-navigation';
 import { useTripListQuery } from '../trips/trip-hooks';
 import { TripFilterBar } from './trip-filter-bar';
 import { hasActiveFilter, toListFilters, type TripFilters } from './trip-filters';
@@ -73,13 +73,7 @@ export function TripsScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (tripsQuery.isLoadingError) {
-      return (
-        <ErrorState
-          title="Couldn't load the trips"
-          message={getErrorMessage(tripsQuery.error)}
-          onRetry={tripsQuery.refetch}
-        />
-      );
+      return <QueryErrorState title="Couldn't load the trips" query={tripsQuery} />;
     }
     if (hasNoTrips) return <NoTripsState newTripButton={newTripButton} importButton={importButton} />;
     if (tripsQuery.isPending || (tripsQuery.isPlaceholderData && tripsQuery.data.length === 0)) {

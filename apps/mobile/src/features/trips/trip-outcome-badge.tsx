@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { formatMinutes } from '../../format/durations';
 import { Badge } from '../../ui/badge';
-import { TripStateBadge } from '../trips/trip-state-badge';
+import { TripStateBadge } from './trip-state-badge';
 
 /** The state or, for a delivered trip, whether it was on time. */
 export function TripOutcomeBadge({ trip }: { trip: Trip }): ReactElement {

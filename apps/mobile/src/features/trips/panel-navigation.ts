@@ -20,3 +20,9 @@ export function openTripEditor(tripId: string): void {
 export function openNewTrip(template?: { kind: 'retryOf' | 'duplicateOf'; tripId: string }): void {
   openPanel(template ? `/dashboard/new-trip?${template.kind}=${template.tripId}` : '/dashboard/new-trip');
 }
+
+/** Returns to the previous panel. After a deep link there may be none, so it falls back to the Dashboard. */
+export function closePanel(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/dashboard');
+}

@@ -22,7 +22,7 @@ export const PUNCTUALITY_COLORS: Record<Punctuality, ColorName> = {
 
 const PUNCTUALITY_RANKS: Record<Punctuality, number> = { late: 0, at_risk: 1, on_schedule: 2 };
 
-/** A stale fix says nothing about where the driver is now, so it yields no arrival time. */
+/** A stale `position` yields no arrival time. */
 export function getLiveTiming(trip: Trip, position: DriverPosition | undefined, now: Date): TripTiming {
   return getTripTiming(trip, position && !isFixStale(position.fixAt, now) ? position : null, now);
 }
