@@ -8,10 +8,7 @@ import { startApplication } from '@fleet/server/application';
 import type { Dependencies } from '@fleet/server/dependencies';
 import getPort from 'get-port';
 
-/** 10:23 on Tuesday in Montevideo. The server's clock starts here, and the app follows it. */
-export const START_TIME = DEMO_TIME;
-
-/** The real server on its own database, in the test's process. Factories and services accept it. */
+/** The real server on its own database, in the test's process. Its clock starts at `DEMO_TIME` and runs. */
 export interface Backend extends TestDependencies {
   apiUrl: string;
   stop(): Promise<void>;
@@ -27,7 +24,7 @@ export interface BackendOptions {
 export async function startBackend({ hasDemoData, createAdapters }: BackendOptions): Promise<Backend> {
   const port = await getPort();
   const apiUrl = `http://127.0.0.1:${port}`;
-  const clock = createRunningClock(START_TIME);
+  const clock = createRunningClock(DEMO_TIME);
   const template = hasDemoData ? await getDemoTemplate() : undefined;
   const dependencies = await createTestDependencies(clock, { environment: { PUBLIC_URL: apiUrl }, template });
   if (template) {
@@ -36,7 +33,7 @@ export async function startBackend({ hasDemoData, createAdapters }: BackendOptio
     dependencies.geocoder = createGazetteerGeocoder(database, config.DATABASE_URL);
   }
   // Building a template takes a while.
-  await clock.setTime(START_TIME);
+  await clock.setTime(DEMO_TIME);
   Object.assign(dependencies, createAdapters?.(dependencies));
 
   const application = await startApplication(dependencies, allowPreviewOrigin);
