@@ -1,5 +1,5 @@
 import { Fragment, useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
-import { Button, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { Pressable, ScrollView, TextInput, View } from 'react-native';
 import type { DateTimePickerProps, KeyboardComponents } from '../src/platform/components';
 import type { MapLineProps, MapMarkerProps, MapProvider, MapViewProps } from '../src/platform/map';
 
@@ -11,8 +11,8 @@ export function FakeDateTimePicker({ value, onConfirm, onCancel }: DateTimePicke
   return (
     <View>
       <TextInput accessibilityLabel="Picker value" value={draft} onChangeText={setDraft} />
-      <Button title="Confirm picker" accessibilityLabel="Confirm picker" onPress={() => onConfirm(draft)} />
-      <Button title="Cancel picker" accessibilityLabel="Cancel picker" onPress={onCancel} />
+      <Pressable role="button" accessibilityLabel="Confirm picker" onPress={() => onConfirm(draft)} />
+      <Pressable role="button" accessibilityLabel="Cancel picker" onPress={onCancel} />
     </View>
   );
 }

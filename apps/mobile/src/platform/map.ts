@@ -31,6 +31,8 @@ export interface MapPadding {
   left: number;
 }
 
+export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
 export interface MapViewHandle {
   setCamera: (camera: MapCamera, options: { isAnimated: boolean }) => void;
 }

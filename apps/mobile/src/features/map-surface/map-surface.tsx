@@ -10,14 +10,15 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import type {
-  MapCamera,
-  MapLineProps,
-  MapMarkerProps,
-  MapPadding,
-  MapProvider,
-  MapViewHandle,
-  MapViewport,
+import {
+  NO_PADDING,
+  type MapCamera,
+  type MapLineProps,
+  type MapMarkerProps,
+  type MapPadding,
+  type MapProvider,
+  type MapViewHandle,
+  type MapViewport,
 } from '../../platform/map';
 import { usePlatform } from '../../platform/platform-context';
 import { getCameraBounds, getFittingCamera, getPaddedCamera, type MapSize } from '../../platform/map-projection';
@@ -57,7 +58,6 @@ interface MapSurfaceProps {
 
 type CameraResolver = (size: MapSize) => MapCamera;
 
-const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 const DEFAULT_FIT_MAX_ZOOM = 15;
 /** Keeps a whole pin visible at the edge of a fitted area. */
 const FIT_MARGIN = 40;
