@@ -92,7 +92,7 @@ test.describe('with the demo fleet', () => {
     const page = await openApp({ user: DEMO_ADMIN, path: '/trips', ...LARGE_TEXT });
     await captureWithText(page, 'trips', /T-\d+/, MANAGER_DEVICES);
     await openTab(page, 'Vehicles');
-    await captureWithText(page, 'vehicles', /\d kg/, MANAGER_DEVICES);
+    await captureWithText(page, 'vehicles', 'Fiat Fiorino', MANAGER_DEVICES);
     await openTab(page, 'Documents');
     await captureWithText(page, 'documents', "Driver's license", MANAGER_DEVICES);
     await openTab(page, 'Reports');

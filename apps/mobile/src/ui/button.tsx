@@ -50,7 +50,7 @@ interface BaseButtonProps {
 }
 
 export interface ButtonProps extends BaseButtonProps {
-  /** Omitted when the text is large, to leave the width to the label. */
+  /** Omitted when the text is large, except in a link, to leave the width to the label. */
   icon?: IconComponent;
   /** Defaults to `label`. Set it when several buttons share a label, as in list rows. */
   accessibilityLabel?: string;
@@ -82,7 +82,7 @@ function BaseButton({
 }: ButtonProps & { isLabelVisible: boolean }): ReactElement {
   const { colors } = useTheme();
   const isTextLarge = useIsTextLarge();
-  const hasLargeLabel = isLabelVisible && isTextLarge;
+  const hasLargeLabel = isTextLarge && isLabelVisible && variant !== 'link';
   const { background, foreground } = VARIANTS[variant];
   const { iconSize, textVariant, ...box } = SIZES[size];
 

@@ -1,11 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useFontScale } from './font-scale';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './touchable';
+
+const MAX_WIDTH = 260;
 
 interface ChipProps {
   label: string;
@@ -26,6 +29,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const maxWidth = MAX_WIDTH * useFontScale();
   const color = isSelected ? 'info' : 'text';
   return (
     <Touchable
@@ -35,7 +39,7 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, { maxWidth }, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={15} color={color} />}
         <Text variant="secondary" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -69,7 +73,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: 36,
-    maxWidth: 260,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control - 2,
     borderWidth: 1,

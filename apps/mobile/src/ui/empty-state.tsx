@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button, type ButtonProps } from './button';
+import { useIsTextLarge } from './font-scale';
 import { IconTile, type IconComponent } from './icon';
 import { Text } from './text';
 import { spacing, type Tone } from './tokens';
@@ -28,10 +29,12 @@ export function EmptyState({
   children,
   style,
 }: EmptyStateProps): ReactElement {
+  // The state does not scroll, so large text takes the space of the icon and the padding.
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.state, style]}>
-      <IconTile icon={icon} size={56} tone={tone} />
-      <View style={styles.texts}>
+    <View style={[styles.state, isTextLarge && styles.largeTextState, style]}>
+      {!isTextLarge && <IconTile icon={icon} size={56} tone={tone} />}
+      <View style={[styles.texts, isTextLarge && styles.largeTexts]}>
         <Text role="heading" variant="subheading" align="center">
           {title}
         </Text>
@@ -90,4 +93,6 @@ export function ErrorState({ title = "Couldn't load this", message, onRetry }: E
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxxl },
   texts: { gap: spacing.xs, maxWidth: 320 },
+  largeTextState: { padding: spacing.md },
+  largeTexts: { maxWidth: 560 },
 });

@@ -21,7 +21,7 @@ interface SkeletonProps {
 /** One placeholder block. Put the blocks of a view inside one `SkeletonGroup`. */
 export function Skeleton({ width = '100%', height = 14, radius = radii.pill }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.track }} />;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
 }
 
 /** Pulses its children and announces them as "Loading". */

@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from './card';
+import { useFontScale } from './font-scale';
 import { Text } from './text';
 import { spacing, type ColorName } from './tokens';
 
@@ -19,11 +20,12 @@ interface StatGroupProps {
 
 /** Labelled figures side by side. They wrap in pairs when the line is too narrow. */
 export function StatGroup({ stats, variant = 'muted', style }: StatGroupProps): ReactElement {
+  const lineStyle = [styles.line, { columnGap: spacing.md * useFontScale() }];
   const statsPerGroup = stats.length % 2 === 0 ? 2 : 1;
   return (
-    <Card variant={variant} style={[styles.line, styles.card, style]}>
+    <Card variant={variant} style={[lineStyle, styles.card, style]}>
       {chunk(stats, statsPerGroup).map((group, groupIndex) => (
-        <View key={groupIndex} style={[styles.line, styles.group]}>
+        <View key={groupIndex} style={[lineStyle, styles.group]}>
           {group.map((stat) => (
             <StatFigure key={stat.label} {...stat} />
           ))}
@@ -47,7 +49,7 @@ function StatFigure({ label, value, color }: Stat): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   card: { paddingVertical: spacing.md },
   group: { flexGrow: 1, maxWidth: '100%' },
   figure: { flexGrow: 1, gap: 1 },

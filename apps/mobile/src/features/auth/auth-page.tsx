@@ -22,7 +22,7 @@ interface AuthPageProps {
   subtitle: string;
   /** Sign-in has no back button, and shows the illustration on a phone too. */
   isSignIn?: boolean;
-  /** Leaves a portrait tablet no room for the headline. */
+  /** Reduces the spacing, and omits the headline on a portrait tablet. */
   isLongForm?: boolean;
   children: ReactNode;
 }
@@ -43,7 +43,7 @@ export function AuthPage({
     <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
       {layoutSize === 'medium' && <AuthHero variant={isLongForm ? 'wide' : 'tall'} style={styles.hero} />}
       {layoutSize === 'compact' && isSignIn && <AuthHero variant="small" style={styles.hero} />}
-      <Column gap={isShort ? 'md' : 'lg'} style={[styles.form, styles[layoutSize]]}>
+      <Column gap={isShort || isLongForm ? 'md' : 'lg'} style={[styles.form, styles[layoutSize]]}>
         <Column gap="sm" style={styles.header}>
           <Row gap="md">
             {!isSignIn && <IconButton icon={ChevronLeft} label="Back" onPress={() => router.dismissTo('/sign-in')} />}

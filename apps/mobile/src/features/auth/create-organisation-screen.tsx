@@ -1,9 +1,9 @@
 import { createOrganisationSchema } from '@fleet/contract/organisations';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../ui/discard-guard';
+import { FieldRow } from '../../ui/field-row';
 import { useAppForm, useIsFormDirty } from '../../ui/form';
-import { Divider, Row } from '../../ui/stack';
+import { Divider } from '../../ui/stack';
 import { NAME_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS, OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
 import { useFormRequest } from '../forms/use-form-request';
 import { getDeviceTimeZone, listCurrencyOptions, listTimeZoneOptions } from '../organisation/organisation-options';
@@ -49,20 +49,14 @@ export function CreateOrganisationScreen(): ReactElement {
       <form.AppField name="name">
         {(field) => <field.TextField {...NAME_INPUT_PROPS} label="Organisation name" autoComplete="organization" />}
       </form.AppField>
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <form.AppField name="timeZone">
-          {(field) => (
-            <field.SelectField
-              label="Time zone"
-              options={listTimeZoneOptions(deviceTimeZone)}
-              style={styles.timeZone}
-            />
-          )}
+          {(field) => <field.SelectField label="Time zone" options={listTimeZoneOptions(deviceTimeZone)} />}
         </form.AppField>
         <form.AppField name="currency">
-          {(field) => <field.SelectField label="Currency" options={listCurrencyOptions()} style={styles.currency} />}
+          {(field) => <field.SelectField label="Currency" options={listCurrencyOptions()} />}
         </form.AppField>
-      </Row>
+      </FieldRow>
       <Divider />
       <form.AppField name="admin.name">
         {(field) => <field.TextField {...NAME_INPUT_PROPS} label="Your name" autoComplete="name" />}
@@ -85,5 +79,3 @@ export function CreateOrganisationScreen(): ReactElement {
     </AuthPage>
   );
 }
-
-const styles = StyleSheet.create({ timeZone: { flex: 3 }, currency: { flex: 2 } });

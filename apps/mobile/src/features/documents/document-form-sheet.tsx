@@ -2,11 +2,10 @@ import type { DocumentOwnerType } from '@fleet/contract/documents';
 import type { DocumentType } from '@fleet/domain/document-expiry';
 import { useStore } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '../../format/use-format';
 import { usePlatform } from '../../platform/platform-context';
+import { FieldRow } from '../../ui/field-row';
 import { findFieldError, useAppForm } from '../../ui/form';
-import { Row } from '../../ui/stack';
 import { FormSheet } from '../forms/form-sheet';
 import { useFormRequest } from '../forms/use-form-request';
 import { documentDraftSchema, isLocalFile, type DocumentDraft, type DocumentFormValues } from './document-draft';
@@ -99,22 +98,16 @@ export function DocumentFormSheet({
       <form.AppField name="number">
         {(field) => <field.TextField label="Number" autoCapitalize="characters" autoCorrect={false} />}
       </form.AppField>
-      <Row gap="md" align="flex-start" isWrapping>
+      <FieldRow>
         <form.AppField name="issuedOn">
           {(field) => (
-            <field.DateField
-              label="Issue date"
-              placeholder="Optional"
-              isClearable
-              initialPickerValue={today}
-              style={styles.date}
-            />
+            <field.DateField label="Issue date" placeholder="Optional" isClearable initialPickerValue={today} />
           )}
         </form.AppField>
         <form.AppField name="expiresOn">
-          {(field) => <field.DateField label="Expiry date" initialPickerValue={today} style={styles.date} />}
+          {(field) => <field.DateField label="Expiry date" initialPickerValue={today} />}
         </form.AppField>
-      </Row>
+      </FieldRow>
       <form.Field name="files">
         {(field) => (
           <FileListField
@@ -127,7 +120,3 @@ export function DocumentFormSheet({
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 150 },
-});

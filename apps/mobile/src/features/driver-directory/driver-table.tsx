@@ -7,6 +7,7 @@ import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Avatar } from '../../ui/avatar';
 import { DataTable, TableSkeleton } from '../../ui/data-table';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { RowContent } from '../../ui/list-row';
 import { ScreenToolbar } from '../../ui/screen';
 import { Column } from '../../ui/stack';
@@ -114,13 +115,14 @@ export function DriverTable({
   onRefresh,
 }: DriverTableProps): ReactElement {
   const format = useFormat();
+  const isTextLarge = useIsTextLarge();
   const reportQuery = useDriverReportQuery(useRecentDateRange(dayCount));
   const hasReport = reportQuery.data !== undefined;
   const { rows, columns } = useTableModel(drivers, reportQuery.data);
 
   function renderCompactRow({ driver, tripCount, earningsMinor }: DriverRow): ReactElement {
     const trailing = (
-      <Column align="flex-end" gap="xs">
+      <Column align={isTextLarge ? 'flex-start' : 'flex-end'} gap="xs">
         <DriverStatusBadge driver={driver} />
         <Text variant="secondary" weight="medium" isTabular>
           {hasReport ? format.formatMoney(earningsMinor) : NO_VALUE}

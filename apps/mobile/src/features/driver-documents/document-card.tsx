@@ -5,7 +5,9 @@ import { formatCount } from '../../format/text';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { RowContent } from '../../ui/list-row';
-import { spacing } from '../../ui/tokens';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
+import { Row } from '../../ui/stack';
+import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { DocumentBadge } from '../documents/document-badge';
 import { DocumentFacts } from '../documents/document-facts';
@@ -24,5 +26,19 @@ export function DocumentCard({ document, onPress }: { document: FleetDocument; o
         <DocumentFacts document={document} />
       </Card>
     </Touchable>
+  );
+}
+
+export function DocumentCardSkeleton(): ReactElement {
+  return (
+    <Card>
+      <SkeletonGroup style={{ gap: spacing.md }}>
+        <Row gap="md">
+          <Skeleton width={44} height={44} radius={radii.control} />
+          <Skeleton width={140} />
+        </Row>
+        <Skeleton height={100} radius={radii.control} />
+      </SkeletonGroup>
+    </Card>
   );
 }

@@ -5,16 +5,14 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useAccount } from '../../session/session-hooks';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { useRefreshProps } from '../../ui/refresh-props';
 import { Screen, ScreenHeader, useScreenGutter } from '../../ui/screen';
-import { ListSkeleton } from '../../ui/skeleton';
 import { spacing } from '../../ui/tokens';
 import { useOwnerDocumentsQuery } from '../documents/document-hooks';
 import { ExpiringDocumentBanner } from '../documents/expiring-document-banner';
 import { QueryErrorState } from '../query-errors/query-error';
-import { DocumentCard } from './document-card';
+import { DocumentCard, DocumentCardSkeleton } from './document-card';
 import { OwnDocumentSheet } from './own-document-sheet';
 import { QueuedDocuments, useQueuedDocuments } from './queued-documents';
 import { UploadDocumentSheet } from './upload-document-sheet';
@@ -37,13 +35,7 @@ export function DriverDocumentsScreen(): ReactElement {
   }, [queuedCount, refetch]);
 
   function renderDocuments(): ReactNode {
-    if (documentsQuery.isPending) {
-      return (
-        <Card isFlush>
-          <ListSkeleton rowCount={2} />
-        </Card>
-      );
-    }
+    if (documentsQuery.isPending) return <DocumentCardSkeleton />;
     if (documentsQuery.isLoadingError) {
       return <QueryErrorState title="Couldn't load your documents" query={documentsQuery} />;
     }

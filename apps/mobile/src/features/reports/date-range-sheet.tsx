@@ -4,6 +4,7 @@ import { revalidateLogic } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../format/use-format';
 import { Button } from '../../ui/button';
+import { FieldRow } from '../../ui/field-row';
 import { useAppForm } from '../../ui/form';
 import { Sheet } from '../../ui/sheet';
 import { Row } from '../../ui/stack';
@@ -57,14 +58,14 @@ export function DateRangeSheet({ initialRange, onChange, onClose }: DateRangeShe
             />
           ))}
         </Row>
-        <Row gap="md" align="flex-start">
+        <FieldRow>
           <form.AppField name="startDate">
-            {(field) => <field.DateField label="From" initialPickerValue={today} style={{ flex: 1 }} />}
+            {(field) => <field.DateField label="From" initialPickerValue={today} />}
           </form.AppField>
           <form.AppField name="endDate">
-            {(field) => <field.DateField label="To" initialPickerValue={today} style={{ flex: 1 }} />}
+            {(field) => <field.DateField label="To" initialPickerValue={today} />}
           </form.AppField>
-        </Row>
+        </FieldRow>
       </Sheet>
     </form.AppForm>
   );
