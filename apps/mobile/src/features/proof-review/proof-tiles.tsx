@@ -113,6 +113,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   largeTile: { aspectRatio: 4 / 3, borderRadius: radii.card },
-  largeSignatureTile: { aspectRatio: 3.5 },
+  largeSignatureTile: { aspectRatio: 4.5 },
   paper: { backgroundColor: colors.white },
 }));

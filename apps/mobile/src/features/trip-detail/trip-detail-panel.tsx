@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { useLayoutSize } from '../../ui/layout-size';
 import { closePanel } from '../trips/panel-navigation';
 import { TripDetailScene } from './trip-detail-scene';
@@ -8,8 +9,9 @@ import { TripStats } from './trip-stats';
 
 export function TripDetailPanel(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // Only a wide map has room for the figures.
-  const hasWideMap = useLayoutSize() === 'expanded';
+  const isTextLarge = useIsTextLarge();
+  // On a narrow map, or with large text, the figures would cover the stops.
+  const hasStatsOnMap = useLayoutSize() === 'expanded' && !isTextLarge;
   return (
     <TripDetailView
       key={id}
@@ -17,8 +19,8 @@ export function TripDetailPanel(): ReactElement {
       onBack={closePanel}
       renderSummary={(trip) => (
         <>
-          <TripDetailScene trip={trip} hasStats={hasWideMap} />
-          {!hasWideMap && <TripStats trip={trip} />}
+          <TripDetailScene trip={trip} hasStats={hasStatsOnMap} />
+          {!hasStatsOnMap && <TripStats trip={trip} />}
         </>
       )}
     />

@@ -1,10 +1,9 @@
 import { getLocalDate, toInstant } from '@fleet/domain/calendar';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '../../format/use-format';
 import { useAccount } from '../../session/session-hooks';
 import { DateField, TimeField } from '../../ui/date-field';
-import { Row } from '../../ui/stack';
+import { FieldRow } from '../../ui/field-row';
 
 interface InstantFieldsProps {
   dateLabel: string;
@@ -22,14 +21,13 @@ export function InstantFields({ dateLabel, timeLabel, value, error, onChange }: 
   const time = formatTime(value);
 
   return (
-    <Row gap="md" align="flex-start">
+    <FieldRow>
       <DateField
         label={dateLabel}
         value={date}
         valueLabel={formatDay(date)}
         initialPickerValue={date}
         onChange={(newDate) => onChange(toInstant(newDate, time, timeZone).toISOString())}
-        style={styles.field}
       />
       <TimeField
         label={timeLabel}
@@ -37,10 +35,7 @@ export function InstantFields({ dateLabel, timeLabel, value, error, onChange }: 
         error={error}
         initialPickerValue={time}
         onChange={(newTime) => onChange(toInstant(date, newTime, timeZone).toISOString())}
-        style={styles.field}
       />
-    </Row>
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({ field: { flex: 1 } });

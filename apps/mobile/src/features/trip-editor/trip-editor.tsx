@@ -38,9 +38,10 @@ interface TripEditorProps {
 
 function useRouteSummary({ scene }: StopEditor): string {
   const { formatDistance } = useFormat();
-  const [pickup, dropoff] = scene.stops ?? [];
-  if (!pickup || !dropoff) return 'Choose the pickup and the drop-off';
-  const distanceM = getDistanceM(pickup.coordinates, dropoff.coordinates);
+  const [firstStop, secondStop] = scene.stops ?? [];
+  if (!firstStop) return 'Choose the pickup and the drop-off';
+  if (!secondStop) return firstStop.kind === 'pickup' ? 'Choose the drop-off' : 'Choose the pickup';
+  const distanceM = getDistanceM(firstStop.coordinates, secondStop.coordinates);
   if (distanceM === 0) return 'The pickup and the drop-off are the same';
   return joinDetails(formatDistance(distanceM), `about ${formatMinutes(getEtaMinutes(distanceM))}`);
 }

@@ -27,7 +27,7 @@ function useFieldStyles(): Record<keyof typeof FIELD_WIDTHS, ViewStyle> {
   return mapValues(FIELD_WIDTHS, (width) => ({ flexGrow: 1, flexShrink: 1, flexBasis: width * fontScale }));
 }
 
-function FieldRow({ children }: { children: ReactNode }): ReactElement {
+function WrappingRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <Row isWrapping gap="md" align="flex-start">
       {children}
@@ -86,7 +86,7 @@ function TimeFields({ form }: Pick<TripForm, 'form'>): ReactElement {
 
   return (
     <Column gap="xs">
-      <FieldRow>
+      <WrappingRow>
         <form.Field name="window">
           {({ state, handleChange }) => (
             <PickupWindowField
@@ -108,7 +108,7 @@ function TimeFields({ form }: Pick<TripForm, 'form'>): ReactElement {
             />
           )}
         </form.Field>
-      </FieldRow>
+      </WrappingRow>
       {deadline && (
         <Text variant="caption" color="textMuted">
           On time means delivered by {formatDateTime(deadline)}.
@@ -129,7 +129,7 @@ export function TripFormFields({ form, stopEditor }: TripForm): ReactElement {
     <>
       <StopFields form={form} stopEditor={stopEditor} />
       <TimeFields form={form} />
-      <FieldRow>
+      <WrappingRow>
         <form.AppField name="customerName">
           {(field) => (
             <field.TextField {...inputProps} label="Customer" autoCapitalize="words" style={styles.customerName} />
@@ -146,18 +146,18 @@ export function TripFormFields({ form, stopEditor }: TripForm): ReactElement {
             />
           )}
         </form.AppField>
-      </FieldRow>
+      </WrappingRow>
       <form.AppField name="proofRequired">
         {(field) => <field.SegmentedField label="Proof of delivery" options={PROOF_OPTIONS} />}
       </form.AppField>
-      <FieldRow>
+      <WrappingRow>
         <form.AppField name="fee">
           {(field) => <field.MoneyField {...inputProps} label="Fee" currency={currency} style={styles.amount} />}
         </form.AppField>
         <form.AppField name="driverPay">
           {(field) => <field.MoneyField {...inputProps} label="Driver pay" currency={currency} style={styles.amount} />}
         </form.AppField>
-      </FieldRow>
+      </WrappingRow>
       <form.AppField name="notes">
         {(field) => <field.TextField multiline label="Notes" placeholder="For the driver, optional" {...inputProps} />}
       </form.AppField>
