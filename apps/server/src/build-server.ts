@@ -1,8 +1,6 @@
 import helmet from '@fastify/helmet';
-import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import { SERVER_TIME_HEADER } from '@fleet/contract/common';
-import { MAX_UPLOAD_BYTES } from '@fleet/contract/uploads';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.ts';
@@ -39,7 +37,6 @@ export async function buildServer(dependencies: Dependencies, extension?: Server
 
   await extension?.(server);
   await server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  await server.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 20 } });
   await server.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   registerAuthorization(server, createAuthenticator(dependencies));
   await registerRateLimits(server);

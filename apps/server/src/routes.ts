@@ -1,3 +1,5 @@
+import multipart from '@fastify/multipart';
+import { MAX_UPLOAD_BYTES } from '@fleet/contract/uploads';
 import type { Dependencies } from './dependencies.ts';
 import { registerHealthRoutes } from './features/health/health-routes.ts';
 import { registerAccountRoutes } from './features/account/account-routes.ts';
@@ -44,10 +46,15 @@ export function registerRoutes(server: Server, dependencies: Dependencies): void
   registerReportRoutes(server, dependencies);
   registerShiftRoutes(server, dependencies);
   registerTrackingRoutes(server, dependencies);
-  registerTripImportRoutes(server, dependencies);
   registerTripRoutes(server, dependencies);
-  registerUploadRoutes(server, dependencies);
   registerUserRoutes(server, dependencies);
   registerVehicleRoutes(server, dependencies);
   registerSocketRoutes(server, dependencies);
+
+  // A scope of their own keeps the multipart hooks off every other request.
+  server.register(async (scope: Server) => {
+    await scope.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 20 } });
+    registerTripImportRoutes(scope, dependencies);
+    registerUploadRoutes(scope, dependencies);
+  });
 }

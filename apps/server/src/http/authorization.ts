@@ -10,8 +10,9 @@ export function registerAuthorization(server: Server, authenticator: Authenticat
     if (isPublic || request.is404) return;
 
     const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    const cachedActor = allowsCachedActor ? authenticator.findCachedActor(accessToken) : undefined;
-    const actor = cachedActor ?? (await authenticator.authenticate(accessToken));
+    const actor = allowsCachedActor
+      ? (authenticator.findCachedActor(accessToken) ?? (await authenticator.authenticateInBatch(accessToken)))
+      : await authenticator.authenticate(accessToken);
     if (!actor) throw new ApplicationError('unauthenticated', 'access token is missing, invalid or expired');
     if (!roles.includes(actor.role)) {
       throw new ApplicationError('forbidden', `role=${actor.role} is not one of roles=${roles.join(',')}`);

@@ -22,7 +22,7 @@ declare module 'fastify' {
     /** The roles that may call the route. A route with neither `roles` nor `isPublic` rejects everyone. */
     roles?: readonly Role[];
     isPublic?: boolean;
-    /** Saves a query per request. The route then serves a revoked session for up to 4 seconds. */
+    /** Saves a query per request. The route serves a revoked session for up to 4 s, and a cache miss waits 10 ms. */
     allowsCachedActor?: boolean;
     /** Applies the lower rate limit for public routes that take a password, a code or an e-mail address. */
     takesCredentials?: boolean;

@@ -1,5 +1,5 @@
 import type { DriverPosition } from '@fleet/contract/realtime';
-import { chunk, groupBy, omit } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Dependencies } from '../dependencies.ts';
 
@@ -22,11 +22,17 @@ export interface PositionPublisher {
   flush(): Promise<void>;
 }
 
-function toPayloads(positions: OrganisationPosition[]): string[] {
+/** Copies the fields by name, because the caller's rows can have others. */
+function toDriverPosition({ driverId, lat, lng, heading, speedKmh, battery, fixAt }: DriverPosition): DriverPosition {
+  return { driverId, lat, lng, heading, speedKmh, battery, fixAt };
+}
+
+function toBatches(positions: OrganisationPosition[]): PositionBatch[] {
   return Object.entries(groupBy(positions, ({ orgId }) => orgId)).flatMap(([orgId, organisationPositions]) =>
-    chunk(organisationPositions, MAX_POSITIONS_PER_PAYLOAD).map((rows) =>
-      JSON.stringify({ orgId, positions: rows.map((row) => omit(row, ['orgId'])) } satisfies PositionBatch),
-    ),
+    chunk(organisationPositions, MAX_POSITIONS_PER_PAYLOAD).map((rows) => ({
+      orgId,
+      positions: rows.map(toDriverPosition),
+    })),
   );
 }
 
@@ -38,19 +44,25 @@ export function createPositionPublisher({ database, logger }: Dependencies): Pos
   async function flush(): Promise<void> {
     clearTimeout(flushTimer);
     flushTimer = undefined;
-    const payloads = toPayloads([...positionByDriverId.values()]);
+    const batches = toBatches([...positionByDriverId.values()]);
     positionByDriverId.clear();
-    if (payloads.length === 0) return;
+    if (batches.length === 0) return;
     try {
-      await sql`select pg_notify(${POSITION_CHANNEL}, unnest(${payloads}::text[]))`.execute(database);
+      await sql`select pg_notify(${POSITION_CHANNEL}, json_array_elements(${JSON.stringify(batches)})::text)`.execute(
+        database,
+      );
     } catch (error) {
-      logger.warn({ err: error, payloadCount: payloads.length }, 'publishing positions failed');
+      logger.warn({ err: error, batchCount: batches.length }, 'publishing positions failed');
     }
   }
 
   return {
     publish(positions) {
-      for (const position of positions) positionByDriverId.set(position.driverId, position);
+      for (const position of positions) {
+        // Concurrent batches can report their results out of order.
+        const queuedFixAt = positionByDriverId.get(position.driverId)?.fixAt ?? '';
+        if (position.fixAt >= queuedFixAt) positionByDriverId.set(position.driverId, position);
+      }
       flushTimer ??= setTimeout(() => void flush(), FLUSH_INTERVAL_MS);
     },
     flush,

@@ -1,4 +1,3 @@
-import type { DriverPosition } from '@fleet/contract/realtime';
 import type { Telemetry } from '@fleet/domain/ping-filter';
 import type { PathPoint } from '@fleet/domain/trip-path';
 import { sql } from 'kysely';
@@ -13,22 +12,18 @@ export interface PingRow extends PathPoint, Telemetry {
   fixAt: string;
 }
 
-export interface PositionRow extends DriverPosition {
-  orgId: string;
-}
-
 /**
- * Stores the pings of any number of drivers in one statement and returns the positions that changed.
- * Rows are written in key order, so that the batches of two processes cannot deadlock.
+ * Stores the pings of any number of drivers in one statement and returns those that became a driver's position.
+ * Rows are written in key order, so that concurrent batches cannot deadlock.
  */
-export async function insertPings(database: Database, pings: PingRow[]): Promise<PositionRow[]> {
-  const { rows } = await sql<PositionRow>`
+export async function insertPings(database: Database, pings: PingRow[]): Promise<PingRow[]> {
+  const { rows } = await sql<{ indexes: number[] | null }>`
     with received as (
       select distinct on ("driverId", "recordedAt") *
-      from json_to_recordset(${JSON.stringify(pings)}) as ping (
+      from rows from (json_to_recordset(${JSON.stringify(pings)}) as (
         "orgId" uuid, "driverId" uuid, "tripId" uuid, lat float8, lng float8, "accuracyM" float8,
         "recordedAt" timestamptz, "fixAt" timestamptz, heading real, "speedKmh" real, battery smallint
-      )
+      )) with ordinality
       -- Omits a user who was deactivated or deleted after authentication, so that the batch cannot fail.
       -- Only a deletion in progress conflicts with this lock, and waiting for it would delay every organisation.
       where (select true from users where id = "driverId" and active for key share skip locked)
@@ -44,18 +39,24 @@ export async function insertPings(database: Database, pings: PingRow[]): Promise
       from received
       on conflict do nothing
       returning driver_id as "driverId", recorded_at as "recordedAt"
+    ),
+    latest as (
+      select distinct on ("driverId") * from received join stored using ("driverId", "recordedAt")
+      order by "driverId", "recordedAt" desc
+    ),
+    moved as (
+      insert into driver_positions (org_id, driver_id, lat, lng, heading, speed_kmh, battery, fix_at)
+      select "orgId", "driverId", lat, lng, heading, "speedKmh", battery, "fixAt" from latest
+      on conflict (driver_id) do update
+        set (lat, lng, heading, speed_kmh, battery, fix_at) =
+          (excluded.lat, excluded.lng, excluded.heading, excluded.speed_kmh, excluded.battery, excluded.fix_at)
+        where excluded.fix_at >= driver_positions.fix_at
+      returning driver_id
     )
-    insert into driver_positions (org_id, driver_id, lat, lng, heading, speed_kmh, battery, fix_at)
-    select distinct on ("driverId") "orgId", "driverId", lat, lng, heading, "speedKmh", battery, "fixAt"
-    from received join stored using ("driverId", "recordedAt")
-    order by "driverId", "recordedAt" desc
-    on conflict (driver_id) do update
-      set (lat, lng, heading, speed_kmh, battery, fix_at) =
-        (excluded.lat, excluded.lng, excluded.heading, excluded.speed_kmh, excluded.battery, excluded.fix_at)
-      where excluded.fix_at >= driver_positions.fix_at
-    returning org_id, driver_id, lat, lng, heading, speed_kmh, battery, fix_at
+    -- Indexes into the batch are cheaper to parse than the rows.
+    select json_agg(ordinality - 1) as indexes from latest where "driverId" in (select driver_id from moved)
   `.execute(database);
-  return rows;
+  return (rows[0]?.indexes ?? []).flatMap((index) => pings[index] ?? []);
 }
 
 /** Resolves to `undefined` when the organisation has no such trip. */

@@ -1,6 +1,7 @@
 import { idParamsSchema } from '@fleet/contract/common';
 import { pingBatchResultSchema, pingBatchSchema, tripPathSchema } from '@fleet/contract/pings';
 import { ROLES } from '@fleet/domain/roles';
+import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
 import { recordPings } from './ping-service.ts';
@@ -11,13 +12,22 @@ export function registerPingRoutes(server: Server, dependencies: Dependencies): 
   const pingWriter = createPingWriter(dependencies);
   server.addHook('onClose', () => pingWriter.close());
 
+  // A large fleet sends thousands of pings a second. They share one logger, which by default logs only failures.
+  const { LOG_LEVEL } = dependencies.config;
+  const pingLogger = server.log.child({}, { level: LOG_LEVEL === 'info' ? 'warn' : LOG_LEVEL });
+
   server.post(
     '/pings',
     {
       config: { roles: ['driver'], allowsCachedActor: true },
-      // A large fleet sends thousands of these requests a second.
-      logLevel: dependencies.config.LOG_LEVEL === 'info' ? 'warn' : dependencies.config.LOG_LEVEL,
-      schema: { summary: 'Record location fixes', body: pingBatchSchema, response: { 200: pingBatchResultSchema } },
+      childLoggerFactory: () => pingLogger,
+      // The response holds only counts and error codes, and no browser requests it.
+      helmet: false,
+      schema: {
+        summary: 'Record location fixes',
+        body: z.compile(pingBatchSchema),
+        response: { 200: pingBatchResultSchema },
+      },
     },
     (request) => recordPings(dependencies, pingWriter, request.actor, request.body.pings),
   );

@@ -12,7 +12,8 @@ const RETENTION_BATCH_DRIVER_COUNT = 20;
 
 function toPingRow({ orgId, userId }: Actor, ping: Ping, now: Date): PingRow {
   const { lat, lng, accuracyM, tripId = null } = ping;
-  const recordedAt = new Date(ping.recordedAt);
+  const recordedTime = new Date(ping.recordedAt);
+  const recordedAt = recordedTime.toISOString();
   return {
     orgId,
     driverId: userId,
@@ -20,8 +21,8 @@ function toPingRow({ orgId, userId }: Actor, ping: Ping, now: Date): PingRow {
     lat,
     lng,
     accuracyM,
-    recordedAt: recordedAt.toISOString(),
-    fixAt: (recordedAt < now ? recordedAt : now).toISOString(),
+    recordedAt,
+    fixAt: recordedTime.getTime() <= now.getTime() ? recordedAt : now.toISOString(),
     ...normalizeTelemetry(ping),
   };
 }
