@@ -1,5 +1,3 @@
-create extension if not exists pg_trgm;
-
 create type trip_state as enum (
   'unassigned', 'assigned', 'accepted', 'at_pickup', 'picked_up', 'at_dropoff', 'delivered', 'failed', 'cancelled'
 );
@@ -15,6 +13,13 @@ create table trip_counters (
   org_id uuid primary key references organisations on delete cascade,
   last_number integer not null
 );
+
+-- The keys of the search index: the first 1 to 6 characters of each word.
+create function list_word_prefixes(words text) returns text[] language sql immutable
+  return array(
+    select left(word, size)
+    from string_to_table(words, ' ') as word, generate_series(1, least(length(word), 6)) as size
+  );
 
 create table trips (
   id uuid primary key default gen_random_uuid(),
@@ -65,7 +70,7 @@ create index on trips (org_id, window_start, ref) where ended_at is null;
 create index on trips (org_id, window_start, ref) where state in ('failed', 'cancelled');
 create index on trips (org_id, has_flagged_proof, window_start, ref) where has_unreviewed_proof;
 create index on trips (driver_id, window_start, ref);
-create index on trips using gin (search_text gin_trgm_ops);
+create index on trips using gin (list_word_prefixes(search_text));
 create index on trips (org_id, ended_at) where ended_at is not null;
 create index on trips (driver_id, ended_at);
 create index on trips (previous_trip_id) where previous_trip_id is not null;

@@ -41,6 +41,24 @@ it.each(['T-000002', '000002', 't-2', 'panaderia', 'NUÑEZ panad', 'lodzka 7', '
   },
 );
 
+it('tells apart words that differ only after the indexed prefix', async () => {
+  const { admin } = await createFleetWithTrip(testServer, { customerName: 'Transportes Sur' });
+  await createTrip(testServer, admin, { customerName: 'Transpetrol' });
+
+  expect(await listRefs(admin, { search: 'transport' })).toEqual(['T-000001']);
+});
+
+it('continues a search after the cursor', async () => {
+  const { admin } = await createFleetWithTrip(testServer, { customerName: 'Librería Sur' });
+  await createTrip(testServer, admin, { customerName: 'Librería Norte' });
+  await createTrip(testServer, admin, { customerName: 'Taller Norte' });
+  const firstPage = await sendRequest(admin, 'GET', '/trips?search=libreria&limit=1');
+
+  const refs = await listRefs(admin, { search: 'libreria', limit: 1, cursor: firstPage.body.nextCursor });
+
+  expect([firstPage.body.items[0].ref, ...refs]).toEqual(['T-000002', 'T-000001']);
+});
+
 it('does not treat % or _ as a wildcard', async () => {
   const { admin } = await createFleetWithTrip(testServer);
 

@@ -15,16 +15,13 @@ export function buildSearchText(trip: Pick<Trip, 'ref' | 'customerName' | 'picku
 
 export interface TripSearch {
   ref?: string;
-  /** LIKE patterns that must all match `search_text`. */
-  patterns: string[];
+  /** Each must start a word of `search_text`. Normalised words contain no LIKE wildcard. */
+  words: string[];
 }
 
-/**
- * A reference such as `T-398` finds exactly that trip. In any other text, each word must start a stored word.
- * Normalised words contain no wildcard.
- */
+/** A reference such as `T-398` finds exactly that trip. Any other text is a list of words. */
 export function parseTripSearch(search: string): TripSearch {
   const tripNumber = Number(/^t[- ]?(\d+)$/i.exec(search)?.[1]);
-  if (tripNumber > 0) return { ref: formatTripRef(tripNumber), patterns: [] };
-  return { patterns: splitQueryWords(search).map((word) => `% ${word}%`) };
+  if (tripNumber > 0) return { ref: formatTripRef(tripNumber), words: [] };
+  return { words: splitQueryWords(search) };
 }
