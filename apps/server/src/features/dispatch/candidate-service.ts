@@ -55,7 +55,6 @@ function rankCandidates(rows: (CandidateRow & Coordinates)[], pickup: Coordinate
       hasPreviousOffer: row.previousOfferOutcome !== null,
     }))
     .sort(compareCandidates)
-    .slice(0, CANDIDATE_LIMIT)
     .map((row) => ({
       ...row,
       distanceKm: Math.round(row.distanceM) / 1000,
@@ -89,17 +88,21 @@ export async function getGoodsPosition(database: Database, trip: TripRow): Promi
   return lat === null || lng === null ? pickup : { lat, lng };
 }
 
-/** Up to 50 eligible drivers, best first, and up to 50 ineligible ones: expired licenses first, then the nearest. */
+/** Up to `limit` eligible drivers, best first, and as many ineligible ones: expired licenses first, then the nearest. */
 export async function listCandidates(
   dependencies: Dependencies,
   { orgId }: Actor,
   tripId: string,
+  limit = CANDIDATE_LIMIT,
 ): Promise<Candidates> {
   const { database } = dependencies;
   const pickup = await getGoodsPosition(database, await getTrip(database, { orgId, id: tripId }));
   const context = await getEligibilityContext(dependencies, database, orgId);
-  const rows = await searchCandidates(database, context, { tripId, pickup, limit: CANDIDATE_LIMIT });
-  return { eligible: rankCandidates(rows.filter(isEligible), pickup), ineligible: rows.filter(isIneligible) };
+  const rows = await searchCandidates(database, context, { tripId, pickup, limit });
+  return {
+    eligible: rankCandidates(rows.filter(isEligible), pickup).slice(0, limit),
+    ineligible: rows.filter(isIneligible),
+  };
 }
 
 export async function listDriverEligibility(

@@ -12,6 +12,9 @@ import { checkEligibility, listCandidates } from './candidate-service.ts';
 import { createHandoverTrip } from './handover-service.ts';
 import { offerTrip, type Assignment } from './offer-service.ts';
 
+// Only concurrent dispatches need more than the first candidate.
+const AUTO_CANDIDATE_LIMIT = 10;
+
 interface AssignmentRequest extends DispatchInput {
   isAllowedState: (state: TripState) => boolean;
 }
@@ -51,7 +54,7 @@ async function assignBestDriver(
 ): Promise<TripDetail> {
   const { tripId } = request;
   checkState(await getTrip(dependencies.database, { orgId: actor.orgId, id: tripId }), request);
-  const { eligible } = await listCandidates(dependencies, actor, tripId);
+  const { eligible } = await listCandidates(dependencies, actor, tripId, AUTO_CANDIDATE_LIMIT);
   if (eligible.length === 0)
     throw new ApplicationError('no_driver_available', `tripId=${tripId} has no eligible driver`);
 
