@@ -6,6 +6,8 @@ import { retry } from 'es-toolkit';
 import getPort from 'get-port';
 
 const MAIN_PATH = path.join(import.meta.dirname, '../../apps/server/src/main.ts');
+// The options of `npm start`.
+const NODE_OPTIONS = ['--max-semi-space-size=16', '--heap-growing-percent=50'];
 const HEALTH_CHECK_INTERVAL_MS = 100;
 const MAX_HEALTH_CHECK_COUNT = 1200;
 
@@ -21,7 +23,7 @@ export async function startServerProcess(config: Config, environment: NodeJS.Pro
   const port = environment.PORT ?? String(await getPort());
   const url = `http://127.0.0.1:${port}`;
   const { DATABASE_URL, TOKEN_SECRET, STORAGE_DIRECTORY } = config;
-  const child = spawn(process.execPath, [MAIN_PATH], {
+  const child = spawn(process.execPath, [...NODE_OPTIONS, MAIN_PATH], {
     env: { DATABASE_URL, TOKEN_SECRET, STORAGE_DIRECTORY, PUBLIC_URL: url, PORT: port, ...environment },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
