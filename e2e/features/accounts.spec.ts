@@ -1,4 +1,6 @@
-import { createAdmin, createUser } from '@fleet/dev/testing/user-factories';
+import { createAdmin, createDriver, createUser, TEST_PASSWORD } from '@fleet/dev/testing/user-factories';
+import { logIn } from '@fleet/server/features/auth/login-service';
+import { range } from 'es-toolkit';
 import { deactivateUser } from '@fleet/server/features/users/user-service';
 import { expect, test } from '../support/fixtures.ts';
 import { fillFields, pressButton } from '../support/form-actions.ts';
@@ -48,4 +50,26 @@ test('a deactivated manager is returned to Sign-in without touching the app', as
   await deactivateUser(backend, admin, manager.userId);
 
   await expect(page.getByText('Your session has ended. Sign in again.')).toBeVisible();
+});
+
+test('Sign-in explains the lock after 5 wrong passwords', async ({ backend, openApp }) => {
+  const { email } = await createAdmin(backend);
+  await Promise.allSettled(range(5).map(() => logIn(backend, { email, password: 'a wrong password' })));
+  const page = await openApp();
+
+  await fillFields(page, { 'E-mail': email, Password: TEST_PASSWORD });
+  await pressButton(page, 'Sign in');
+
+  await expect(page.getByText(/Sign-in is locked for 15 minutes/)).toBeVisible();
+});
+
+test('a driver who deletes the account is returned to Sign-in', async ({ backend, openApp }) => {
+  const driver = await createDriver(backend, (await createAdmin(backend)).orgId);
+  const page = await openApp({ user: driver, path: '/driver/settings' });
+
+  await pressButton(page, /^Delete account/);
+  await fillFields(page, { 'Your password': TEST_PASSWORD });
+  await pressButton(page, 'Delete my account');
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
