@@ -7,6 +7,8 @@ import { SAFE_AREA_INSETS, VIEWPORTS, type Device } from './devices.ts';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const MAX_SCREENSHOT_ATTEMPT_COUNT = 6;
+/** The app's other live regions have a role. */
+const TOAST_SELECTOR = '#root [aria-live]:not([role])';
 
 /** Repeats the screenshot until two in a row are equal, so that layout and map tiles are complete. */
 async function takeStableScreenshot(page: Page, filePath: string): Promise<void> {
@@ -45,6 +47,8 @@ export async function captureState(page: Page, name: string, devices: Device[]):
   const initialViewport = page.viewportSize();
   const filePaths: string[] = [];
 
+  // A toast fails the contrast check while it fades, and Reanimated logs a warning on the web when a resize moves it.
+  await expect(page.locator(TOAST_SELECTOR)).toHaveCount(0);
   await checkAccessibility(page, name);
   for (const device of devices) {
     for (const colorScheme of COLOR_SCHEMES) {

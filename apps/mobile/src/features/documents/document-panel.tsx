@@ -102,7 +102,7 @@ function DocumentNotice({ document }: { document: DocumentDetail }): ReactElemen
   if (state === 'expired' && type === 'driver_license' && ownerType === 'driver') {
     return <Banner tone="danger" title="This driver can’t be dispatched until the license is renewed" />;
   }
-  if (state === 'expiring') return <Banner tone="warning" title="Ask for a renewal before it expires" />;
+  if (state === 'expiring') return <Banner tone="warning" title="Expiring" message="Ask for a renewal in time." />;
   return null;
 }
 

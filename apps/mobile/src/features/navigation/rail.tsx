@@ -43,7 +43,7 @@ const useStyles = createStyles(({ colors }) => ({
   frame: { width: sizes.rail, backgroundColor: colors.background },
   rail: { backgroundColor: colors.rail },
   insetRail: { borderTopRightRadius: radii.card },
-  content: { flexGrow: 1, gap: spacing.xxl, paddingTop: 22, paddingHorizontal: 6 },
+  content: { flexGrow: 1, gap: spacing.xxl, paddingTop: 22, paddingHorizontal: spacing.xs },
   logo: {
     alignSelf: 'center',
     alignItems: 'center',

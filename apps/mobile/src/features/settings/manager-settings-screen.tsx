@@ -16,6 +16,9 @@ export function ManagerSettingsScreen(): ReactElement {
   const isLastAdmin = useIsLastAdmin();
   const isExpanded = useLayoutSize() === 'expanded';
   const columnFlex = isExpanded ? 1 : undefined;
+  const accountSection = (
+    <AccountSection signOutMessage="This device will stop getting alerts." isLastAdmin={isLastAdmin} />
+  );
 
   return (
     <SettingsPage>
@@ -24,10 +27,10 @@ export function ManagerSettingsScreen(): ReactElement {
         <Column gap="lg" flex={columnFlex}>
           <ProfileCard />
           <AlertSettingsSection />
-          <AccountSection signOutMessage="This device will stop getting alerts." isLastAdmin={isLastAdmin} />
+          {isAdmin && accountSection}
         </Column>
         <Column gap="lg" flex={columnFlex}>
-          {isAdmin && <OrganisationSection />}
+          {isAdmin ? <OrganisationSection /> : accountSection}
           <AboutSection />
         </Column>
       </Column>

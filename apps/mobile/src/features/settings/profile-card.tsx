@@ -24,7 +24,7 @@ export function ProfileCard(): ReactElement {
           <Text variant="secondary" color="textMuted">
             {joinDetails(ROLE_LABELS[user.role], organisation.name)}
           </Text>
-          <Text variant="secondary" color="textMuted">
+          <Text variant="secondary" color="textMuted" maxLineCount={1}>
             {user.email}
           </Text>
         </Column>
