@@ -56,6 +56,7 @@ export async function listCandidateRows(
 ): Promise<CandidateRow[]> {
   const { today, timeZone } = context;
   const { start, end } = toInstantRange({ startDate: today, endDate: today }, timeZone);
+  const isExpiredInsurance = sql`type = 'insurance' and is_current and expires_on < ${today}`;
   const { rows } = await sql<CandidateRow>`
     with previous_offers as (
       select distinct on (driver_id) driver_id, outcome from trip_offers
@@ -74,9 +75,12 @@ export async function listCandidateRows(
       (select count(*) from trips
         where trips.driver_id = nearest.driver_id and state = 'delivered'
           and ended_at >= ${start.toISOString()} and ended_at < ${end.toISOString()}) as trip_count_today,
-      exists (select from documents join driver_states on driver_states.driver_id = nearest.driver_id
-        where (documents.driver_id = nearest.driver_id or documents.vehicle_id = driver_states.vehicle_id)
-          and type = 'insurance' and is_current and expires_on < ${today}) as is_insurance_expired
+      exists (
+        select from documents where documents.driver_id = nearest.driver_id and ${isExpiredInsurance}
+        union all
+        select from driver_states join documents using (vehicle_id)
+        where driver_states.driver_id = nearest.driver_id and ${isExpiredInsurance}
+      ) as is_insurance_expired
     from nearest`.execute(database);
   return rows;
 }

@@ -4,7 +4,7 @@ import { getDistanceM, getEtaMinutes, type Coordinates } from '@fleet/domain/geo
 import { compareCandidates } from '@fleet/domain/ranking';
 import { hasGoodsOnBoard } from '@fleet/domain/trip-state';
 import { getStopCoordinates } from '@fleet/domain/trip-stops';
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
@@ -21,7 +21,9 @@ import {
 import { listEligibilityRows, type EligibilityContext, type EligibilityRow } from './eligibility-queries.ts';
 
 const CANDIDATE_LIMIT = 50;
-const NEARBY_DRIVER_COUNT = 300;
+// A search first evaluates this many of the nearest drivers for each candidate that it returns.
+const DRIVERS_PER_CANDIDATE = 6;
+const NEARBY_DRIVER_COUNT = CANDIDATE_LIMIT * DRIVERS_PER_CANDIDATE;
 
 interface DriverEligibility {
   eligible: (EligibilityRow & Coordinates)[];
@@ -73,8 +75,10 @@ async function searchCandidates(
   search: CandidateSearch,
 ): Promise<CandidateRow[]> {
   const nearbyDriverIds = await listNearestDriverIds(database, context.orgId, search.pickup, NEARBY_DRIVER_COUNT);
-  if (nearbyDriverIds.length === NEARBY_DRIVER_COUNT) {
-    const rows = await listCandidateRows(database, context, search, nearbyDriverIds);
+  const isLargeFleet = nearbyDriverIds.length === NEARBY_DRIVER_COUNT;
+  const driverCounts = isLargeFleet ? uniq([search.limit * DRIVERS_PER_CANDIDATE, NEARBY_DRIVER_COUNT]) : [];
+  for (const driverCount of driverCounts) {
+    const rows = await listCandidateRows(database, context, search, nearbyDriverIds.slice(0, driverCount));
     if (rows.some((row) => isEligible(row) && row.previousOfferOutcome === null)) return rows;
   }
   return listCandidateRows(database, context, search);
