@@ -119,7 +119,7 @@ export interface paths {
         delete?: never;
         options?: never;
         head?: never;
-        /** Change the signed-in user’s name, phone or alert toggles */
+        /** Change the signed-in user's name, phone or alert toggles */
         patch: {
             parameters: {
                 query?: never;
@@ -252,7 +252,7 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Delete the signed-in user’s account and personal data */
+        /** Delete the signed-in user's account and personal data */
         post: {
             parameters: {
                 query?: never;
@@ -2309,7 +2309,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Get the organisation’s settings */
+        /** Get the organisation's settings */
         get: {
             parameters: {
                 query?: never;
@@ -2355,7 +2355,7 @@ export interface paths {
         delete?: never;
         options?: never;
         head?: never;
-        /** Change the organisation’s settings */
+        /** Change the organisation's settings */
         patch: {
             parameters: {
                 query?: never;
@@ -3835,327 +3835,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/trip-imports/progress": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Get the progress of the caller's running preview or import */
-        get: {
-            parameters: {
-                query?: never;
-                header?: never;
-                path?: never;
-                cookie?: never;
-            };
-            requestBody?: never;
-            responses: {
-                /** @description Default Response */
-                200: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": {
-                            progress: {
-                                /** @enum {string} */
-                                stage: "reading" | "geocoding" | "saving";
-                                completedCount: number;
-                                totalCount: number;
-                            } | null;
-                        };
-                    };
-                };
-                /** @description Default Response */
-                default: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["Error"];
-                    };
-                };
-            };
-        };
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/trip-imports/template.csv": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Download a CSV file to fill with trips */
-        get: {
-            parameters: {
-                query?: never;
-                header?: never;
-                path?: never;
-                cookie?: never;
-            };
-            requestBody?: never;
-            responses: {
-                /** @description Default Response */
-                default: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["Error"];
-                    };
-                };
-            };
-        };
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/trip-imports/preview": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** Read a CSV or XLSX file as trips, without saving them. `mapping` and `defaults` are JSON */
-        post: {
-            parameters: {
-                query?: never;
-                header?: never;
-                path?: never;
-                cookie?: never;
-            };
-            requestBody: {
-                content: {
-                    "multipart/form-data": {
-                        /** Format: binary */
-                        file: string;
-                        mapping?: {
-                            [key: string]: ("pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "date") | null;
-                        };
-                        defaults?: {
-                            pickupAddress?: string;
-                            pickupLat?: number;
-                            pickupLng?: number;
-                            dropoffAddress?: string;
-                            dropoffLat?: number;
-                            dropoffLng?: number;
-                            /** Format: date-time */
-                            windowStart?: string;
-                            /** Format: date-time */
-                            windowEnd?: string;
-                            deliverBy?: string | null;
-                            customerName?: string;
-                            customerPhone?: string | null;
-                            notes?: string | null;
-                            /** @enum {string} */
-                            proofRequired?: "photo" | "signature" | "both";
-                            feeMinor?: number;
-                            driverPayMinor?: number;
-                            /** @enum {string} */
-                            dateOrder?: "day_first" | "month_first";
-                            /** @enum {string} */
-                            decimalSeparator?: "." | ",";
-                        };
-                    };
-                };
-            };
-            responses: {
-                /** @description Default Response */
-                200: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": {
-                            columns: {
-                                name: string;
-                                example: string;
-                                field: ("pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "date") | null;
-                            }[];
-                            rows: {
-                                rowNumber: number;
-                                trip: {
-                                    pickupAddress?: string;
-                                    pickupLat?: number;
-                                    pickupLng?: number;
-                                    dropoffAddress?: string;
-                                    dropoffLat?: number;
-                                    dropoffLng?: number;
-                                    /** Format: date-time */
-                                    windowStart?: string;
-                                    /** Format: date-time */
-                                    windowEnd?: string;
-                                    deliverBy?: string | null;
-                                    customerName?: string;
-                                    customerPhone?: string;
-                                    notes?: string;
-                                    /** @enum {string} */
-                                    proofRequired?: "photo" | "signature" | "both";
-                                    feeMinor?: number;
-                                    driverPayMinor?: number;
-                                    /** Format: uuid */
-                                    id: string;
-                                };
-                                errors: {
-                                    /** @enum {string} */
-                                    field: "pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "row";
-                                    message: string;
-                                    isMissing: boolean;
-                                }[];
-                                suggestions: {
-                                    pickup?: {
-                                        label: string;
-                                        lat: number;
-                                        lng: number;
-                                        /** @enum {string} */
-                                        precision: "address" | "street" | "locality";
-                                        area: string | null;
-                                        isExact: boolean;
-                                        usage?: {
-                                            useCount: number;
-                                            customerName: string | null;
-                                            customerPhone: string | null;
-                                        };
-                                    };
-                                    dropoff?: {
-                                        label: string;
-                                        lat: number;
-                                        lng: number;
-                                        /** @enum {string} */
-                                        precision: "address" | "street" | "locality";
-                                        area: string | null;
-                                        isExact: boolean;
-                                        usage?: {
-                                            useCount: number;
-                                            customerName: string | null;
-                                            customerPhone: string | null;
-                                        };
-                                    };
-                                };
-                                isImported: boolean;
-                            }[];
-                            ambiguousDate: {
-                                text: string;
-                                /** Format: date */
-                                dayFirst: string;
-                                /** Format: date */
-                                monthFirst: string;
-                            } | null;
-                            ambiguousAmount: string | null;
-                        };
-                    };
-                };
-                /** @description Default Response */
-                default: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["Error"];
-                    };
-                };
-            };
-        };
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/trip-imports": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** Create up to 5,000 trips, all or none */
-        post: {
-            parameters: {
-                query?: never;
-                header?: never;
-                path?: never;
-                cookie?: never;
-            };
-            requestBody: {
-                content: {
-                    "application/json": {
-                        trips: {
-                            pickupAddress: string;
-                            pickupLat: number;
-                            pickupLng: number;
-                            dropoffAddress: string;
-                            dropoffLat: number;
-                            dropoffLng: number;
-                            /** Format: date-time */
-                            windowStart: string;
-                            /** Format: date-time */
-                            windowEnd: string;
-                            deliverBy?: string | null;
-                            customerName: string;
-                            customerPhone?: string | null;
-                            notes?: string | null;
-                            /** @enum {string} */
-                            proofRequired: "photo" | "signature" | "both";
-                            feeMinor: number;
-                            driverPayMinor: number;
-                            /** Format: uuid */
-                            id?: string;
-                        }[];
-                        mapping?: {
-                            [key: string]: ("pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "date") | null;
-                        };
-                    };
-                };
-            };
-            responses: {
-                /** @description Default Response */
-                201: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": {
-                            importedCount: number;
-                            skippedCount: number;
-                        };
-                    };
-                };
-                /** @description Default Response */
-                default: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["Error"];
-                    };
-                };
-            };
-        };
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/trips": {
         parameters: {
             query?: never;
@@ -4502,125 +4181,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/uploads": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** Store a proof or a document file: JPEG, PNG or PDF, at most 10 MB */
-        post: {
-            parameters: {
-                query?: never;
-                header?: never;
-                path?: never;
-                cookie?: never;
-            };
-            requestBody: {
-                content: {
-                    "multipart/form-data": {
-                        /** Format: uuid */
-                        id: string;
-                        /** Format: uuid */
-                        tripId: string;
-                        /** @enum {string} */
-                        kind: "photo" | "signature";
-                        /** Format: date-time */
-                        capturedAt: string;
-                        recipientName?: string;
-                        lat?: number;
-                        lng?: number;
-                        accuracyM?: number;
-                        isLocationMocked?: string;
-                        /** @enum {string} */
-                        source?: "camera" | "gallery";
-                        /** Format: binary */
-                        file: string;
-                    } | {
-                        /** @enum {string} */
-                        ownerType: "driver" | "vehicle";
-                        /** Format: uuid */
-                        ownerId: string;
-                        /** Format: uuid */
-                        id: string;
-                        /** Format: binary */
-                        file: string;
-                    };
-                };
-            };
-            responses: {
-                /** @description Default Response */
-                201: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": {
-                            fileKey: string;
-                        };
-                    };
-                };
-                /** @description Default Response */
-                default: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["Error"];
-                    };
-                };
-            };
-        };
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/files/{*}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Download a file through a signed link */
-        get: {
-            parameters: {
-                query?: {
-                    expires?: string;
-                    signature?: string;
-                };
-                header?: never;
-                path: {
-                    "*": string;
-                };
-                cookie?: never;
-            };
-            requestBody?: never;
-            responses: {
-                /** @description Default Response */
-                default: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["Error"];
-                    };
-                };
-            };
-        };
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/users": {
         parameters: {
             query?: never;
@@ -4699,7 +4259,7 @@ export interface paths {
         delete?: never;
         options?: never;
         head?: never;
-        /** Change a user’s name, phone or role */
+        /** Change a user's name, phone or role */
         patch: {
             parameters: {
                 query?: never;
@@ -4768,7 +4328,7 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** End a user’s access, shift and open trip */
+        /** End a user's access, shift and open trip */
         post: {
             parameters: {
                 query?: never;
@@ -5114,6 +4674,446 @@ export interface paths {
                 };
             };
         };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trip-imports/progress": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the progress of the caller's running preview or import */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            progress: {
+                                /** @enum {string} */
+                                stage: "reading" | "geocoding" | "saving";
+                                completedCount: number;
+                                totalCount: number;
+                            } | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trip-imports/template.csv": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a CSV file to fill with trips */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trip-imports/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Read a CSV or XLSX file as trips, without saving them. `mapping` and `defaults` are JSON */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "multipart/form-data": {
+                        /** Format: binary */
+                        file: string;
+                        mapping?: {
+                            [key: string]: ("pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "date") | null;
+                        };
+                        defaults?: {
+                            pickupAddress?: string;
+                            pickupLat?: number;
+                            pickupLng?: number;
+                            dropoffAddress?: string;
+                            dropoffLat?: number;
+                            dropoffLng?: number;
+                            /** Format: date-time */
+                            windowStart?: string;
+                            /** Format: date-time */
+                            windowEnd?: string;
+                            deliverBy?: string | null;
+                            customerName?: string;
+                            customerPhone?: string | null;
+                            notes?: string | null;
+                            /** @enum {string} */
+                            proofRequired?: "photo" | "signature" | "both";
+                            feeMinor?: number;
+                            driverPayMinor?: number;
+                            /** @enum {string} */
+                            dateOrder?: "day_first" | "month_first";
+                            /** @enum {string} */
+                            decimalSeparator?: "." | ",";
+                        };
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            columns: {
+                                name: string;
+                                example: string;
+                                field: ("pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "date") | null;
+                            }[];
+                            rows: {
+                                rowNumber: number;
+                                trip: {
+                                    pickupAddress?: string;
+                                    pickupLat?: number;
+                                    pickupLng?: number;
+                                    dropoffAddress?: string;
+                                    dropoffLat?: number;
+                                    dropoffLng?: number;
+                                    /** Format: date-time */
+                                    windowStart?: string;
+                                    /** Format: date-time */
+                                    windowEnd?: string;
+                                    deliverBy?: string | null;
+                                    customerName?: string;
+                                    customerPhone?: string;
+                                    notes?: string;
+                                    /** @enum {string} */
+                                    proofRequired?: "photo" | "signature" | "both";
+                                    feeMinor?: number;
+                                    driverPayMinor?: number;
+                                    /** Format: uuid */
+                                    id: string;
+                                };
+                                errors: {
+                                    /** @enum {string} */
+                                    field: "pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "row";
+                                    message: string;
+                                    isMissing: boolean;
+                                }[];
+                                suggestions: {
+                                    pickup?: {
+                                        label: string;
+                                        lat: number;
+                                        lng: number;
+                                        /** @enum {string} */
+                                        precision: "address" | "street" | "locality";
+                                        area: string | null;
+                                        isExact: boolean;
+                                        usage?: {
+                                            useCount: number;
+                                            customerName: string | null;
+                                            customerPhone: string | null;
+                                        };
+                                    };
+                                    dropoff?: {
+                                        label: string;
+                                        lat: number;
+                                        lng: number;
+                                        /** @enum {string} */
+                                        precision: "address" | "street" | "locality";
+                                        area: string | null;
+                                        isExact: boolean;
+                                        usage?: {
+                                            useCount: number;
+                                            customerName: string | null;
+                                            customerPhone: string | null;
+                                        };
+                                    };
+                                };
+                                isImported: boolean;
+                            }[];
+                            ambiguousDate: {
+                                text: string;
+                                /** Format: date */
+                                dayFirst: string;
+                                /** Format: date */
+                                monthFirst: string;
+                            } | null;
+                            ambiguousAmount: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trip-imports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create up to 5,000 trips, all or none */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        trips: {
+                            pickupAddress: string;
+                            pickupLat: number;
+                            pickupLng: number;
+                            dropoffAddress: string;
+                            dropoffLat: number;
+                            dropoffLng: number;
+                            /** Format: date-time */
+                            windowStart: string;
+                            /** Format: date-time */
+                            windowEnd: string;
+                            deliverBy?: string | null;
+                            customerName: string;
+                            customerPhone?: string | null;
+                            notes?: string | null;
+                            /** @enum {string} */
+                            proofRequired: "photo" | "signature" | "both";
+                            feeMinor: number;
+                            driverPayMinor: number;
+                            /** Format: uuid */
+                            id?: string;
+                        }[];
+                        mapping?: {
+                            [key: string]: ("pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "date") | null;
+                        };
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            importedCount: number;
+                            skippedCount: number;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/uploads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Store a proof or a document file: JPEG, PNG or PDF, at most 10 MB */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "multipart/form-data": {
+                        /** Format: uuid */
+                        id: string;
+                        /** Format: uuid */
+                        tripId: string;
+                        /** @enum {string} */
+                        kind: "photo" | "signature";
+                        /** Format: date-time */
+                        capturedAt: string;
+                        recipientName?: string;
+                        lat?: number;
+                        lng?: number;
+                        accuracyM?: number;
+                        isLocationMocked?: string;
+                        /** @enum {string} */
+                        source?: "camera" | "gallery";
+                        /** Format: binary */
+                        file: string;
+                    } | {
+                        /** @enum {string} */
+                        ownerType: "driver" | "vehicle";
+                        /** Format: uuid */
+                        ownerId: string;
+                        /** Format: uuid */
+                        id: string;
+                        /** Format: binary */
+                        file: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            fileKey: string;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/files/{*}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a file through a signed link */
+        get: {
+            parameters: {
+                query?: {
+                    expires?: string;
+                    signature?: string;
+                };
+                header?: never;
+                path: {
+                    "*": string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
         post?: never;
         delete?: never;
         options?: never;
