@@ -39,7 +39,7 @@ export const updateOrganisationSchema = organisationFieldsSchema
 export type UpdateOrganisationInput = z.infer<typeof updateOrganisationSchema>;
 
 export const deleteOrganisationSchema = z.object({
-  name: createTextSchema(80).min(1, 'Type the organisation’s name'),
+  name: createTextSchema(80).min(1, "Type the organisation's name"),
   password: currentPasswordSchema,
 });
 export type DeleteOrganisationInput = z.infer<typeof deleteOrganisationSchema>;

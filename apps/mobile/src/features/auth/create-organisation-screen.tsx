@@ -34,7 +34,7 @@ export function CreateOrganisationScreen(): ReactElement {
     <AuthPage
       isLongForm
       title="Create organisation"
-      subtitle="You’ll be its first admin, and can invite your drivers next."
+      subtitle="You'll be its first admin, and can invite your drivers next."
     >
       <form.AppField name="setupCode">
         {(field) => (

@@ -21,7 +21,7 @@ export function ForgotPasswordScreen(): ReactElement {
   const form = useAppForm({ ...formOptions, defaultValues: { email } });
 
   return (
-    <AuthPage title="Reset password" subtitle="We’ll e-mail you a code, so that you can choose a new password.">
+    <AuthPage title="Reset password" subtitle="We'll e-mail you a code, so that you can choose a new password.">
       <AuthErrorBanner error={error} />
       <form.AppField name="email">
         {(field) => (

@@ -100,7 +100,7 @@ function DocumentNotice({ document }: { document: DocumentDetail }): ReactElemen
     return <Banner tone="neutral" title="A newer document replaced this one" />;
   }
   if (state === 'expired' && type === 'driver_license' && ownerType === 'driver') {
-    return <Banner tone="danger" title="This driver can’t be dispatched until the license is renewed" />;
+    return <Banner tone="danger" title="This driver can't be dispatched until the license is renewed" />;
   }
   if (state === 'expiring') return <Banner tone="warning" title="Expiring" message="Ask for a renewal in time." />;
   return null;

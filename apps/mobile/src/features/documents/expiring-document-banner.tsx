@@ -37,6 +37,6 @@ export function ExpiringDocumentBanner({
   }
 
   const isBlockingDispatch = state === 'expired' && type === 'driver_license';
-  const message = isBlockingDispatch ? 'You won’t get trips until a renewed one is approved.' : undefined;
+  const message = isBlockingDispatch ? "You won't get trips until a renewed one is approved." : undefined;
   return <Banner tone={tone} icon={icon} title={title} message={message} onPress={() => onPress(document)} />;
 }

@@ -32,7 +32,7 @@ export function DriverActions({ driver }: { driver: Driver }): ReactElement {
 
   async function confirmEndShift(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `End ${driver.name}’s shift?`,
+      title: `End ${driver.name}'s shift?`,
       message: 'They stop sharing their location and get no trips until they start a new shift.',
       confirmLabel: 'End shift',
       isDestructive: true,

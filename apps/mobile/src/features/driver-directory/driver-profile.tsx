@@ -58,7 +58,7 @@ function DriverNotices({ driver }: { driver: Driver }): ReactElement {
     <>
       {driver.issueReason !== null && <IssueBanner driverId={driver.id} reason={driver.issueReason} />}
       {driver.isInvitationPending && (
-        <Banner tone="warning" icon={Mail} title="Hasn’t used their invitation code yet" />
+        <Banner tone="warning" icon={Mail} title="Hasn't used their invitation code yet" />
       )}
       {openTripId !== null && (
         <Banner

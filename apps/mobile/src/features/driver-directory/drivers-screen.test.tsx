@@ -96,7 +96,7 @@ describe('the profile', () => {
     );
     await pressButton('More actions');
     await pressButton('End shift');
-    await screen.findByText('End Camila Rossi’s shift?');
+    await screen.findByText("End Camila Rossi's shift?");
 
     await pressButton('End shift');
 

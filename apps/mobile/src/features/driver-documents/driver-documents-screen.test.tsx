@@ -25,7 +25,7 @@ it('warns of a license that is about to expire', async () => {
 it('explains that an expired license stops trips', async () => {
   await renderDocument({ expiresOn: '2027-01-10' });
 
-  expect(await screen.findByText('You won’t get trips until a renewed one is approved.')).toBeOnTheScreen();
+  expect(await screen.findByText("You won't get trips until a renewed one is approved.")).toBeOnTheScreen();
 });
 
 it('stops asking for a renewal while one is in review', async () => {

@@ -41,7 +41,7 @@ export function DriverDocumentsScreen(): ReactElement {
     }
     const documents = documentsQuery.data;
     if (documents.length === 0) {
-      const message = 'Add a photo of your license, and you’ll be reminded before it expires.';
+      const message = "Add a photo of your license, and you'll be reminded before it expires.";
       return queuedCount > 0 ? null : (
         <EmptyState icon={IdCard} tone="info" title="No documents yet" message={message} />
       );

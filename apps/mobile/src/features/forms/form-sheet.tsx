@@ -52,7 +52,7 @@ export function FormSheet({
         />
       }
     >
-      {!canSubmit && <Banner tone="warning" icon={WifiOff} title="You’re offline. Reconnect to continue." />}
+      {!canSubmit && <Banner tone="warning" icon={WifiOff} title="You're offline. Reconnect to continue." />}
       {canSubmit && error !== undefined && <Banner tone="danger" title={getErrorMessage(error)} />}
       {children}
     </Sheet>

@@ -62,9 +62,9 @@ export function InvitationCodeSheet({
         </Text>
       </Card>
       {isEmailSent ? (
-        <Banner tone="success" icon={MailCheck} title="We’ve e-mailed them this code" />
+        <Banner tone="success" icon={MailCheck} title="We've e-mailed them this code" />
       ) : (
-        <Banner tone="warning" icon={MailX} title="The e-mail wasn’t sent" message="Give them this code yourself." />
+        <Banner tone="warning" icon={MailX} title="The e-mail wasn't sent" message="Give them this code yourself." />
       )}
       <Text color="textMuted">They open the app, choose “I have a code”, and enter it with their e-mail address.</Text>
     </Sheet>

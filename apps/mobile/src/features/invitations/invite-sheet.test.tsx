@@ -29,7 +29,7 @@ it('says when the e-mail was not sent', async () => {
 
   await pressButton('Send invitation');
 
-  expect(await screen.findByText('The e-mail wasn’t sent')).toBeOnTheScreen();
+  expect(await screen.findByText("The e-mail wasn't sent")).toBeOnTheScreen();
 });
 
 it('invites a teammate with the chosen role', async () => {

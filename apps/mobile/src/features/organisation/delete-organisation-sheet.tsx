@@ -31,8 +31,8 @@ export function DeleteOrganisationSheet({ onClose }: { onClose: () => void }): R
       onClose={onClose}
     >
       <Text>
-        You’re the only admin, so deleting your account deletes the whole organisation: every account, trip, proof and
-        document. This can’t be undone.
+        You are the only admin, so deleting your account deletes the whole organisation: every account, trip, proof and
+        document. This cannot be undone.
       </Text>
       <Text color="textMuted">To leave and keep the organisation, first make someone else an admin in Team.</Text>
       <form.AppField name="name">

@@ -33,7 +33,7 @@ export function AccountSection({ signOutMessage, isLastAdmin, deletionBlocker }:
   function openDeletion(): void {
     if (!deletionBlocker) return setOpenSheet('deletion');
     void requestConfirmation({
-      title: 'Can’t delete your account yet',
+      title: "Can't delete your account yet",
       message: deletionBlocker,
       confirmLabel: 'OK',
       cancelLabel: null,

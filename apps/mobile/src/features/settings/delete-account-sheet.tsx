@@ -42,7 +42,7 @@ export function DeleteAccountSheet({ isLastAdmin = false, onClose }: DeleteAccou
       error={error}
       onClose={onClose}
     >
-      <Text>Your {erasedData} are erased. This can’t be undone.</Text>
+      <Text>Your {erasedData} are erased. This cannot be undone.</Text>
       <Text color="textMuted">{organisation.name} keeps its trip and pay records, under “Deleted user”.</Text>
       <form.AppField name="password">
         {(field) => <field.PasswordField label="Your password" autoComplete="current-password" />}

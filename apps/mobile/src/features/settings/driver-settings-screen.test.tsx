@@ -26,6 +26,6 @@ it('does not offer account deletion while work is unsent', async () => {
 
   await pressButton('Delete account');
 
-  expect(screen.getByText('Can’t delete your account yet')).toBeOnTheScreen();
+  expect(screen.getByText("Can't delete your account yet")).toBeOnTheScreen();
   expect(screen.queryByLabelText('Your password')).toBeNull();
 });

@@ -8,7 +8,7 @@ import { ProfileCard } from './profile-card';
 import { SettingsPage } from './settings-section';
 
 const UNSENT_WORK_MESSAGE =
-  'This phone holds work that hasn’t been uploaded. Let it upload first, so that no proof is lost.';
+  "This phone holds work that hasn't been uploaded. Let it upload first, so that no proof is lost.";
 
 export function DriverSettingsScreen(): ReactElement {
   const signOutWarning = useDriverSignOutWarning();
@@ -19,7 +19,7 @@ export function DriverSettingsScreen(): ReactElement {
       <NotificationsOffBanner />
       <ProfileCard />
       <AccountSection
-        signOutMessage={signOutWarning ?? 'You’ll need your password to sign in again.'}
+        signOutMessage={signOutWarning ?? "You'll need your password to sign in again."}
         deletionBlocker={hasUnsentWork ? UNSENT_WORK_MESSAGE : undefined}
       />
       <AboutSection />

@@ -15,7 +15,7 @@ export function NotificationsOffBanner({ style }: { style?: StyleProp<ViewStyle>
       tone="warning"
       icon={BellOff}
       title="Notifications are off"
-      message={isDriver ? 'Your phone won’t ring for a new trip.' : 'You’ll see alerts only while the app is open.'}
+      message={isDriver ? "Your phone won't ring for a new trip." : "You'll see alerts only while the app is open."}
       action={{ label: permission === 'blocked' ? 'Open settings' : 'Turn on', onPress: () => void enable() }}
       style={style}
     />

@@ -26,7 +26,7 @@ it('shows a member as deactivated after confirmation', async () => {
   expect(await screen.findByRole('button', { name: 'Reactivate' })).toBeOnTheScreen();
 });
 
-it('does not offer to deactivate the admin’s own account', async () => {
+it("does not offer to deactivate the admin's own account", async () => {
   await renderTeam();
 
   await pressButton(/Marta Silva/);

@@ -18,7 +18,7 @@ import {
 } from './user-hooks';
 
 const DRIVER_DEACTIVATION_MESSAGE =
-  'They are signed out and their shift ends. A trip they haven’t picked up goes back to unassigned, and one they have picked up fails. Their history and earnings stay.';
+  "They are signed out and their shift ends. A trip they haven't picked up goes back to unassigned, and one they have picked up fails. Their history and earnings stay.";
 const TEAM_DEACTIVATION_MESSAGE = 'They are signed out on every device. You can reactivate them later.';
 
 interface UserActions {
@@ -38,7 +38,7 @@ export function useUserActions(user: ManagedUser): UserActions {
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Cancel ${user.name}’s invitation?`,
+      title: `Cancel ${user.name}'s invitation?`,
       message: 'Their code stops working, and they are removed from this list.',
       confirmLabel: 'Cancel invitation',
       cancelLabel: 'Keep it',

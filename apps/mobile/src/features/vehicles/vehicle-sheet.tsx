@@ -20,7 +20,7 @@ const vehicleFormSchema = vehicleFieldsSchema.extend({
 
 const STATUS_HINTS: Record<VehicleStatus, string> = {
   active: 'It can be assigned to drivers.',
-  maintenance: 'Its drivers keep it, but it can’t be assigned to others.',
+  maintenance: "Its drivers keep it, but it can't be assigned to others.",
   retired: 'It is taken from its drivers, and its documents raise no alerts.',
 };
 

@@ -21,7 +21,7 @@ export function registerAccountRoutes(server: Server, dependencies: Dependencies
     {
       config: { roles: ROLES },
       schema: {
-        summary: 'Change the signed-in user’s name, phone or alert toggles',
+        summary: "Change the signed-in user's name, phone or alert toggles",
         body: updateAccountSchema,
         response: { 200: accountSchema },
       },
@@ -50,7 +50,7 @@ export function registerAccountRoutes(server: Server, dependencies: Dependencies
     {
       config: { roles: ROLES },
       schema: {
-        summary: 'Delete the signed-in user’s account and personal data',
+        summary: "Delete the signed-in user's account and personal data",
         body: deleteAccountSchema,
         response: { 204: z.null() },
       },

@@ -45,7 +45,7 @@ function composeResetEmail(email: string, oneTimeCode: string): Email {
     text: [
       `Your code is ${oneTimeCode}`,
       'Enter it in the Fleet Dispatch app to choose a new password. It works once, for 24 hours.',
-      'If you didn’t ask for a code, ignore this e-mail. Your password stays the same.',
+      "If you didn't ask for a code, ignore this e-mail. Your password stays the same.",
     ].join('\n\n'),
   };
 }

@@ -42,7 +42,7 @@ it('replaces the password with the e-mailed code', async () => {
   expect(await sendLogin(testServer, admin.email)).toMatchObject({ statusCode: 401 });
 });
 
-it('revokes the user’s sessions when the code is redeemed', async () => {
+it("revokes the user's sessions when the code is redeemed", async () => {
   const admin = await createAdmin(testServer);
 
   await resetPassword(admin.email);
@@ -93,7 +93,7 @@ it('does not replace the code of an unredeemed invitation', async () => {
   expect(await sendRedeemCode(testServer, user.email, oneTimeCode)).toMatchObject({ statusCode: 200 });
 });
 
-it('keeps an operator’s code valid when a later e-mail fails', async () => {
+it("keeps an operator's code valid when a later e-mail fails", async () => {
   const { email } = await createAdmin(testServer);
   const oneTimeCode = await createResetCode(testServer, email);
   const dependencies = { ...testServer, emailSender: { send: () => Promise.reject(new Error('SMTP is down')) } };

@@ -123,7 +123,7 @@ describe('POST /auth/logout', () => {
     expect(await sendRefresh(refreshToken)).toMatchObject(REJECTED_REFRESH);
   });
 
-  it('leaves the user’s other sessions working', async () => {
+  it("leaves the user's other sessions working", async () => {
     const admin = await createAdmin(testServer);
     const { refreshToken } = await logIn(testServer, admin.email);
 

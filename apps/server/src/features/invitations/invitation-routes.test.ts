@@ -136,7 +136,7 @@ describe('POST /auth/redeem-code', () => {
     expect(countStatusCodes(responses)).toEqual({ 200: 1, 400: 4 });
   });
 
-  it('refuses the code with another invitee’s address', async () => {
+  it("refuses the code with another invitee's address", async () => {
     const { admin, oneTimeCode } = await createInvitation();
     const other = await invite(testServer, admin);
 

@@ -87,7 +87,7 @@ describe('POST /organisations', () => {
 });
 
 describe('PATCH /organisation', () => {
-  it('changes the settings of the admin’s organisation only', async () => {
+  it("changes the settings of the admin's organisation only", async () => {
     const admin = await createAdmin(testServer);
     const otherAdmin = await createAdmin(testServer);
     const changes = { name: 'South Haul', timeZone: 'Asia/Tokyo', currency: 'JPY', distanceUnit: 'mi' };

@@ -33,7 +33,7 @@ export function registerOrganisationRoutes(server: Server, dependencies: Depende
     '/organisation',
     {
       config: { roles: ['admin'] },
-      schema: { summary: 'Get the organisation’s settings', response: { 200: organisationSettingsSchema } },
+      schema: { summary: "Get the organisation's settings", response: { 200: organisationSettingsSchema } },
     },
     (request) => getOrganisationSettings(dependencies, request.actor),
   );
@@ -43,7 +43,7 @@ export function registerOrganisationRoutes(server: Server, dependencies: Depende
     {
       config: { roles: ['admin'] },
       schema: {
-        summary: 'Change the organisation’s settings',
+        summary: "Change the organisation's settings",
         body: updateOrganisationSchema,
         response: { 200: organisationSettingsSchema },
       },

@@ -22,7 +22,7 @@ function sendDeactivation(actor: TestUser, user: TestUser) {
 }
 
 describe('GET /users', () => {
-  it('lists the organisation’s admins and managers by name', async () => {
+  it("lists the organisation's admins and managers by name", async () => {
     const { admin } = await createOrganisation();
     await createAdmin(testServer);
 
@@ -33,7 +33,7 @@ describe('GET /users', () => {
 });
 
 describe('PATCH /users/:id', () => {
-  it('lets a manager change a driver’s name and clear the phone', async () => {
+  it("lets a manager change a driver's name and clear the phone", async () => {
     const { manager, driver } = await createOrganisation();
 
     const response = await sendRequest(manager, 'PATCH', `/users/${driver.userId}`, { name: 'Camila R.', phone: '' });
@@ -41,7 +41,7 @@ describe('PATCH /users/:id', () => {
     expect(response.body).toMatchObject({ name: 'Camila R.', phone: null });
   });
 
-  it('refuses a manager’s edit of an admin', async () => {
+  it("refuses a manager's edit of an admin", async () => {
     const { admin, manager } = await createOrganisation();
 
     expect(await sendRequest(manager, 'PATCH', `/users/${admin.userId}`, { name: 'X' })).toMatchObject({
@@ -49,7 +49,7 @@ describe('PATCH /users/:id', () => {
     });
   });
 
-  it('refuses a manager’s own promotion', async () => {
+  it("refuses a manager's own promotion", async () => {
     const { manager } = await createOrganisation();
 
     expect(await sendRequest(manager, 'PATCH', `/users/${manager.userId}`, { role: 'admin' })).toMatchObject({
@@ -57,7 +57,7 @@ describe('PATCH /users/:id', () => {
     });
   });
 
-  it('applies a promotion to the user’s current session', async () => {
+  it("applies a promotion to the user's current session", async () => {
     const { admin, manager } = await createOrganisation();
 
     await sendRequest(admin, 'PATCH', `/users/${manager.userId}`, { role: 'admin' });
@@ -65,7 +65,7 @@ describe('PATCH /users/:id', () => {
     expect(await sendRequest(manager, 'GET', '/users')).toMatchObject({ statusCode: 200 });
   });
 
-  it('refuses to change a driver’s role', async () => {
+  it("refuses to change a driver's role", async () => {
     const { admin, driver } = await createOrganisation();
 
     expect(await sendRequest(admin, 'PATCH', `/users/${driver.userId}`, { role: 'manager' })).toMatchObject({
@@ -81,7 +81,7 @@ describe('PATCH /users/:id', () => {
 });
 
 describe('POST /users/:id/deactivate', () => {
-  it('ends the user’s requests at once', async () => {
+  it("ends the user's requests at once", async () => {
     const { admin, manager } = await createOrganisation();
     await sendRequest(manager, 'GET', '/me');
 
@@ -90,7 +90,7 @@ describe('POST /users/:id/deactivate', () => {
     expect(await sendRequest(manager, 'GET', '/me')).toMatchObject({ statusCode: 401 });
   });
 
-  it('ends a driver’s shift', async () => {
+  it("ends a driver's shift", async () => {
     const { admin, driver } = await createOrganisation();
 
     await sendDeactivation(admin, driver);
@@ -103,7 +103,7 @@ describe('POST /users/:id/deactivate', () => {
     ['assigned', 'unassigned'],
     ['at_pickup', 'unassigned'],
     ['picked_up', 'failed'],
-  ] as const)('moves the driver’s %s trip to %s with an alert', async (state, expectedState) => {
+  ] as const)("moves the driver's %s trip to %s with an alert", async (state, expectedState) => {
     const { admin, driver } = await createOrganisation();
     const trip = await createTrip(testServer, admin, { driver, state });
 

@@ -20,7 +20,7 @@ export function registerUserRoutes(server: Server, dependencies: Dependencies): 
     {
       config: { roles: MANAGER_ROLES },
       schema: {
-        summary: 'Change a user’s name, phone or role',
+        summary: "Change a user's name, phone or role",
         params: idParamsSchema,
         body: updateUserSchema,
         response: { 200: userSchema },
@@ -34,7 +34,7 @@ export function registerUserRoutes(server: Server, dependencies: Dependencies): 
     {
       config: { roles: ['admin'] },
       schema: {
-        summary: 'End a user’s access, shift and open trip',
+        summary: "End a user's access, shift and open trip",
         params: idParamsSchema,
         response: { 200: userSchema },
       },

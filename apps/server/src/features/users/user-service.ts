@@ -36,7 +36,7 @@ export function updateUser(
       throw new ApplicationError('forbidden', `role=${actor.role} may edit only a driver's name and phone`);
     }
     if (role === 'driver' && changes.role) {
-      const fields = { role: 'A driver’s role can’t be changed' };
+      const fields = { role: "A driver's role can't be changed" };
       throw new ApplicationError('invalid_request', `userId=${userId} has role=driver, which is fixed`, { fields });
     }
     if (changes.role === 'manager') await checkNotLastAdmin(transaction, userKey);
