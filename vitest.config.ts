@@ -1,8 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     exclude: ['**/node_modules/**', 'dev/preview/**'],
+    // Each worker runs servers, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [

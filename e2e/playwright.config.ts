@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './support/chromium.ts';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: true,
   // Each worker runs a server and a browser that renders the map in software.
-  workers: '50%',
+  workers: Math.min(Math.ceil(availableParallelism() / 2), 4),
   timeout: 240_000,
   expect: { timeout: 30_000 },
   use: { launchOptions: getChromiumLaunchOptions(), actionTimeout: 30_000 },
