@@ -80,6 +80,18 @@ test('trip and proof', async ({ backend, openApp }) => {
   await captureWithText(page, 'uploads-empty', 'Everything is uploaded');
 });
 
+test('proof with two photos', async ({ backend, openApp }) => {
+  const { driver } = await createDriverOnTrip(backend, { state: 'at_dropoff' });
+  const page = await openApp({ user: driver, ...PHONE });
+  await allowLocation(page);
+  await pressButton(page, 'Continue trip');
+  await pressButton(page, 'Add proof of delivery');
+  await takePhoto(page);
+  await pressButton(page, 'Take photo');
+  await expect(page.getByRole('button', { name: 'View Photo 2' })).toBeVisible();
+  await captureState(page, 'driver/proof-two-photos', DRIVER_DEVICES);
+});
+
 test('long text and problems', async ({ backend, openApp }) => {
   const { admin, driver, trip } = await createDriverOnTrip(backend, {
     state: 'picked_up',

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
@@ -20,8 +21,10 @@ import { Touchable } from '../../ui/touchable';
 import { PickFailureBanner, type PickFailure } from '../file-picking/pick-failure-banner';
 
 const MAX_PHOTO_COUNT = 4;
-/** Leaves room for the signature pad on a small phone. */
-const TILE_TO_WINDOW_HEIGHT_RATIO = 0.17;
+const MIN_TILE_HEIGHT = 112;
+const MAX_TILE_HEIGHT = 176;
+/** The rest of the proof screen. The tiles get the remaining window height, so that the signature pad stays in view. */
+const RESERVED_HEIGHT = 560;
 
 export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid: boolean }): ReactElement {
   const styles = useStyles();
@@ -29,7 +32,8 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
   const { proofDrafts, tripActions } = useDriverServices();
   const [failure, setFailure] = useState<PickFailure>();
   const [viewedIndex, setViewedIndex] = useState<number>();
-  const tileSize = { minHeight: useWindowDimensions().height * TILE_TO_WINDOW_HEIGHT_RATIO };
+  const windowHeight = useWindowDimensions().height;
+  const tileSize = { minHeight: clamp(windowHeight - RESERVED_HEIGHT, MIN_TILE_HEIGHT, MAX_TILE_HEIGHT) };
   const { trip, photos } = draft;
   const images = photos.map(({ file }, index) => ({ file, url: files.getUri(file.path), title: `Photo ${index + 1}` }));
 
@@ -54,7 +58,7 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
     <Column gap="sm">
       <Row gap="sm" align="stretch" isWrapping>
         {images.map(({ file, url, title }, index) => (
-          <View key={file.path} style={[styles.photo, tileSize]}>
+          <View key={file.path} style={[styles.photo, photos.length === 2 && styles.narrowPhoto, tileSize]}>
             <Touchable
               aria-label={`View ${title}`}
               onPress={() => setViewedIndex(index)}
@@ -124,6 +128,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
+  // Two photos share their row with the source tiles, which would otherwise wrap alone.
+  narrowPhoto: { flexBasis: '25%' },
   remove: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   sourceRow: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   sourceColumn: { width: 112, gap: spacing.sm },

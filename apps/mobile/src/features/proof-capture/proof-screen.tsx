@@ -135,7 +135,7 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   content: { gap: spacing.sm, paddingBottom: 0 },
   recipient: { marginTop: spacing.sm },
   clear: { justifyContent: 'flex-end' },

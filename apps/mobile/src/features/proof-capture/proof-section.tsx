@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getErrorCodeMessage } from '../../api/error-messages';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { PROOF_KIND_LABELS } from '../driver-outbox/outbox-labels';
 
 interface ProofSectionProps {
@@ -34,4 +35,4 @@ export function ProofSection({ kind, isRequired, isMissing, trailing, children }
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 36 }, label: { flex: 1 } });
+const styles = StyleSheet.create({ header: { minHeight: 36 }, label: { flex: 1, paddingVertical: spacing.sm } });

@@ -10,7 +10,7 @@ import { radii, spacing } from '../../ui/tokens';
 import { getStrokeLength, toPathData, type Point } from './signature-path';
 
 /** The drawing's coordinate system, which is independent of the pad's size on screen. */
-const CANVAS = { width: 350, height: 200 };
+const CANVAS = { width: 350, height: 180 };
 /** A shorter first stroke is an accidental touch, not the start of a signature. */
 const MIN_FIRST_STROKE_LENGTH = 20;
 
