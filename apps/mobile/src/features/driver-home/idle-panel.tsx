@@ -30,7 +30,7 @@ interface IdlePanelProps {
 
 function getHeadline(shift: Shift, isOnline: boolean): { title: string; message: string } {
   if (shift.issueReason) {
-    return { title: 'Trips are paused', message: 'You get new trips once dispatch clears the problem.' };
+    return { title: 'Trips are paused', message: 'Dispatch needs to clear the problem first.' };
   }
   if (!shift.shiftStartedAt) {
     const message = isOnline ? 'Start your shift to get trips near you.' : 'You need signal to start your shift.';

@@ -46,7 +46,10 @@ export function MapLayout({ scene, header, children }: MapLayoutProps): ReactEle
       >
         {!isTextLarge && header}
       </View>
-      <View style={[styles.column, styles.panel]} onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}>
+      <View
+        style={[styles.column, styles.panel, !isTextLarge && styles.limitedPanel]}
+        onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
+      >
         <PanelHeaderContext value={isTextLarge && header}>{children}</PanelHeaderContext>
       </View>
     </View>
@@ -84,6 +87,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  // Leaves room for the pins between the header and the panel.
+  limitedPanel: { maxHeight: '70%' },
   content: { gap: spacing.md, paddingTop: spacing.xl, paddingHorizontal: spacing.xl },
   lastContent: { paddingBottom: spacing.xl },
 }));

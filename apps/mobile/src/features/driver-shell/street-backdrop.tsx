@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import type { MapPadding } from '../../platform/map';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
 import { createStyles, useTheme } from '../../ui/theme';
 import { radii, shadows, spacing } from '../../ui/tokens';
@@ -18,6 +19,8 @@ const AVENUE_PATH = 'M-20 250C90 300 250 230 410 120M120-20C150 220 300 420 280 
 export function StreetBackdrop({ padding }: { padding: MapPadding }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // With large text, the panel would cover half of the truck.
+  const hasTruck = !useIsTextLarge();
   return (
     <View aria-hidden style={styles.backdrop}>
       <Svg width="100%" height="100%" viewBox="0 0 390 844" preserveAspectRatio="xMidYMin slice">
@@ -38,13 +41,15 @@ export function StreetBackdrop({ padding }: { padding: MapPadding }): ReactEleme
         </G>
         <Path d={AVENUE_PATH} fill="none" stroke={colors.background} strokeWidth={18} />
       </Svg>
-      <View style={[styles.visibleArea, padding]}>
-        <View style={styles.halo}>
-          <View style={styles.disc}>
-            <Icon icon={Truck} size={30} color="onPrimary" />
+      {hasTruck && (
+        <View style={[styles.visibleArea, padding]}>
+          <View style={styles.halo}>
+            <View style={styles.disc}>
+              <Icon icon={Truck} size={30} color="onPrimary" />
+            </View>
           </View>
         </View>
-      </View>
+      )}
     </View>
   );
 }

@@ -41,7 +41,7 @@ export function ShiftDialog({ actor }: { actor: ShiftActor }): ReactElement | nu
     if (state === 'disclosing' || state === 'requestingPermission') {
       const isLoading = state === 'requestingPermission';
       const action = { label: 'Continue', isLoading, onPress: () => actor.send({ type: 'allow' }) };
-      return { title: 'Share your location on shift', body: <LocationDisclosure />, action };
+      return { title: 'Share your location', body: <LocationDisclosure />, action };
     }
     if (state === 'lockedByTrip' || state === 'lockedByUpload') {
       const body = <Text color="textMuted">{LOCK_MESSAGES[state]}</Text>;
@@ -94,7 +94,7 @@ function LocationDisclosure(): ReactElement {
       <RowContent
         leading={<IconTile icon={Power} tone="info" size={40} />}
         title="Only on shift"
-        subtitle="Sharing stops as soon as you end your shift."
+        subtitle="Sharing stops when your shift ends."
         maxLineCount={0}
       />
     </>

@@ -27,7 +27,7 @@ export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
 
   return (
     <Column gap="xs">
-      <Row gap="md">
+      <Row isWrapping justify="space-between" gap="xs">
         <Text variant="secondary" weight="semibold" color={isLate ? 'danger' : 'textMuted'} style={styles.status}>
           {joinDetails(
             TRIP_STATE_LABELS[trip.state],
@@ -45,4 +45,4 @@ export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ status: { flex: 1 } });
+const styles = StyleSheet.create({ status: { flexShrink: 1 } });

@@ -27,7 +27,7 @@ export function IssueSheet({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <ReasonSheet
       title="Report a problem"
-      subtitle="You get no new trips until dispatch clears it."
+      subtitle="No new trips until dispatch clears it."
       suggestions={ISSUE_SUGGESTIONS}
       submitButton={{ label: 'Send to dispatch' }}
       onSubmit={reportIssue}

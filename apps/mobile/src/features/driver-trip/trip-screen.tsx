@@ -10,8 +10,9 @@ import { StyleSheet } from 'react-native';
 import { usePlatform } from '../../platform/platform-context';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { showErrorToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
@@ -50,24 +51,39 @@ export function TripScreen(): ReactElement {
 
   return (
     <MapLayout scene={scene} header={header}>
-      {trip && (
-        <MapPanel actions={<StepButton trip={trip} />}>
-          <NextStopSummary trip={trip} />
-          <WithdrawnTripBanner />
-          <RejectionBanner />
-          {trip.notes ? (
-            <Card variant="muted" style={styles.notes}>
-              <Icon icon={StickyNote} size={18} />
-              <Text variant="secondary" style={styles.fill}>
-                {trip.notes}
-              </Text>
-            </Card>
-          ) : null}
-          <TripShortcuts trip={trip} />
-        </MapPanel>
-      )}
+      {trip && <TripPanel trip={trip} />}
       <ShiftDialog actor={shiftActor} />
     </MapLayout>
+  );
+}
+
+/** The shortcuts stay in view while long notes scroll. With large text they scroll too, to leave room for the address. */
+function TripPanel({ trip }: { trip: Trip }): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const actions = (
+    <Column flex={1} gap="md">
+      {!isTextLarge && <TripShortcuts trip={trip} />}
+      <Row>
+        <StepButton trip={trip} />
+      </Row>
+    </Column>
+  );
+
+  return (
+    <MapPanel actions={actions}>
+      <NextStopSummary trip={trip} />
+      <WithdrawnTripBanner />
+      <RejectionBanner />
+      {trip.notes ? (
+        <Card variant="muted" style={styles.notes}>
+          <Icon icon={StickyNote} size={18} />
+          <Text variant="secondary" style={styles.fill}>
+            {trip.notes}
+          </Text>
+        </Card>
+      ) : null}
+      {isTextLarge && <TripShortcuts trip={trip} />}
+    </MapPanel>
   );
 }
 
