@@ -23,9 +23,13 @@ it.each([
 it.each([
   ['2027-01-11', '11 Jan'],
   ['2027-01-05', '5–11 Jan'],
-  ['2026-12-13', '13 Dec 2026 – 11 Jan'],
+  ['2026-12-13', '13 Dec 2026 – 11 Jan 2027'],
 ])('formats the dates from %s to today as %s', (startDate, expected) => {
   expect(format.formatDateRange({ startDate, endDate: '2027-01-11' })).toBe(expected);
+});
+
+it('names the year once in a date range within a past year', () => {
+  expect(format.formatDateRange({ startDate: '2026-10-01', endDate: '2026-12-31' })).toBe('1 Oct – 31 Dec 2026');
 });
 
 it.each([

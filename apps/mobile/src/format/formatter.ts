@@ -24,7 +24,7 @@ export interface Formatter {
   formatDate: (date: LocalDate) => string;
   /** `Today`, `Yesterday`, `Tomorrow` or the date. */
   formatDay: (date: LocalDate) => string;
-  /** `6–12 Jan` or `28 Dec 2026 – 3 Jan`. */
+  /** `6–12 Jan` or `28 Dec 2026 – 3 Jan 2027`. */
   formatDateRange: (range: DateRange) => string;
   /** `120 m`, `3.3 km` or `2.1 mi`. */
   formatDistance: (distanceM: number) => string;
@@ -66,7 +66,9 @@ export function createFormatter(
     if (startDate === endDate) return formatDate(endDate);
     const isSameMonth = formatLocalDate(startDate, 'YYYY-MM') === formatLocalDate(endDate, 'YYYY-MM');
     if (isSameMonth) return `${formatLocalDate(startDate, 'D')}–${formatDate(endDate)}`;
-    return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+    const isSameYear = formatLocalDate(startDate, 'YYYY') === formatLocalDate(endDate, 'YYYY');
+    if (isSameYear) return `${formatLocalDate(startDate, 'D MMM')} – ${formatDate(endDate)}`;
+    return `${formatLocalDate(startDate, 'D MMM YYYY')} – ${formatLocalDate(endDate, 'D MMM YYYY')}`;
   }
 
   return {

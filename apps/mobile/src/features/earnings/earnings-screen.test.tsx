@@ -47,7 +47,7 @@ it('requests 30 days including today', async () => {
 
   await userEvent.press(screen.getByRole('radio', { name: '30 days' }));
 
-  expect(await screen.findByText('13 Dec 2026 – 11 Jan · 2 trips')).toBeOnTheScreen();
+  expect(await screen.findByText('13 Dec 2026 – 11 Jan 2027 · 2 trips')).toBeOnTheScreen();
   expect(api.listRequests(PERFORMANCE_ROUTE).at(-1)?.query).toEqual({ startDate: '2026-12-13', endDate: '2027-01-11' });
 });
 

@@ -53,7 +53,15 @@ export function EarningsSummary({
             {formatMoney((selectedDay ?? performance).earningsMinor)}
           </Text>
         </Column>
-        {selectedDay && <Button variant="link" size="small" label="All days" onPress={() => onSelectDate(undefined)} />}
+        {selectedDay && (
+          <Button
+            variant="link"
+            size="small"
+            label="All days"
+            onPress={() => onSelectDate(undefined)}
+            style={{ alignItems: 'flex-start', paddingTop: 0 }}
+          />
+        )}
       </Row>
       {days.length > 1 && performance.tripCount > 0 && (
         <BarChart
