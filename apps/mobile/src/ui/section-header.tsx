@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button, type ButtonProps } from './button';
+import { useIsTextLarge } from './font-scale';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { sizes, spacing } from './tokens';
@@ -16,8 +17,9 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action, trailing, hasDivider = true, style }: SectionHeaderProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.header, hasDivider && styles.divider, style]}>
+    <View style={[styles.header, isTextLarge && styles.wrapping, hasDivider && styles.divider, style]}>
       <Text role="heading" variant="secondary" weight="semibold" color="textMuted" style={styles.title}>
         {title}
       </Text>
@@ -36,7 +38,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xl,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0, paddingBottom: spacing.xs },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { justifyContent: 'flex-end' },
 }));

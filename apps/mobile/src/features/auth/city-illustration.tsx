@@ -92,7 +92,7 @@ export function CityIllustration({ viewBox, hasAvailableDrivers }: CityIllustrat
           <>
             <DriverPin point={[-3, -1.5]} initials="CR" tone="success" />
             <DriverPin point={[-0.5, -3]} initials="MS" tone="success" />
-            <DriverPin point={[3, 1.2]} initials="AV" tone="success" />
+            <DriverPin point={[3, 1.6]} initials="AV" tone="success" />
           </>
         )}
         <StopPin point={PICKUP}>

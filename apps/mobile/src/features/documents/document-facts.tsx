@@ -1,6 +1,7 @@
 import type { FleetDocument } from '@fleet/contract/documents';
 import type { ReactElement } from 'react';
 import { Card } from '../../ui/card';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -17,9 +18,12 @@ export function DocumentFacts({ document }: { document: FleetDocument }): ReactE
 }
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Row isWrapping justify="space-between" style={{ columnGap: spacing.lg }}>
-      <Text color="textMuted">{label}</Text>
+      <Text color="textMuted" style={isTextLarge && { width: '100%' }}>
+        {label}
+      </Text>
       <Text weight="semibold" style={{ flexShrink: 1 }}>
         {value}
       </Text>

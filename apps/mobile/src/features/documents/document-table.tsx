@@ -1,6 +1,8 @@
 import type { FleetDocument } from '@fleet/contract/documents';
 import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
 import type { ComponentProps, ReactElement } from 'react';
+import { joinDetails } from '../../format/text';
+import { useFormat } from '../../format/use-format';
 import { DataTable } from '../../ui/data-table';
 import { IconTile } from '../../ui/icon';
 import { RowContent } from '../../ui/list-row';
@@ -27,7 +29,7 @@ const COLUMNS: TableColumn<FleetDocument>[] = [
   {
     id: 'issuedOn',
     header: 'Issued',
-    width: 140,
+    width: 104,
     minTableWidth: 900,
     renderCell: ({ issuedOn }) => formatFullDate(issuedOn),
   },
@@ -35,12 +37,13 @@ const COLUMNS: TableColumn<FleetDocument>[] = [
   { id: 'state', header: 'Status', width: 104, renderCell: (document) => <DocumentBadge document={document} /> },
 ];
 
-function renderCompactRow(document: FleetDocument): ReactElement {
+function CompactRow({ document }: { document: FleetDocument }): ReactElement {
+  const { formatDate } = useFormat();
   return (
     <RowContent
       leading={<IconTile icon={DOCUMENT_TYPE_ICONS[document.type]} />}
       title={document.ownerName}
-      subtitle={DOCUMENT_TYPE_LABELS[document.type]}
+      subtitle={joinDetails(DOCUMENT_TYPE_LABELS[document.type], formatDate(document.expiresOn))}
       trailing={<DocumentBadge document={document} />}
     />
   );
@@ -57,7 +60,7 @@ export function DocumentTable(props: DocumentTableProps): ReactElement {
       title="Earliest expiry first"
       columns={COLUMNS}
       getRowId={({ id }) => id}
-      renderCompactRow={renderCompactRow}
+      renderCompactRow={(document) => <CompactRow document={document} />}
       {...props}
     />
   );

@@ -16,9 +16,8 @@ export function ManagerSettingsScreen(): ReactElement {
   const isLastAdmin = useIsLastAdmin();
   const isExpanded = useLayoutSize() === 'expanded';
   const columnFlex = isExpanded ? 1 : undefined;
-  const accountSection = (
-    <AccountSection signOutMessage="This device will stop getting alerts." isLastAdmin={isLastAdmin} />
-  );
+  // Balances the two columns. In a single column, About comes last.
+  const isAboutInFirstColumn = isAdmin && isExpanded;
 
   return (
     <SettingsPage>
@@ -27,11 +26,12 @@ export function ManagerSettingsScreen(): ReactElement {
         <Column gap="lg" flex={columnFlex}>
           <ProfileCard />
           <AlertSettingsSection />
-          {isAdmin && accountSection}
+          {isAboutInFirstColumn && <AboutSection />}
         </Column>
         <Column gap="lg" flex={columnFlex}>
-          {isAdmin ? <OrganisationSection /> : accountSection}
-          <AboutSection />
+          {isAdmin && <OrganisationSection />}
+          <AccountSection signOutMessage="This device will stop getting alerts." isLastAdmin={isLastAdmin} />
+          {!isAboutInFirstColumn && <AboutSection />}
         </Column>
       </Column>
     </SettingsPage>
