@@ -76,6 +76,7 @@ export function FleetScene({ selectedDriverId, onSelectDriver }: FleetSceneProps
     cameraKey: isFollowingSearch ? selectedDriver.id : cameraSubject,
     cameraPoints: isHomeShown ? [homeLocation] : fleetPoints,
     cameraMaxZoom: isHomeShown ? CITY_ZOOM : FLEET_MAX_ZOOM,
+    isPending: cameraSubject === 'nothing' && !driversQuery.data,
     fleet: {
       driverIds: shownDrivers.map(({ id }) => id),
       onDriverPress: onSelectDriver,

@@ -67,6 +67,8 @@ export interface MapScene {
   cameraPoints?: Coordinates[];
   /** The closest zoom level of that fit. */
   cameraMaxZoom?: number;
+  /** The data that decides the area has not loaded. A map that has shown no area yet stays blank. */
+  isPending?: boolean;
   stops?: SceneStop[];
   lines?: SceneLine[];
   pins?: ScenePin[];

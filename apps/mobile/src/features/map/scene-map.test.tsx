@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDriver, buildPosition } from '../../../testing/driver-factories';
 import { fakeStreetMap } from '../../../testing/fake-components';
-import { createPage } from '../../../testing/fake-api';
+import { createErrorResponse, createPage } from '../../../testing/fake-api';
 import { advanceTime, receiveMessage, renderDashboard } from '../../../testing/render-dashboard';
 import type { MapCamera, MapMarkerProps, MapProvider, MapViewProps } from '../../platform/map';
 import { RECLUSTER_INTERVAL_MS } from './driver-layers';
@@ -81,6 +81,21 @@ it('does not move the camera after a pan, when another driver starts a shift', a
 
   expect(screen.getByRole('checkbox', { name: '2 Available' })).toBeOnTheScreen();
   expect(cameras).toEqual([]);
+});
+
+it('keeps the map blank while neither the drivers nor the city have loaded', async () => {
+  await renderDashboard({}, { api: { 'GET /drivers': createErrorResponse(503, 'service_unavailable') } });
+
+  await advanceTime(5000);
+
+  expect(screen.getByText("Couldn't load the drivers")).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Fit map' })).not.toBeOnTheScreen();
+});
+
+it('shows the map of an organisation that has no drivers', async () => {
+  await renderDashboard({});
+
+  expect(await screen.findByRole('button', { name: 'Fit map' })).toBeOnTheScreen();
 });
 
 it("moves the camera from the organisation's city to the first driver's position", async () => {

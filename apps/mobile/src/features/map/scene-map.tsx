@@ -8,6 +8,7 @@ import { MapSurface, type MapLayer, type MapSurfaceHandle } from '../map-surface
 import { FleetLayer, SceneDriverLayer } from './driver-layers';
 import { DriverMarker } from './driver-marker';
 import { MapControls } from './map-controls';
+import { MapPlaceholder } from './map-placeholder';
 import type { MapScene } from './map-scene';
 import { SceneLines } from './scene-lines';
 import { StopMarker } from './stop-marker';
@@ -36,6 +37,8 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
   const [layer, setLayer] = useState<MapLayer>('streets');
   const [viewport, setViewport] = useState<MapViewport>();
   const [bottomOverlayHeight, setBottomOverlayHeight] = useState(0);
+  const [hasArea, setHasArea] = useState(!scene.isPending);
+  if (!hasArea && !scene.isPending) setHasArea(true);
   const layoutSize = useLayoutSize();
   const isNarrow = layoutSize !== 'expanded';
   const bottomOverlayInset = bottomOverlay ? bottomOverlayHeight + LEGAL_NOTICE_HEIGHT : 0;
@@ -85,6 +88,7 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
           <DriverMarker key={id} {...pin} />
         ))}
       </MapSurface>
+      {!hasArea && <MapPlaceholder padding={padding} />}
 
       <View style={[styles.overlays, padding]}>
         <View style={styles.topOverlay}>{topOverlay}</View>
@@ -97,7 +101,7 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
               {bottomOverlay}
             </View>
           )}
-          {hasControls && <MapControls layer={layer} onLayerChange={setLayer} onFit={camera.fitScene} />}
+          {hasControls && hasArea && <MapControls layer={layer} onLayerChange={setLayer} onFit={camera.fitScene} />}
         </View>
       </View>
     </View>

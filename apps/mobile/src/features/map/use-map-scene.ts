@@ -5,7 +5,7 @@ import type { MapScene } from './map-scene';
 
 export type MapSceneStore = StoreApi<MapScene>;
 
-const EMPTY_SCENE: MapScene = { cameraKey: 'empty' };
+const EMPTY_SCENE: MapScene = { cameraKey: 'empty', isPending: true };
 
 export function createMapSceneStore(): MapSceneStore {
   return createStore(() => EMPTY_SCENE);
