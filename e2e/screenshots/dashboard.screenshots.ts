@@ -87,6 +87,17 @@ test('error', async ({ backend, openApp }) => {
   await captureState(page, 'dashboard/error', MANAGER_DEVICES);
 });
 
+test('recent trips error', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend);
+  await createTrip(backend, admin);
+  const page = await openApp({
+    user: admin,
+    beforeLoad: (page) => page.route(/\/trips\?.*scope=recent/, (route) => route.abort()),
+  });
+  await expect(page.getByText("Couldn't load the recent trips")).toBeVisible();
+  await captureState(page, 'dashboard/recent-error', MANAGER_DEVICES);
+});
+
 test('long text', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend, { name: 'Transportes y Logística Internacional del Río de la Plata SA' });
   const position = { lat: -34.89, lng: -56.17 };

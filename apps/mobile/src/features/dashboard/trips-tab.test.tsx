@@ -124,3 +124,16 @@ it('names the cause when the trips cannot be loaded', async () => {
 
   expect(screen.getByText('The server is busy. Try again in a moment.')).toBeOnTheScreen();
 });
+
+it.each([
+  ['below the open trips', [buildTrip()]],
+  ['when no trip is open', []],
+])('says that the recent trips could not be loaded %s', async (_description, openTrips) => {
+  const listTrips = ({ query }) =>
+    query.scope === 'recent' ? createErrorResponse(503, 'service_unavailable') : createPage(openTrips);
+  await renderDashboard({}, { api: { 'GET /trips': listTrips } });
+
+  await advanceTime(5000);
+
+  expect(screen.getByText("Couldn't load the recent trips")).toBeOnTheScreen();
+});

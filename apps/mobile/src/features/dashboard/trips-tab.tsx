@@ -3,6 +3,7 @@ import { xor } from 'es-toolkit';
 import { router } from 'expo-router';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../format/text';
 import { usePositionSnapshot } from '../../realtime/position-hooks';
 import { useIsOnline } from '../../realtime/use-is-online';
@@ -13,7 +14,8 @@ import { LiveList } from '../../ui/live-list';
 import { useRefreshProps } from '../../ui/refresh-props';
 import { SectionHeader } from '../../ui/section-header';
 import { ListSkeleton } from '../../ui/skeleton';
-import { QueryErrorState } from '../query-errors/query-error';
+import { spacing } from '../../ui/tokens';
+import { QueryErrorBanner, QueryErrorState } from '../query-errors/query-error';
 import { useCurrentTripsQuery, useTripListQuery } from '../trips/trip-hooks';
 import { sortByUrgency } from '../trips/trip-urgency';
 import { NoTripsState } from './no-trips-state';
@@ -57,7 +59,7 @@ export function TripsTab({ selectedDriverId }: { selectedDriverId: string | unde
     return <QueryErrorState title="Couldn't load the trips" query={currentQuery} />;
   }
   if (currentQuery.isPending || (items.length === 0 && recentQuery.isPending)) return <ListSkeleton />;
-  if (items.length === 0) return <NoTripsState />;
+  if (items.length === 0 && !recentQuery.isLoadingError) return <NoTripsState />;
 
   function renderItem({ item }: { item: BoardItem }): ReactElement {
     switch (item.type) {
@@ -88,8 +90,15 @@ export function TripsTab({ selectedDriverId }: { selectedDriverId: string | unde
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      ListFooterComponent={
+        recentQuery.isLoadingError ? (
+          <QueryErrorBanner title="Couldn't load the recent trips" query={recentQuery} style={styles.recentError} />
+        ) : null
+      }
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       {...refreshProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ recentError: { margin: spacing.xl } });
