@@ -10,13 +10,15 @@ import { TripStats } from './trip-stats';
 export function TripDetailPanel(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isTextLarge = useIsTextLarge();
+  const layoutSize = useLayoutSize();
   // On a narrow map, or with large text, the figures would cover the stops.
-  const hasStatsOnMap = useLayoutSize() === 'expanded' && !isTextLarge;
+  const hasStatsOnMap = layoutSize === 'expanded' && !isTextLarge;
   return (
     <TripDetailView
       key={id}
       tripId={id}
       onBack={closePanel}
+      prefersProofFirst={layoutSize === 'compact'}
       renderSummary={(trip) => (
         <>
           <TripDetailScene trip={trip} hasStats={hasStatsOnMap} />

@@ -21,12 +21,19 @@ interface TripDetailViewProps {
   tripId: string;
   onBack?: () => void;
   onClose?: () => void;
+  /** Puts an uploaded proof above the stops, for a host that is too short to show both. */
+  prefersProofFirst?: boolean;
   /** Content of the host screen, below the stops. */
   renderSummary: (trip: TripDetail) => ReactNode;
 }
 
 /** One trip with its proofs, timeline and actions. The Dashboard and the Trips screen both host it. */
-export function TripDetailView({ tripId, renderSummary, ...headerProps }: TripDetailViewProps): ReactElement {
+export function TripDetailView({
+  tripId,
+  prefersProofFirst = false,
+  renderSummary,
+  ...headerProps
+}: TripDetailViewProps): ReactElement {
   const tripQuery = useTripQuery(tripId);
   const { data: trip, error } = tripQuery;
 
@@ -39,11 +46,13 @@ export function TripDetailView({ tripId, renderSummary, ...headerProps }: TripDe
     );
   }
 
+  const isProofFirst = prefersProofFirst && trip.proofs.length > 0;
   const badge = <TripOutcomeBadge trip={trip} />;
   return (
     <Column flex={1}>
       <PanelHeader title={trip.ref} subtitle={trip.customerName} subtitleAccessory={badge} {...headerProps} />
       <ScrollView tabIndex={0}>
+        {isProofFirst && <TripProofSection trip={trip} />}
         <Column gap="md" style={styles.summary}>
           <TripNotices trip={trip} />
           <TripStopRows trip={trip} />
@@ -52,7 +61,7 @@ export function TripDetailView({ tripId, renderSummary, ...headerProps }: TripDe
           )}
           {renderSummary(trip)}
         </Column>
-        <TripProofSection trip={trip} />
+        {!isProofFirst && <TripProofSection trip={trip} />}
         <DetailSection title="Timeline">
           <TripTimeline trip={trip} />
         </DetailSection>
