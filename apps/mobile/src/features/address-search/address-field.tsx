@@ -95,7 +95,7 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
         <Banner
           tone="warning"
           title={APPROXIMATE_PIN_TITLES[pin.precision]}
-          action={{ label: 'Adjust pin', onPress: () => editor.startPlacing(kind) }}
+          action={{ label: 'Adjust', accessibilityLabel: 'Adjust pin', onPress: () => editor.startPlacing(kind) }}
         />
       )}
     </View>

@@ -107,17 +107,19 @@ function CandidatePanel({ trip: liveTrip }: { trip: Trip }): ReactElement {
         onBack={closePanel}
       />
       {renderCandidates()}
-      <FooterBar>
-        <Button
-          size="large"
-          icon={Zap}
-          label={joinDetails('Auto', !isTextLarge && bestName)}
-          isDisabled={!isOnline || !bestCandidate}
-          isLoading={isSubmitted}
-          onPress={() => void assignDriver()}
-          style={styles.autoButton}
-        />
-      </FooterBar>
+      {!candidatesQuery.isLoadingError && (
+        <FooterBar>
+          <Button
+            size="large"
+            icon={Zap}
+            label={joinDetails('Auto', !isTextLarge && bestName)}
+            isDisabled={!isOnline || !bestCandidate}
+            isLoading={isSubmitted}
+            onPress={() => void assignDriver()}
+            style={styles.autoButton}
+          />
+        </FooterBar>
+      )}
     </Column>
   );
 }

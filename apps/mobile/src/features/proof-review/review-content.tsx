@@ -34,12 +34,13 @@ export function ReviewSkeleton(): ReactElement {
   const isWide = useLayoutSize() === 'expanded';
   return (
     <SkeletonGroup style={[styles.skeleton, { flexDirection: isWide ? 'row' : 'column', paddingHorizontal: gutter }]}>
-      <Column flex={isWide ? 1 : undefined}>
+      <Column gap="md" flex={isWide ? 1 : undefined}>
         <Skeleton height={isWide ? 460 : 160} radius={radii.card} />
+        {isWide && <Skeleton height={136} radius={radii.card} />}
       </Column>
       <Column gap="md" style={isWide && styles.side}>
-        <Skeleton height={280} radius={radii.card} />
-        <Skeleton height={168} radius={radii.card} />
+        <Skeleton height={336} radius={radii.card} />
+        <Skeleton height={260} radius={radii.card} />
       </Column>
     </SkeletonGroup>
   );

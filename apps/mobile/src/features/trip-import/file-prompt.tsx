@@ -10,6 +10,7 @@ import { useIsOnline } from '../../realtime/use-is-online';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
+import { useLayoutSize } from '../../ui/layout-size';
 import { RowContent } from '../../ui/list-row';
 import { useScreenGutter } from '../../ui/screen';
 import { Column, Row } from '../../ui/stack';
@@ -38,6 +39,7 @@ const FACTS = [
 
 export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): ReactElement {
   const gutter = useScreenGutter();
+  const factStyle = useLayoutSize() === 'expanded' ? styles.columnFact : styles.fullWidthFact;
   const isOnline = useIsOnline();
   const templateMutation = useTemplateMutation();
 
@@ -66,7 +68,7 @@ export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): Reac
       </Card>
       <Row isWrapping gap="md" align="stretch">
         {FACTS.map(({ icon, ...texts }) => (
-          <Card key={texts.title} style={styles.fact}>
+          <Card key={texts.title} style={factStyle}>
             <RowContent {...texts} maxLineCount={0} leading={<IconTile icon={icon} />} />
           </Card>
         ))}
@@ -78,5 +80,6 @@ export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): Reac
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
-  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  columnFact: { flex: 1 },
+  fullWidthFact: { width: '100%' },
 });
