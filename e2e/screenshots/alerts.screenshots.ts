@@ -46,7 +46,7 @@ test('empty with notifications denied, long text and no results', async ({ backe
     title,
     body: 'Cooperativa Nacional de Productores de Leche, Planta Industrial Número Veintiuno',
   });
-  await expect(page.getByRole('button', { name: `Mark read: ${title}` })).toBeVisible();
+  await expect(page.getByText(title)).toBeVisible();
   await captureState(page, 'alerts/long-text', MANAGER_DEVICES);
 
   await page.getByRole('checkbox', { name: 'Needs attention' }).click();

@@ -36,11 +36,6 @@ const APPEARANCE_BY_KIND: Record<AlertKind, AlertAppearance> = {
 };
 const ROUTINE_APPEARANCE: AlertAppearance = { icon: PackageCheck, tone: 'success' };
 
-/** Keeps a trip reference such as `T-000412` on one line, with a word joiner after its hyphen. */
-function preventReferenceBreak(text: string): string {
-  return text.replace(/\bT-(?=\d)/g, 'T-\u2060');
-}
-
 interface AlertRowProps {
   alert: Alert;
   /** Gives the time a column of its own. */
@@ -73,7 +68,7 @@ export function AlertRow({ alert, isWide }: AlertRowProps): ReactElement {
       >
         <IconTile icon={icon} tone={tone} />
         <Column flex={1}>
-          <Text weight={isUnread ? 'semibold' : 'regular'}>{preventReferenceBreak(alert.title)}</Text>
+          <Text weight={isUnread ? 'semibold' : 'regular'}>{alert.title}</Text>
           <Text variant="secondary" color="textMuted" maxLineCount={2}>
             {detail}
           </Text>
