@@ -49,7 +49,6 @@ export async function captureState(page: Page, name: string, devices: Device[]):
 
   // A toast fails the contrast check while it fades, and Reanimated logs a warning on the web when a resize moves it.
   await expect(page.locator(TOAST_SELECTOR)).toHaveCount(0);
-  await checkAccessibility(page, name);
   for (const device of devices) {
     for (const colorScheme of COLOR_SCHEMES) {
       const variant = `${device}-${colorScheme}`;
@@ -59,6 +58,8 @@ export async function captureState(page: Page, name: string, devices: Device[]):
       const filePath = path.join(OUTPUT_DIRECTORY, name, `${variant}.png`);
       await takeStableScreenshot(page, filePath);
       filePaths.push(filePath);
+      // After a stable screenshot, because text that is still fading has too little contrast.
+      if (filePaths.length === 1) await checkAccessibility(page, name);
     }
   }
 
