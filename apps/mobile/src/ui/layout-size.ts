@@ -12,3 +12,8 @@ export function useLayoutSize(): LayoutSize {
   if (width < MEDIUM_MIN_WIDTH || height < TABLET_MIN_HEIGHT) return 'compact';
   return width < EXPANDED_MIN_WIDTH ? 'medium' : 'expanded';
 }
+
+/** Whether the window is as short as a phone in landscape. */
+export function useIsWindowShort(): boolean {
+  return useWindowDimensions().height < TABLET_MIN_HEIGHT;
+}

@@ -3,10 +3,11 @@ import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-n
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../platform/platform-context';
+import { MaxFontScaleContext } from './font-scale';
 import { ConsumedInsetsContext } from './insets';
 import { useLayoutSize } from './layout-size';
 import { createStyles } from './theme';
-import { MOTION_DURATION_MS, radii, shadows, spacing } from './tokens';
+import { MAX_FONT_SCALE, MOTION_DURATION_MS, radii, shadows, spacing } from './tokens';
 
 const ENTRY_DISTANCE = 24;
 const SHEET_INSETS = { top: true, left: true, right: true };
@@ -73,7 +74,9 @@ export function ModalFrame({
               entryStyle,
             ]}
           >
-            <ConsumedInsetsContext value={isCompact ? SHEET_INSETS : DIALOG_INSETS}>{children}</ConsumedInsetsContext>
+            <ConsumedInsetsContext value={isCompact ? SHEET_INSETS : DIALOG_INSETS}>
+              <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+            </ConsumedInsetsContext>
           </Animated.View>
         </View>
       </keyboard.AvoidingView>

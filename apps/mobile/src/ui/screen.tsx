@@ -2,8 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
+import { FixedBar } from './fixed-bar';
 import { useContentInsets } from './insets';
-import { useLayoutSize } from './layout-size';
+import { useIsWindowShort, useLayoutSize } from './layout-size';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { sizes, spacing } from './tokens';
@@ -41,12 +42,13 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps): ReactElement {
   const gutter = useScreenGutter();
+  const isShort = useIsWindowShort();
   return (
-    <View style={[styles.header, { paddingHorizontal: gutter }]}>
+    <FixedBar style={[styles.header, isShort && styles.shortHeader, { paddingHorizontal: gutter }]}>
       <View style={styles.titleGroup}>
         {onBack && <IconButton variant="outline" icon={ChevronLeft} label="Back" onPress={onBack} />}
         <View style={styles.texts}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isShort ? 'heading' : 'title'}>
             {title}
           </Text>
           {subtitle ? (
@@ -57,13 +59,15 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
         </View>
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
-    </View>
+    </FixedBar>
   );
 }
 
 /** Search and filters between the header and the content. They wrap when the line is too narrow. */
 export function ScreenToolbar({ children }: { children: ReactNode }): ReactElement {
-  return <View style={[styles.toolbar, { paddingHorizontal: useScreenGutter() }]}>{children}</View>;
+  const paddingHorizontal = useScreenGutter();
+  const paddingBottom = useIsWindowShort() ? spacing.sm : spacing.lg;
+  return <FixedBar style={[styles.toolbar, { paddingHorizontal, paddingBottom }]}>{children}</FixedBar>;
 }
 
 const styles = StyleSheet.create({
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
   },
+  shortHeader: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
   titleGroup: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,7 +88,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: sizes.touchTarget,
   },
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.lg },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   texts: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.sm },
 });

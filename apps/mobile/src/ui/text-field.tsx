@@ -4,6 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {
+  use,
   useImperativeHandle,
   useRef,
   useState,
@@ -17,10 +18,11 @@ import { usePlatform } from '../platform/platform-context';
 import { IconButton } from './button';
 import { Field, InputBox, type FieldProps } from './field';
 import { useFocusNext } from './focus-order';
+import { MaxFontScaleContext } from './font-scale';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { createStyles, useTheme } from './theme';
-import { fontFamilies, MAX_FONT_SCALE, sizes, spacing, typography } from './tokens';
+import { fontFamilies, sizes, spacing, typography } from './tokens';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
@@ -47,6 +49,7 @@ function Input({
   const styles = useStyles();
   const { colors } = useTheme();
   const { text } = usePlatform();
+  const maxFontScale = use(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInputHandle>(null);
   useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(ref, () => inputRef.current, []);
@@ -61,7 +64,7 @@ function Input({
         ref={inputRef}
         editable={!isDisabled}
         {...(!inputProps.multiline && returnKeyProps)}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.info}
         onFocus={(event) => {

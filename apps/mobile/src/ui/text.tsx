@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { usePlatform } from '../platform/platform-context';
-import { useFontScale } from './font-scale';
+import { MaxFontScaleContext, useFontScale } from './font-scale';
 import { useTheme } from './theme';
-import { fontFamilies, MAX_FONT_SCALE, typography, type ColorName, type FontWeight, type TextVariant } from './tokens';
+import { fontFamilies, typography, type ColorName, type FontWeight, type TextVariant } from './tokens';
 
 /** Headings grow less than body text, as in the system's own text styles. */
 const MAX_FONT_SIZE_INCREASE = 15;
@@ -32,10 +32,11 @@ export function Text({
   const { colors } = useTheme();
   const { text } = usePlatform();
   const fontScale = useFontScale();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <text.Text
       numberOfLines={maxLineCount && Math.ceil(maxLineCount * fontScale)}
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, 1 + MAX_FONT_SIZE_INCREASE / typography[variant].fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, 1 + MAX_FONT_SIZE_INCREASE / typography[variant].fontSize)}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
