@@ -14,7 +14,11 @@ import type { DeviceState } from './fake-device';
 import { createFakePlatform, type FakePlatform } from './fake-platform';
 import { buildSession, TEST_NOW } from './session-factories';
 
-const WINDOW_SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1194, height: 834 } };
+const WINDOW_SIZES = {
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1194, height: 834 },
+  'tablet-portrait': { width: 834, height: 1194 },
+};
 
 interface RenderOptions {
   /** Defaults to `admin`. */

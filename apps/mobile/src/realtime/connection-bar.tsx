@@ -7,7 +7,7 @@ import { ConsumedInsetsContext, useContentInsets } from '../ui/insets';
 import { useLayoutSize } from '../ui/layout-size';
 import { Text } from '../ui/text';
 import { createStyles } from '../ui/theme';
-import { radii, shadows, sizes, spacing } from '../ui/tokens';
+import { radii, shadows, spacing } from '../ui/tokens';
 import { useConnectionStatus } from './realtime-provider';
 
 const BOTTOM_TABS_CLEARANCE = 56;
@@ -19,8 +19,7 @@ export function ConnectionBar({ children }: { children?: ReactNode }): ReactElem
   const status = useConnectionStatus();
   const insets = useContentInsets();
   const consumedInsets = use(ConsumedInsetsContext);
-  const layoutSize = useLayoutSize();
-  const isCompact = layoutSize === 'compact';
+  const isCompact = useLayoutSize() === 'compact';
   const pillOffset = insets.bottom + (isCompact ? BOTTOM_TABS_CLEARANCE : MAP_ATTRIBUTION_CLEARANCE);
   const isOffline = status === 'offline';
 
@@ -41,7 +40,7 @@ export function ConnectionBar({ children }: { children?: ReactNode }): ReactElem
         {children}
       </ConsumedInsetsContext>
       {status === 'reconnecting' && (
-        <View style={[styles.pillRow, layoutSize === 'medium' && styles.besidePanel, { bottom: pillOffset }]}>
+        <View style={[styles.pillRow, { bottom: pillOffset }]}>
           <View role="status" aria-live="polite" style={styles.pill}>
             <Icon icon={RefreshCw} size={12} color="warning" />
             <Text variant="caption" weight="semibold" color="warning">
@@ -67,8 +66,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   explanation: { flexShrink: 1 },
   pillRow: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
-  // The centre of a tablet in portrait is where the map's controls are.
-  besidePanel: { left: sizes.rail, right: sizes.narrowPanel },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radii = { pill: 7, control: 12, card: 16, sheet: 24, full: 999 } as const;
 
-export const sizes = { touchTarget: 44, input: 48, mainButton: 56, rail: 84, panel: 400, narrowPanel: 360 } as const;
+export const sizes = { touchTarget: 44, input: 48, mainButton: 56, rail: 84, panel: 400 } as const;
 
 export const MOTION_DURATION_MS = 200;
 

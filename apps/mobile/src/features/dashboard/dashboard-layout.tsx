@@ -5,13 +5,13 @@ import { useStore } from 'zustand';
 import type { MapPadding } from '../../platform/map';
 import { useIsTextLarge } from '../../ui/font-scale';
 import { useContentInsets } from '../../ui/insets';
-import { useLayoutSize } from '../../ui/layout-size';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { SceneMap } from '../map/scene-map';
 import { createMapSceneStore, MapSceneContext, type MapSceneStore } from '../map/use-map-scene';
+import { usePanelLayout } from '../trips/panel-layout';
 import { PanelFrame } from './panel-frame';
-import { getInitialPosition, getSheetHeights, type SheetPosition } from './sheet-position';
+import { getCoveredHeight, getDefaultPosition, getSheetHeights, type SheetPosition } from './sheet-position';
 
 function DashboardMap({ sceneStore, padding }: { sceneStore: MapSceneStore; padding: MapPadding }): ReactElement {
   return <SceneMap scene={useStore(sceneStore)} padding={padding} />;
@@ -20,9 +20,10 @@ function DashboardMap({ sceneStore, padding }: { sceneStore: MapSceneStore; padd
 /** The position that the user chose, until another panel opens or the panel asks for the map. */
 function useSheetPosition(sceneStore: MapSceneStore): [SheetPosition, (position: SheetPosition) => void] {
   const pathname = usePathname();
-  const initialPosition = getInitialPosition(pathname, useIsTextLarge());
-  const isCollapsed = useStore(sceneStore, (scene) => scene.isPanelCollapsed ?? false);
-  const defaultPosition = isCollapsed ? 'collapsed' : initialPosition;
+  const layout = usePanelLayout();
+  const isTextLarge = useIsTextLarge();
+  const isPanelCollapsed = useStore(sceneStore, (scene) => scene.isPanelCollapsed ?? false);
+  const defaultPosition = getDefaultPosition({ layout, pathname, isTextLarge, isPanelCollapsed });
   const panelKey = `${pathname} ${defaultPosition}`;
   const [choice, setChoice] = useState({ panelKey, position: defaultPosition });
   if (choice.panelKey !== panelKey) setChoice({ panelKey, position: defaultPosition });
@@ -33,16 +34,15 @@ function useSheetPosition(sceneStore: MapSceneStore): [SheetPosition, (position:
 export function DashboardLayout(): ReactElement {
   const { colors } = useTheme();
   const insets = useContentInsets();
-  const isCompact = useLayoutSize() === 'compact';
+  const panelLayout = usePanelLayout();
   const windowHeight = useWindowDimensions().height;
   const [layoutHeight, setLayoutHeight] = useState(windowHeight);
   const [sceneStore] = useState(createMapSceneStore);
   const [sheetPosition, setSheetPosition] = useSheetPosition(sceneStore);
 
-  const sheetHeights = getSheetHeights(layoutHeight - insets.top - spacing.md);
-  // A full sheet hides the map, which stays as it was for the half sheet.
-  const coveredHeight = Math.min(sheetHeights[sheetPosition], sheetHeights.half);
-  const mapPadding = isCompact ? { ...insets, bottom: coveredHeight } : { ...insets, right: 0 };
+  const sheetHeights = getSheetHeights(panelLayout, layoutHeight - insets.top - spacing.md);
+  const coveredHeight = getCoveredHeight(panelLayout, sheetHeights, sheetPosition);
+  const mapPadding = panelLayout === 'side' ? { ...insets, right: 0 } : { ...insets, bottom: coveredHeight };
 
   return (
     <View

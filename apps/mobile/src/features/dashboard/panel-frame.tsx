@@ -4,9 +4,9 @@ import { GestureDetector, Pressable, usePanGesture } from 'react-native-gesture-
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ConsumedInsetsContext, useContentInsets } from '../../ui/insets';
-import { useLayoutSize } from '../../ui/layout-size';
 import { createStyles } from '../../ui/theme';
 import { MOTION_DURATION_MS, radii, shadows, sizes, spacing } from '../../ui/tokens';
+import { usePanelLayout } from '../trips/panel-layout';
 import { getNearestPosition, type SheetHeights, type SheetPosition } from './sheet-position';
 
 /** A released drag snaps to the position nearest to where its velocity would take it in this time. */
@@ -21,15 +21,14 @@ interface PanelFrameProps {
 }
 
 /**
- * A column beside the map on a tablet, and a draggable sheet over it on a phone.
+ * A column beside the map on a tablet in landscape, and otherwise a draggable sheet over it.
  * The tree is the same in both, so rotation and split view keep the panel's state.
  */
 export function PanelFrame({ heights, position, onPositionChange, children }: PanelFrameProps): ReactElement {
   const styles = useStyles();
-  const layoutSize = useLayoutSize();
   const insets = useContentInsets();
   const consumedInsets = use(ConsumedInsetsContext);
-  const isSheet = layoutSize === 'compact';
+  const isSheet = usePanelLayout() !== 'side';
   const restingHeight = heights[position];
   const height = useSharedValue(restingHeight);
   const heightStyle = useAnimatedStyle(() => ({ height: isSheet ? height.get() : '100%' }));
@@ -57,7 +56,7 @@ export function PanelFrame({ heights, position, onPositionChange, children }: Pa
 
   const padding = { paddingTop: isSheet ? HANDLE_HEIGHT : insets.top, paddingRight: insets.right };
   return (
-    <Animated.View style={[styles.panel, styles[layoutSize], padding, heightStyle]}>
+    <Animated.View style={[styles.panel, isSheet ? styles.sheet : styles.column, padding, heightStyle]}>
       <View style={styles.content}>
         <ConsumedInsetsContext value={{ ...consumedInsets, top: true, left: true, right: true }}>
           {children}
@@ -82,9 +81,8 @@ export function PanelFrame({ heights, position, onPositionChange, children }: Pa
 
 const useStyles = createStyles(({ colors }) => ({
   panel: { backgroundColor: colors.surface, borderColor: colors.border },
-  expanded: { width: sizes.panel, borderLeftWidth: 1 },
-  medium: { width: sizes.narrowPanel, borderLeftWidth: 1 },
-  compact: {
+  column: { width: sizes.panel, borderLeftWidth: 1 },
+  sheet: {
     position: 'absolute',
     left: 0,
     right: 0,

@@ -23,7 +23,7 @@ interface StatusFilterBarProps {
 export function StatusFilterBar({ drivers, selectedStatuses, onChange }: StatusFilterBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isNarrow = useLayoutSize() !== 'expanded';
+  const isNarrow = useLayoutSize() === 'compact';
   const countByStatus: Partial<Record<DriverStatus, number>> = countBy(drivers, (driver) => driver.status);
 
   return (

@@ -1,49 +1,42 @@
 import type { Trip } from '@fleet/contract/trips';
-import { partition } from 'es-toolkit';
 import type { TripWithTiming } from '../trips/trip-urgency';
 
-export type BoardSection = 'unassigned' | 'active' | 'recent';
+export type CurrentSection = 'unassigned' | 'active';
+export type BoardSection = CurrentSection | 'recent';
 
 /** A long section is collapsed at first, so that the sections below it need little scrolling. */
-const COLLAPSED_ROW_COUNTS = { unassigned: 5, active: 20 } as const;
+const COLLAPSED_ROW_COUNTS: Record<CurrentSection, number> = { unassigned: 5, active: 20 };
 
+/** A row of the Trips tab. */
 export type BoardItem = { key: string } & (
   | { type: 'header'; section: BoardSection; tripCount: number }
-  | ({ type: 'unassigned' | 'active'; isFirst: boolean } & TripWithTiming)
+  | ({ type: CurrentSection; isFirst: boolean } & TripWithTiming)
   | { type: 'recent'; trip: Trip }
-  | { type: 'toggle'; section: BoardSection; hiddenCount: number }
+  | { type: 'empty'; section: CurrentSection }
+  | { type: 'toggle'; section: CurrentSection; hiddenCount: number }
 );
 
-function listSectionItems(section: 'unassigned' | 'active', trips: TripWithTiming[], isExpanded: boolean): BoardItem[] {
-  if (trips.length === 0) return [];
-  const shownTrips = isExpanded ? trips : trips.slice(0, COLLAPSED_ROW_COUNTS[section]);
-  const items: BoardItem[] = [
-    { key: section, type: 'header', section, tripCount: trips.length },
-    ...shownTrips.map((entry, index) => ({ key: entry.trip.id, type: section, isFirst: index === 0, ...entry })),
-  ];
-  if (trips.length <= COLLAPSED_ROW_COUNTS[section]) return items;
-  const hiddenCount = trips.length - shownTrips.length;
-  return [...items, { key: `${section}-toggle`, type: 'toggle', section, hiddenCount }];
+export function listCurrentItems(
+  section: CurrentSection,
+  sortedTrips: TripWithTiming[],
+  { expandedSections, showsEmptySection }: { expandedSections: CurrentSection[]; showsEmptySection: boolean },
+): BoardItem[] {
+  const tripCount = sortedTrips.length;
+  const header: BoardItem = { key: section, type: 'header', section, tripCount };
+  if (tripCount === 0) return showsEmptySection ? [header, { key: `${section}-empty`, type: 'empty', section }] : [];
+
+  const collapsedRowCount = COLLAPSED_ROW_COUNTS[section];
+  const rows = sortedTrips
+    .slice(0, expandedSections.includes(section) ? tripCount : collapsedRowCount)
+    .map((entry, index): BoardItem => ({ key: entry.trip.id, type: section, isFirst: index === 0, ...entry }));
+  if (tripCount <= collapsedRowCount) return [header, ...rows];
+  return [header, ...rows, { key: `${section}-toggle`, type: 'toggle', section, hiddenCount: tripCount - rows.length }];
 }
 
-function listRecentItems(trips: Trip[]): BoardItem[] {
+export function listRecentItems(trips: Trip[]): BoardItem[] {
   if (trips.length === 0) return [];
   return [
     { key: 'recent', type: 'header', section: 'recent', tripCount: trips.length },
     ...trips.map((trip): BoardItem => ({ key: `recent-${trip.id}`, type: 'recent', trip })),
-  ];
-}
-
-/** The rows of the Trips tab. `currentTrips` are already sorted. */
-export function listBoardItems(
-  currentTrips: TripWithTiming[],
-  recentTrips: Trip[],
-  expandedSections: BoardSection[],
-): BoardItem[] {
-  const [unassignedTrips, activeTrips] = partition(currentTrips, ({ trip }) => trip.state === 'unassigned');
-  return [
-    ...listSectionItems('unassigned', unassignedTrips, expandedSections.includes('unassigned')),
-    ...listSectionItems('active', activeTrips, expandedSections.includes('active')),
-    ...listRecentItems(recentTrips),
   ];
 }

@@ -39,16 +39,14 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
   const [bottomOverlayHeight, setBottomOverlayHeight] = useState(0);
   const [hasArea, setHasArea] = useState(!scene.isPending);
   if (!hasArea && !scene.isPending) setHasArea(true);
-  const layoutSize = useLayoutSize();
-  const isNarrow = layoutSize !== 'expanded';
+  const isNarrow = useLayoutSize() === 'compact';
   const bottomOverlayInset = bottomOverlay ? bottomOverlayHeight + LEGAL_NOTICE_HEIGHT : 0;
   const margin = isNarrow ? 0 : WIDE_MAP_MARGIN;
   const camera = useSceneCamera(surfaceRef, scene, {
     viewport,
     fitPadding: {
       top: padding.top + (topOverlay ? TOP_OVERLAY_HEIGHT : margin),
-      // A tablet in portrait has a tall map, whose controls are far below the fitted points.
-      right: padding.right + (hasControls && layoutSize !== 'medium' ? CONTROLS_WIDTH : 0),
+      right: padding.right + (hasControls ? CONTROLS_WIDTH : 0),
       bottom: padding.bottom + Math.max(bottomOverlayInset, LEGAL_NOTICE_HEIGHT),
       left: padding.left + margin,
     },

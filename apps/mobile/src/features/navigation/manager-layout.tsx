@@ -1,9 +1,13 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { StatusBar } from 'expo-status-bar';
 import { use, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ConnectionBar } from '../../realtime/connection-bar';
 import { RealtimeProvider } from '../../realtime/realtime-provider';
-import { ConsumedInsetsContext } from '../../ui/insets';
+import { ConsumedInsetsContext, useContentInsets } from '../../ui/insets';
 import { useLayoutSize } from '../../ui/layout-size';
+import { createStyles } from '../../ui/theme';
+import { radii } from '../../ui/tokens';
 import { useUnreadAlertCount } from '../alerts/alert-hooks';
 import { BottomTabs } from './bottom-tabs';
 import { MANAGER_DESTINATIONS } from './destinations';
@@ -21,20 +25,32 @@ export function ManagerLayout(): ReactElement {
 }
 
 function ManagerTabs(): ReactElement {
+  const styles = useStyles();
   const isCompact = useLayoutSize() === 'compact';
+  const insets = useContentInsets();
   const consumedInsets = use(ConsumedInsetsContext);
+  // The status bar has one text colour, so on a tablet the rail's dark background continues behind all of it.
+  const hasDarkStatusBar = !isCompact && insets.top > 0;
+
   return (
-    <ConsumedInsetsContext value={{ ...consumedInsets, bottom: isCompact }}>
-      <Tabs
-        screenOptions={{ headerShown: false, tabBarPosition: isCompact ? 'bottom' : 'left' }}
-        tabBar={(props) => <ManagerTabBar {...props} />}
-      >
-        {MANAGER_DESTINATIONS.map(({ routeName }) => (
-          // A hidden tab stops its effects and queries. The Dashboard does not, so that its map need not load again.
-          <Tabs.Screen key={routeName} name={routeName} activityEnabled={routeName !== 'dashboard'} />
-        ))}
-      </Tabs>
-    </ConsumedInsetsContext>
+    <View style={[styles.frame, hasDarkStatusBar && [styles.darkFrame, { paddingTop: insets.top }]]}>
+      {hasDarkStatusBar && <StatusBar style="light" />}
+      <ConsumedInsetsContext value={isCompact ? { ...consumedInsets, bottom: true } : { ...consumedInsets, top: true }}>
+        <Tabs
+          screenOptions={{
+            headerShown: false,
+            tabBarPosition: isCompact ? 'bottom' : 'left',
+            sceneStyle: hasDarkStatusBar && styles.framedScene,
+          }}
+          tabBar={(props) => <ManagerTabBar {...props} />}
+        >
+          {MANAGER_DESTINATIONS.map(({ routeName }) => (
+            // A hidden tab stops its effects and queries. The Dashboard does not, so that its map need not load again.
+            <Tabs.Screen key={routeName} name={routeName} activityEnabled={routeName !== 'dashboard'} />
+          ))}
+        </Tabs>
+      </ConsumedInsetsContext>
+    </View>
   );
 }
 
@@ -42,3 +58,9 @@ function ManagerTabBar(props: BottomTabBarProps): ReactElement {
   const items = listTabItems(props, MANAGER_DESTINATIONS, { alerts: useUnreadAlertCount() });
   return useLayoutSize() === 'compact' ? <BottomTabs items={items} /> : <Rail items={items} />;
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1 },
+  darkFrame: { backgroundColor: colors.rail },
+  framedScene: { overflow: 'hidden', borderTopLeftRadius: radii.card },
+}));

@@ -13,12 +13,10 @@ export function Rail({ items }: { items: TabItem[] }): ReactElement {
   const styles = useStyles();
   const insets = useContentInsets();
 
-  // The rail starts below the status bar, whose dark text would be unreadable on it.
   return (
-    <View style={[styles.frame, { paddingTop: insets.top }]}>
+    <View style={styles.rail}>
       <ScrollView
         showsVerticalScrollIndicator={false}
-        style={[styles.rail, insets.top > 0 && styles.insetRail]}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <View style={styles.logo}>
@@ -40,10 +38,8 @@ export function Rail({ items }: { items: TabItem[] }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  frame: { width: sizes.rail, backgroundColor: colors.background },
-  rail: { backgroundColor: colors.rail },
-  insetRail: { borderTopRightRadius: radii.card },
-  content: { flexGrow: 1, gap: spacing.xxl, paddingTop: 22, paddingHorizontal: spacing.xs },
+  rail: { width: sizes.rail, backgroundColor: colors.rail },
+  content: { flexGrow: 1, gap: spacing.xxl, paddingTop: 18, paddingHorizontal: spacing.xs },
   logo: {
     alignSelf: 'center',
     alignItems: 'center',
