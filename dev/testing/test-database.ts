@@ -17,6 +17,8 @@ export interface TestDatabase {
 export interface DatabaseTemplate {
   /** Changes whenever the content changes. */
   name: string;
+  /** Defaults to the latest migration. */
+  lastMigrationName?: string;
   /** Adds content to the migrated database. */
   fill?: (databaseUrl: string) => Promise<void>;
 }
@@ -30,7 +32,7 @@ export async function hashTemplateSources(...additionalPatterns: string[]): Prom
 }
 
 /** Builds the template under a temporary name, so that an interrupted run leaves no incomplete template. */
-async function createTemplate(client: pg.Client, { name, fill }: DatabaseTemplate): Promise<void> {
+async function createTemplate(client: pg.Client, { name, lastMigrationName, fill }: DatabaseTemplate): Promise<void> {
   const temporaryName = `${name}_incomplete`;
   const databaseUrl = getDatabaseUrl(temporaryName);
   await dropDatabase(client, temporaryName);
@@ -38,7 +40,7 @@ async function createTemplate(client: pg.Client, { name, fill }: DatabaseTemplat
 
   const logger = createLogger('error');
   const database = createDatabase(databaseUrl, logger);
-  await migrateDatabase(database).finally(() => database.destroy());
+  await migrateDatabase(database, lastMigrationName).finally(() => database.destroy());
   const jobQueue = await createJobQueue(databaseUrl, logger).start();
   await jobQueue.stop();
   await fill?.(databaseUrl);
@@ -49,14 +51,13 @@ async function createTemplate(client: pg.Client, { name, fill }: DatabaseTemplat
 /** Clones `template`, by default a migrated, empty database. */
 export async function createTestDatabase(template?: DatabaseTemplate): Promise<TestDatabase> {
   template ??= { name: `fleet_template_${await hashTemplateSources()}` };
-  const { name: templateName, fill } = template;
   const databaseName = `fleet_test_${randomUUID().replaceAll('-', '')}`;
 
   await withAdminClient(async (client) => {
-    await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
-    if (!(await hasDatabase(client, templateName))) await createTemplate(client, { name: templateName, fill });
-    await client.query('select pg_advisory_unlock(hashtext($1))', [templateName]);
-    await client.query(`create database ${databaseName} template ${templateName}`);
+    await client.query('select pg_advisory_lock(hashtext($1))', [template.name]);
+    if (!(await hasDatabase(client, template.name))) await createTemplate(client, template);
+    await client.query('select pg_advisory_unlock(hashtext($1))', [template.name]);
+    await client.query(`create database ${databaseName} template ${template.name}`);
   });
 
   return {

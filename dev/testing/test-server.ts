@@ -5,6 +5,7 @@ import type { Server } from '@fleet/server/http/server';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 import { afterAll, beforeEach } from 'vitest';
 import { createFakeClock } from '../fakes/fake-clock.ts';
+import type { DatabaseTemplate } from './test-database.ts';
 import { createTestDependencies, type TestDependencies } from './test-dependencies.ts';
 
 /** 10:00 on Monday in Montevideo. Every test starts at this time. */
@@ -31,8 +32,11 @@ export interface TestServer extends TestDependencies {
 }
 
 /** Starts the application on its own database for one test file. Call it at the top level of the file. */
-export async function startTestServer(environment?: NodeJS.ProcessEnv): Promise<TestServer> {
-  const dependencies = await createTestDependencies(createFakeClock(TEST_START_TIME), { environment });
+export async function startTestServer(
+  environment?: NodeJS.ProcessEnv,
+  template?: DatabaseTemplate,
+): Promise<TestServer> {
+  const dependencies = await createTestDependencies(createFakeClock(TEST_START_TIME), { environment, template });
   const application = await startApplication(dependencies);
 
   beforeEach(() => dependencies.clock.setTime(TEST_START_TIME));

@@ -20,8 +20,8 @@ async function readMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Safe to call from several processes at once: the migrator holds a database lock. */
-export async function migrateDatabase(database: Database): Promise<void> {
+export async function migrateDatabase(database: Database, lastMigrationName?: string): Promise<void> {
   const migrator = new Migrator({ db: database, provider: { getMigrations: readMigrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (lastMigrationName ? migrator.migrateTo(lastMigrationName) : migrator.migrateToLatest());
   if (error) throw new Error('database migration failed', { cause: error });
 }
