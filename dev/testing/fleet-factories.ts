@@ -1,9 +1,13 @@
+import type { TripRow } from '@fleet/server/features/trips/trip-queries';
 import { KNOWN_ADDRESSES } from '../fakes/fake-geocoder.ts';
 import { createTrip, type TripOptions } from './trip-factories.ts';
-import { createAdmin, createDriver, type FactoryDependencies, type TestUser } from './user-factories.ts';
-import type { TripRow } from '@fleet/server/features/trips/trip-queries';
-
-type DriverOptions = Parameters<typeof createDriver>[2];
+import {
+  createAdmin,
+  createDriver,
+  type DriverOptions,
+  type FactoryDependencies,
+  type TestUser,
+} from './user-factories.ts';
 
 /** On shift with a fresh fix, by default 2 km from the default pickup. */
 export function createAvailableDriver(

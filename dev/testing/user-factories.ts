@@ -22,7 +22,7 @@ interface UserOptions {
   active?: boolean;
 }
 
-interface DriverOptions extends UserOptions {
+export interface DriverOptions extends UserOptions {
   isOnShift?: boolean;
   vehicleId?: string;
   issueReason?: string;

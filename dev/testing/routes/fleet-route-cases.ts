@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createDocumentInput } from '../document-factories.ts';
 import { createPhoto } from '../image-factories.ts';
 import { TEST_START_TIME } from '../test-server.ts';
 import { buildVehicleFields } from '../vehicle-factories.ts';
@@ -11,7 +12,6 @@ import {
   RECORD_MANAGERS,
   SIGNED_IN,
 } from './access-policies.ts';
-import { createDocumentInput } from '../document-factories.ts';
 import type { RouteFixture } from './route-fixture.ts';
 import { createCase, type RouteCases, type RouteRequest } from './route-request.ts';
 
@@ -27,10 +27,13 @@ const PING = {
   battery: 80,
 };
 
-const nameDriver = ({ driver }: RouteFixture): RouteRequest => ({ param: driver.userId });
-const nameDriverAndRange = ({ driver }: RouteFixture): RouteRequest => ({ param: driver.userId, query: DATE_RANGE });
-const nameDocument = ({ document }: RouteFixture): RouteRequest => ({ param: document.id });
-const nameRange = (): RouteRequest => ({ query: DATE_RANGE });
+const buildDriverRequest = ({ driver }: RouteFixture): RouteRequest => ({ param: driver.userId });
+const buildDriverRangeRequest = ({ driver }: RouteFixture): RouteRequest => ({
+  param: driver.userId,
+  query: DATE_RANGE,
+});
+const buildDocumentRequest = ({ document }: RouteFixture): RouteRequest => ({ param: document.id });
+const buildRangeRequest = (): RouteRequest => ({ query: DATE_RANGE });
 
 export const FLEET_ROUTE_CASES: RouteCases = {
   'GET /shift': createCase(DRIVERS),
@@ -40,19 +43,19 @@ export const FLEET_ROUTE_CASES: RouteCases = {
   'POST /pings': createCase(DRIVERS, ({ openTripId }) => ({ body: { pings: [{ ...PING, tripId: openTripId }] } })),
 
   'GET /drivers': createCase(MANAGERS),
-  'GET /drivers/:id': createCase(RECORD_MANAGERS, nameDriver),
+  'GET /drivers/:id': createCase(RECORD_MANAGERS, buildDriverRequest),
   'POST /drivers/:id/issue': createCase(RECORD_MANAGERS, ({ driver }) => ({
     param: driver.userId,
     body: { reason: 'Flat tyre' },
   })),
-  'DELETE /drivers/:id/issue': createCase(RECORD_MANAGERS, nameDriver),
-  'POST /drivers/:id/end-shift': createCase(RECORD_MANAGERS, nameDriver),
+  'DELETE /drivers/:id/issue': createCase(RECORD_MANAGERS, buildDriverRequest),
+  'POST /drivers/:id/end-shift': createCase(RECORD_MANAGERS, buildDriverRequest),
   'PUT /drivers/:id/vehicle': createCase(RECORD_ADMINS, ({ driver, vehicleId }) => ({
     param: driver.userId,
     body: { vehicleId },
   })),
-  'GET /drivers/:id/performance': createCase(RECORD_DRIVER_AND_MANAGERS, nameDriverAndRange),
-  'GET /drivers/:id/earnings': createCase(RECORD_DRIVER_AND_MANAGERS, nameDriverAndRange),
+  'GET /drivers/:id/performance': createCase(RECORD_DRIVER_AND_MANAGERS, buildDriverRangeRequest),
+  'GET /drivers/:id/earnings': createCase(RECORD_DRIVER_AND_MANAGERS, buildDriverRangeRequest),
 
   'GET /vehicles': createCase(MANAGERS),
   'POST /vehicles': createCase(ADMINS, () => ({ body: buildVehicleFields({ plate: 'SBT 4821' }) })),
@@ -69,22 +72,22 @@ export const FLEET_ROUTE_CASES: RouteCases = {
     const uploader = caller?.orgId === driver.orgId && caller.role !== 'driver' ? caller : driver;
     return { body: await createDocumentInput(dependencies, uploader, { ownerId: driver.userId }) };
   }),
-  'GET /documents/:id': createCase(RECORD_DRIVER_AND_MANAGERS, nameDocument),
+  'GET /documents/:id': createCase(RECORD_DRIVER_AND_MANAGERS, buildDocumentRequest),
   'PUT /documents/:id': createCase(RECORD_DRIVER_AND_MANAGERS, ({ document: { id, fileKeys } }) => ({
     param: id,
     body: { ...DOCUMENT_DETAILS, fileKeys },
   })),
-  'DELETE /documents/:id': createCase(RECORD_DRIVER_AND_MANAGERS, nameDocument),
-  'POST /documents/:id/approve': createCase(RECORD_MANAGERS, nameDocument),
+  'DELETE /documents/:id': createCase(RECORD_DRIVER_AND_MANAGERS, buildDocumentRequest),
+  'POST /documents/:id/approve': createCase(RECORD_MANAGERS, buildDocumentRequest),
 
   'GET /alerts': createCase(MANAGERS),
   'GET /alerts/unread-count': createCase(MANAGERS),
   'POST /alerts/read-all': createCase(MANAGERS),
   'POST /alerts/:id/read': createCase(RECORD_MANAGERS, ({ alertId }) => ({ param: alertId })),
 
-  'GET /reports/summary': createCase(MANAGERS, nameRange),
-  'GET /reports/drivers': createCase(MANAGERS, nameRange),
-  'GET /reports/customers': createCase(MANAGERS, nameRange),
-  'GET /reports/pay.csv': createCase(MANAGERS, nameRange),
-  'GET /reports/trips.csv': createCase(MANAGERS, nameRange),
+  'GET /reports/summary': createCase(MANAGERS, buildRangeRequest),
+  'GET /reports/drivers': createCase(MANAGERS, buildRangeRequest),
+  'GET /reports/customers': createCase(MANAGERS, buildRangeRequest),
+  'GET /reports/pay.csv': createCase(MANAGERS, buildRangeRequest),
+  'GET /reports/trips.csv': createCase(MANAGERS, buildRangeRequest),
 };

@@ -9,27 +9,27 @@ import { createCase, type RouteCases, type RouteRequest } from './route-request.
 
 const TRIP_FIELDS = buildTripFields({ notes: 'Ring 3B', deliverBy: '2027-01-11T15:00:00Z' });
 
-const nameUnassignedTrip = ({ unassignedTripId }: RouteFixture): RouteRequest => ({ param: unassignedTripId });
-const nameOpenTrip = ({ openTripId }: RouteFixture): RouteRequest => ({ param: openTripId });
+const buildUnassignedTripRequest = ({ unassignedTripId }: RouteFixture): RouteRequest => ({ param: unassignedTripId });
+const buildOpenTripRequest = ({ openTripId }: RouteFixture): RouteRequest => ({ param: openTripId });
 
 export const TRIP_ROUTE_CASES: RouteCases = {
   'GET /geocode': createCase(MANAGERS, () => ({ query: { query: 'Avenida' } })),
 
   'GET /trips': createCase(SIGNED_IN),
   'POST /trips': createCase(MANAGERS, () => ({ body: TRIP_FIELDS })),
-  'GET /trips/:id': createCase(RECORD_DRIVER_AND_MANAGERS, nameOpenTrip),
+  'GET /trips/:id': createCase(RECORD_DRIVER_AND_MANAGERS, buildOpenTripRequest),
   'PUT /trips/:id': createCase(RECORD_MANAGERS, ({ unassignedTripId }) => ({
     param: unassignedTripId,
     body: TRIP_FIELDS,
   })),
-  'DELETE /trips/:id': createCase(RECORD_MANAGERS, nameUnassignedTrip),
-  'GET /trips/:id/path': createCase(RECORD_DRIVER_AND_MANAGERS, nameOpenTrip),
+  'DELETE /trips/:id': createCase(RECORD_MANAGERS, buildUnassignedTripRequest),
+  'GET /trips/:id/path': createCase(RECORD_DRIVER_AND_MANAGERS, buildOpenTripRequest),
   'POST /trips/:id/events': createCase(RECORD_DRIVER_AND_MANAGERS, ({ openTripId }) => ({
     param: openTripId,
     body: { id: randomUUID(), type: 'issue', note: 'Gate is shut', at: TEST_START_TIME, lat: -34.9, lng: -56.16 },
   })),
 
-  'GET /trips/:id/candidates': createCase(RECORD_MANAGERS, nameUnassignedTrip),
+  'GET /trips/:id/candidates': createCase(RECORD_MANAGERS, buildUnassignedTripRequest),
   'POST /dispatch': createCase(RECORD_MANAGERS, ({ unassignedTripId, otherDriver }) => ({
     body: { tripId: unassignedTripId, driverId: otherDriver.userId },
   })),
@@ -54,8 +54,8 @@ export const TRIP_ROUTE_CASES: RouteCases = {
     body: { trips: [TRIP_FIELDS], mapping: { Customer: 'customerName' } },
   })),
 
-  'POST /trips/:id/tracking-link': createCase(RECORD_MANAGERS, nameOpenTrip),
-  'DELETE /trips/:id/tracking-link': createCase(RECORD_MANAGERS, nameOpenTrip),
+  'POST /trips/:id/tracking-link': createCase(RECORD_MANAGERS, buildOpenTripRequest),
+  'DELETE /trips/:id/tracking-link': createCase(RECORD_MANAGERS, buildOpenTripRequest),
   'GET /track/:token': createCase(PUBLIC, async ({ dependencies, admin, openTripId }) => {
     const { trackingUrl } = await createTrackingLink(dependencies, admin, openTripId);
     return { param: trackingUrl?.split('/').at(-1) };
