@@ -1,7 +1,7 @@
 import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { confirmPassword } from '../auth/login-service.ts';
+import { confirmPassword } from '../auth/password-service.ts';
 import { deleteLocationHistory, updateDriverState } from '../drivers/driver-queries.ts';
 import { withDriverLock } from '../trips/driver-trip-service.ts';
 import { deleteDocumentUploads } from '../uploads/upload-cleanup-service.ts';

@@ -3,8 +3,9 @@ import { ROLES } from '@fleet/domain/roles';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
+import { changePassword } from '../auth/password-service.ts';
 import { deleteAccount } from './account-deletion-service.ts';
-import { changePassword, getOwnAccount, updateOwnAccount } from './account-service.ts';
+import { getOwnAccount, updateOwnAccount } from './account-service.ts';
 
 export function registerAccountRoutes(server: Server, dependencies: Dependencies): void {
   server.get(

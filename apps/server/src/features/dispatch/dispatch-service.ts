@@ -4,7 +4,7 @@ import { hasGoodsOnBoard, isOpenState, type TripState } from '@fleet/domain/trip
 import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { lockDrivers } from '../drivers/driver-queries.ts';
+import { lockDriverRow } from '../drivers/driver-queries.ts';
 import { loadTripDetail } from '../trips/trip-detail-service.ts';
 import { notifyTripDriver } from '../trips/trip-notification-service.ts';
 import { getTrip, lockTrip, type TripRow } from '../trips/trip-queries.ts';
@@ -35,7 +35,7 @@ function assignDriver(
   return dependencies.database.transaction().execute(async (transaction) => {
     let trip = await lockTrip(transaction, { orgId, id: request.tripId });
     checkState(trip, request);
-    await lockDrivers(transaction, orgId, [driverId]);
+    await lockDriverRow(transaction, { orgId, driverId });
     await checkEligibility(dependencies, transaction, { orgId, driverId });
 
     if (hasGoodsOnBoard(trip.state)) trip = await createHandoverTrip(dependencies, transaction, actor, trip);

@@ -1,4 +1,4 @@
-import { formatLocalDate, getLocalDate, type LocalDate } from '@fleet/domain/calendar';
+import { formatLocalDate, getLocalDate } from '@fleet/domain/calendar';
 import {
   describeExpiry,
   DOCUMENT_TYPE_LABELS,
@@ -9,19 +9,19 @@ import { addMilliseconds, DAY_MS } from '@fleet/domain/time';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { raiseAlert } from '../alerts/alert-service.ts';
-import { lockOwner, notifyOwner, publishDocumentChange } from './document-owner-service.ts';
+import { getLocalToday } from '../organisations/organisation-queries.ts';
+import { notifyOwner, publishDocumentChange } from './document-owner-service.ts';
 import { findDocumentRow, listAlertDueDocumentRows, type DocumentRow } from './document-queries.ts';
-import { updateDocumentRow } from './document-write-queries.ts';
+import { lockDocumentRow, updateDocumentRow, type DocumentKey } from './document-write-queries.ts';
 
 /** Raises the alert of the latest threshold reached, once per document and expiry date, and schedules the next one. */
-export async function evaluateExpiry(
+async function evaluateExpiry(
   dependencies: Dependencies,
   transaction: Transaction,
   document: DocumentRow,
-  today: LocalDate,
 ): Promise<void> {
   const { id, orgId, expiresOn, ownerName, type } = document;
-  if (document.approvalStatus !== 'current') return;
+  const today = await getLocalToday(transaction, orgId, dependencies.clock.now());
   await updateDocumentRow(transaction, document, { nextAlertOn: findNextThresholdDate(expiresOn, today) ?? null });
   const threshold = findReachedThreshold(expiresOn, today);
   if (threshold === undefined) return;
@@ -36,7 +36,20 @@ export async function evaluateExpiry(
     body: `Valid until ${formatLocalDate(expiresOn, 'D MMM YYYY')}`,
     deduplicationKey: `document-expiry:${id}:${expiresOn}:${threshold}`,
   });
-  if (isNewAlert) await notifyOwner(dependencies, transaction, document, summary, 'Upload the renewed document.');
+  if (!isNewAlert) return;
+  await notifyOwner(dependencies, transaction, document, { title: summary, body: 'Upload the renewed document.' });
+}
+
+/** Evaluates the expiry of the document as it is now stored, and publishes it. Does nothing for a deleted document. */
+export async function refreshDocument(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  { orgId, id }: DocumentKey,
+): Promise<void> {
+  const document = await findDocumentRow(transaction, orgId, id);
+  if (!document) return;
+  if (document.approvalStatus === 'current') await evaluateExpiry(dependencies, transaction, document);
+  await publishDocumentChange(transaction, document);
 }
 
 /** Catches up after downtime with one alert per document, for the latest threshold reached. */
@@ -45,17 +58,12 @@ export async function raiseDocumentExpiryAlerts(dependencies: Dependencies): Pro
   const now = clock.now();
   // No time zone is more than a day ahead of UTC.
   const candidates = await listAlertDueDocumentRows(database, getLocalDate(addMilliseconds(now, DAY_MS), 'UTC'));
+  const dueDocuments = candidates.filter(({ nextAlertOn, timeZone }) => nextAlertOn <= getLocalDate(now, timeZone));
 
-  for (const candidate of candidates) {
-    const today = getLocalDate(now, candidate.timeZone);
-    if (candidate.nextAlertOn > today) continue;
+  for (const document of dueDocuments) {
     await database.transaction().execute(async (transaction) => {
-      await lockOwner(transaction, candidate.orgId, candidate);
-      // The document may have been renewed or deleted since the scan.
-      const document = await findDocumentRow(transaction, candidate.orgId, candidate.id);
-      if (!document) return;
-      await evaluateExpiry(dependencies, transaction, document, today);
-      await publishDocumentChange(transaction, document);
+      await lockDocumentRow(transaction, document);
+      await refreshDocument(dependencies, transaction, document);
     });
   }
 }

@@ -34,10 +34,14 @@ export async function notifyOwner(
   dependencies: Dependencies,
   transaction: Transaction,
   { id, orgId, ownerType, ownerId }: DocumentRow,
-  title: string,
-  body: string,
+  message: { title: string; body: string },
 ): Promise<void> {
   if (ownerType !== 'driver') return;
-  const push = { orgId, driverId: ownerId, refType: 'document', refId: id, title, body } as const;
-  await enqueueDriverPush(dependencies, transaction, push);
+  await enqueueDriverPush(dependencies, transaction, {
+    orgId,
+    driverId: ownerId,
+    refType: 'document',
+    refId: id,
+    ...message,
+  });
 }

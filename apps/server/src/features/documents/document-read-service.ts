@@ -1,6 +1,6 @@
 import { idSchema, localDateSchema, type Page } from '@fleet/contract/common';
 import type { DocumentDetail, DocumentListQuery, DueDocuments, FleetDocument } from '@fleet/contract/documents';
-import { getLocalDate, type LocalDate } from '@fleet/domain/calendar';
+import type { LocalDate } from '@fleet/domain/calendar';
 import { getDocumentState } from '@fleet/domain/document-expiry';
 import { z } from 'zod';
 import type { Actor } from '../../actor.ts';
@@ -8,7 +8,7 @@ import { createNotFoundError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import { parseCursor, toPage } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getOrganisation } from '../organisations/organisation-queries.ts';
+import { getLocalToday } from '../organisations/organisation-queries.ts';
 import { createFileLinks } from '../uploads/file-links.ts';
 import { canAccessOwner } from './document-owner-service.ts';
 import { findDocumentRow, listDocumentRows, listDueDocumentRows, type DocumentRow } from './document-queries.ts';
@@ -21,11 +21,6 @@ function toDocument(row: DocumentRow, today: LocalDate): FleetDocument {
   return { ...row, state: getDocumentState(row.expiresOn, today) };
 }
 
-export async function getLocalToday({ database, clock }: Dependencies, orgId: string): Promise<LocalDate> {
-  const { timeZone } = await getOrganisation(database, orgId);
-  return getLocalDate(clock.now(), timeZone);
-}
-
 export async function getAccessibleDocumentRow(database: Database, actor: Actor, id: string): Promise<DocumentRow> {
   const row = await findDocumentRow(database, actor.orgId, id);
   if (!row || !canAccessOwner(actor, row)) throw createNotFoundError('documentId', id);
@@ -33,27 +28,27 @@ export async function getAccessibleDocumentRow(database: Database, actor: Actor,
 }
 
 export async function getDocument(dependencies: Dependencies, actor: Actor, id: string): Promise<DocumentDetail> {
-  const row = await getAccessibleDocumentRow(dependencies.database, actor, id);
+  const { database, clock } = dependencies;
+  const row = await getAccessibleDocumentRow(database, actor, id);
   const files = row.fileKeys.map((fileKey) => ({ fileKey, ...createFileLinks(dependencies, fileKey) }));
-  return { ...toDocument(row, await getLocalToday(dependencies, actor.orgId)), files };
+  return { ...toDocument(row, await getLocalToday(database, actor.orgId, clock.now())), files };
 }
 
 export async function listDocuments(
-  dependencies: Dependencies,
+  { database, clock }: Dependencies,
   actor: Actor,
   { cursor, limit, ...filter }: DocumentListQuery,
 ): Promise<Page<FleetDocument>> {
   const after = parseCursor(cursor, sortKeySchema);
-  const today = await getLocalToday(dependencies, actor.orgId);
+  const today = await getLocalToday(database, actor.orgId, clock.now());
   const accessibleFilter = actor.role === 'driver' ? { ...filter, ownerId: actor.userId } : filter;
-  const page = { today, after, limit: limit + 1 };
-  const rows = await listDocumentRows(dependencies.database, actor.orgId, accessibleFilter, page);
+  const rows = await listDocumentRows(database, actor.orgId, accessibleFilter, { today, after, limit: limit + 1 });
   const documents = rows.map((row) => toDocument(row, today));
   return toPage(documents, limit, ({ expiresOn, id }) => ({ expiresOn, id }));
 }
 
-export async function listDueDocuments(dependencies: Dependencies, { orgId }: Actor): Promise<DueDocuments> {
-  const today = await getLocalToday(dependencies, orgId);
-  const rows = await listDueDocumentRows(dependencies.database, orgId, today, MAX_DUE_DOCUMENT_COUNT);
+export async function listDueDocuments({ database, clock }: Dependencies, { orgId }: Actor): Promise<DueDocuments> {
+  const today = await getLocalToday(database, orgId, clock.now());
+  const rows = await listDueDocumentRows(database, orgId, today, MAX_DUE_DOCUMENT_COUNT);
   return { items: rows.map((row) => toDocument(row, today)), totalCount: rows[0]?.totalCount ?? 0 };
 }

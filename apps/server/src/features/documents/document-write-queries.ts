@@ -1,7 +1,7 @@
 import type { DocumentFields, DocumentOwner } from '@fleet/contract/documents';
 import type { DocumentType } from '@fleet/domain/document-expiry';
 import type { Updateable } from 'kysely';
-import type { Database } from '../../database/database.ts';
+import type { Database, Transaction } from '../../database/database.ts';
 import type { Documents } from '../../database/generated/tables.d.ts';
 
 export interface DocumentKey {
@@ -29,6 +29,16 @@ export async function insertDocument(
     .returning('id')
     .executeTakeFirst();
   return row !== undefined;
+}
+
+export async function lockDocumentRow(transaction: Transaction, { orgId, id }: DocumentKey): Promise<void> {
+  await transaction
+    .selectFrom('documents')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .execute();
 }
 
 export async function updateDocumentRow(

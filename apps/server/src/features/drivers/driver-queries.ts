@@ -76,21 +76,20 @@ export async function getDriver(database: Database, { orgId, driverId }: DriverK
   return driver;
 }
 
-/** Locks in id order, so that two transactions cannot deadlock. Lock the trip row first. */
-export async function lockDrivers(transaction: Transaction, orgId: string, driverIds: string[]): Promise<void> {
+/** Take this lock after a trip's or a vehicle's, and before the user's. Does nothing for a user who is not a driver. */
+export async function lockDriverRow(transaction: Transaction, { orgId, driverId }: DriverKey): Promise<void> {
   await transaction
     .selectFrom('driverStates')
     .select('driverId')
     .where('orgId', '=', orgId)
-    .where(sql<boolean>`driver_id = any(${driverIds})`)
-    .orderBy('driverId')
+    .where('driverId', '=', driverId)
     .forNoKeyUpdate()
     .execute();
 }
 
 /** Reads in a second statement, whose snapshot includes the changes of the previous lock holder. */
 export async function lockDriver(transaction: Transaction, driverKey: DriverKey): Promise<Driver> {
-  await lockDrivers(transaction, driverKey.orgId, [driverKey.driverId]);
+  await lockDriverRow(transaction, driverKey);
   return getDriver(transaction, driverKey);
 }
 

@@ -1,3 +1,5 @@
+import { STALE_FIX_AGE_MS } from '@fleet/domain/driver-status';
+import { addMilliseconds } from '@fleet/domain/time';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { DriverKey } from './driver-queries.ts';
@@ -7,7 +9,7 @@ export interface StaleLocationScan {
   outageEndedAt: string | null;
 }
 
-export interface StaleDriver extends DriverKey {
+interface StaleDriver extends DriverKey {
   name: string;
   /** The last fix, or the start of the shift when that is later. */
   lastSeenAt: string;
@@ -25,8 +27,8 @@ export async function upsertScan(database: Database, scan: StaleLocationScan): P
     .execute();
 }
 
-/** The on-shift drivers of every organisation who were last seen by `cutoff`, and after their last stale alert. */
-export function listNewlyStaleDrivers(database: Database, cutoff: Date): Promise<StaleDriver[]> {
+/** The on-shift drivers of every organisation whose location has become stale since their last alert. */
+function selectNewlyStaleDrivers(database: Database, now: Date) {
   const lastSeenAt = sql<string>`greatest(driver_positions.fix_at, driver_states.shift_started_at)`;
   return database
     .selectFrom('driverStates')
@@ -34,7 +36,21 @@ export function listNewlyStaleDrivers(database: Database, cutoff: Date): Promise
     .leftJoin('driverPositions', 'driverPositions.driverId', 'driverStates.driverId')
     .select(['driverStates.orgId', 'driverStates.driverId', 'users.name', lastSeenAt.as('lastSeenAt')])
     .where('driverStates.shiftStartedAt', 'is not', null)
-    .where(lastSeenAt, '<=', cutoff.toISOString())
-    .where((eb) => eb.or([eb('staleAlertedAt', 'is', null), eb('staleAlertedAt', '<=', lastSeenAt)]))
-    .execute();
+    .where(lastSeenAt, '<=', addMilliseconds(now, -STALE_FIX_AGE_MS).toISOString())
+    .where((eb) => eb.or([eb('staleAlertedAt', 'is', null), eb('staleAlertedAt', '<=', lastSeenAt)]));
+}
+
+export function listNewlyStaleDrivers(database: Database, now: Date): Promise<StaleDriver[]> {
+  return selectNewlyStaleDrivers(database, now).execute();
+}
+
+export function findNewlyStaleDriver(
+  database: Database,
+  { orgId, driverId }: DriverKey,
+  now: Date,
+): Promise<StaleDriver | undefined> {
+  return selectNewlyStaleDrivers(database, now)
+    .where('driverStates.orgId', '=', orgId)
+    .where('driverStates.driverId', '=', driverId)
+    .executeTakeFirst();
 }

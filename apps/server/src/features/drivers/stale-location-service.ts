@@ -1,9 +1,8 @@
-import { STALE_FIX_AGE_MS } from '@fleet/domain/driver-status';
-import { addMilliseconds, getElapsedMs, MINUTE_MS } from '@fleet/domain/time';
+import { getElapsedMs, MINUTE_MS } from '@fleet/domain/time';
 import type { Dependencies } from '../../dependencies.ts';
 import { raiseAlert } from '../alerts/alert-service.ts';
-import { updateDriverState } from './driver-queries.ts';
-import { findLastScan, listNewlyStaleDrivers, upsertScan, type StaleDriver } from './stale-location-queries.ts';
+import { lockDriverRow, updateDriverState, type DriverKey } from './driver-queries.ts';
+import { findLastScan, findNewlyStaleDriver, listNewlyStaleDrivers, upsertScan } from './stale-location-queries.ts';
 
 /** Scans run every minute, so a longer gap means that no server was running. */
 const OUTAGE_SCAN_GAP_MS = 2.5 * MINUTE_MS;
@@ -20,11 +19,16 @@ async function recordScan({ database }: Dependencies, now: Date): Promise<string
   return outageEndedAt;
 }
 
-async function raiseStaleLocationAlert(dependencies: Dependencies, driver: StaleDriver, now: Date): Promise<void> {
-  const { orgId, driverId, name, lastSeenAt } = driver;
-  const ageMinutes = Math.floor(getElapsedMs(lastSeenAt, now) / MINUTE_MS);
-  await dependencies.database.transaction().execute(async (transaction) => {
-    await updateDriverState(transaction, { orgId, driverId }, { staleAlertedAt: now.toISOString() });
+function raiseStaleLocationAlert(dependencies: Dependencies, driverKey: DriverKey, now: Date): Promise<void> {
+  return dependencies.database.transaction().execute(async (transaction) => {
+    // The driver may have sent a fix, ended the shift or deleted the account since the scan.
+    await lockDriverRow(transaction, driverKey);
+    const driver = await findNewlyStaleDriver(transaction, driverKey, now);
+    if (!driver) return;
+
+    const { orgId, driverId, name, lastSeenAt } = driver;
+    const ageMinutes = Math.floor(getElapsedMs(lastSeenAt, now) / MINUTE_MS);
+    await updateDriverState(transaction, driverKey, { staleAlertedAt: now.toISOString() });
     await raiseAlert(dependencies, transaction, {
       orgId,
       kind: 'stale_location',
@@ -43,6 +47,6 @@ export async function raiseStaleLocationAlerts(dependencies: Dependencies): Prom
   const outageEndedAt = await recordScan(dependencies, now);
   if (outageEndedAt !== null && getElapsedMs(outageEndedAt, now) < RECONNECT_PERIOD_MS) return;
 
-  const drivers = await listNewlyStaleDrivers(dependencies.database, addMilliseconds(now, -STALE_FIX_AGE_MS));
+  const drivers = await listNewlyStaleDrivers(dependencies.database, now);
   for (const driver of drivers) await raiseStaleLocationAlert(dependencies, driver, now);
 }

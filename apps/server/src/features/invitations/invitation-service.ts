@@ -7,8 +7,9 @@ import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getAccount } from '../account/account-queries.ts';
 import { issueOneTimeCode } from '../auth/one-time-code-service.ts';
-import { createUser } from '../users/user-creation-service.ts';
+import { lockDriverRow } from '../drivers/driver-queries.ts';
 import { publishUserChange } from '../users/publish-user-change.ts';
+import { createUser } from '../users/user-creation-service.ts';
 import { deleteUser } from '../users/user-deletion-service.ts';
 import { lockUser, updateUserRow, type UserKey } from '../users/user-queries.ts';
 
@@ -24,7 +25,7 @@ function composeInvitationEmail({ user, organisation, oneTimeCode }: IssuedInvit
       `Hello ${user.name},`,
       `${organisation.name} has invited you to Fleet Dispatch.`,
       `Your code is ${oneTimeCode}`,
-      `Open the app, choose “I have a code”, and enter it with the address ${user.email}. It works once, for 24 hours.`,
+      `Open the app, choose "I have a code", and enter it with the address ${user.email}. It works once, for 24 hours.`,
     ].join('\n\n'),
   };
 }
@@ -90,6 +91,7 @@ export async function resendInvitation(
 export function cancelInvitation({ database, clock }: Dependencies, { orgId }: Actor, userId: string): Promise<void> {
   const userKey = { orgId, userId };
   return database.transaction().execute(async (transaction) => {
+    await lockDriverRow(transaction, { orgId, driverId: userId });
     const { role } = await lockInvitee(transaction, userKey);
     await deleteUser(transaction, userKey, role, clock.now());
   });

@@ -1,6 +1,7 @@
-import type { Organisation } from '@fleet/contract/organisations';
+import type { Organisation, OrganisationSettings } from '@fleet/contract/organisations';
+import { getLocalDate, type LocalDate } from '@fleet/domain/calendar';
 import type { Insertable, Updateable } from 'kysely';
-import type { Database } from '../../database/database.ts';
+import type { Database, Transaction } from '../../database/database.ts';
 import type { Organisations } from '../../database/generated/tables.d.ts';
 
 export function getOrganisation(database: Database, orgId: string): Promise<Organisation> {
@@ -11,13 +12,28 @@ export function getOrganisation(database: Database, orgId: string): Promise<Orga
     .executeTakeFirstOrThrow();
 }
 
-export async function hasOrganisations(database: Database): Promise<boolean> {
-  return (await database.selectFrom('organisations').select('id').limit(1).executeTakeFirst()) !== undefined;
+export async function getLocalToday(database: Database, orgId: string, now: Date): Promise<LocalDate> {
+  const { timeZone } = await getOrganisation(database, orgId);
+  return getLocalDate(now, timeZone);
 }
 
-export async function hasTrips(database: Database, orgId: string): Promise<boolean> {
-  const trip = await database.selectFrom('trips').select('id').where('orgId', '=', orgId).limit(1).executeTakeFirst();
-  return trip !== undefined;
+export async function getOrganisationSettings(database: Database, orgId: string): Promise<OrganisationSettings> {
+  const anyTrip = await database
+    .selectFrom('trips')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .limit(1)
+    .executeTakeFirst();
+  return { ...(await getOrganisation(database, orgId)), isCurrencyLocked: anyTrip !== undefined };
+}
+
+/** Conflicts with foreign key checks, so it waits for the trips that are being inserted and blocks new ones. */
+export async function lockOrganisationRow(transaction: Transaction, orgId: string): Promise<void> {
+  await transaction.selectFrom('organisations').select('id').where('id', '=', orgId).forUpdate().execute();
+}
+
+export async function hasOrganisations(database: Database): Promise<boolean> {
+  return (await database.selectFrom('organisations').select('id').limit(1).executeTakeFirst()) !== undefined;
 }
 
 /** Resolves to the new organisation's id. */

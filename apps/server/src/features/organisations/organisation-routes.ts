@@ -9,10 +9,10 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
 import {
-  updateOrganisationSettings,
   createOrganisation,
   deleteOrganisation,
-  getOrganisationSettings,
+  getOwnOrganisationSettings,
+  updateOrganisationSettings,
 } from './organisation-service.ts';
 
 export function registerOrganisationRoutes(server: Server, dependencies: Dependencies): void {
@@ -35,7 +35,7 @@ export function registerOrganisationRoutes(server: Server, dependencies: Depende
       config: { roles: ['admin'] },
       schema: { summary: "Get the organisation's settings", response: { 200: organisationSettingsSchema } },
     },
-    (request) => getOrganisationSettings(dependencies, request.actor),
+    (request) => getOwnOrganisationSettings(dependencies, request.actor),
   );
 
   server.patch(

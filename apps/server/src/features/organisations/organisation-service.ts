@@ -11,7 +11,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/job-queue.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
 import { FILE_REMOVAL_QUEUE } from './file-removal-service.ts';
-import { confirmPassword } from '../auth/login-service.ts';
+import { confirmPassword } from '../auth/password-service.ts';
 import { hashSecret } from '../auth/secret-hash.ts';
 import { startSession } from '../auth/session-service.ts';
 import { createUser } from '../users/user-creation-service.ts';
@@ -19,8 +19,9 @@ import { lockActiveAdminIds } from '../users/user-queries.ts';
 import {
   deleteOrganisationRow,
   getOrganisation,
-  hasTrips,
+  getOrganisationSettings,
   insertOrganisation,
+  lockOrganisationRow,
   updateOrganisationRow,
 } from './organisation-queries.ts';
 import { consumeSetupCode } from './setup-code-service.ts';
@@ -43,21 +44,21 @@ export function createOrganisation(
   });
 }
 
-export async function getOrganisationSettings(
-  { database }: Pick<Dependencies, 'database'>,
+export function getOwnOrganisationSettings(
+  { database }: Dependencies,
   { orgId }: Actor,
 ): Promise<OrganisationSettings> {
-  return { ...(await getOrganisation(database, orgId)), isCurrencyLocked: await hasTrips(database, orgId) };
+  return getOrganisationSettings(database, orgId);
 }
 
 export function updateOrganisationSettings(
   { database }: Dependencies,
-  actor: Actor,
+  { orgId }: Actor,
   changes: UpdateOrganisationInput,
 ): Promise<OrganisationSettings> {
-  const { orgId } = actor;
   return database.transaction().execute(async (transaction) => {
-    const settings = await getOrganisationSettings({ database: transaction }, actor);
+    if (changes.currency) await lockOrganisationRow(transaction, orgId);
+    const settings = await getOrganisationSettings(transaction, orgId);
     if (Object.keys(changes).length === 0) return settings;
     if (settings.isCurrencyLocked && changes.currency && changes.currency !== settings.currency) {
       throw new ApplicationError('currency_locked', `orgId=${orgId} has trips in currency=${settings.currency}`);

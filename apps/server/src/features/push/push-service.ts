@@ -1,8 +1,10 @@
 import { ALERT_PREF_BY_KIND, type AlertKind, type RecordReference } from '@fleet/contract/alerts';
 import type { Actor } from '../../actor.ts';
+import { ApplicationError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/job-queue.ts';
+import { lockSession } from '../auth/session-queries.ts';
 import { deleteSessionPushToken, listPushTokens, listSubscribedManagerIds, upsertPushToken } from './push-queries.ts';
 import { SEND_PUSH_QUEUE } from './push-queues.ts';
 
@@ -48,6 +50,8 @@ export async function enqueueManagerPush(
 /** A session is one device, so the token replaces the session's previous one. */
 export async function registerPushToken({ database }: Dependencies, actor: Actor, token: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
+    const session = await lockSession(transaction, actor.sessionId);
+    if (!session) throw new ApplicationError('unauthenticated', `sessionId=${actor.sessionId} has ended`);
     await deleteSessionPushToken(transaction, actor.sessionId);
     await upsertPushToken(transaction, actor, token);
   });

@@ -1,6 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import type { TripRow } from './trip-queries.ts';
+import type { DB } from '../../database/generated/tables.d.ts';
+import type { TripKey, TripRow } from './trip-queries.ts';
 
 type LateTrip = Pick<TripRow, 'orgId' | 'id' | 'ref' | 'customerName'> & { deduplicationKey: string };
 
@@ -8,7 +9,7 @@ type LateTrip = Pick<TripRow, 'orgId' | 'id' | 'ref' | 'customerName'> & { dedup
 const DEDUPLICATION_KEY = sql<string>`'late-trip:' || trips.id || ':' || extract(epoch from trips.window_end)`;
 
 /** The trips of every organisation that missed their pickup deadline and have no alert for it. */
-export function listUnreportedLateTrips(database: Database, now: Date): Promise<LateTrip[]> {
+function selectUnreportedLateTrips(database: Database, now: Date): SelectQueryBuilder<DB, 'trips', LateTrip> {
   return database
     .selectFrom('trips')
     .select(['orgId', 'id', 'ref', 'customerName', DEDUPLICATION_KEY.as('deduplicationKey')])
@@ -24,7 +25,17 @@ export function listUnreportedLateTrips(database: Database, now: Date): Promise<
             .where('alerts.deduplicationKey', '=', DEDUPLICATION_KEY),
         ),
       ),
-    )
-    .orderBy('windowEnd')
-    .execute();
+    );
+}
+
+export function listUnreportedLateTrips(database: Database, now: Date): Promise<LateTrip[]> {
+  return selectUnreportedLateTrips(database, now).orderBy('windowEnd').execute();
+}
+
+export function findUnreportedLateTrip(
+  database: Database,
+  { orgId, id }: TripKey,
+  now: Date,
+): Promise<LateTrip | undefined> {
+  return selectUnreportedLateTrips(database, now).where('orgId', '=', orgId).where('id', '=', id).executeTakeFirst();
 }

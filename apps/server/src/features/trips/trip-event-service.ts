@@ -4,14 +4,13 @@ import { getElapsedMs, toEpochMs } from '@fleet/domain/time';
 import { hasGoodsOnBoard, isFinalState } from '@fleet/domain/trip-state';
 import { clamp } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError, createNotFoundError } from '../../application-error.ts';
+import { ApplicationError } from '../../application-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { listDriverOfferOutcomes } from '../dispatch/offer-queries.ts';
-import { getDriver, updateDriverState } from '../drivers/driver-queries.ts';
+import { getDriver, lockDriver, updateDriverState } from '../drivers/driver-queries.ts';
 import { publishDriverChange } from '../drivers/publish-driver-change.ts';
 import { listProofRows } from '../proofs/proof-queries.ts';
-import { hasLostTrip, raiseLostTripAlert } from './lost-trip-service.ts';
+import { hasLostTrip, refuseLostTripEvent } from './lost-trip-service.ts';
 import { publishTripChange } from './publish-trip-change.ts';
 import { loadTripDetail } from './trip-detail-service.ts';
 import { findTripEvent, getLastTransitionTime, insertTripEvents } from './trip-event-queries.ts';
@@ -29,26 +28,6 @@ function checkRole({ role }: Actor, type: TripEventInput['type']): void {
   if (type !== 'issue' && isDriverType !== (role === 'driver')) {
     throw new ApplicationError('forbidden', `role=${role} cannot record type=${type}`);
   }
-}
-
-/**
- * Alerts the managers to a refused pickup or delivery, and returns the error that tells the driver why.
- * To a driver who never had an offer, the trip does not exist.
- */
-async function refuseLostTripEvent(
-  dependencies: Dependencies,
-  transaction: Transaction,
-  trip: TripRow,
-  { type, actorId: driverId }: ActorEvent,
-): Promise<ApplicationError> {
-  const lastOutcome = (await listDriverOfferOutcomes(transaction, trip, driverId)).at(-1);
-  if (lastOutcome === undefined) return createNotFoundError('tripId', trip.id);
-  if (lastOutcome === 'accepted' && (type === 'picked_up' || type === 'delivered')) {
-    await raiseLostTripAlert(dependencies, transaction, trip, driverId, type);
-  }
-  if (trip.driverId === driverId) return new ApplicationError('trip_cancelled', `tripId=${trip.id} is cancelled`);
-  const errorCode = lastOutcome === 'expired' ? 'offer_expired' : 'trip_reassigned';
-  return new ApplicationError(errorCode, `driverId=${driverId} no longer holds tripId=${trip.id}`);
 }
 
 async function checkRequiredProofs(transaction: Transaction, trip: TripRow): Promise<void> {
@@ -78,8 +57,8 @@ async function recordIssue(transaction: Transaction, actor: Actor, trip: TripRow
   if (actor.role !== 'driver' && isFinalState(trip.state)) {
     throw new ApplicationError('invalid_transition', `tripId=${trip.id} in state=${trip.state} rejects type=issue`);
   }
-  // Account deletion locks the driver's state and then the user row, which the event's foreign keys lock too.
   if (driverId !== null) {
+    await lockDriver(transaction, { orgId, driverId });
     await updateDriverState(transaction, { orgId, driverId }, { issueReason: event.note, issueRaisedAt: event.at });
     await publishDriverChange(transaction, { orgId, driverId });
   }
@@ -133,7 +112,7 @@ export async function recordTripEvent(
     const event = { ...input, note: input.note || null, actorId: actor.userId, at };
     const isOwnIssue = event.type === 'issue' && trip.driverId === actor.userId;
     if (actor.role === 'driver' && hasLostTrip(trip, actor.userId) && !isOwnIssue) {
-      return refuseLostTripEvent(dependencies, transaction, trip, event);
+      return refuseLostTripEvent(dependencies, transaction, trip, actor.userId, event.type);
     }
 
     if (event.type === 'issue') await recordIssue(transaction, actor, trip, event);

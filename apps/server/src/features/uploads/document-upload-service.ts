@@ -1,9 +1,12 @@
 import type { DocumentUploadFields, UploadResult } from '@fleet/contract/uploads';
+import { difference } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
-import { createNotFoundError } from '../../application-error.ts';
+import { ApplicationError, createNotFoundError } from '../../application-error.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { canAccessOwner, lockOwner } from '../documents/document-owner-service.ts';
 import { inspectFile } from './inspect-file.ts';
+import { lockUploads } from './upload-queries.ts';
 import { storeUpload } from './upload-service.ts';
 
 /** Repeating `fields.id` stores the file once. */
@@ -22,4 +25,21 @@ export async function uploadDocumentFile(
     const { fileKey } = await storeUpload(dependencies, transaction, actor, upload);
     return { fileKey };
   });
+}
+
+/** Requires that `actor` uploaded each of `fileKeys` for `ownerId`. */
+export async function checkOwnUploads(
+  transaction: Transaction,
+  actor: Actor,
+  ownerId: string,
+  fileKeys: string[],
+): Promise<void> {
+  const uploads = await lockUploads(transaction, actor.orgId, fileKeys);
+  const ownKeys = uploads
+    .filter((upload) => upload.uploadedBy === actor.userId && upload.ownerId === ownerId)
+    .map(({ fileKey }) => fileKey);
+  const unknownKeys = difference(fileKeys, ownKeys);
+  if (unknownKeys.length === 0) return;
+  const message = `fileKeys=${unknownKeys.join(',')} were not uploaded by the caller for ownerId=${ownerId}`;
+  throw new ApplicationError('invalid_request', message, { fields: { fileKeys: 'Add the files again' } });
 }

@@ -1,5 +1,5 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
-import type { Database } from '../../database/database.ts';
+import type { Database, Transaction } from '../../database/database.ts';
 import type { Uploads } from '../../database/generated/tables.d.ts';
 
 export type UploadRow = Selectable<Uploads>;
@@ -16,12 +16,14 @@ export async function insertUpload(transaction: Database, upload: NewUploadRow):
   return row !== undefined;
 }
 
-export function listUploads(database: Database, orgId: string, fileKeys: string[]): Promise<UploadRow[]> {
-  return database
+/** The orphan upload job skips these rows until `transaction` ends. */
+export function lockUploads(transaction: Transaction, orgId: string, fileKeys: string[]): Promise<UploadRow[]> {
+  return transaction
     .selectFrom('uploads')
     .selectAll()
     .where('orgId', '=', orgId)
     .where(sql<boolean>`file_key = any(${fileKeys})`)
+    .forKeyShare()
     .execute();
 }
 
@@ -37,17 +39,25 @@ export async function deleteOwnerUploadRows(transaction: Database, orgId: string
 }
 
 /** Deletes the document uploads that no document refers to, in every organisation, and returns their file keys. */
-export async function deleteOrphanUploadRows(transaction: Database, createdBefore: Date): Promise<string[]> {
-  const rows = await transaction
-    .deleteFrom('uploads')
+export async function deleteOrphanUploadRows(transaction: Transaction, createdBefore: Date): Promise<string[]> {
+  const isUnreferenced = sql<boolean>`not exists (
+    select from (select unnest(file_keys) as file_key from documents) as used where used.file_key = uploads.file_key
+  )`;
+  const lockedRows = await transaction
+    .selectFrom('uploads')
+    .select('id')
     .where('ownerId', 'is not', null)
     .where('createdAt', '<', createdBefore.toISOString())
-    .where(
-      sql<boolean>`not exists (
-        select from (select unnest(file_keys) as file_key from documents) as used where used.file_key = uploads.file_key
-      )`,
-    )
+    .where(isUnreferenced)
+    .forUpdate()
+    .skipLocked()
+    .execute();
+  // The snapshot of a second statement includes the documents that were saved before the locks were taken.
+  const deletedRows = await transaction
+    .deleteFrom('uploads')
+    .where(sql<boolean>`id = any(${lockedRows.map(({ id }) => id)})`)
+    .where(isUnreferenced)
     .returning('fileKey')
     .execute();
-  return rows.map(({ fileKey }) => fileKey);
+  return deletedRows.map(({ fileKey }) => fileKey);
 }

@@ -4,7 +4,7 @@ import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { findThumbnailKey } from './file-keys.ts';
 import type { InspectedFile } from './inspect-file.ts';
-import { insertUpload, listUploads, type NewUploadRow } from './upload-queries.ts';
+import { insertUpload, lockUploads, type NewUploadRow } from './upload-queries.ts';
 
 interface NewUpload extends Pick<NewUploadRow, 'id' | 'ownerType' | 'ownerId'> {
   /** The part of the file key that names the record, for example `trip/{tripId}`. */
@@ -43,7 +43,7 @@ export async function storeUpload(
   if (isNew) {
     await writeFiles(dependencies, fileKey, file);
   } else {
-    const [earlierUpload] = await listUploads(transaction, orgId, [fileKey]);
+    const [earlierUpload] = await lockUploads(transaction, orgId, [fileKey]);
     if (earlierUpload?.uploadedBy !== userId) {
       throw new ApplicationError('id_conflict', `id=${columns.id} belongs to another upload`);
     }

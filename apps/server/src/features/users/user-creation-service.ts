@@ -1,9 +1,9 @@
 import type { Role } from '@fleet/domain/roles';
 import { ApplicationError } from '../../application-error.ts';
 import type { Transaction } from '../../database/database.ts';
-import { lockCredentials, type Credentials } from '../auth/credential-queries.ts';
+import { findCredentials, lockCredentials, type Credentials } from '../auth/credential-queries.ts';
 import { findUnexpiredCodeHash } from '../auth/one-time-code-queries.ts';
-import { insertDriverState } from '../drivers/driver-queries.ts';
+import { insertDriverState, lockDriverRow } from '../drivers/driver-queries.ts';
 import { deleteUser } from './user-deletion-service.ts';
 import { insertUser, updateUserRow, type UserKey } from './user-queries.ts';
 
@@ -21,8 +21,11 @@ async function lockExpiredInvitee(
   email: string,
   now: Date,
 ): Promise<Credentials | undefined> {
+  const expectedUser = await findCredentials(transaction, email);
+  if (!expectedUser || expectedUser.passwordHash) return undefined;
+  await lockDriverRow(transaction, { orgId: expectedUser.orgId, driverId: expectedUser.userId });
   const user = await lockCredentials(transaction, email);
-  if (!user || user.passwordHash) return undefined;
+  if (user?.userId !== expectedUser.userId || user.passwordHash) return undefined;
   return (await findUnexpiredCodeHash(transaction, user.userId, now)) ? undefined : user;
 }
 

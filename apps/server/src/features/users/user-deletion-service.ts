@@ -12,7 +12,7 @@ const DELETED_USER_NAME = 'Deleted user';
 
 /**
  * For a deleted account or a cancelled invitation. Erases the personal fields, credentials and documents.
- * The row stays, because trips, events and pay refer to it.
+ * The row stays, because trips, events and pay refer to it. For a driver, the caller holds the driver's lock.
  */
 export async function deleteUser(transaction: Transaction, userKey: UserKey, role: Role, now: Date): Promise<void> {
   const { orgId, userId } = userKey;
