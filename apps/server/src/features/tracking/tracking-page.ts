@@ -9,7 +9,8 @@ function readPageFile(fileName: string): string {
 }
 
 const template = readPageFile('page.mustache');
-const styles = readPageFile('styles.css');
+const illustration = readPageFile('illustration.mustache');
+const styles = readPageFile('styles.css') + readPageFile('illustration.css');
 const script = readPageFile('refresh.js');
 
 /** The page runs only its own script, and contacts only this server. */
@@ -24,5 +25,5 @@ export const TRACKING_PAGE_POLICY = [
 
 /** Without a view, the page says that the link is no longer available. Mustache escapes the view's text. */
 export function renderTrackingPage(view: TrackingView | undefined): string {
-  return Mustache.render(template, { view, styles, script });
+  return Mustache.render(template, { view, styles, script }, { illustration });
 }

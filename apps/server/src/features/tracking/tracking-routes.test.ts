@@ -40,6 +40,31 @@ it('shows no estimate from a stale position', async () => {
   expect((await getPage(url)).html).toContain('Estimated arrival</dt><dd>Updating…');
 });
 
+it.each([
+  ['at_pickup', 0],
+  ['picked_up', 0.6],
+  ['at_dropoff', 1],
+])('positions the van in state %s at progress %d', async (state, progress) => {
+  const { url } = await createTrackedTrip({ state });
+
+  expect((await getPage(url)).html).toContain(`--progress: ${progress}"`);
+});
+
+it('shows when the driver accepted', async () => {
+  const { url } = await createTrackedTrip({ state: 'picked_up' });
+
+  expect((await getPage(url)).html).toContain('Driver assigned<time>09:52</time>');
+});
+
+it('shows no driver as assigned while a reassigned trip awaits acceptance', async () => {
+  const { admin, trip, url } = await createTrackedTrip({ state: 'accepted' });
+  await createAvailableDriver(testServer, admin.orgId);
+
+  await sendRequest(admin, 'POST', `/trips/${trip.id}/reassign`, {});
+
+  expect((await getPage(url)).html).toContain('<li>Driver assigned</li>');
+});
+
 it('shows the delivery time and the recipient', async () => {
   const { trip, url } = await createTrackedTrip({ state: 'delivered' });
   await createProof(testServer, trip);
@@ -65,7 +90,7 @@ it('returns the same link when it is shared again', async () => {
   expect(await createLink(admin, trip)).toBe(url);
 });
 
-it('keeps a revoked link dead after a new one is created', async () => {
+it('rejects a revoked link after a new one is created', async () => {
   const { admin, trip, url } = await createTrackedTrip();
   await sendRequest(admin, 'DELETE', `/trips/${trip.id}/tracking-link`);
   await createLink(admin, trip);

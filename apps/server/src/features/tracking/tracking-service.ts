@@ -10,6 +10,7 @@ import { getOrganisation } from '../organisations/organisation-queries.ts';
 import { listProofRows } from '../proofs/proof-queries.ts';
 import { publishTripChange } from '../trips/publish-trip-change.ts';
 import { loadTripDetail } from '../trips/trip-detail-service.ts';
+import { listTripEvents } from '../trips/trip-event-queries.ts';
 import { findTrip, lockTrip, updateTripRow, type TripRow } from '../trips/trip-queries.ts';
 import { isTrackingExpired } from './tracking-link.ts';
 import { deleteTrackingLink, findTrackedTripKey, insertTrackingLink } from './tracking-queries.ts';
@@ -27,6 +28,7 @@ function changeTrackingLink(
   return dependencies.database.transaction().execute(async (transaction) => {
     const trip = await lockTrip(transaction, { orgId: actor.orgId, id: tripId });
     await change(transaction, trip);
+    // An empty update increments the trip's version, so that clients replace their cached copy.
     await updateTripRow(transaction, trip, {});
     await publishTripChange(transaction, trip);
     return loadTripDetail(dependencies, transaction, actor, tripId);
@@ -57,15 +59,17 @@ export async function findTrackingView(
   const trip = tripKey && (await findTrip(database, tripKey));
   if (!trip || isTrackingExpired(trip, now)) return undefined;
 
-  const [organisation, [driver], proofs] = await Promise.all([
+  const [organisation, [driver], events, proofs] = await Promise.all([
     getOrganisation(database, trip.orgId),
     trip.driverId ? listDriverRows(database, trip.orgId, { ids: [trip.driverId] }) : [],
+    listTripEvents(database, trip),
     listProofRows(database, trip),
   ]);
   return buildTrackingView({
     trip,
     organisation,
     driver,
+    acceptedAt: events.findLast(({ type }) => type === 'accepted')?.at,
     recipientName: findRecipientName(proofs, trip.driverId),
     now,
   });

@@ -8,19 +8,23 @@ import type { Instant } from '@fleet/domain/time';
 import { hasGoodsOnBoard, isFinalState, isInProgress, type TripState } from '@fleet/domain/trip-state';
 import { getStopCoordinates } from '@fleet/domain/trip-stops';
 import { estimateDelivery, getTripTiming } from '@fleet/domain/trip-timing';
-import { compact } from 'es-toolkit';
+import { clamp, compact, round } from 'es-toolkit';
 import type { TripRow } from '../trips/trip-queries.ts';
 
 /** Everything that the public page shows. It has no fee, phone number, note, driver or position. */
 export interface TrackingView {
   organisationName: string;
   ref: string;
+  state: TripState;
   headline: string;
   message: string;
   tone: 'info' | 'success' | 'danger' | 'neutral';
   dropoffAddress: string;
   figures: { label: string; value: string }[];
-  steps: { label: string; time: string | undefined; isReached: boolean }[];
+  /** A step that is not reached has no time. */
+  steps: { label: string; time: string | undefined }[];
+  /** From 0 at the pickup to 1 at the drop-off, in tenths. */
+  progress: number;
   isLive: boolean;
 }
 
@@ -28,6 +32,8 @@ export interface TrackingSource {
   trip: TripRow;
   organisation: Organisation;
   driver: Driver | undefined;
+  /** The latest acceptance, which can be an earlier driver's while the trip waits for another. */
+  acceptedAt: string | undefined;
   recipientName: string | undefined;
   now: Date;
 }
@@ -60,10 +66,13 @@ function formatTime(instant: Instant, { organisation: { timeZone }, now }: Track
   return formatInstant(instant, timeZone, isToday ? 'HH:mm' : 'D MMM HH:mm');
 }
 
-/** An old fix would give an estimate that looks current and is not. */
+function findPosition(driver: Driver | undefined): Coordinates | undefined {
+  return !driver || driver.lat === null || driver.lng === null ? undefined : { lat: driver.lat, lng: driver.lng };
+}
+
+/** A stale fix would give an estimate that looks current and is not. */
 function findLivePosition({ trip, driver, now }: TrackingSource): Coordinates | undefined {
-  if (!driver || !isInProgress(trip.state) || isFixStale(driver.fixAt, now)) return undefined;
-  return driver.lat === null || driver.lng === null ? undefined : { lat: driver.lat, lng: driver.lng };
+  return driver && isInProgress(trip.state) && !isFixStale(driver.fixAt, now) ? findPosition(driver) : undefined;
 }
 
 function getRemainingDistanceM(trip: TripRow, position: Coordinates): number {
@@ -71,6 +80,14 @@ function getRemainingDistanceM(trip: TripRow, position: Coordinates): number {
   if (hasGoodsOnBoard(trip.state)) return getDistanceM(position, dropoff);
   const pickup = getStopCoordinates(trip, 'pickup');
   return getDistanceM(position, pickup) + getDistanceM(pickup, dropoff);
+}
+
+function getProgress({ trip, driver }: TrackingSource): number {
+  if (trip.state === 'at_dropoff' || trip.state === 'delivered') return 1;
+  const position = findPosition(driver);
+  const totalDistanceM = getDistanceM(getStopCoordinates(trip, 'pickup'), getStopCoordinates(trip, 'dropoff'));
+  if (trip.state !== 'picked_up' || !position || totalDistanceM === 0) return 0;
+  return round(clamp(1 - getRemainingDistanceM(trip, position) / totalDistanceM, 0, 1), 1);
 }
 
 function listFigures(source: TrackingSource): TrackingView['figures'] {
@@ -102,14 +119,14 @@ function listSteps(source: TrackingSource): TrackingView['steps'] {
   const { state, createdAt, pickedUpAt, endedAt } = source.trip;
   const hasEnded = isFinalState(state);
   const steps = [
-    { label: 'Order received', at: createdAt, isReached: true },
-    { label: 'Driver assigned', at: null, isReached: isInProgress(state) || pickedUpAt !== null },
-    { label: 'Picked up', at: pickedUpAt, isReached: pickedUpAt !== null },
-    { label: hasEnded ? TEXTS_BY_STATE[state].headline : 'Delivered', at: endedAt, isReached: hasEnded },
+    { label: 'Order received', at: createdAt },
+    { label: 'Driver assigned', at: isInProgress(state) || hasEnded ? source.acceptedAt : null },
+    { label: 'Picked up', at: pickedUpAt },
+    { label: hasEnded ? TEXTS_BY_STATE[state].headline : 'Delivered', at: endedAt },
   ];
   return steps
-    .filter(({ isReached }) => isReached || !hasEnded)
-    .map(({ at, ...step }) => ({ ...step, time: at === null ? undefined : formatTime(at, source) }));
+    .map(({ label, at }) => ({ label, time: at ? formatTime(at, source) : undefined }))
+    .filter(({ time }) => time !== undefined || !hasEnded);
 }
 
 export function buildTrackingView(source: TrackingSource): TrackingView {
@@ -118,9 +135,11 @@ export function buildTrackingView(source: TrackingSource): TrackingView {
     ...TEXTS_BY_STATE[trip.state],
     organisationName: organisation.name,
     ref: trip.ref,
+    state: trip.state,
     dropoffAddress: trip.dropoffAddress,
     figures: listFigures(source),
     steps: listSteps(source),
+    progress: getProgress(source),
     isLive: !isFinalState(trip.state),
   };
 }

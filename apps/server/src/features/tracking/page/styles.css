@@ -9,6 +9,8 @@
   --success: #0f7553;
   --danger: #c42828;
   --neutral: #5b6575;
+  --warning: #9a5b00;
+  --warning-tint: #fef3dc;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -22,6 +24,8 @@
     --success: #4ccb97;
     --danger: #ff8585;
     --neutral: #9ba5b5;
+    --warning: #f5b84c;
+    --warning-tint: #372a10;
   }
 }
 
@@ -32,111 +36,130 @@
 }
 
 body {
-  max-width: 480px;
+  max-width: 520px;
   margin: 0 auto;
-  padding: clamp(20px, 6vw, 64px) 16px 32px;
+  padding: clamp(20px, 5vw, 64px) 16px 32px;
   background: var(--background);
   color: var(--text);
   font:
     1rem/1.4 Inter,
-    system-ui,
+    -apple-system,
+    BlinkMacSystemFont,
+    Roboto,
+    'Segoe UI',
+    Arial,
     sans-serif;
-  font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
 }
 
 header {
   display: flex;
-  align-items: baseline;
+  align-items: center;
   justify-content: space-between;
   gap: 16px;
   margin: 0 4px 16px;
 }
 header strong {
-  font-size: 1.125rem;
-}
-header span {
-  flex: none;
+  font-size: 1.25rem;
+  line-height: 1.2;
+  letter-spacing: -0.02em;
 }
 h1 {
+  margin-bottom: 4px;
   font-size: 1.75rem;
   line-height: 1.2;
   letter-spacing: -0.025em;
-  margin-bottom: 4px;
 }
 .muted,
 dt,
-time,
-footer {
+time {
   color: var(--muted);
+}
+dt {
+  font-size: 0.8125rem;
+}
+dd {
+  font-weight: 600;
+}
+
+.live {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 8px;
+  color: var(--success);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+.live::before {
+  content: '';
+  width: 8px;
+  height: 8px;
+  border-radius: 50%;
+  background: currentColor;
+  box-shadow: 0 0 0 3px color-mix(in srgb, currentColor 20%, transparent);
+}
+.connection {
+  margin-bottom: 16px;
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: var(--warning-tint);
+  color: var(--warning);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.connection:not([hidden]) + main .live {
+  display: none;
 }
 
 article {
+  display: grid;
+  align-items: start;
+  gap: 12px;
+}
+.card {
   overflow: hidden;
   border: 1px solid var(--border);
   border-radius: 24px;
   background: var(--surface);
 }
 section {
-  padding: 24px;
+  padding: 20px;
 }
 section + section {
   border-top: 1px solid var(--border);
 }
 
-.symbol {
-  display: grid;
-  place-items: center;
-  width: 56px;
-  height: 56px;
-  margin-bottom: 20px;
-  border-radius: 16px;
-  color: var(--tone);
-  background: color-mix(in srgb, var(--tone) 13%, transparent);
-}
-.symbol svg {
-  width: 30px;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 1.8;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-}
-
-.progress {
-  display: flex;
-  gap: 6px;
-  margin-top: 20px;
-}
-.progress i {
-  flex: 1;
-  height: 6px;
-  border-radius: 3px;
-  background: var(--border);
-}
-.progress .reached {
-  background: var(--tone);
-}
-
 .figures {
   display: flex;
   flex-wrap: wrap;
-  gap: 16px 40px;
+  gap: 8px;
+  margin-top: 16px;
 }
-.figures:has(div) {
-  margin-top: 24px;
+.figures:empty {
+  display: none;
+}
+.figures div {
+  flex: auto;
+  padding: 12px 16px;
+  border-radius: 16px;
+  background: var(--background);
 }
 .figures dd {
-  font-size: 1.75rem;
+  font-size: 1.375rem;
   font-weight: 700;
-  line-height: 1.25;
-  letter-spacing: -0.025em;
+  line-height: 1.3;
+  letter-spacing: -0.02em;
 }
-dt {
-  font-size: 0.875rem;
+.figures div:first-child dd {
+  color: var(--tone);
 }
-dd {
-  font-weight: 600;
+
+.details {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 12px 24px;
 }
 
 li {
@@ -144,7 +167,7 @@ li {
   display: flex;
   justify-content: space-between;
   gap: 16px;
-  padding-left: 28px;
+  padding-left: 34px;
   color: var(--muted);
 }
 li + li {
@@ -153,20 +176,22 @@ li + li {
 li::before {
   content: '';
   position: absolute;
-  top: 5px;
+  top: 1px;
   left: 0;
-  width: 8px;
-  height: 8px;
+  box-sizing: border-box;
+  width: 20px;
+  height: 20px;
   border: 2px solid var(--border);
   border-radius: 50%;
 }
 li:not(:last-child)::after {
   content: '';
   position: absolute;
-  top: 22px;
-  bottom: -20px;
-  left: 5px;
+  top: 24px;
+  bottom: -18px;
+  left: 9px;
   width: 2px;
+  border-radius: 1px;
   background: var(--border);
 }
 li.reached {
@@ -174,20 +199,33 @@ li.reached {
   font-weight: 600;
 }
 li.reached::before {
-  border-color: var(--tone);
-  background: var(--tone);
+  border: 6px solid var(--tone);
 }
+
+/* A step before the latest one. */
+li:has(+ .reached) {
+  font-weight: 400;
+}
+li:has(+ .reached)::before {
+  border: 5px solid var(--surface);
+  background: var(--text);
+}
+
 time {
   flex: none;
   font-weight: 400;
+  font-variant-numeric: tabular-nums;
 }
 
-footer,
-.connection {
-  margin-top: 16px;
-  font-size: 0.875rem;
-  text-align: center;
-}
-.connection {
-  color: var(--danger);
+@media (min-width: 800px) {
+  body:has(article) {
+    max-width: 1000px;
+  }
+  article {
+    grid-template-columns: 3fr 2fr;
+    gap: 16px;
+  }
+  section {
+    padding: 28px;
+  }
 }
