@@ -1,99 +1,66 @@
 import { buffer } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
-import anyAscii from 'any-ascii';
 import { chunk } from 'es-toolkit';
-import PdfDocument from 'pdfkit';
+import {
+  COLORS,
+  COLUMN_WIDTH,
+  CONTENT_WIDTH,
+  createDocument,
+  drawDivider,
+  drawRow,
+  GAP,
+  getColumnX,
+  MARGIN,
+  reserveHeight,
+  writeText,
+  type Document,
+} from './pdf-layout.ts';
 
-export interface ReceiptField {
+interface ReceiptField {
   label: string;
   value: string;
 }
 
-export interface Receipt {
+interface ReceiptProof {
+  caption: string;
+  /** Absent for a PDF, which is listed and not embedded. */
+  image: Buffer | undefined;
+}
+
+interface Receipt {
   organisationName: string;
   ref: string;
+  deliveryTime: string;
   /** Laid out in two columns. */
   fields: ReceiptField[];
   timeline: ReceiptField[];
-  /** A proof without an image is a PDF, which is listed and not embedded. */
-  proofs: { caption: string; image: Buffer | undefined }[];
+  proofs: ReceiptProof[];
   footnote: string;
 }
 
-type Document = PDFKit.PDFDocument;
-
-// Inter covers Latin, Greek and Cyrillic. The fonts built into PDF cover only Western European letters.
-const REGULAR_FONT = fileURLToPath(import.meta.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'));
-const BOLD_FONT = fileURLToPath(import.meta.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'));
-const UNSUPPORTED_TEXT_PATTERN =
-  /([^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\p{sc=Inherited}]|\p{Emoji_Presentation})+/gu;
-
-const TEXT_STYLES = {
-  title: { font: BOLD_FONT, size: 22, color: '#111827' },
-  strong: { font: BOLD_FONT, size: 11, color: '#111827' },
-  body: { font: REGULAR_FONT, size: 10, color: '#111827' },
-  muted: { font: REGULAR_FONT, size: 9, color: '#5B6575' },
-};
-const BORDER_COLOR = '#E5E8ED';
-
-// In points, on an A4 page.
-const MARGIN = 48;
-const GAP = 16;
-const CONTENT_WIDTH = 595 - 2 * MARGIN;
-const COLUMN_WIDTH = (CONTENT_WIDTH - GAP) / 2;
-const IMAGE_HEIGHT = 180;
-
-function getColumnX(columnIndex: number): number {
-  return MARGIN + columnIndex * (COLUMN_WIDTH + GAP);
-}
-
-/** Transliterates what the font cannot draw, and leaves `document.y` below the text. */
-function writeText(
-  document: Document,
-  text: string,
-  style: keyof typeof TEXT_STYLES,
-  {
-    x = MARGIN,
-    y = document.y,
-    width = COLUMN_WIDTH,
-    align = 'left',
-  }: { x?: number; y?: number } & PDFKit.Mixins.TextOptions = {},
-): void {
-  const { font, size, color } = TEXT_STYLES[style];
-  const supportedText = text.replace(UNSUPPORTED_TEXT_PATTERN, (run) => anyAscii(run));
-  document.font(font).fontSize(size).fillColor(color).text(supportedText, x, y, { width, align, lineGap: 2 });
-}
-
-function reserveHeight(document: Document, height: number): void {
-  if (document.y + height > document.page.height - MARGIN) document.addPage();
-}
-
-function drawRule(document: Document): void {
-  const y = document.y + GAP / 2;
-  document
-    .moveTo(MARGIN, y)
-    .lineTo(MARGIN + CONTENT_WIDTH, y)
-    .stroke(BORDER_COLOR);
-  document.y = y + GAP;
-}
-
-/** Draws the cells side by side, and leaves `document.y` below the tallest. */
-function drawRow<Cell>(document: Document, cells: Cell[], drawCell: (cell: Cell, x: number) => void): void {
-  const top = document.y;
-  const bottoms = cells.map((cell, index) => {
-    document.y = top;
-    drawCell(cell, getColumnX(index));
-    return document.y;
-  });
-  document.y = Math.max(...bottoms) + GAP / 2;
-}
+// In points.
+const CORNER_RADIUS = 10;
+const BANNER_HEIGHT = 48;
+const STEP_HEIGHT = 21;
+const IMAGE_HEIGHT = (COLUMN_WIDTH * 3) / 4;
 
 function drawHeader(document: Document, { organisationName, ref }: Receipt): void {
   writeText(document, organisationName, 'strong', { width: CONTENT_WIDTH });
   const y = document.y;
   writeText(document, 'Delivery receipt', 'title');
   writeText(document, ref, 'title', { x: getColumnX(1), y, align: 'right' });
-  drawRule(document);
+}
+
+function drawOutcomeBanner(document: Document, { deliveryTime }: Receipt): void {
+  const top = document.y + GAP;
+  const centerY = top + BANNER_HEIGHT / 2;
+  const iconX = MARGIN + BANNER_HEIGHT / 2;
+  document.roundedRect(MARGIN, top, CONTENT_WIDTH, BANNER_HEIGHT, CORNER_RADIUS).fill(COLORS.successTint);
+  document.circle(iconX, centerY, 11).fill(COLORS.success);
+  document.save().translate(iconX, centerY).lineWidth(1.8).lineCap('round').lineJoin('round');
+  document.path('M-4.5 0.5 l3 3 l6 -6.5').stroke('white').restore();
+  const placement = { x: MARGIN + BANNER_HEIGHT, y: centerY - 8.5, width: CONTENT_WIDTH - BANNER_HEIGHT };
+  writeText(document, `Delivered ${deliveryTime}`, 'outcome', placement);
+  document.y = top + BANNER_HEIGHT + GAP;
 }
 
 function drawFields(document: Document, { fields }: Receipt): void {
@@ -103,48 +70,65 @@ function drawFields(document: Document, { fields }: Receipt): void {
       writeText(document, value, 'strong', { x });
     });
   }
-  drawRule(document);
+}
+
+function drawSectionTitle(document: Document, title: string): void {
+  drawDivider(document);
+  writeText(document, title, 'strong');
+  document.y += GAP / 2;
 }
 
 function drawTimeline(document: Document, { timeline }: Receipt): void {
-  writeText(document, 'Timeline', 'strong');
-  for (const { label, value } of timeline) {
-    const y = document.y + 3;
-    writeText(document, label, 'body', { y });
+  reserveHeight(document, timeline.length * STEP_HEIGHT + 3 * GAP);
+  drawSectionTitle(document, 'Timeline');
+  for (const [index, { label, value }] of timeline.entries()) {
+    const y = document.y;
+    const isLast = index === timeline.length - 1;
+    if (!isLast) document.rect(MARGIN + 2.5, y + 6, 1, STEP_HEIGHT).fill(COLORS.border);
+    document.circle(MARGIN + 3, y + 6, 3).fill(isLast ? COLORS.success : COLORS.text);
+    writeText(document, label, 'body', { x: MARGIN + GAP, y });
     writeText(document, value, 'body', { x: getColumnX(1), y });
+    document.y = y + STEP_HEIGHT;
   }
-  drawRule(document);
+}
+
+function drawProof(document: Document, { caption, image }: ReceiptProof, x: number): void {
+  const y = document.y;
+  const frame = [x, y, COLUMN_WIDTH, IMAGE_HEIGHT, CORNER_RADIUS] as const;
+  if (image) {
+    document.save();
+    document.roundedRect(...frame).clip();
+    document.image(image, x, y, { fit: [COLUMN_WIDTH, IMAGE_HEIGHT], align: 'center', valign: 'center' });
+    document.restore();
+  } else {
+    writeText(document, 'PDF attachment, available on request', 'muted', {
+      x,
+      y: y + IMAGE_HEIGHT / 2,
+      align: 'center',
+    });
+  }
+  document.roundedRect(...frame).stroke(COLORS.border);
+  writeText(document, caption, 'muted', { x, y: y + IMAGE_HEIGHT + GAP / 2 });
 }
 
 function drawProofs(document: Document, { proofs }: Receipt): void {
-  reserveHeight(document, IMAGE_HEIGHT + 4 * GAP);
-  writeText(document, 'Proof of delivery', 'strong');
-  document.y += GAP / 2;
+  reserveHeight(document, IMAGE_HEIGHT + 5 * GAP);
+  drawSectionTitle(document, 'Proof of delivery');
   for (const row of chunk(proofs, 2)) {
     reserveHeight(document, IMAGE_HEIGHT + 2 * GAP);
-    drawRow(document, row, ({ caption, image }, x) => {
-      const y = document.y;
-      if (image) document.image(image, x, y, { fit: [COLUMN_WIDTH, IMAGE_HEIGHT], align: 'center', valign: 'center' });
-      else
-        writeText(document, 'PDF attachment, available on request', 'muted', {
-          x,
-          y: y + IMAGE_HEIGHT / 2,
-          align: 'center',
-        });
-      document.rect(x, y, COLUMN_WIDTH, IMAGE_HEIGHT).stroke(BORDER_COLOR);
-      writeText(document, caption, 'muted', { x, y: y + IMAGE_HEIGHT + 6 });
-    });
+    drawRow(document, row, (proof, x) => drawProof(document, proof, x));
   }
 }
 
 export function renderReceiptPdf(receipt: Receipt): Promise<Buffer> {
-  const info = { Title: `Delivery receipt ${receipt.ref}`, Author: receipt.organisationName };
-  const document = new PdfDocument({ size: 'A4', margin: MARGIN, font: REGULAR_FONT, lang: 'en', info });
+  const document = createDocument({ Title: `Delivery receipt ${receipt.ref}`, Author: receipt.organisationName });
   drawHeader(document, receipt);
+  drawOutcomeBanner(document, receipt);
   drawFields(document, receipt);
   drawTimeline(document, receipt);
   drawProofs(document, receipt);
-  writeText(document, receipt.footnote, 'muted', { y: document.y + GAP, width: CONTENT_WIDTH });
+  drawDivider(document);
+  writeText(document, receipt.footnote, 'muted', { width: CONTENT_WIDTH });
   document.end();
   return buffer(document);
 }

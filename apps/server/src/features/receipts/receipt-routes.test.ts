@@ -58,7 +58,7 @@ it('rejects a trip that is not delivered', async () => {
   expect((await sendRequest(admin, 'GET', `/trips/${trip.id}/receipt`)).body.errorCode).toBe('trip_not_delivered');
 });
 
-it("is a 404 for another organisation's trip", async () => {
+it("answers 404 for another organisation's trip", async () => {
   const { trip } = await createFleetWithTrip(testServer, { state: 'delivered' });
 
   expect((await sendRequest(await createAdmin(testServer), 'GET', `/trips/${trip.id}/receipt`)).statusCode).toBe(404);

@@ -34,8 +34,9 @@ export async function createReceipt(
   tripId: string,
 ): Promise<{ fileName: string; content: Buffer }> {
   const trip = await getTripDetail(dependencies, actor, tripId);
-  if (trip.deliveredAt === null)
+  if (trip.deliveredAt === null) {
     throw new ApplicationError('trip_not_delivered', `tripId=${tripId} has state=${trip.state}`);
+  }
   const { name: organisationName, timeZone } = await getOrganisation(dependencies.database, actor.orgId);
   const formatTime = (instant: string): string => formatInstant(instant, timeZone, 'D MMM YYYY, HH:mm');
   const proofs = trip.proofs.filter(({ driverId }) => driverId === trip.driverId);
@@ -43,13 +44,13 @@ export async function createReceipt(
   const content = await renderReceiptPdf({
     organisationName,
     ref: trip.ref,
+    deliveryTime: formatTime(trip.deliveredAt),
     fields: [
-      { label: 'Delivered', value: formatTime(trip.deliveredAt) },
-      { label: 'Received by', value: findRecipientName(proofs, trip.driverId) ?? 'No name given' },
-      { label: 'Customer', value: trip.customerName },
-      { label: 'Driver', value: trip.driverName ?? '' },
       { label: 'Pickup', value: trip.pickupAddress },
       { label: 'Drop-off', value: trip.dropoffAddress },
+      { label: 'Customer', value: trip.customerName },
+      { label: 'Received by', value: findRecipientName(proofs, trip.driverId) ?? 'No name given' },
+      { label: 'Driver', value: trip.driverName ?? '' },
     ],
     timeline: listReceiptEvents(trip.events).map(({ type, at }) => ({
       label: TRIP_EVENT_LABELS[type],
