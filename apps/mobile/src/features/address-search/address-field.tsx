@@ -38,8 +38,10 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
   const hasText = stop.address.trim() !== '';
   const isSearching = editor.searchedKind === kind;
   const search = useAddressSearch(stop.address, isSearching || (hasText && !pin));
-  const firstResult = hasText && search.isCurrent && isSearching ? search.query.data?.[0] : undefined;
-  const exactResult = !pin && search.isCurrent ? findOnlyExactResult(search.query.data) : undefined;
+  const results = hasText && search.isCurrent ? search.query.data : undefined;
+  const exactResult = pin ? undefined : findOnlyExactResult(results);
+  const hasChosenPin = pin !== undefined && !pin.isAutomatic;
+  const returnKeyResult = isSearching && !hasChosenPin ? results?.[0] : undefined;
 
   const pinAutomatically = useEffectEvent(({ lat, lng }: GeocodeResult) => {
     const { address } = stop;
@@ -53,7 +55,7 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
 
   function chooseSuggestion(result: GeocodeResult): void {
     editor.changeStop(kind, chooseResult(stop.address, result));
-    editor.finish();
+    editor.clearMode();
     onChoose?.(result);
   }
 
@@ -74,10 +76,10 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
           editor.changeStop(kind, { ...stop, address });
           editor.startSearch(kind);
         }}
-        {...(firstResult && (!pin || pin.isAutomatic) && { onSubmitEditing: () => chooseSuggestion(firstResult) })}
+        {...(returnKeyResult && { onSubmitEditing: () => chooseSuggestion(returnKeyResult) })}
         trailing={
           pin?.precision === 'address' && (
-            <Touchable aria-label="Adjust pin" onPress={() => editor.startPlacing(kind)} style={styles.pinButton}>
+            <Touchable aria-label="Adjust pin" onPress={() => editor.startPinning(kind)} style={styles.pinButton}>
               <Icon icon={CircleCheck} color="success" />
             </Touchable>
           )
@@ -88,14 +90,14 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
           search={search}
           hasText={hasText}
           onChoose={chooseSuggestion}
-          onPlacePin={() => editor.startPlacing(kind)}
+          onPlacePin={() => editor.startPinning(kind)}
         />
       )}
       {!isSearching && pin && pin.precision !== 'address' && (
         <Banner
           tone="warning"
           title={APPROXIMATE_PIN_TITLES[pin.precision]}
-          action={{ label: 'Adjust', accessibilityLabel: 'Adjust pin', onPress: () => editor.startPlacing(kind) }}
+          action={{ label: 'Adjust', accessibilityLabel: 'Adjust pin', onPress: () => editor.startPinning(kind) }}
         />
       )}
     </View>

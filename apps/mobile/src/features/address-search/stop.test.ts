@@ -9,9 +9,12 @@ it('keeps the pin when a detail is appended', () => {
   expect(findPin(stop)?.coordinates).toEqual(POSITION);
 });
 
-it.each(['Brasil 2890', 'Brasil 28', 'Italia 289'])('drops the pin of Brasil 289 for the text %s', (address) => {
-  expect(findPin({ ...createStop('Brasil 289', POSITION), address })).toBeUndefined();
-});
+it.each(['Brasil 2890', 'Brasil 289б', 'Brasil 28', 'Italia 289'])(
+  'drops the pin of Brasil 289 for the text %s',
+  (address) => {
+    expect(findPin({ ...createStop('Brasil 289', POSITION), address })).toBeUndefined();
+  },
+);
 
 it('keeps a pin that was placed before any text', () => {
   expect(findPin({ ...createStop('', POSITION), address: 'Gate 4' })?.coordinates).toEqual(POSITION);

@@ -1,6 +1,9 @@
 import type { GeocodeResult } from '@fleet/contract/geocoding';
 import type { Coordinates } from '@fleet/domain/geo';
+import { STOP_KINDS, type StopKind } from '@fleet/domain/trip-stops';
 import { matchesSearch } from '../../format/text';
+
+const DETAIL_SEPARATOR_PATTERN = /^[\s,.;:/#(-]/;
 
 export interface StopPin {
   coordinates: Coordinates;
@@ -17,6 +20,8 @@ export interface Stop {
   pin: StopPin | null;
 }
 
+export type Stops = Record<StopKind, Stop>;
+
 export const EMPTY_STOP: Stop = { address: '', pin: null };
 
 export function createStop(
@@ -31,18 +36,23 @@ export function createStop(
 export function findPin({ address, pin }: Stop): StopPin | undefined {
   if (!pin || !address.startsWith(pin.address)) return undefined;
   const addedText = address.slice(pin.address.length);
-  if (pin.isAutomatic || pin.precision !== 'address') return addedText.trim() === '' ? pin : undefined;
-  return pin.address === '' || !/^\w/.test(addedText) ? pin : undefined;
+  if (addedText.trim() === '') return pin;
+  if (pin.isAutomatic || pin.precision !== 'address') return undefined;
+  return pin.address === '' || DETAIL_SEPARATOR_PATTERN.test(addedText) ? pin : undefined;
+}
+
+/** The pickup's pin comes first. */
+export function listPins(stops: Stops): (StopPin & { kind: StopKind })[] {
+  return STOP_KINDS.flatMap((kind) => {
+    const pin = findPin(stops[kind]);
+    return pin ? { ...pin, kind } : [];
+  });
 }
 
 /** An approximate result keeps the typed text, unless its label says all that the text does. */
 export function chooseResult(typedText: string, result: GeocodeResult): Stop {
   const usesLabel = result.precision === 'address' || matchesSearch(typedText, [result.label]);
   return createStop(usesLabel ? result.label : typedText.trim(), result, result.precision);
-}
-
-export function movePin(stop: Stop, coordinates: Coordinates): Stop {
-  return createStop(stop.address, coordinates);
 }
 
 export function findStopError(stop: Stop): string | undefined {

@@ -90,7 +90,7 @@ describe('new trip', () => {
     expect(api.listRequests('POST /trips')[0].body).toMatchObject({ feeMinor: 1999, driverPayMinor: 0 });
   });
 
-  it('refuses an address without a pin', async () => {
+  it('rejects an address without a pin', async () => {
     await renderNewTrip();
     await fillField('Pickup', 'Nowhere 1');
 
@@ -108,7 +108,7 @@ describe('new trip', () => {
     expect(screen.getByText('The pin is only near this address')).toBeOnTheScreen();
   });
 
-  it('offers a pin by hand when the search fails', async () => {
+  it('offers a manual pin when the search fails', async () => {
     await renderNewTrip({ 'GET /geocode': () => createErrorResponse(400, 'invalid_request') });
 
     await fillField('Pickup', 'Colonia');
@@ -117,7 +117,7 @@ describe('new trip', () => {
     expect(screen.getByRole('button', { name: 'Place a pin on the map' })).toBeOnTheScreen();
   });
 
-  it('repeats the trip id when a failed save is tried again', async () => {
+  it('reuses the trip id when a failed save is retried', async () => {
     const { api } = await renderNewTrip({ 'POST /trips': () => createErrorResponse(503, 'service_unavailable') });
     await chooseStops();
     await pressButton('Save');

@@ -14,13 +14,14 @@ import type { TextInputHandle } from '../../ui/text-field';
 import { AddressField } from '../address-search/address-field';
 import { PROOF_REQUIREMENT_LABELS } from '../trips/trip-labels';
 import { DeliverByField } from './deliver-by-field';
+import { FormColumns } from './form-columns';
 import { PickupWindowField } from './pickup-window-field';
 import type { TripForm } from './use-trip-form';
 
 export const PROOF_OPTIONS = PROOF_REQUIREMENTS.map((value) => ({ value, label: PROOF_REQUIREMENT_LABELS[value] }));
 
 /** The widths that keep a typical value whole at the default text size. Fields that do not fit side by side wrap. */
-const FIELD_WIDTHS = { window: 170, deliverBy: 130, customerName: 180, customerPhone: 150, amount: 140 };
+const FIELD_WIDTHS = { window: 170, deliverBy: 150, customerName: 170, customerPhone: 150, amount: 140 };
 
 function useFieldStyles(): Record<keyof typeof FIELD_WIDTHS, ViewStyle> {
   const fontScale = useFontScale();
@@ -118,17 +119,14 @@ function TimeFields({ form }: Pick<TripForm, 'form'>): ReactElement {
   );
 }
 
-/** Every field of a trip. Render it inside a `FormScrollView`. */
-export function TripFormFields({ form, stopEditor }: TripForm): ReactElement {
+function OrderFields({ form, stopEditor }: TripForm): ReactElement {
   const styles = useFieldStyles();
   const { currency } = useAccount().organisation;
   // Suggestions stay open on blur, because a press on one of them blurs the field first.
-  const inputProps = { onFocus: stopEditor.finish };
+  const inputProps = { onFocus: stopEditor.clearMode };
 
   return (
     <>
-      <StopFields form={form} stopEditor={stopEditor} />
-      <TimeFields form={form} />
       <WrappingRow>
         <form.AppField name="customerName">
           {(field) => (
@@ -162,5 +160,21 @@ export function TripFormFields({ form, stopEditor }: TripForm): ReactElement {
         {(field) => <field.TextField multiline label="Notes" placeholder="For the driver, optional" {...inputProps} />}
       </form.AppField>
     </>
+  );
+}
+
+/** Every field of a trip. Render it inside a `FormScrollView`. */
+export function TripFormFields({ isWide = false, ...tripForm }: TripForm & { isWide?: boolean }): ReactElement {
+  return (
+    <FormColumns
+      isWide={isWide}
+      first={
+        <>
+          <StopFields {...tripForm} />
+          <TimeFields form={tripForm.form} />
+        </>
+      }
+      second={<OrderFields {...tripForm} />}
+    />
   );
 }

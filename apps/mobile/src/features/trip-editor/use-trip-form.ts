@@ -2,19 +2,20 @@ import { tripFieldsSchema, type TripFields } from '@fleet/contract/trips';
 import { revalidateLogic, useStore } from '@tanstack/react-form';
 import { useAccount } from '../../session/session-hooks';
 import { useAppForm } from '../../ui/form';
-import { useStopEditor } from '../address-search/use-stop-editor';
+import { useStopEditor, type StopEditor } from '../address-search/use-stop-editor';
 import { findFormErrors, toTripInput, type TripFormValues } from './trip-form-values';
 
 /** The argument of `form.handleSubmit`. */
 const SUBMIT_OPTIONS: { onValid?: (fields: TripFields) => void } = {};
 
-export type TripForm = ReturnType<typeof useTripForm>;
+export interface TripForm {
+  form: ReturnType<typeof useValidatedForm>;
+  stopEditor: StopEditor;
+}
 
-/** The form follows changes of `defaultValues` until its first edit, so a live update never replaces typed text. */
-// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the form's type can only be inferred
-export function useTripForm(defaultValues: TripFormValues) {
+function useValidatedForm(defaultValues: TripFormValues) {
   const { currency } = useAccount().organisation;
-  const form = useAppForm({
+  return useAppForm({
     defaultValues,
     onSubmitMeta: SUBMIT_OPTIONS,
     validationLogic: revalidateLogic(),
@@ -26,6 +27,11 @@ export function useTripForm(defaultValues: TripFormValues) {
     },
     onSubmit: ({ value, meta }) => meta.onValid?.(tripFieldsSchema.parse(toTripInput(value, currency))),
   });
+}
+
+/** The form follows changes of `defaultValues` until its first edit, so a live update never replaces typed text. */
+export function useTripForm(defaultValues: TripFormValues): TripForm {
+  const form = useValidatedForm(defaultValues);
   const pickup = useStore(form.store, (state) => state.values.pickup);
   const dropoff = useStore(form.store, (state) => state.values.dropoff);
   const stopEditor = useStopEditor({ pickup, dropoff }, (kind, stop) => form.setFieldValue(kind, stop));

@@ -88,7 +88,7 @@ export function DefaultsPanel({ defaults, onApply, onClose, onDirtyChange }: Def
           {({ state, handleChange }) => <PickupWindowField value={state.value} onChange={handleChange} />}
         </form.Field>
         <form.AppField name="customerName">
-          {(field) => <field.TextField label="Customer" autoCapitalize="words" onFocus={stopEditor.finish} />}
+          {(field) => <field.TextField label="Customer" autoCapitalize="words" onFocus={stopEditor.clearMode} />}
         </form.AppField>
         <form.AppField name="proofRequired">
           {(field) => <field.SegmentedField label="Proof of delivery" options={PROOF_OPTIONS} />}
