@@ -15,7 +15,7 @@ it.each([
       { type: 'accepted', at: '2027-01-11T13:00:14Z' },
     ],
   ],
-  ['At the pickup', [{ type: 'at_pickup', at: START, lat: -34.90572, lng: -56.18617 }]],
+  ['At the address', [{ type: 'at_pickup', at: START, lat: -34.90572, lng: -56.18617 }]],
   ['11 m from the pickup', [{ type: 'at_pickup', at: START, lat: -34.9058, lng: -56.18617 }]],
   [
     'Waited 4 min',

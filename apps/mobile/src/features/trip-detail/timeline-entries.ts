@@ -40,10 +40,8 @@ function describeLocation(
 ): string | undefined {
   if (lat === null || lng === null) return undefined;
   const distanceM = getDistanceM({ lat, lng }, getStopCoordinates(trip, stopKind));
-  const stopName = STOP_LABELS[stopKind].toLowerCase();
-  return distanceM < AT_STOP_DISTANCE_M
-    ? `At the ${stopName}`
-    : `${format.formatDistance(distanceM)} from the ${stopName}`;
+  if (distanceM < AT_STOP_DISTANCE_M) return 'At the address';
+  return `${format.formatDistance(distanceM)} from the ${STOP_LABELS[stopKind].toLowerCase()}`;
 }
 
 function describeTimeSince(prefix: string, event: TripEvent, startEvent: TripEvent | undefined): string | undefined {
@@ -51,7 +49,7 @@ function describeTimeSince(prefix: string, event: TripEvent, startEvent: TripEve
 }
 
 function describeEvent(trip: TripDetail, event: TripEvent, earlierEvents: TripEvent[]): string | null | undefined {
-  const findLast = (...types: TripEventType[]): TripEvent | undefined =>
+  const findLastEvent = (...types: TripEventType[]): TripEvent | undefined =>
     earlierEvents.findLast(({ type }) => types.includes(type));
 
   switch (event.type) {
@@ -59,9 +57,9 @@ function describeEvent(trip: TripDetail, event: TripEvent, earlierEvents: TripEv
     case 'reassigned':
       return joinDetails(event.driverName, event.isAutoDispatch ? 'Auto' : `By ${event.actorName}`);
     case 'accepted':
-      return describeTimeSince('After', event, findLast('assigned', 'reassigned'));
+      return describeTimeSince('After', event, findLastEvent('assigned', 'reassigned'));
     case 'picked_up':
-      return describeTimeSince('Waited', event, findLast('at_pickup'));
+      return describeTimeSince('Waited', event, findLastEvent('at_pickup'));
     case 'delivered': {
       const recipientName = findRecipientName(trip.proofs, trip.driverId);
       return recipientName && `Received by ${recipientName}`;

@@ -10,7 +10,7 @@ import { spacing } from '../../ui/tokens';
 import { TripNoteSheet, type NoteEventType } from './trip-note-sheet';
 import { useTripActions } from './use-trip-actions';
 
-export function TripActionBar({ trip }: { trip: TripDetail }): ReactElement {
+export function TripActionBar({ trip, isWide }: { trip: TripDetail; isWide: boolean }): ReactElement {
   const isOnline = useIsOnline();
   const buttonCount = useIsTextLarge() ? 1 : 2;
   const [noteType, setNoteType] = useState<NoteEventType>();
@@ -27,7 +27,7 @@ export function TripActionBar({ trip }: { trip: TripDetail }): ReactElement {
           isLoading={isLoading}
           isDisabled={!isOnline}
           onPress={onPress}
-          style={[styles.button, index === 0 && styles.primaryButton]}
+          style={[styles.button, index === 0 && styles.primaryButton, isWide && styles.wideButton]}
         />
       ))}
       <ActionMenu title={trip.ref} actions={actions.slice(buttonCount)} isDisabled={!isOnline} />
@@ -39,4 +39,5 @@ export function TripActionBar({ trip }: { trip: TripDetail }): ReactElement {
 const styles = StyleSheet.create({
   button: { flexShrink: 1, paddingHorizontal: spacing.md },
   primaryButton: { flexGrow: 1 },
+  wideButton: { flexGrow: 1, flexBasis: 0 },
 });

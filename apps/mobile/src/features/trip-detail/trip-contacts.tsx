@@ -20,6 +20,7 @@ import { DRIVER_STATUS_TONES } from '../drivers/driver-labels';
 import { useCallPhone } from '../drivers/use-call-phone';
 import { TRIP_STATE_LABELS } from '../trips/trip-labels';
 import { getLiveTiming } from '../trips/trip-urgency';
+import { DetailSection } from './detail-section';
 
 function CallButton({ name, phone }: { name: string; phone: string | null | undefined }): ReactElement | null {
   const callPhone = useCallPhone();
@@ -60,25 +61,27 @@ export function TripContacts({ trip }: { trip: Trip }): ReactElement {
   const { customerName, customerPhone, driverName, notes } = trip;
   const driver = useDriver(trip.driverId);
   return (
-    <Column gap="md">
-      <RowContent
-        leading={<IconTile icon={UserRound} />}
-        title={customerName}
-        maxLineCount={0}
-        subtitle={customerPhone ?? 'No phone number'}
-        trailing={<CallButton name={customerName} phone={customerPhone} />}
-      />
-      {driverName !== null && !isOpenState(trip.state) && (
+    <DetailSection title="Details">
+      <Column gap="md">
         <RowContent
-          leading={<Avatar name={driverName} />}
-          title={driverName}
-          subtitle="Driver"
-          trailing={<CallButton name={driverName} phone={driver?.phone} />}
+          leading={<IconTile icon={UserRound} />}
+          title={customerName}
+          maxLineCount={0}
+          subtitle={customerPhone ?? 'No phone number'}
+          trailing={<CallButton name={customerName} phone={customerPhone} />}
         />
-      )}
-      {notes !== null && (
-        <RowContent leading={<IconTile icon={StickyNote} />} title="Notes" subtitle={notes} maxLineCount={0} />
-      )}
-    </Column>
+        {driverName !== null && !isOpenState(trip.state) && (
+          <RowContent
+            leading={<Avatar name={driverName} />}
+            title={driverName}
+            subtitle="Driver"
+            trailing={<CallButton name={driverName} phone={driver?.phone} />}
+          />
+        )}
+        {notes !== null && (
+          <RowContent leading={<IconTile icon={StickyNote} />} title="Notes" subtitle={notes} maxLineCount={0} />
+        )}
+      </Column>
+    </DetailSection>
   );
 }

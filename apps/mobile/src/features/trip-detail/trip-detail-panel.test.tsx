@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createErrorResponse, createPage } from '../../../testing/fake-api';
 import { buildDeliveredTrip, buildProof } from '../../../testing/proof-factories';
 import { renderScreen } from '../../../testing/render-screen';
@@ -48,6 +49,21 @@ it('opens a photo full screen', async () => {
   await pressButton('View photo');
 
   expect(screen.getByText('Received by Ana Méndez · 10:40')).toBeOnTheScreen();
+});
+
+it('keeps a photo open when the window becomes narrow', async () => {
+  await renderPanel(buildDeliveredTrip());
+  await pressButton('View photo');
+
+  await act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 390 } }));
+
+  expect(screen.getByText('Received by Ana Méndez · 10:40')).toBeOnTheScreen();
+});
+
+it('names the proof that an unfinished trip requires', async () => {
+  await renderPanel(buildTrip({ proofRequired: 'both' }));
+
+  expect(await screen.findByText('Photo and signature required')).toBeOnTheScreen();
 });
 
 it('explains a flagged proof', async () => {

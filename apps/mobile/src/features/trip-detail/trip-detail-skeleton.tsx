@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Column, Row } from '../../ui/stack';
 import { radii, spacing } from '../../ui/tokens';
@@ -21,12 +22,22 @@ function SkeletonRows({ rowCount, markerSize }: { rowCount: number; markerSize: 
 }
 
 /** The stops, the proofs and the timeline. */
-export function TripDetailSkeleton(): ReactElement {
+export function TripDetailSkeleton({ isWide }: { isWide: boolean }): ReactElement {
   return (
-    <SkeletonGroup style={{ gap: spacing.xxxl, paddingHorizontal: spacing.xl }}>
-      <SkeletonRows rowCount={2} markerSize={36} />
-      <Skeleton height={110} radius={radii.control} />
-      <SkeletonRows rowCount={5} markerSize={10} />
+    <SkeletonGroup style={[styles.skeleton, isWide && styles.columns]}>
+      <Column gap="xxxl" style={isWide && styles.column}>
+        <SkeletonRows rowCount={2} markerSize={36} />
+        <Skeleton height={110} radius={radii.control} />
+      </Column>
+      <Column style={isWide && styles.column}>
+        <SkeletonRows rowCount={5} markerSize={10} />
+      </Column>
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.xxxl, paddingHorizontal: spacing.xl },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

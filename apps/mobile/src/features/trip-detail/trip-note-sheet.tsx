@@ -74,7 +74,14 @@ export function TripNoteSheet({ trip, type, onClose }: TripNoteSheetProps): Reac
       )}
       <Text color="textMuted">{describeConsequence(trip, type)}</Text>
       <form.AppField name="note">
-        {(field) => <field.TextField label={fieldLabel} multiline autoFocus={!isCancellation} />}
+        {(field) => (
+          <field.TextField
+            label={fieldLabel}
+            placeholder="Shown on the trip's timeline"
+            multiline
+            autoFocus={!isCancellation}
+          />
+        )}
       </form.AppField>
     </FormSheet>
   );

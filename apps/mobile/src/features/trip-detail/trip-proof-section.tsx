@@ -1,17 +1,20 @@
 import type { TripDetail } from '@fleet/contract/trips';
 import type { ProofRequirement } from '@fleet/domain/proof';
 import { isFinalState } from '@fleet/domain/trip-state';
+import Camera from 'lucide-react-native/icons/camera';
+import Signature from 'lucide-react-native/icons/signature';
 import type { ReactElement } from 'react';
 import { joinDetails } from '../../format/text';
-import { Text } from '../../ui/text';
+import { IconTile } from '../../ui/icon';
+import { RowContent } from '../../ui/list-row';
 import { ProofTiles } from '../proof-review/proof-tiles';
 import { ProofFlagsBanner, TakenAtAddressLabel } from '../proof-review/proof-verdict';
 import { DetailSection } from './detail-section';
 
-const PENDING_PROOF_TEXTS: Record<ProofRequirement, string> = {
-  photo: 'The driver takes a photo at the drop-off.',
-  signature: 'The driver collects a signature at the drop-off.',
-  both: 'The driver takes a photo and collects a signature at the drop-off.',
+const PENDING_PROOF_TITLES: Record<ProofRequirement, string> = {
+  photo: 'Photo required',
+  signature: 'Signature required',
+  both: 'Photo and signature required',
 };
 
 export function TripProofSection({ trip }: { trip: TripDetail }): ReactElement | null {
@@ -19,7 +22,11 @@ export function TripProofSection({ trip }: { trip: TripDetail }): ReactElement |
     if (isFinalState(trip.state)) return null;
     return (
       <DetailSection title="Proof of delivery">
-        <Text variant="secondary">{PENDING_PROOF_TEXTS[trip.proofRequired]}</Text>
+        <RowContent
+          leading={<IconTile icon={trip.proofRequired === 'signature' ? Signature : Camera} />}
+          title={PENDING_PROOF_TITLES[trip.proofRequired]}
+          subtitle="Collected at the drop-off"
+        />
       </DetailSection>
     );
   }

@@ -11,6 +11,8 @@ import { StatGroup } from '../../ui/stat-group';
 import { spacing } from '../../ui/tokens';
 import { useTripPathQuery } from '../trips/trip-hooks';
 
+const FLOATING_STAT_WIDTH = 105;
+
 export function TripStats({ trip, isFloating = false }: { trip: Trip; isFloating?: boolean }): ReactElement {
   const { formatDistance, formatMoney } = useFormat();
   const drivenKm = useTripPathQuery(trip.id).data?.distanceKm;
@@ -30,10 +32,16 @@ export function TripStats({ trip, isFloating = false }: { trip: Trip; isFloating
     { label: 'Driver pay', value: formatMoney(trip.driverPayMinor) },
   ]);
   if (!isFloating) return <StatGroup stats={stats} style={styles.inline} />;
-  return <StatGroup stats={stats} variant="floating" style={styles.floating} />;
+  return (
+    <StatGroup
+      stats={stats}
+      variant="floating"
+      style={[styles.floating, { minWidth: stats.length * FLOATING_STAT_WIDTH }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   inline: { paddingHorizontal: spacing.md },
-  floating: { minWidth: 420, maxWidth: '100%' },
+  floating: { maxWidth: '100%' },
 });
