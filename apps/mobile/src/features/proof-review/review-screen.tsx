@@ -1,20 +1,13 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../format/text';
-import { useIsOnline } from '../../realtime/use-is-online';
-import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { FooterBar } from '../../ui/footer-bar';
-import { useLayoutSize } from '../../ui/layout-size';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { QueryErrorState } from '../query-errors/query-error';
-import { useReviewProofsMutation, useTripQuery } from '../trips/trip-hooks';
+import { useTripQuery } from '../trips/trip-hooks';
 import { ReviewContent, ReviewSkeleton } from './review-content';
+import { ReviewFooter } from './review-footer';
 import { useReviewQueueQuery } from './review-hooks';
 import { useReviewCursor } from './use-review-cursor';
 
@@ -23,25 +16,13 @@ function closeReview(): void {
 }
 
 export function ReviewScreen(): ReactElement {
-  const isOnline = useIsOnline();
-  const isCompact = useLayoutSize() === 'compact';
   const queueQuery = useReviewQueueQuery();
-  const { trips, currentTrip, index, nextTrip, selectTrip, completeReview } = useReviewCursor(
-    queueQuery.data?.items ?? [],
-  );
+  const cursor = useReviewCursor(queueQuery.data?.items ?? []);
+  const { trips, currentTrip, index, nextTrip } = cursor;
   const tripQuery = useTripQuery(currentTrip?.id);
-  // Loaded ahead, so that the next trip appears without a wait.
-  useTripQuery(nextTrip?.id);
-  const reviewProofs = useReviewProofsMutation();
   const trip = tripQuery.data;
-
-  function markReviewed(): void {
-    if (!trip) return;
-    reviewProofs.mutate(
-      { tripId: trip.id, proofIds: trip.proofs.map(({ id }) => id) },
-      { onSuccess: () => completeReview(trip) },
-    );
-  }
+  // Prefetches the next trip.
+  useTripQuery(nextTrip?.id);
 
   function renderContent(): ReactElement {
     const failedQuery = [queueQuery, tripQuery].find((query) => query.isLoadingError);
@@ -63,7 +44,6 @@ export function ReviewScreen(): ReactElement {
 
   const flaggedCount = trips.filter(({ hasFlaggedProof }) => hasFlaggedProof).length;
   const position = `${index + 1} of ${trips.length}${queueQuery.data?.hasMore ? '+' : ''}`;
-  const StepButton = isCompact ? IconButton : Button;
   return (
     <Screen>
       <ScreenHeader
@@ -72,35 +52,7 @@ export function ReviewScreen(): ReactElement {
         onBack={closeReview}
       />
       {renderContent()}
-      {currentTrip && (
-        <FooterBar>
-          <StepButton
-            variant="outline"
-            icon={ChevronLeft}
-            label="Previous"
-            isDisabled={index === 0}
-            onPress={() => selectTrip(trips[index - 1])}
-          />
-          <StepButton
-            variant="outline"
-            icon={ChevronRight}
-            label="Skip"
-            isDisabled={index === trips.length - 1}
-            onPress={() => selectTrip(nextTrip)}
-          />
-          {!isCompact && <View style={styles.filler} />}
-          <Button
-            icon={Check}
-            label="Mark reviewed"
-            isDisabled={!isOnline || !trip}
-            isLoading={reviewProofs.isPending}
-            onPress={markReviewed}
-            style={isCompact ? styles.filler : styles.reviewButton}
-          />
-        </FooterBar>
-      )}
+      {currentTrip && <ReviewFooter cursor={cursor} trip={trip} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ filler: { flex: 1 }, reviewButton: { minWidth: 240 } });

@@ -1,7 +1,7 @@
 import type { Trip } from '@fleet/contract/trips';
 import { useState } from 'react';
 
-interface ReviewCursor {
+export interface ReviewCursor {
   /** The queue without the trips that were reviewed here. */
   trips: Trip[];
   /** Absent once the queue is empty. */

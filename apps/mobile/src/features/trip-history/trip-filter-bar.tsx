@@ -8,7 +8,7 @@ import { FilterChip, SelectSheet, type SelectOption } from '../../ui/select-fiel
 import { useDriversQuery } from '../drivers/driver-hooks';
 import { DateRangeSheet } from '../reports/date-range-sheet';
 import { TRIP_STATE_LABELS } from '../trips/trip-labels';
-import type { TripFilters } from './trip-filters';
+import type { TripFilters } from './use-trip-search';
 
 const STATE_OPTIONS = [
   { value: 'unassigned', label: TRIP_STATE_LABELS.unassigned },
