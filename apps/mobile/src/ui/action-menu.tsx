@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type HostInstance, type LayoutRectangle } from 'react-native';
 import { IconButton, type ButtonProps } from './button';
 import { IconTile, type IconComponent } from './icon';
 import { ListRow } from './list-row';
@@ -18,10 +19,11 @@ export interface MenuAction {
 interface ActionSheetProps {
   title: string;
   actions: MenuAction[];
+  anchor?: LayoutRectangle;
   onClose: () => void;
 }
 
-export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactElement {
+export function ActionSheet({ title, actions, anchor, onClose }: ActionSheetProps): ReactElement {
   function runAction(action: MenuAction): void {
     onClose();
     // iOS refuses to present a modal or a picker in the frame that dismisses this sheet.
@@ -29,7 +31,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
   }
 
   return (
-    <Sheet title={title} layout="flush" width={400} onClose={onClose}>
+    <Sheet title={title} layout="flush" width={anchor ? 360 : 400} anchor={anchor} onClose={onClose}>
       {actions.map((action) => (
         <ListRow
           key={action.label}
@@ -40,14 +42,14 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
           hasDivider={false}
           isDisabled={action.isDisabled}
           onPress={() => runAction(action)}
-          style={{ paddingVertical: spacing.sm }}
+          style={styles.action}
         />
       ))}
     </Sheet>
   );
 }
 
-type ActionMenuProps = Omit<ActionSheetProps, 'onClose'> &
+type ActionMenuProps = Omit<ActionSheetProps, 'anchor' | 'onClose'> &
   Partial<Pick<ButtonProps, 'label' | 'variant' | 'size' | 'isDisabled'>>;
 
 /** The "…" button with its sheet of actions. Renders nothing without actions. */
@@ -58,11 +60,23 @@ export function ActionMenu({
   ...buttonProps
 }: ActionMenuProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
+  const [anchor, setAnchor] = useState<LayoutRectangle>();
+  const buttonRef = useRef<HostInstance>(null);
+  const windowSize = useWindowDimensions();
+
+  useLayoutEffect(() => {
+    if (isOpen) buttonRef.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
+  }, [isOpen, windowSize]);
+
   if (actions.length === 0) return null;
   return (
     <>
-      <IconButton icon={Ellipsis} label={label} onPress={() => setIsOpen(true)} {...buttonProps} />
-      {isOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsOpen(false)} />}
+      <View ref={buttonRef} collapsable={false} style={styles.anchor}>
+        <IconButton icon={Ellipsis} label={label} onPress={() => setIsOpen(true)} {...buttonProps} />
+      </View>
+      {isOpen && <ActionSheet title={title} actions={actions} anchor={anchor} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ action: { paddingVertical: spacing.sm }, anchor: { flexDirection: 'row' } });

@@ -1,5 +1,14 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+  type ScaledSize,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../platform/platform-context';
@@ -20,16 +29,31 @@ interface ModalFrameProps {
   width: number;
   /** Takes a fixed height instead of that of the content, which a virtualised list needs. */
   isTall?: boolean;
+  /** The control that opened the modal, in window coordinates. A tablet shows the dialog next to it. */
+  anchor?: LayoutRectangle;
   onDismiss: () => void;
   children: ReactNode;
 }
 
-/** A bottom sheet on a phone and a centred dialog on a tablet. It is open while it is mounted. */
+/** Aligned with the anchor's right edge, on the side of it that has more space. */
+function getAnchoredStyle(anchor: LayoutRectangle, windowSize: ScaledSize): ViewStyle {
+  const top = anchor.y + anchor.height + spacing.sm;
+  const bottom = windowSize.height - anchor.y + spacing.sm;
+  return {
+    position: 'absolute',
+    right: windowSize.width - anchor.x - anchor.width,
+    ...(top < bottom ? { top } : { bottom }),
+    maxHeight: windowSize.height - Math.min(top, bottom) - spacing.xxxl,
+  };
+}
+
+/** A bottom sheet on a phone and a dialog on a tablet. It is open while it is mounted. */
 export function ModalFrame({
   label,
   role = 'dialog',
   width,
   isTall = false,
+  anchor,
   onDismiss,
   children,
 }: ModalFrameProps): ReactElement {
@@ -70,6 +94,7 @@ export function ModalFrame({
             style={[
               styles.surface,
               isCompact ? styles.sheet : { width, borderRadius: radii.sheet },
+              !isCompact && anchor && getAnchoredStyle(anchor, windowSize),
               isTall && { height: Math.min(windowSize.height, 640) },
               entryStyle,
             ]}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { confirmDiscard, ConfirmHost } from './confirm';
 import { FocusOrder } from './focus-order';
 import { FooterBar } from './footer-bar';
@@ -17,6 +17,7 @@ interface SheetProps {
   /** `padded` and `flush` scroll. `list` has a fixed height and expects children that scroll themselves. */
   layout?: 'padded' | 'flush' | 'list';
   width?: number;
+  anchor?: LayoutRectangle;
   /** Buttons that stay above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -30,6 +31,7 @@ export function Sheet({
   isDirty = false,
   layout = 'padded',
   width = 460,
+  anchor,
   footer,
   children,
 }: SheetProps): ReactElement {
@@ -38,7 +40,13 @@ export function Sheet({
   }
 
   return (
-    <ModalFrame label={title} width={width} isTall={layout === 'list'} onDismiss={() => void requestClose()}>
+    <ModalFrame
+      label={title}
+      width={width}
+      anchor={anchor}
+      isTall={layout === 'list'}
+      onDismiss={() => void requestClose()}
+    >
       <PanelHeader title={title} subtitle={subtitle} onClose={() => void requestClose()} />
       {layout === 'list' ? (
         <View style={styles.list}>{children}</View>
