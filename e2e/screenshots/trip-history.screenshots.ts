@@ -6,6 +6,9 @@ import { MANAGER_DEVICES } from '../support/devices.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureRequestStates } from '../support/request-states.ts';
 
+const LONG_NAME = 'Cooperativa de Productores Agropecuarios del Sur de Canelones';
+const LONG_ADDRESS = 'Avenida Doctor Luis Alberto de Herrera 12345, torre B, apartamento 1204';
+
 test.describe('with demo data', () => {
   test.use({ backendOptions: { hasDemoData: true } });
 
@@ -31,13 +34,26 @@ test('review queue', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
   const driver = await createDriver(backend, admin.orgId);
   await createDeliveredTrip(backend, admin, { driver }, { lat: -34.906, lng: -56.156, source: 'gallery' });
-  await createDeliveredTrip(backend, admin, { driver, customerName: 'Librería Puerto' });
+  await createDeliveredTrip(backend, admin, { driver, customerName: LONG_NAME, dropoffAddress: LONG_ADDRESS });
   const page = await openApp({ user: admin, path: '/trips/review' });
   await expect(page.getByText('Flagged proof')).toBeVisible();
   await captureState(page, 'review/flagged', MANAGER_DEVICES);
 
+  await page.getByRole('button', { name: 'Skip' }).click();
+  await expect(page.getByText('Taken at the address')).toBeVisible();
   await page.context().setOffline(true);
-  await captureState(page, 'review/offline', MANAGER_DEVICES);
+  await captureState(page, 'review/offline-long-text', MANAGER_DEVICES);
+});
+
+test('offline with long text', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend);
+  const driver = await createDriver(backend, admin.orgId, { name: LONG_NAME });
+  const options = { driver, customerName: LONG_NAME, dropoffAddress: LONG_ADDRESS, feeMinor: 1_234_500 };
+  await createDeliveredTrip(backend, admin, options, { source: 'gallery' });
+  const page = await openApp({ user: admin, path: '/trips' });
+  await expect(page.getByText(LONG_ADDRESS)).toBeVisible();
+  await page.context().setOffline(true);
+  await captureState(page, 'trips/offline-long-text', MANAGER_DEVICES);
 });
 
 test('empty', async ({ backend, openApp }) => {

@@ -1,18 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsTextLarge } from './font-scale';
 import { useContentInsets } from './insets';
 import { createStyles } from './theme';
 import { spacing } from './tokens';
 
-/** A row of actions at the bottom of a screen, panel or sheet, clear of the home indicator. */
-export function FooterBar({
-  hasDivider = true,
-  children,
-}: {
+interface FooterBarProps {
   hasDivider?: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A row of actions at the bottom of a screen, panel or sheet, clear of the home indicator. */
+export function FooterBar({ hasDivider = true, style, children }: FooterBarProps): ReactElement {
   const styles = useStyles();
   const insets = useContentInsets();
   const isTextLarge = useIsTextLarge();
@@ -23,6 +23,7 @@ export function FooterBar({
         isTextLarge && styles.wrapping,
         hasDivider && styles.divider,
         { paddingBottom: Math.max(spacing.lg, insets.bottom + spacing.xs) },
+        style,
       ]}
     >
       {children}

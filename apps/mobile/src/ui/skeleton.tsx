@@ -16,12 +16,13 @@ interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
   radius?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One placeholder block. Put the blocks of a view inside one `SkeletonGroup`. */
-export function Skeleton({ width = '100%', height = 14, radius = radii.pill }: SkeletonProps): ReactElement {
+export function Skeleton({ width = '100%', height = 14, radius = radii.pill, style }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
+  return <View style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, style]} />;
 }
 
 /** Pulses its children and announces them as "Loading". */

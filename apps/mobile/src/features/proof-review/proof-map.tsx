@@ -43,4 +43,4 @@ export function ProofMap({ trip }: { trip: TripDetail }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 260, overflow: 'hidden' } });
+const styles = StyleSheet.create({ map: { flexGrow: 1, overflow: 'hidden' } });

@@ -35,7 +35,11 @@ function ProofTile({ proof, isLarge, onPress }: ProofTileProps): ReactElement {
     <Touchable
       aria-label={hasImage ? `View ${kind}` : undefined}
       onPress={onPress}
-      style={[styles.tile, isLarge && styles.largeTile, isLarge && isSignature && styles.largeSignatureTile]}
+      style={[
+        styles.tile,
+        isLarge ? styles.largeTile : styles.smallTile,
+        isLarge && isSignature && styles.largeSignatureTile,
+      ]}
     >
       {!hasImage ? (
         <>
@@ -58,12 +62,27 @@ function ProofTile({ proof, isLarge, onPress }: ProofTileProps): ReactElement {
   );
 }
 
-/** Thumbnails that open full screen. A PDF opens in the system's viewer. */
+function TileGrid({ tiles }: { tiles: ReactElement[] }): ReactElement {
+  return (
+    <Column gap="sm">
+      {chunk(tiles, 2).map(([firstTile, secondTile], rowIndex) => (
+        <Row key={rowIndex} gap="sm">
+          <Column flex={1}>{firstTile}</Column>
+          <Column flex={1}>{secondTile}</Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/**
+ * Thumbnails that open full screen. A PDF opens in the system's viewer.
+ * They form a grid, or with `isLarge` share the height of the parent column.
+ */
 export function ProofTiles({ proofs, isLarge = false }: { proofs: Proof[]; isLarge?: boolean }): ReactElement {
   const { links } = usePlatform();
   const { formatDateTime } = useFormat();
   const [viewedIndex, setViewedIndex] = useState<number>();
-  const columnCount = isLarge ? 1 : 2;
   const imageProofs = proofs.filter(({ thumbnailUrl }) => thumbnailUrl !== null);
 
   function openProof(proof: Proof): void {
@@ -71,18 +90,12 @@ export function ProofTiles({ proofs, isLarge = false }: { proofs: Proof[]; isLar
     else void links.openUrl(proof.url);
   }
 
+  const tiles = proofs.map((proof) => (
+    <ProofTile key={proof.id} proof={proof} isLarge={isLarge} onPress={() => openProof(proof)} />
+  ));
   return (
-    <Column gap={isLarge ? 'md' : 'sm'}>
-      {chunk(proofs, columnCount).map((rowProofs, rowIndex) => (
-        <Row key={rowIndex} gap="sm">
-          {rowProofs.map((proof) => (
-            <Column key={proof.id} flex={1}>
-              <ProofTile proof={proof} isLarge={isLarge} onPress={() => openProof(proof)} />
-            </Column>
-          ))}
-          {rowProofs.length < columnCount && <Column flex={1} />}
-        </Row>
-      ))}
+    <>
+      {isLarge ? tiles : <TileGrid tiles={tiles} />}
       {viewedIndex !== undefined && (
         <ImageViewer
           images={imageProofs.map(({ url, thumbnailUrl, kind, recipientName, capturedAt }) => ({
@@ -96,13 +109,12 @@ export function ProofTiles({ proofs, isLarge = false }: { proofs: Proof[]; isLar
           onClose={() => setViewedIndex(undefined)}
         />
       )}
-    </Column>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
-    aspectRatio: 1.6,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
@@ -112,7 +124,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },
-  largeTile: { aspectRatio: 4 / 3, borderRadius: radii.card },
-  largeSignatureTile: { aspectRatio: 4.5 },
+  smallTile: { aspectRatio: 1.6 },
+  largeTile: { flexGrow: 4, minHeight: 268, borderRadius: radii.card },
+  largeSignatureTile: { flexGrow: 1, minHeight: 88 },
   paper: { backgroundColor: colors.white },
 }));

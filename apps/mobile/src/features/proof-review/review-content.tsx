@@ -1,6 +1,7 @@
 import type { TripDetail } from '@fleet/contract/trips';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { useLayoutSize } from '../../ui/layout-size';
 import { useScreenGutter } from '../../ui/screen';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
@@ -10,46 +11,62 @@ import { ProofMap } from './proof-map';
 import { ProofTiles } from './proof-tiles';
 import { ReviewCard } from './review-card';
 
-/** The tree is the same in every layout, so rotation keeps the map and an open viewer. */
-export function ReviewContent({ trip }: { trip: TripDetail }): ReactElement {
+interface ReviewLayoutProps {
+  proofs: ReactNode;
+  card: ReactNode;
+  map: ReactNode;
+}
+
+/** The proofs take the free space. The tree is the same in every size, so rotation keeps the map and an open viewer. */
+function ReviewLayout({ proofs, card, map }: ReviewLayoutProps): ReactElement {
   const gutter = useScreenGutter();
-  const isWide = useLayoutSize() === 'expanded';
+  const isTextLarge = useIsTextLarge();
+  const layoutSize = useLayoutSize();
+  const isExpanded = layoutSize === 'expanded';
+  const isMapBesideCard = layoutSize === 'medium' && !isTextLarge;
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}>
-      <Column gap={isWide ? 'lg' : 'md'} style={[styles.growing, isWide && styles.columns]}>
-        <Column flex={isWide ? 1 : undefined}>
-          <ProofTiles proofs={trip.proofs} isLarge={isWide} />
-        </Column>
-        <Column gap="md" style={isWide ? styles.side : styles.growing}>
-          <ReviewCard trip={trip} />
-          <ProofMap trip={trip} />
-        </Column>
+    <Column gap="md" style={[styles.layout, isExpanded && styles.row, { paddingHorizontal: gutter }]}>
+      <Column gap="md" style={isExpanded ? styles.equalWidth : styles.growing}>
+        {proofs}
       </Column>
+      <Column gap="md" style={[isExpanded && styles.sideColumn, isMapBesideCard && styles.row]}>
+        <View style={isMapBesideCard && styles.equalWidth}>{card}</View>
+        <View style={[styles.map, isMapBesideCard && styles.equalWidth]}>{map}</View>
+      </Column>
+    </Column>
+  );
+}
+
+export function ReviewContent({ trip }: { trip: TripDetail }): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.growing}>
+      <ReviewLayout
+        proofs={<ProofTiles proofs={trip.proofs} isLarge />}
+        card={<ReviewCard trip={trip} />}
+        map={<ProofMap trip={trip} />}
+      />
     </ScrollView>
   );
 }
 
 export function ReviewSkeleton(): ReactElement {
-  const gutter = useScreenGutter();
-  const isWide = useLayoutSize() === 'expanded';
   return (
-    <SkeletonGroup style={[styles.skeleton, { flexDirection: isWide ? 'row' : 'column', paddingHorizontal: gutter }]}>
-      <Column gap="md" flex={isWide ? 1 : undefined}>
-        <Skeleton height={isWide ? 460 : 160} radius={radii.card} />
-        {isWide && <Skeleton height={136} radius={radii.card} />}
-      </Column>
-      <Column gap="md" style={isWide && styles.side}>
-        <Skeleton height={336} radius={radii.card} />
-        <Skeleton height={260} radius={radii.card} />
-      </Column>
+    <SkeletonGroup style={styles.skeleton}>
+      <ReviewLayout
+        proofs={<Skeleton height={268} radius={radii.card} style={styles.growing} />}
+        card={<Skeleton height={300} radius={radii.card} />}
+        map={<Skeleton radius={radii.card} style={styles.growing} />}
+      />
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: spacing.lg },
+  layout: { flexGrow: 1, paddingBottom: spacing.lg },
   growing: { flexGrow: 1 },
-  columns: { flexDirection: 'row' },
-  side: { width: sizes.panel + spacing.xxxl },
-  skeleton: { flex: 1, gap: spacing.lg, overflow: 'hidden' },
+  row: { flexDirection: 'row' },
+  equalWidth: { flex: 1 },
+  sideColumn: { width: sizes.panel + spacing.xxxl },
+  map: { flexGrow: 1, minHeight: 260 },
+  skeleton: { flex: 1, overflow: 'hidden' },
 });

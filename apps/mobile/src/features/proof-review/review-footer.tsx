@@ -8,6 +8,7 @@ import { useIsOnline } from '../../realtime/use-is-online';
 import { Button, IconButton } from '../../ui/button';
 import { FooterBar } from '../../ui/footer-bar';
 import { useLayoutSize } from '../../ui/layout-size';
+import { useScreenGutter } from '../../ui/screen';
 import { useReviewProofsMutation } from '../trips/trip-hooks';
 import type { ReviewCursor } from './use-review-cursor';
 
@@ -20,6 +21,7 @@ interface ReviewFooterProps {
 export function ReviewFooter({ cursor, trip }: ReviewFooterProps): ReactElement {
   const { trips, index, selectTrip, completeReview } = cursor;
   const isOnline = useIsOnline();
+  const gutter = useScreenGutter();
   const isCompact = useLayoutSize() === 'compact';
   const reviewProofs = useReviewProofsMutation();
   const StepButton = isCompact ? IconButton : Button;
@@ -31,7 +33,7 @@ export function ReviewFooter({ cursor, trip }: ReviewFooterProps): ReactElement 
   }
 
   return (
-    <FooterBar>
+    <FooterBar style={{ paddingHorizontal: gutter }}>
       <StepButton
         variant="outline"
         icon={ChevronLeft}

@@ -11,6 +11,7 @@ import { RowContent } from '../../ui/list-row';
 import { Column, Row } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { TripStateBadge } from '../trips/trip-state-badge';
 import { UnreviewedProofLabel } from '../trips/unreviewed-proof-label';
 
@@ -18,7 +19,11 @@ function StatusCell({ trip, align }: { trip: Trip; align: 'flex-start' | 'flex-e
   return (
     <Column align={align} style={styles.status}>
       <TripStateBadge state={trip.state} />
-      <UnreviewedProofLabel trip={trip} />
+      {trip.hasUnreviewedProof && (
+        <Column style={styles.proofLabel}>
+          <UnreviewedProofLabel trip={trip} />
+        </Column>
+      )}
     </Column>
   );
 }
@@ -63,7 +68,7 @@ function createColumns({ formatDateTime, formatMoney }: Formatter): TableColumn<
     },
     { id: 'route', header: 'Route', flex: 4, minTableWidth: 800, renderCell: (trip) => <RouteCell trip={trip} /> },
     { id: 'driver', header: 'Driver', flex: 3, renderCell: (trip) => <DriverCell name={trip.driverName} /> },
-    { id: 'status', header: 'Status', width: 100, renderCell: (trip) => <StatusCell trip={trip} align="flex-start" /> },
+    { id: 'status', header: 'Status', width: 108, renderCell: (trip) => <StatusCell trip={trip} align="flex-start" /> },
     { id: 'fee', header: 'Fee', width: 96, align: 'right', renderCell: (trip) => formatMoney(trip.feeMinor ?? 0) },
   ];
 }
@@ -109,4 +114,9 @@ export function TripTable({ trips, tripsQuery, selectedTripId, onSelect }: TripT
   );
 }
 
-const styles = StyleSheet.create({ status: { gap: 2 }, driverName: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  status: { gap: 2 },
+  // Aligns the label with the badge's text.
+  proofLabel: { paddingHorizontal: spacing.sm },
+  driverName: { flexShrink: 1 },
+});
