@@ -45,11 +45,11 @@ const TEXTS_BY_STATE: Record<TripState, Pick<TrackingView, 'headline' | 'message
   assigned: SCHEDULED_TEXTS,
   accepted: {
     headline: 'Heading to the pickup',
-    message: 'Your driver is on the way to collect your order.',
+    message: 'Your driver will collect your order next.',
     tone: 'info',
   },
   at_pickup: { headline: 'Being collected', message: 'Your driver is picking up your order.', tone: 'info' },
-  picked_up: { headline: 'On its way', message: 'Your driver has your order and is heading to you.', tone: 'info' },
+  picked_up: { headline: 'On its way', message: 'Your driver is bringing your order.', tone: 'info' },
   at_dropoff: { headline: 'Your driver has arrived', message: 'Please be ready to receive your order.', tone: 'info' },
   delivered: { headline: 'Delivered', message: 'Your order has arrived.', tone: 'success' },
   failed: {

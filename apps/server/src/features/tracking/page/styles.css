@@ -140,7 +140,8 @@ section + section {
   display: none;
 }
 .figures div {
-  flex: auto;
+  flex: 1;
+  min-width: fit-content;
   padding: 12px 16px;
   border-radius: 16px;
   background: var(--background);
