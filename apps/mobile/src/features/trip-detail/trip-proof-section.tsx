@@ -25,7 +25,7 @@ export function TripProofSection({ trip }: { trip: TripDetail }): ReactElement |
         <RowContent
           leading={<IconTile icon={trip.proofRequired === 'signature' ? Signature : Camera} />}
           title={PENDING_PROOF_TITLES[trip.proofRequired]}
-          subtitle="Collected at the drop-off"
+          subtitle="Due at the drop-off"
         />
       </DetailSection>
     );
