@@ -14,6 +14,7 @@ import { groupIntoBuckets, type Metric } from './report-metrics';
 
 const CHART_HEIGHT = 150;
 const DAYS_PER_YEAR = 366;
+const ZERO_FRACTION_PATTERN = /\.0+$/;
 
 export function MetricChart({ metric, days }: { metric: Metric; days: SummaryReport['days'] }): ReactElement {
   const format = useFormat();
@@ -40,7 +41,7 @@ export function MetricChart({ metric, days }: { metric: Metric; days: SummaryRep
 
   return (
     <Card>
-      <Column gap="sm">
+      <Column gap="xl">
         <Row isWrapping justify="space-between" gap="sm">
           <Text role="heading" weight="semibold">
             {title}
@@ -54,7 +55,7 @@ export function MetricChart({ metric, days }: { metric: Metric; days: SummaryRep
           bars={bars}
           height={CHART_HEIGHT}
           highlightedKey={highlightedBar?.key}
-          formatValue={(value) => metric.formatValue(value, format)}
+          formatValue={(value) => metric.formatValue(value, format).replace(ZERO_FRACTION_PATTERN, '')}
           onBarPress={setSelectedKey}
         />
       </Column>
@@ -65,7 +66,13 @@ export function MetricChart({ metric, days }: { metric: Metric; days: SummaryRep
 export function MetricChartSkeleton(): ReactElement {
   return (
     <Card>
-      <Skeleton height={CHART_HEIGHT + 67} radius={radii.control} />
+      <Column gap="xl">
+        <Skeleton width={96} height={20} />
+        <Column gap="sm">
+          <Skeleton height={CHART_HEIGHT} radius={radii.control} />
+          <Skeleton width={44} height={12} />
+        </Column>
+      </Column>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { Revenue } from '@fleet/domain/performance';
 import { chunk, sumBy } from 'es-toolkit';
 import type { Formatter } from '../../format/formatter';
 import { formatNumber } from '../../format/text';
-import { formatRate } from './report-format';
+import { formatRate, NO_VALUE } from './report-format';
 
 const MAX_BAR_COUNT = 62;
 const BUCKET_DAY_COUNTS = [1, 7, 28];
@@ -13,13 +13,17 @@ export interface Metric {
   /** Combines the figures of several days. */
   getValue: (days: Revenue[]) => number | null;
   formatValue: (value: number | null, format: Formatter) => string;
+  /** A related figure, shown under the period's total. */
+  formatDetail: (total: Revenue, format: Formatter) => string;
 }
 
-function createMoneyMetric(label: string, getAmountMinor: (day: Revenue) => number): Metric {
+function createMoneyMetric(label: string, getAmountMinor: (revenue: Revenue) => number): Metric {
   return {
     label,
     getValue: (days) => sumBy(days, getAmountMinor),
-    formatValue: (value, format) => format.formatMoney(value ?? 0),
+    formatValue: (value, { formatMoney }) => formatMoney(value ?? 0),
+    formatDetail: (total, { formatMoney }) =>
+      total.tripCount === 0 ? NO_VALUE : `${formatMoney(Math.round(getAmountMinor(total) / total.tripCount))} per trip`,
   };
 }
 
@@ -27,20 +31,37 @@ function countTrips(days: Revenue[]): number {
   return sumBy(days, (day) => day.tripCount);
 }
 
-function getOnTimeRate(days: Revenue[]): number | null {
-  const tripCount = countTrips(days);
-  return tripCount === 0 ? null : sumBy(days, (day) => (day.onTimeRate ?? 0) * day.tripCount) / tripCount;
+function countOnTimeTrips({ onTimeRate, tripCount }: Revenue): number {
+  return Math.round((onTimeRate ?? 0) * tripCount);
 }
 
-export const FEES_METRIC = createMoneyMetric('Fees', (day) => day.feeMinor);
+function getOnTimeRate(days: Revenue[]): number | null {
+  const tripCount = countTrips(days);
+  return tripCount === 0 ? null : sumBy(days, countOnTimeTrips) / tripCount;
+}
 
-export const METRICS: Metric[] = [
-  { label: 'Trips', getValue: countTrips, formatValue: (value) => formatNumber(value ?? 0) },
-  { label: 'On time', getValue: getOnTimeRate, formatValue: formatRate },
-  FEES_METRIC,
-  createMoneyMetric('Driver pay', (day) => day.earningsMinor),
-  createMoneyMetric('Margin', (day) => day.marginMinor),
-];
+function formatMarginDetail({ marginMinor, feeMinor }: Revenue): string {
+  if (marginMinor < 0) return 'Pay exceeds fees';
+  return feeMinor === 0 ? NO_VALUE : `${formatRate(marginMinor / feeMinor)} of fees`;
+}
+
+export const METRICS = {
+  trips: {
+    label: 'Trips',
+    getValue: countTrips,
+    formatValue: (value) => formatNumber(value ?? 0),
+    formatDetail: ({ failedCount }) => `${formatNumber(failedCount)} failed`,
+  },
+  onTime: {
+    label: 'On time',
+    getValue: getOnTimeRate,
+    formatValue: formatRate,
+    formatDetail: (total) => `${formatNumber(total.tripCount - countOnTimeTrips(total))} late`,
+  },
+  fees: createMoneyMetric('Fees', ({ feeMinor }) => feeMinor),
+  driverPay: createMoneyMetric('Driver pay', ({ earningsMinor }) => earningsMinor),
+  margin: { ...createMoneyMetric('Margin', ({ marginMinor }) => marginMinor), formatDetail: formatMarginDetail },
+} satisfies Record<string, Metric>;
 
 /** Groups consecutive days into whole weeks when a bar per day would be too thin. */
 export function groupIntoBuckets<Day>(days: Day[]): Day[][] {

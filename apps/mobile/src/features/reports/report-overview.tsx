@@ -1,85 +1,101 @@
 import type { SummaryReport } from '@fleet/contract/reports';
 import { chunk } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../format/use-format';
 import { useLayoutSize } from '../../ui/layout-size';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { MetricChart, MetricChartSkeleton } from './metric-chart';
-import { FEES_METRIC, METRICS, type Metric } from './report-metrics';
+import { METRICS, type Metric } from './report-metrics';
 
-const TILES_PER_GROUP = 3;
+// The tiles wrap in groups, so that the last one is not alone on its line.
+const METRIC_GROUPS = chunk<Metric>(Object.values(METRICS), 3);
 
-/** The period's totals. The selected one is charted by day. */
-export function ReportOverview({ report }: { report: SummaryReport }): ReactElement {
+interface ReportOverviewProps {
+  report: SummaryReport;
+  chartedMetric: Metric;
+  onChartedMetricChange: (metric: Metric) => void;
+}
+
+/** The period's totals and, for a period of several days, the chart of one of them. */
+export function ReportOverview({ report, chartedMetric, onChartedMetricChange }: ReportOverviewProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const isExpanded = useLayoutSize() === 'expanded';
-  const [selectedMetric, setSelectedMetric] = useState(FEES_METRIC);
   const hasChart = report.days.length > 1;
 
   function renderTile(metric: Metric): ReactElement {
-    const isSelected = metric === selectedMetric;
+    const isCharted = hasChart && metric === chartedMetric;
     const value = metric.getValue([report]);
+    const valueText = metric.formatValue(value, format);
+    const detail = metric.formatDetail(report, format);
     return (
       <Touchable
-        key={metric.label}
         role="radio"
-        aria-checked={isSelected}
-        aria-label={`${metric.label}: ${metric.formatValue(value, format)}`}
+        aria-checked={isCharted}
+        aria-label={`${metric.label}: ${valueText}`}
+        accessibilityHint={detail}
         disabled={!hasChart}
-        onPress={() => setSelectedMetric(metric)}
-        style={[styles.tile, isSelected && hasChart && styles.selectedTile]}
+        onPress={() => onChartedMetricChange(metric)}
+        style={[styles.tile, isCharted && styles.chartedTile]}
       >
-        <Text variant="secondary" weight="medium" color={isSelected && hasChart ? 'info' : 'textMuted'}>
+        <Text variant="secondary" weight="medium" color={isCharted ? 'info' : 'textMuted'}>
           {metric.label}
         </Text>
         <Text variant={isExpanded ? 'heading' : 'subheading'} color={value !== null && value < 0 ? 'danger' : 'text'}>
-          {metric.formatValue(value, format)}
+          {valueText}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {detail}
         </Text>
       </Touchable>
     );
   }
 
   return (
-    <Column gap="md">
+    <View style={styles.overview}>
       <View role="radiogroup" aria-label="Figure to chart">
-        <TileGrid tiles={METRICS.map(renderTile)} />
+        <MetricGrid renderTile={renderTile} />
       </View>
-      {hasChart && <MetricChart metric={selectedMetric} days={report.days} />}
-    </Column>
+      {hasChart && <MetricChart metric={chartedMetric} days={report.days} />}
+    </View>
   );
 }
 
 export function ReportOverviewSkeleton(): ReactElement {
   const styles = useStyles();
-  const tiles = METRICS.map(({ label }) => (
-    <View key={label} style={[styles.tile, styles.skeleton]}>
-      <Skeleton width={44} height={12} />
-      <Skeleton width={64} height={22} />
-    </View>
-  ));
   return (
-    <SkeletonGroup style={styles.skeleton}>
-      <TileGrid tiles={tiles} />
+    <SkeletonGroup style={styles.overview}>
+      <MetricGrid
+        renderTile={() => (
+          <View style={[styles.tile, styles.skeletonTile]}>
+            <Skeleton width={44} height={12} />
+            <Skeleton width={72} height={20} />
+            <Skeleton width={56} height={10} />
+          </View>
+        )}
+      />
       <MetricChartSkeleton />
     </SkeletonGroup>
   );
 }
 
-/** The tiles wrap in groups, so that the last one is not alone on its line. */
-function TileGrid({ tiles }: { tiles: ReactElement[] }): ReactElement {
+function MetricGrid({ renderTile }: { renderTile: (metric: Metric) => ReactElement }): ReactElement {
   const styles = useStyles();
+  const isExpanded = useLayoutSize() === 'expanded';
   return (
     <View style={styles.line}>
-      {chunk(tiles, TILES_PER_GROUP).map((group, index) => (
-        <View key={index} style={[styles.line, styles.group, { flexGrow: group.length }]}>
-          {group}
+      {METRIC_GROUPS.map((metrics, index) => (
+        <View key={index} style={[styles.line, styles.group, { flexGrow: metrics.length }]}>
+          {metrics.map((metric) => (
+            <View key={metric.label} style={[styles.cell, isExpanded && styles.expandedCell]}>
+              {renderTile(metric)}
+            </View>
+          ))}
         </View>
       ))}
     </View>
@@ -87,10 +103,12 @@ function TileGrid({ tiles }: { tiles: ReactElement[] }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  overview: { gap: spacing.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   group: { maxWidth: '100%' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  expandedCell: { minWidth: 176 },
   tile: {
-    flexGrow: 1,
     gap: 2,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
@@ -99,6 +117,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selectedTile: { borderColor: colors.info, backgroundColor: colors.surfaceSelected },
-  skeleton: { gap: spacing.md },
+  chartedTile: { borderColor: colors.info, backgroundColor: colors.surfaceSelected },
+  skeletonTile: { gap: spacing.sm, paddingVertical: spacing.lg },
 }));

@@ -1,24 +1,28 @@
 import type { DateRange } from '@fleet/domain/calendar';
 import type { Revenue } from '@fleet/domain/performance';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Formatter } from '../../format/formatter';
 import { formatCount, formatNumber, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Avatar } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
-import { DataTable } from '../../ui/data-table';
+import { DataTable, TableSkeleton } from '../../ui/data-table';
 import { RowContent } from '../../ui/list-row';
+import { ProgressBar } from '../../ui/progress-bar';
+import { useScreenGutter } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { Skeleton } from '../../ui/skeleton';
 import { Column, Row } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
+import { radii, sizes, spacing } from '../../ui/tokens';
 import { QueryErrorBanner } from '../query-errors/query-error';
 import { createMoneyColumn, FAILED_COLUMN, ON_TIME_COLUMN, TRIPS_COLUMN } from './performance-columns';
 import { formatRate } from './report-format';
 import { useCustomerReportQuery, useDriverReportQuery } from './report-hooks';
 
-type Breakdown = 'driver' | 'customer';
+export type Breakdown = 'driver' | 'customer';
 type ReportRow = Revenue & { name: string; driverId?: string; active?: boolean };
 
 const BREAKDOWN_OPTIONS = [
@@ -26,10 +30,34 @@ const BREAKDOWN_OPTIONS = [
   { value: 'customer', label: 'By customer' },
 ] as const;
 
-function createColumns(breakdown: Breakdown, rows: ReportRow[], format: Formatter): TableColumn<ReportRow>[] {
+/** The bars are relative to the row with the highest fees. */
+function createFeeShareColumn(rows: ReportRow[], totalFeeMinor: number): TableColumn<ReportRow> {
+  const maxFeeMinor = rows.reduce((max, { feeMinor }) => Math.max(max, feeMinor), 1);
+  return {
+    id: 'feeShare',
+    header: 'Share of fees',
+    minTableWidth: 1040,
+    renderCell: ({ feeMinor }) => (
+      <Row gap="sm">
+        <ProgressBar ratio={feeMinor / maxFeeMinor} />
+        <Text variant="secondary" color="textMuted" isTabular style={styles.feeShare}>
+          {formatRate(totalFeeMinor === 0 ? null : feeMinor / totalFeeMinor)}
+        </Text>
+      </Row>
+    ),
+  };
+}
+
+function createColumns(
+  breakdown: Breakdown,
+  rows: ReportRow[],
+  totalFeeMinor: number,
+  format: Formatter,
+): TableColumn<ReportRow>[] {
   return [
     {
       id: 'name',
+      flex: 1.8,
       header: breakdown === 'driver' ? 'Driver' : 'Customer',
       renderCell: (row) => (
         <RowContent
@@ -40,6 +68,7 @@ function createColumns(breakdown: Breakdown, rows: ReportRow[], format: Formatte
       ),
       getSortValue: (row) => row.name,
     },
+    createFeeShareColumn(rows, totalFeeMinor),
     TRIPS_COLUMN,
     { ...ON_TIME_COLUMN, minTableWidth: 780 },
     FAILED_COLUMN,
@@ -73,14 +102,23 @@ function CompactReportRow({ row, format }: { row: ReportRow; format: Formatter }
 
 interface ReportTableProps {
   range: DateRange;
+  totalFeeMinor: number;
   /** Scrolls with the table, above it. */
   overview: ReactNode;
+  breakdown: Breakdown;
+  onBreakdownChange: (breakdown: Breakdown) => void;
   onRefresh: () => Promise<unknown>;
 }
 
-export function ReportTable({ range, overview, onRefresh }: ReportTableProps): ReactElement {
+export function ReportTable({
+  range,
+  totalFeeMinor,
+  overview,
+  breakdown,
+  onBreakdownChange,
+  onRefresh,
+}: ReportTableProps): ReactElement {
   const format = useFormat();
-  const [breakdown, setBreakdown] = useState<Breakdown>('driver');
   const driverQuery = useDriverReportQuery(range);
   const customerQuery = useCustomerReportQuery(range, breakdown === 'customer');
   const query = breakdown === 'driver' ? driverQuery : customerQuery;
@@ -88,18 +126,16 @@ export function ReportTable({ range, overview, onRefresh }: ReportTableProps): R
   const totalRowCount = breakdown === 'driver' ? rows.length : (customerQuery.data?.customerCount ?? 0);
 
   const header = (
-    <Column gap="md" style={{ paddingBottom: spacing.md }}>
+    <Column gap="md" style={styles.header}>
       {overview}
-      <Row style={{ paddingTop: spacing.sm }}>
-        <SegmentedControl
-          role="tab"
-          label="Breakdown"
-          options={BREAKDOWN_OPTIONS}
-          value={breakdown}
-          onChange={setBreakdown}
-          style={{ flexShrink: 1, width: 400 }}
-        />
-      </Row>
+      <SegmentedControl
+        role="tab"
+        label="Breakdown"
+        options={BREAKDOWN_OPTIONS}
+        value={breakdown}
+        onChange={onBreakdownChange}
+        style={styles.breakdown}
+      />
       {query.isLoadingError && <QueryErrorBanner title={`Couldn't load the figures by ${breakdown}`} query={query} />}
       {totalRowCount > rows.length && (
         <Banner
@@ -116,7 +152,7 @@ export function ReportTable({ range, overview, onRefresh }: ReportTableProps): R
       title={formatCount(rows.length, breakdown)}
       header={header}
       rows={rows}
-      columns={createColumns(breakdown, rows, format)}
+      columns={createColumns(breakdown, rows, totalFeeMinor, format)}
       getRowId={(row) => row.driverId ?? row.name}
       renderCompactRow={(row) => <CompactReportRow row={row} format={format} />}
       initialSort={{ columnId: 'Fees', isDescending: true }}
@@ -125,3 +161,25 @@ export function ReportTable({ range, overview, onRefresh }: ReportTableProps): R
     />
   );
 }
+
+export function ReportTableSkeleton({ overview }: { overview: ReactNode }): ReactElement {
+  const gutter = useScreenGutter();
+  return (
+    <View style={styles.skeleton}>
+      <Column gap="md" style={[styles.header, { paddingHorizontal: gutter }]}>
+        {overview}
+        <View style={styles.breakdown}>
+          <Skeleton height={sizes.touchTarget} radius={radii.control} />
+        </View>
+      </Column>
+      <TableSkeleton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
+  breakdown: { maxWidth: 400, marginTop: spacing.sm },
+  feeShare: { minWidth: 36 },
+  skeleton: { flex: 1, overflow: 'hidden' },
+});

@@ -40,6 +40,24 @@ it('says when only the top customers are listed', async () => {
   expect(await screen.findByText(/of 1,200 customers/)).toBeOnTheScreen();
 });
 
+it('keeps the breakdown when the period changes', async () => {
+  await renderReports();
+  await userEvent.press(await screen.findByRole('tab', { name: 'By customer' }));
+
+  await userEvent.press(screen.getByRole('radio', { name: '7 days' }));
+
+  expect(await screen.findByRole('tab', { name: 'By customer' })).toBeSelected();
+});
+
+it('keeps the charted figure when the period changes', async () => {
+  await renderReports();
+  await userEvent.press(await screen.findByRole('radio', { name: /^Margin/ }));
+
+  await userEvent.press(screen.getByRole('radio', { name: '7 days' }));
+
+  expect(await screen.findByRole('radio', { name: /^Margin/ })).toBeChecked();
+});
+
 it('reports on last month', async () => {
   const { api } = await renderReports();
 
