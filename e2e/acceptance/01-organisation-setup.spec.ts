@@ -10,15 +10,16 @@ test('the first admin creates "North Haul" and gets an empty Dashboard with its 
   const page = await openApp();
 
   await pressButton(page, 'Create organisation');
+  await fillFields(page, { 'Organisation name': 'North Haul' });
+  await chooseOption(page, 'Time zone', 'Chicago');
+  await chooseOption(page, 'Currency', 'USD');
+  await pressButton(page, 'Continue');
   await fillFields(page, {
-    'Setup code': setupCode,
-    'Organisation name': 'North Haul',
     'Your name': 'Elena Duarte',
     'E-mail': 'elena@northhaul.example',
     Password: 'correct horse battery',
+    'Setup code': setupCode,
   });
-  await chooseOption(page, 'Time zone', 'Chicago');
-  await chooseOption(page, 'Currency', 'USD');
   await pressButton(page, 'Create organisation');
 
   await expect(page.getByRole('heading', { name: 'North Haul' })).toBeVisible();

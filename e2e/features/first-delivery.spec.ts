@@ -17,15 +17,16 @@ test.use({
 
 async function createOrganisation(page: Page, setupCode: string): Promise<void> {
   await pressButton(page, 'Create organisation');
+  await fillFields(page, { 'Organisation name': 'Wisła Kurier' });
+  await chooseOption(page, 'Time zone', 'Warsaw');
+  await chooseOption(page, 'Currency', 'PLN');
+  await pressButton(page, 'Continue');
   await fillFields(page, {
-    'Setup code': setupCode,
-    'Organisation name': 'Wisła Kurier',
     'Your name': 'Zofia Nowak',
     'E-mail': 'zofia@wisla.example',
     Password: PASSWORD,
+    'Setup code': setupCode,
   });
-  await chooseOption(page, 'Time zone', 'Warsaw');
-  await chooseOption(page, 'Currency', 'PLN');
   await pressButton(page, 'Create organisation');
 }
 

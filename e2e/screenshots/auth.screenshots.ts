@@ -1,13 +1,11 @@
-import { createAdmin } from '@fleet/dev/testing/user-factories';
 import { captureState } from '../support/capture.ts';
 import { MANAGER_DEVICES, type Device } from '../support/devices.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { fillFields, pressButton } from '../support/form-actions.ts';
+import { chooseOption, fillFields, pressButton } from '../support/form-actions.ts';
 
 const ALL_DEVICES: Device[] = [...MANAGER_DEVICES, 'small-phone'];
 
-test('sign-in', async ({ backend, openApp }) => {
-  const admin = await createAdmin(backend);
+test('sign-in', async ({ openApp }) => {
   const page = await openApp();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await captureState(page, 'sign-in/empty', ALL_DEVICES);
@@ -16,7 +14,7 @@ test('sign-in', async ({ backend, openApp }) => {
   await expect(page.getByText('Enter your password')).toBeVisible();
   await captureState(page, 'sign-in/validation', ALL_DEVICES);
 
-  await fillFields(page, { 'E-mail': admin.email, Password: 'wrong password' });
+  await fillFields(page, { 'E-mail': 'elena@northhaul.example', Password: 'wrong password' });
   await pressButton(page, 'Sign in');
   await expect(page.getByText('Wrong e-mail or password.')).toBeVisible();
   await captureState(page, 'sign-in/error', ALL_DEVICES);
@@ -57,12 +55,24 @@ test('create organisation', async ({ openApp }) => {
   await expect(page.getByRole('heading', { name: 'Create organisation' })).toBeVisible();
   await captureState(page, 'create-organisation/empty', MANAGER_DEVICES);
 
-  await pressButton(page, 'Create organisation');
-  await expect(page.getByText('Enter the setup code')).toBeVisible();
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Choose a currency')).toBeVisible();
   await captureState(page, 'create-organisation/validation', MANAGER_DEVICES);
 
+  await fillFields(page, { 'Organisation name': 'Andes Cargo' });
+  await chooseOption(page, 'Currency', 'CLP');
   await pressButton(page, /^Time zone:/);
   await page.getByRole('searchbox').fill('san');
   await expect(page.getByText('Santiago')).toBeVisible();
   await captureState(page, 'create-organisation/time-zone', MANAGER_DEVICES);
+
+  await pressButton(page, /^Santiago/);
+  await pressButton(page, 'Continue');
+  await fillFields(page, { 'Your name': 'Elena Duarte', 'E-mail': 'elena@andes.example', Password: 'a long password' });
+  await captureState(page, 'create-organisation/account', MANAGER_DEVICES);
+
+  await fillFields(page, { 'Setup code': '4F0A-91C2-7BD3-E658' });
+  await pressButton(page, 'Create organisation');
+  await expect(page.getByText('That setup code is wrong or has been used.')).toBeVisible();
+  await captureState(page, 'create-organisation/error', MANAGER_DEVICES);
 });

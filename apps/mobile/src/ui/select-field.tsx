@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
@@ -25,6 +26,12 @@ interface SelectProps<Value> {
   options: readonly SelectOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+}
+
+/** Options whose label starts with `query` come first. */
+function searchOptions<Value>(options: readonly SelectOption<Value>[], query: string): SelectOption<Value>[] {
+  const matches = options.filter(({ label, description }) => matchesSearch(query, [label, description]));
+  return partition(matches, ({ label }) => label.toLowerCase().startsWith(query.toLowerCase())).flat();
 }
 
 /** A list of options that closes on a choice. A long list gets a search field. */
@@ -68,7 +75,7 @@ export function SelectSheet<Value>({
         <SearchField label="Search" value={query} onChangeText={setQuery} />
       </View>
       <LiveList
-        data={options.filter((option) => matchesSearch(query, [option.label, option.description ?? '']))}
+        data={searchOptions(options, query)}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"

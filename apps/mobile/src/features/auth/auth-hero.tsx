@@ -8,14 +8,6 @@ import { Text } from '../../ui/text';
 import { FIXED_SHAPE_MAX_FONT_SCALE, lightColors, radii, spacing } from '../../ui/tokens';
 import { CITY_COLORS, CityIllustration } from './city-illustration';
 
-export type HeroVariant = 'small' | 'wide' | 'tall';
-
-const VIEW_BOX_BY_VARIANT: Record<HeroVariant, string> = {
-  small: '-260 -260 520 355',
-  wide: '-430 -290 860 385',
-  tall: '-310 -340 620 720',
-};
-
 /** Darkens the illustration behind the text. */
 function EdgeFade({ hasHeadline }: { hasHeadline: boolean }): ReactElement {
   const gradientId = useId();
@@ -34,13 +26,18 @@ function EdgeFade({ hasHeadline }: { hasHeadline: boolean }): ReactElement {
   );
 }
 
-export function AuthHero({ variant, style }: { variant: HeroVariant; style: StyleProp<ViewStyle> }): ReactElement {
-  const hasHeadline = variant === 'tall';
+interface AuthHeroProps {
+  isCompact?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function AuthHero({ isCompact = false, style }: AuthHeroProps): ReactElement {
+  const hasHeadline = !isCompact;
   return (
-    <View style={[styles.hero, style]}>
-      <CityIllustration viewBox={VIEW_BOX_BY_VARIANT[variant]} hasAvailableDrivers={variant !== 'small'} />
+    <View style={[styles.hero, { minHeight: isCompact ? 132 : 440 }, style]}>
+      <CityIllustration isCompact={isCompact} />
       <EdgeFade hasHeadline={hasHeadline} />
-      <Column flex={1} justify="space-between" padding={variant === 'small' ? 'lg' : 'xxxl'}>
+      <Column flex={1} justify="space-between" padding={isCompact ? 'lg' : 'xxxl'}>
         <Row gap="md">
           <View style={styles.logo}>
             <Icon icon={Navigation} size={18} color="white" />

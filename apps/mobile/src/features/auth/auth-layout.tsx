@@ -24,7 +24,6 @@ export function AuthLayout(): ReactElement {
       <Row flex={1} align="stretch">
         {isExpanded && (
           <AuthHero
-            variant="tall"
             style={{ flex: 1, margin: spacing.lg, marginRight: 0, marginBottom: Math.max(spacing.lg, insets.bottom) }}
           />
         )}

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,53 +15,49 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { AuthHero } from './auth-hero';
 
-const SHORT_WINDOW_HEIGHT = 700;
+const SMALL_PHONE_MAX_HEIGHT = 700;
 
 interface AuthPageProps {
   title: string;
   subtitle: string;
-  /** Sign-in has no back button, and shows the illustration on a phone too. */
-  isSignIn?: boolean;
-  /** Reduces the spacing, and omits the headline on a portrait tablet. */
-  isLongForm?: boolean;
+  /** The `error` of `useFormRequest`. */
+  error?: unknown;
+  onBack?: () => void;
   children: ReactNode;
 }
 
-export function AuthPage({
-  title,
-  subtitle,
-  isSignIn = false,
-  isLongForm = false,
-  children,
-}: AuthPageProps): ReactElement {
-  const router = useRouter();
+export function returnToSignIn(): void {
+  router.dismissTo('/sign-in');
+}
+
+export function AuthPage({ title, subtitle, error, onBack, children }: AuthPageProps): ReactElement {
   const insets = useContentInsets();
   const layoutSize = useLayoutSize();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isSmallPhone = useWindowDimensions().height < SMALL_PHONE_MAX_HEIGHT;
+  // `AuthLayout` renders the hero of the expanded layout. A small phone shows it on the first page only.
+  const hasHero = layoutSize !== 'expanded' && !(isSmallPhone && onBack);
 
   return (
-    <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-      {layoutSize === 'medium' && <AuthHero variant={isLongForm ? 'wide' : 'tall'} style={styles.hero} />}
-      {layoutSize === 'compact' && isSignIn && <AuthHero variant="small" style={styles.hero} />}
-      <Column gap={isShort || isLongForm ? 'md' : 'lg'} style={[styles.form, styles[layoutSize]]}>
-        <Column gap="sm" style={styles.header}>
+    <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}>
+      {hasHero && <AuthHero isCompact={layoutSize === 'compact'} style={styles.hero} />}
+      <Column gap={isSmallPhone ? 'md' : 'lg'} style={[styles.form, styles[layoutSize]]}>
+        <Column gap={onBack ? 'md' : 'xs'}>
           <Row gap="md">
-            {!isSignIn && <IconButton icon={ChevronLeft} label="Back" onPress={() => router.dismissTo('/sign-in')} />}
+            {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
             <Text role="heading" variant="title" style={styles.title}>
               {title}
             </Text>
           </Row>
           <Text color="textMuted">{subtitle}</Text>
         </Column>
+        {error !== undefined && <ErrorBanner error={error} />}
         {children}
       </Column>
     </FormScrollView>
   );
 }
 
-/** Renders nothing without an error. */
-export function AuthErrorBanner({ error }: { error: unknown }): ReactElement | null {
-  if (error === undefined) return null;
+function ErrorBanner({ error }: { error: unknown }): ReactElement {
   if (hasErrorCode(error, 'network_error')) {
     return (
       <Banner tone="danger" icon={WifiOff} title="Can't reach sign-in" message="Check your connection and try again." />
@@ -71,13 +67,12 @@ export function AuthErrorBanner({ error }: { error: unknown }): ReactElement | n
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.md, paddingHorizontal: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
   // The illustration takes the height that the form leaves.
-  hero: { flexGrow: 1, minHeight: 132 },
-  form: { alignSelf: 'center', width: '100%', maxWidth: 436, paddingHorizontal: spacing.sm },
+  hero: { flexGrow: 1 },
+  form: { alignSelf: 'center', width: '100%', maxWidth: 420 },
   compact: { paddingTop: spacing.xs },
-  medium: { paddingVertical: spacing.xl },
-  expanded: { flexGrow: 1, justifyContent: 'center' },
-  header: { paddingBottom: spacing.xs },
+  medium: { paddingVertical: spacing.xxxl },
+  expanded: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   title: { flex: 1 },
 });

@@ -15,6 +15,11 @@ export const CITY_COLORS = {
 
 const BLOCK_ROWS = listBlockRows();
 const PIN_HEIGHT = 46;
+const CALLOUT_OFFSET = 36;
+
+// The part of the city that is always visible. The rest fills the parent around it.
+const TRIP_VIEW_BOX = '-260 -260 520 355';
+const FLEET_VIEW_BOX = '-310 -340 620 720';
 
 const PICKUP: GridPoint = [-2, 1];
 const DRIVER: GridPoint = [0, -0.3];
@@ -65,16 +70,28 @@ function StopPin({ point, children }: { point: GridPoint; children: ReactNode })
   );
 }
 
-interface CityIllustrationProps {
-  /** The part of the city that is always visible. The rest fills the parent around it. */
-  viewBox: string;
-  hasAvailableDrivers: boolean;
+/** A label above the pin at `point`. */
+function Callout({ point, title, detail }: { point: GridPoint; title: string; detail: string }): ReactElement {
+  const { x, y } = projectPoint(point, PIN_HEIGHT + CALLOUT_OFFSET);
+  return (
+    <G transform={`translate(${x} ${y})`}>
+      <Rect x={-66} y={-58} width={132} height={52} rx={12} fill={lightColors.white} />
+      <Path d="M-7 -7L0 0L7 -7Z" fill={lightColors.white} />
+      <Text y={-36} textAnchor="middle" fontFamily={fontFamilies.semibold} fontSize={14} fill={lightColors.text}>
+        {title}
+      </Text>
+      <Text y={-18} textAnchor="middle" fontFamily={fontFamilies.medium} fontSize={12} fill={lightColors.info}>
+        {detail}
+      </Text>
+    </G>
+  );
 }
 
-export function CityIllustration({ viewBox, hasAvailableDrivers }: CityIllustrationProps): ReactElement {
+/** Fills its parent. The compact illustration shows only the trip. */
+export function CityIllustration({ isCompact }: { isCompact: boolean }): ReactElement {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox={viewBox}>
+      <Svg width="100%" height="100%" viewBox={isCompact ? TRIP_VIEW_BOX : FLEET_VIEW_BOX}>
         {BLOCK_ROWS.map((row, index) => (
           <G key={index}>
             <Path d={row.parks} fill={CITY_COLORS.park} />
@@ -88,11 +105,12 @@ export function CityIllustration({ viewBox, hasAvailableDrivers }: CityIllustrat
           <Path d={DRIVEN_PATH} stroke={darkColors.info} strokeWidth={5} />
           <Path d={REMAINING_PATH} stroke={darkColors.info} strokeWidth={4} strokeDasharray="0.1 10" />
         </G>
-        {hasAvailableDrivers && (
+        {!isCompact && (
           <>
             <DriverPin point={[-3, -1.5]} initials="CR" tone="success" />
             <DriverPin point={[-0.5, -3]} initials="MS" tone="success" />
             <DriverPin point={[3, 1.6]} initials="AV" tone="success" />
+            <Callout point={DRIVER} title="Lucía Ferreira" detail="Arrives in 6 min" />
           </>
         )}
         <StopPin point={PICKUP}>

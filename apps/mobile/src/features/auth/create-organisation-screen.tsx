@@ -1,81 +1,107 @@
 import { createOrganisationSchema } from '@fleet/contract/organisations';
-import type { ReactElement } from 'react';
+import { revalidateLogic } from '@tanstack/react-form';
+import Building from 'lucide-react-native/icons/building';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
 import { useDiscardGuard } from '../../ui/discard-guard';
-import { FieldRow } from '../../ui/field-row';
 import { useAppForm, useIsFormDirty } from '../../ui/form';
-import { Divider } from '../../ui/stack';
 import { NAME_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS, OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
 import { useFormRequest } from '../forms/use-form-request';
-import { getDeviceTimeZone, listCurrencyOptions, listTimeZoneOptions } from '../organisation/organisation-options';
+import { CURRENCY_FIELD_PROPS, getDeviceTimeZone, getTimeZoneFieldProps } from '../organisation/organisation-options';
 import { useCreateOrganisationMutation } from './auth-hooks';
-import { AuthErrorBanner, AuthPage } from './auth-page';
+import { AuthPage, returnToSignIn } from './auth-page';
+import { StepProgress } from './step-progress';
+
+// The second step has every field that the server can refuse, so a refusal is always visible.
+const ADMIN_STEP_FIELDS = { admin: true, setupCode: true } as const;
+const organisationStepSchema = createOrganisationSchema.omit(ADMIN_STEP_FIELDS);
+const adminStepSchema = createOrganisationSchema.pick(ADMIN_STEP_FIELDS);
 
 export function CreateOrganisationScreen(): ReactElement {
   const createOrganisation = useCreateOrganisationMutation();
   const deviceTimeZone = getDeviceTimeZone();
+  const [step, setStep] = useState<'organisation' | 'admin'>('organisation');
+  const organisationForm = useAppForm({
+    defaultValues: { name: '', timeZone: deviceTimeZone, currency: '' },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: organisationStepSchema },
+    onSubmit: () => setStep('admin'),
+  });
   const { formOptions, error } = useFormRequest({
-    schema: createOrganisationSchema,
+    schema: adminStepSchema,
     fieldNameByErrorCode: { invalid_setup_code: 'setupCode', email_in_use: 'admin.email' },
-    send: createOrganisation.mutateAsync,
+    send: (input) => createOrganisation.mutateAsync({ ...organisationForm.state.values, ...input }),
   });
-  const form = useAppForm({
+  const adminForm = useAppForm({
     ...formOptions,
-    defaultValues: {
-      setupCode: '',
-      name: '',
-      timeZone: deviceTimeZone,
-      currency: '',
-      admin: { name: '', email: '', password: '' },
-    },
+    defaultValues: { admin: { name: '', email: '', password: '' }, setupCode: '' },
   });
-  useDiscardGuard(useIsFormDirty(form) && !createOrganisation.isPending && !createOrganisation.isSuccess);
+  useDiscardGuard(useIsFormDirty(organisationForm) && !createOrganisation.isPending && !createOrganisation.isSuccess);
 
+  if (step === 'organisation') {
+    return (
+      <AuthPage key={step} title="Create organisation" subtitle="Start with your company." onBack={returnToSignIn}>
+        <StepProgress stepNumber={1} stepCount={2} />
+        <organisationForm.AppField name="name">
+          {(field) => (
+            <field.TextField
+              {...NAME_INPUT_PROPS}
+              icon={Building}
+              label="Organisation name"
+              autoComplete="organization"
+            />
+          )}
+        </organisationForm.AppField>
+        <organisationForm.AppField name="timeZone">
+          {(field) => <field.SelectField {...getTimeZoneFieldProps(deviceTimeZone)} />}
+        </organisationForm.AppField>
+        <organisationForm.AppField name="currency">
+          {(field) => <field.SelectField {...CURRENCY_FIELD_PROPS} />}
+        </organisationForm.AppField>
+        <organisationForm.AppForm>
+          <organisationForm.SubmitButton size="large" label="Continue" />
+        </organisationForm.AppForm>
+      </AuthPage>
+    );
+  }
   return (
     <AuthPage
-      isLongForm
-      title="Create organisation"
-      subtitle="You'll be its first admin, and can invite your drivers next."
+      key={step}
+      title="Your account"
+      subtitle="You'll be the organisation's first admin."
+      error={error}
+      onBack={() => setStep('organisation')}
     >
-      <form.AppField name="setupCode">
+      <StepProgress stepNumber={2} stepCount={2} />
+      <adminForm.AppField name="admin.name">
+        {(field) => <field.TextField {...NAME_INPUT_PROPS} icon={UserRound} label="Your name" autoComplete="name" />}
+      </adminForm.AppField>
+      <adminForm.AppField name="admin.email">
+        {(field) => <field.TextField {...OWN_EMAIL_INPUT_PROPS} icon={Mail} />}
+      </adminForm.AppField>
+      <adminForm.AppField name="admin.password">
+        {(field) => <field.PasswordField {...NEW_PASSWORD_INPUT_PROPS} icon={Lock} label="Password" />}
+      </adminForm.AppField>
+      <adminForm.AppField name="setupCode">
         {(field) => (
           <field.TextField
+            icon={KeyRound}
             label="Setup code"
+            placeholder="XXXX-XXXX-XXXX-XXXX"
             hint="Your server prints it when it first starts"
             autoCapitalize="characters"
             autoCorrect={false}
-          />
-        )}
-      </form.AppField>
-      <form.AppField name="name">
-        {(field) => <field.TextField {...NAME_INPUT_PROPS} label="Organisation name" autoComplete="organization" />}
-      </form.AppField>
-      <FieldRow>
-        <form.AppField name="timeZone">
-          {(field) => <field.SelectField label="Time zone" options={listTimeZoneOptions(deviceTimeZone)} />}
-        </form.AppField>
-        <form.AppField name="currency">
-          {(field) => <field.SelectField label="Currency" options={listCurrencyOptions()} />}
-        </form.AppField>
-      </FieldRow>
-      <Divider />
-      <form.AppField name="admin.name">
-        {(field) => <field.TextField {...NAME_INPUT_PROPS} label="Your name" autoComplete="name" />}
-      </form.AppField>
-      <form.AppField name="admin.email">{(field) => <field.TextField {...OWN_EMAIL_INPUT_PROPS} />}</form.AppField>
-      <form.AppField name="admin.password">
-        {(field) => (
-          <field.PasswordField
-            {...NEW_PASSWORD_INPUT_PROPS}
-            label="Password"
             enterKeyHint="go"
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => void adminForm.handleSubmit()}
           />
         )}
-      </form.AppField>
-      <AuthErrorBanner error={error} />
-      <form.AppForm>
-        <form.SubmitButton size="large" label="Create organisation" />
-      </form.AppForm>
+      </adminForm.AppField>
+      <adminForm.AppForm>
+        <adminForm.SubmitButton size="large" label="Create organisation" />
+      </adminForm.AppForm>
     </AuthPage>
   );
 }

@@ -1,17 +1,20 @@
 import { redeemCodeSchema } from '@fleet/contract/auth';
 import { useLocalSearchParams } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useAppForm } from '../../ui/form';
 import { Text } from '../../ui/text';
 import { NEW_PASSWORD_INPUT_PROPS, OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
 import { useFormRequest } from '../forms/use-form-request';
 import { useRedeemCodeMutation } from './auth-hooks';
-import { AuthErrorBanner, AuthPage } from './auth-page';
+import { AuthPage, returnToSignIn } from './auth-page';
 
 const INVITATION_TEXTS = {
   title: 'Enter your code',
   subtitle: 'Use the 8-digit code from your e-mail or from your admin, and choose a password.',
-  help: 'A code works once, for 24 hours. Your admin can send a new one.',
+  help: 'No code? Your admin can send a new one.',
 };
 
 const RESET_TEXTS = {
@@ -28,13 +31,16 @@ export function RedeemCodeScreen(): ReactElement {
   const form = useAppForm({ ...formOptions, defaultValues: { email, oneTimeCode: '', password: '' } });
 
   return (
-    <AuthPage {...pageTexts}>
-      <AuthErrorBanner error={error} />
-      <form.AppField name="email">{(field) => <field.TextField {...OWN_EMAIL_INPUT_PROPS} />}</form.AppField>
+    <AuthPage {...pageTexts} error={error} onBack={returnToSignIn}>
+      <form.AppField name="email">
+        {(field) => <field.TextField {...OWN_EMAIL_INPUT_PROPS} icon={Mail} />}
+      </form.AppField>
       <form.AppField name="oneTimeCode">
         {(field) => (
           <field.TextField
+            icon={KeyRound}
             label="One-time code"
+            hint="Works once, for 24 hours"
             placeholder="8 digits"
             inputMode="numeric"
             autoComplete="one-time-code"
@@ -45,6 +51,7 @@ export function RedeemCodeScreen(): ReactElement {
         {(field) => (
           <field.PasswordField
             {...NEW_PASSWORD_INPUT_PROPS}
+            icon={Lock}
             label="New password"
             enterKeyHint="go"
             onSubmitEditing={() => void form.handleSubmit()}

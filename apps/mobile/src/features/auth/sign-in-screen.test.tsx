@@ -47,7 +47,7 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('carries the typed address to the password reset', async () => {
+it('passes the typed address to the password reset', async () => {
   const { getPathnameWithParams } = await renderSignIn();
 
   await fillFields({ 'E-mail': 'marta@example.com' });

@@ -1,6 +1,8 @@
 import { loginSchema } from '@fleet/contract/auth';
 import { useRouter } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../../session/session-hooks';
@@ -12,7 +14,7 @@ import { Text } from '../../ui/text';
 import { OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
 import { useFormRequest } from '../forms/use-form-request';
 import { useSignInMutation } from './auth-hooks';
-import { AuthErrorBanner, AuthPage } from './auth-page';
+import { AuthPage } from './auth-page';
 
 export function SignInScreen(): ReactElement {
   const router = useRouter();
@@ -26,14 +28,16 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <AuthPage isSignIn title="Sign in" subtitle="For managers and drivers.">
+    <AuthPage title="Sign in" subtitle="For managers and drivers." error={error}>
       {wasRevoked && error === undefined && <Banner title="Your session has ended. Sign in again." />}
-      <AuthErrorBanner error={error} />
-      <form.AppField name="email">{(field) => <field.TextField {...OWN_EMAIL_INPUT_PROPS} />}</form.AppField>
+      <form.AppField name="email">
+        {(field) => <field.TextField {...OWN_EMAIL_INPUT_PROPS} icon={Mail} />}
+      </form.AppField>
       <Column>
         <form.AppField name="password">
           {(field) => (
             <field.PasswordField
+              icon={Lock}
               label="Password"
               autoComplete="current-password"
               enterKeyHint="go"

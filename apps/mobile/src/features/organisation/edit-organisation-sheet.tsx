@@ -11,12 +11,14 @@ import { FormSheet } from '../forms/form-sheet';
 import { NAME_INPUT_PROPS } from '../forms/input-props';
 import { useFormRequest } from '../forms/use-form-request';
 import { useIsCurrencyLocked, useUpdateOrganisationMutation } from './organisation-hooks';
-import { DISTANCE_UNIT_LABELS, listCurrencyOptions, listTimeZoneOptions } from './organisation-options';
+import { CURRENCY_FIELD_PROPS, DISTANCE_UNIT_LABELS, getTimeZoneFieldProps } from './organisation-options';
 
 const DISTANCE_UNIT_OPTIONS = distanceUnitSchema.options.map((value) => ({
   value,
   label: DISTANCE_UNIT_LABELS[value],
 }));
+
+const LOCKED_CURRENCY_PROPS = { isDisabled: true, hint: 'Fixed, because you have trips in it' };
 
 export function EditOrganisationSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { name, timeZone, currency, distanceUnit } = useAccount().organisation;
@@ -38,23 +40,10 @@ export function EditOrganisationSheet({ onClose }: { onClose: () => void }): Rea
     <FormSheet form={form} title="Edit organisation" submitLabel="Save" error={error} onClose={onClose}>
       <form.AppField name="name">{(field) => <field.TextField {...NAME_INPUT_PROPS} label="Name" />}</form.AppField>
       <form.AppField name="timeZone">
-        {(field) => (
-          <field.SelectField
-            label="Time zone"
-            hint="Every time, day and report uses it."
-            options={listTimeZoneOptions(timeZone)}
-          />
-        )}
+        {(field) => <field.SelectField {...getTimeZoneFieldProps(timeZone)} />}
       </form.AppField>
       <form.AppField name="currency">
-        {(field) => (
-          <field.SelectField
-            label="Currency"
-            hint={isCurrencyLocked ? 'Fixed, because you have trips in it.' : 'Fixed once you create a trip.'}
-            isDisabled={isCurrencyLocked}
-            options={listCurrencyOptions()}
-          />
-        )}
+        {(field) => <field.SelectField {...CURRENCY_FIELD_PROPS} {...(isCurrencyLocked && LOCKED_CURRENCY_PROPS)} />}
       </form.AppField>
       <form.AppField name="distanceUnit">
         {(field) => <field.SegmentedField label="Distances" options={DISTANCE_UNIT_OPTIONS} />}

@@ -7,7 +7,7 @@ import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@
 import { unwrap } from '../../api/unwrap';
 import { useApi, useSession } from '../../session/session-hooks';
 
-/** False until the server answers. The server refuses a change in any case. */
+/** False while the query is pending. The server enforces the lock. */
 export function useIsCurrencyLocked(): boolean {
   const api = useApi();
   const { data } = useQuery({
