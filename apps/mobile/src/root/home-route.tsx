@@ -15,7 +15,7 @@ export function useHomeRoute(): HomeRoute {
   return { group: '(auth)', path: '/sign-in' };
 }
 
-/** `Redirect` waits for a focus event, which a screen does not receive when a guard puts it in place. */
+/** `Redirect` waits for a focus event, which a screen does not receive when a guard mounts it. */
 export function HomeRedirect(): null {
   const { path } = useHomeRoute();
   const router = useRouter();

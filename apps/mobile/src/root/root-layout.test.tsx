@@ -11,7 +11,7 @@ it.each([
   ['driver', '/vehicles', '/driver'],
   ['manager', '/driver/earnings', '/dashboard'],
   ['manager', '/sign-in', '/dashboard'],
-])('takes a user who is %s from %s to %s', async (role, url, expectedPath) => {
+])('routes role=%s from url=%s to %s', async (role, url, expectedPath) => {
   const app = await renderApp({ role, url });
 
   await waitFor(() => expect(app.getPathname()).toBe(expectedPath));
@@ -20,7 +20,7 @@ it.each([
 it.each([
   ['manager', '/dashboard'],
   ['driver', '/driver'],
-])('takes a %s to %s after signing in', async (role, expectedPath) => {
+])('redirects role=%s to %s after sign-in', async (role, expectedPath) => {
   const app = await renderApp({ role: 'signed_out', url: '/sign-in' });
 
   await act(() => app.services.session.signIn(buildSession({ role })));
@@ -36,7 +36,7 @@ it('returns to sign-in after a sign-out', async () => {
   await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
 });
 
-it('leads from an unknown link to the home screen', async () => {
+it('navigates from an unknown link to the home screen', async () => {
   const app = await renderApp({ url: '/unknown' });
 
   await userEvent.press(screen.getByRole('button', { name: 'Go to start' }));

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PushNotifications } from '../features/notifications/push-notifications';
-import { AccountSync } from '../features/settings/account-hooks';
+import { AccountSync } from '../features/settings/account-sync';
 import { useSessionStatus } from '../session/session-hooks';
 import { useTheme } from '../ui/theme';
 import { useHomeRoute } from './home-route';

@@ -1,89 +1,91 @@
+import type { Alert } from '@fleet/contract/alerts';
+import { getLocalDate, type LocalDate } from '@fleet/domain/calendar';
+import { groupBy } from 'es-toolkit';
 import Bell from 'lucide-react-native/icons/bell';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsOnline } from '../../realtime/use-is-online';
-import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
+import { useFormat } from '../../format/use-format';
+import { useAccount } from '../../session/session-hooks';
 import { EmptyState } from '../../ui/empty-state';
-import { ListSkeleton } from '../../ui/skeleton';
-import { Column, Row } from '../../ui/stack';
+import { useContentInsets } from '../../ui/insets';
+import type { LayoutSize } from '../../ui/layout-size';
+import { LiveList } from '../../ui/live-list';
+import { useRefreshProps } from '../../ui/refresh-props';
+import { SectionHeader } from '../../ui/section-header';
 import { spacing } from '../../ui/tokens';
+import { NotificationsOffBanner } from '../notifications/notifications-off-banner';
 import { QueryErrorState } from '../query-errors/query-error';
-import { NotificationsOffBanner } from '../settings/notifications-off-banner';
-import { useAlertsQuery, useMarkAllAlertsReadMutation, useUnreadAlertCount, type AlertFilter } from './alert-hooks';
-import { AlertsByDay } from './alerts-by-day';
+import { useAlertsQuery, type AlertFilter } from './alert-hooks';
+import { AlertRow } from './alert-row';
+import { AlertSkeleton } from './alert-skeleton';
+import { AlertToolbar } from './alert-toolbar';
+
+/** Puts each local date before its alerts. */
+function insertDates(alerts: Alert[], timeZone: string): (LocalDate | Alert)[] {
+  const alertsByDate = groupBy(alerts, ({ createdAt }) => getLocalDate(createdAt, timeZone));
+  return Object.entries(alertsByDate).flatMap(([date, dateAlerts]) => [date, ...dateAlerts]);
+}
 
 /** The Dashboard's Alerts tab and the content of the Alerts screen. It fills its parent. */
-export function AlertList({ isWide = false }: { isWide?: boolean }): ReactElement {
+export function AlertList({ rowLayout = 'compact' }: { rowLayout?: LayoutSize }): ReactElement {
+  const { timeZone } = useAccount().organisation;
+  const { formatDay } = useFormat();
+  const insets = useContentInsets();
   const [filter, setFilter] = useState<AlertFilter>('all');
   const alertsQuery = useAlertsQuery(filter);
-  const unreadCount = useUnreadAlertCount();
-  const markAllRead = useMarkAllAlertsReadMutation();
-  const isOnline = useIsOnline();
-  const isFiltered = filter === 'needs_attention';
-  const hasUnreadAlerts = unreadCount > 0 || alertsQuery.data?.some(({ isRead }) => !isRead);
-  const hasNoAlerts = !isFiltered && alertsQuery.data?.length === 0;
+  const refreshProps = useRefreshProps(alertsQuery.refetch);
+  const alerts = alertsQuery.data ?? [];
+  const hasToolbar = filter !== 'all' || alertsQuery.isPending || alerts.length > 0;
 
   function loadNextPage(): void {
     if (alertsQuery.hasNextPage && !alertsQuery.isFetchingNextPage) void alertsQuery.fetchNextPage();
   }
 
-  function renderContent(): ReactElement {
-    if (alertsQuery.isPending) return <ListSkeleton />;
-    if (alertsQuery.isLoadingError) {
-      return <QueryErrorState title="Couldn't load the alerts" query={alertsQuery} />;
-    }
-    if (hasNoAlerts) {
-      const message = 'Deliveries, late trips, driver problems and expiring documents show up here.';
+  function renderPlaceholder(): ReactElement {
+    if (alertsQuery.isPending) return <AlertSkeleton hasHeader rowCount={6} />;
+    if (alertsQuery.isLoadingError) return <QueryErrorState title="Couldn't load the alerts" query={alertsQuery} />;
+    if (filter === 'all') {
+      const message = 'Deliveries, late trips, driver problems and expiring documents appear here.';
       return <EmptyState icon={Bell} title="No alerts" message={message} />;
     }
-    if (alertsQuery.data.length === 0) {
-      const action = { label: 'Show all alerts', variant: 'secondary', onPress: () => setFilter('all') } as const;
-      return <EmptyState icon={CircleCheckBig} tone="success" title="Nothing needs attention" action={action} />;
-    }
     return (
-      <AlertsByDay
-        key={filter}
-        isWide={isWide}
-        alerts={alertsQuery.data}
-        isLoadingMore={alertsQuery.isFetchingNextPage}
-        onEndReached={loadNextPage}
-        onRefresh={alertsQuery.refetch}
+      <EmptyState
+        icon={CircleCheckBig}
+        tone="success"
+        title="Nothing needs attention"
+        message="Routine pickups and deliveries are hidden."
+        action={{ label: 'Show all alerts', variant: 'outline', onPress: () => setFilter('all') }}
       />
     );
   }
 
   return (
-    <Column flex={1}>
-      <NotificationsOffBanner style={styles.banner} />
-      {!hasNoAlerts && (
-        <Row justify="space-between" isWrapping style={styles.toolbar}>
-          <Chip
-            icon={ListFilter}
-            label="Needs attention"
-            isSelected={isFiltered}
-            onPress={() => setFilter(isFiltered ? 'all' : 'needs_attention')}
-          />
-          <Button
-            variant="link"
-            size="small"
-            icon={CheckCheck}
-            label="Mark all read"
-            isDisabled={!isOnline || !hasUnreadAlerts}
-            isLoading={markAllRead.isPending}
-            onPress={() => markAllRead.mutate()}
-          />
-        </Row>
-      )}
-      {renderContent()}
-    </Column>
+    <LiveList
+      key={filter}
+      data={insertDates(alerts, timeZone)}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <SectionHeader title={formatDay(item)} />
+        ) : (
+          <AlertRow alert={item} layout={rowLayout} />
+        )
+      }
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
+      ListHeaderComponent={
+        <>
+          <NotificationsOffBanner style={styles.banner} />
+          {hasToolbar && <AlertToolbar alerts={alerts} filter={filter} onFilterChange={setFilter} />}
+        </>
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={alertsQuery.isFetchingNextPage ? <AlertSkeleton rowCount={1} /> : null}
+      onEndReached={loadNextPage}
+      {...refreshProps}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.xl, marginTop: spacing.md },
-  toolbar: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
-});
+const styles = StyleSheet.create({ banner: { marginHorizontal: spacing.xl, marginTop: spacing.lg } });

@@ -1,54 +1,38 @@
-import type { Alert, AlertKind } from '@fleet/contract/alerts';
+import type { Alert } from '@fleet/contract/alerts';
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import PackageCheck from 'lucide-react-native/icons/package-check';
-import PackageX from 'lucide-react-native/icons/package-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { useIsOnline } from '../../realtime/use-is-online';
-import { IconTile, type IconComponent } from '../../ui/icon';
-import { Column } from '../../ui/stack';
+import { Badge } from '../../ui/badge';
+import { useIsTextLarge } from '../../ui/font-scale';
+import { IconTile } from '../../ui/icon';
+import type { LayoutSize } from '../../ui/layout-size';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
-import { radii, sizes, spacing, type Tone } from '../../ui/tokens';
+import { radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { getRecordHref } from '../notifications/record-href';
+import { getAlertAppearance } from './alert-appearance';
 import { useMarkAlertReadMutation } from './alert-hooks';
-
-interface AlertAppearance {
-  icon: IconComponent;
-  tone: Tone;
-}
-
-const APPEARANCE_BY_KIND: Record<AlertKind, AlertAppearance> = {
-  trip_event: { icon: PackageX, tone: 'danger' },
-  late_trip: { icon: ClockAlert, tone: 'danger' },
-  driver_issue: { icon: TriangleAlert, tone: 'danger' },
-  stale_location: { icon: MapPinOff, tone: 'warning' },
-  doc_expiring: { icon: CalendarClock, tone: 'warning' },
-  doc_expired: { icon: CalendarX, tone: 'danger' },
-};
-const ROUTINE_APPEARANCE: AlertAppearance = { icon: PackageCheck, tone: 'success' };
 
 interface AlertRowProps {
   alert: Alert;
-  /** Gives the time a column of its own. */
-  isWide: boolean;
+  /** `medium` adds columns for the kind and the time, and `expanded` one for the detail. */
+  layout: LayoutSize;
 }
 
 /** Opens the alert's record, which marks it read. The dot marks it read without opening it. */
-export function AlertRow({ alert, isWide }: AlertRowProps): ReactElement {
+export function AlertRow({ alert, layout }: AlertRowProps): ReactElement {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const markRead = useMarkAlertReadMutation();
   const time = useFormat().formatTime(alert.createdAt);
-  const { icon, tone } = alert.needsAttention ? APPEARANCE_BY_KIND[alert.kind] : ROUTINE_APPEARANCE;
+  const isTextLarge = useIsTextLarge();
+  const { label, icon, tone } = getAlertAppearance(alert);
+  const isWide = layout !== 'compact';
+  const hasDetailColumn = layout === 'expanded' && !isTextLarge;
   const detail = joinDetails(!isWide && time, alert.body);
   // Rows are recycled, so the mutation's state counts only for the alert that started it.
   const isUnread = !alert.isRead && !(markRead.isPending && markRead.variables === alert.id);
@@ -66,17 +50,22 @@ export function AlertRow({ alert, isWide }: AlertRowProps): ReactElement {
         onPress={openRecord}
         style={[styles.content, (isUnread || isWide) && styles.contentBesideDot]}
       >
-        <IconTile icon={icon} tone={tone} />
-        <Column flex={1}>
-          <Text weight={isUnread ? 'semibold' : 'regular'}>{alert.title}</Text>
-          <Text variant="secondary" color="textMuted" maxLineCount={2}>
+        {!isTextLarge && <IconTile icon={icon} tone={tone} />}
+        <View style={[styles.texts, hasDetailColumn && styles.textColumns]}>
+          <Text weight={isUnread ? 'semibold' : 'regular'} style={hasDetailColumn && styles.titleColumn}>
+            {alert.title}
+          </Text>
+          <Text variant="secondary" color="textMuted" maxLineCount={2} style={hasDetailColumn && styles.detailColumn}>
             {detail}
           </Text>
-        </Column>
+        </View>
         {isWide && (
-          <Text variant="secondary" color="textMuted" isTabular>
-            {time}
-          </Text>
+          <>
+            <Badge label={label} tone={tone} style={styles.badgeColumn} />
+            <Text variant="secondary" color="textMuted" isTabular>
+              {time}
+            </Text>
+          </>
         )}
       </Touchable>
       {isUnread && (
@@ -103,6 +92,11 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.xl,
   },
   contentBesideDot: { paddingRight: sizes.touchTarget + spacing.xs },
+  texts: { flex: 1 },
+  textColumns: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  titleColumn: { flex: 4 },
+  detailColumn: { flex: 3 },
+  badgeColumn: { minWidth: 104 },
   markRead: {
     position: 'absolute',
     top: 0,

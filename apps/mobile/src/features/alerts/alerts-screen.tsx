@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useLayoutSize } from '../../ui/layout-size';
@@ -10,7 +9,7 @@ import { AlertList } from './alert-list';
 
 export function AlertsScreen(): ReactElement {
   const gutter = useScreenGutter();
-  const isCompact = useLayoutSize() === 'compact';
+  const layoutSize = useLayoutSize();
   return (
     <Screen>
       <ScreenHeader
@@ -24,17 +23,9 @@ export function AlertsScreen(): ReactElement {
           />
         }
       />
-      <Card
-        isFlush
-        style={isCompact ? styles.edgeToEdge : [styles.inset, { marginHorizontal: gutter, marginBottom: gutter }]}
-      >
-        <AlertList isWide={!isCompact} />
+      <Card isFlush style={{ flex: 1, marginHorizontal: gutter, marginBottom: gutter }}>
+        <AlertList rowLayout={layoutSize} />
       </Card>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  inset: { flex: 1 },
-  edgeToEdge: { flex: 1, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0, borderBottomWidth: 0 },
-});

@@ -19,7 +19,7 @@ import { IssueSheet } from '../driver-trip/problem-sheets';
 import { EndedTripBanner, WithdrawnTripBanner } from '../driver-trip/trip-notices';
 import { NO_VALUE } from '../reports/report-format';
 import { useOwnTodayPerformanceQuery } from '../reports/report-hooks';
-import { NotificationsOffBanner } from '../settings/notifications-off-banner';
+import { NotificationsOffBanner } from '../notifications/notifications-off-banner';
 
 interface IdlePanelProps {
   shift: Shift;

@@ -14,13 +14,16 @@ describe('registration', () => {
     return renderScreen(<PushNotifications />, { device, api: { [TOKEN_ROUTE]: response } });
   }
 
-  it.each(['undetermined', 'denied'])('asks for the %s permission and registers the token', async (permission) => {
-    const { api } = await renderRegistration({ notificationPermission: permission });
+  it.each(['undetermined', 'denied'])(
+    'requests the permission in state=%s and registers the token',
+    async (permission) => {
+      const { api } = await renderRegistration({ notificationPermission: permission });
 
-    await waitFor(() => expect(api.listRequests(TOKEN_ROUTE)).toMatchObject([{ body: { token: FAKE_PUSH_TOKEN } }]));
-  });
+      await waitFor(() => expect(api.listRequests(TOKEN_ROUTE)).toMatchObject([{ body: { token: FAKE_PUSH_TOKEN } }]));
+    },
+  );
 
-  it('does not open the settings by itself when the permission is blocked', async () => {
+  it('does not open the settings automatically when the permission is blocked', async () => {
     const { device } = await renderRegistration({ notificationPermission: 'blocked' });
 
     await act(() => jest.advanceTimersByTimeAsync(1000));
@@ -61,7 +64,7 @@ describe('taps', () => {
     ['manager', 'driver', `/drivers?id=${RECORD_ID}`],
     ['manager', 'document', `/documents?id=${RECORD_ID}`],
     ['driver', 'document', '/driver/documents'],
-  ])('takes a %s to the %s', async (role, refType, expectedUrl) => {
+  ])('navigates role=%s to the record of refType=%s', async (role, refType, expectedUrl) => {
     const app = await renderApp({ role });
 
     await act(() => app.platform.notifications.tap({ refType, refId: RECORD_ID }));

@@ -9,7 +9,7 @@ import { useNotificationPermission } from './use-notification-permission';
 
 const RETRY_DELAY_MS = MINUTE_MS;
 
-/** Asks for the permission, and registers this device's push token for the signed-in user. */
+/** Requests the permission, and registers this device's push token for the signed-in user. */
 export function usePushRegistration(): void {
   const { notifications } = usePlatform();
   const api = useApi();

@@ -1,28 +1,8 @@
 import type { ChangePasswordInput, UpdateAccountInput } from '@fleet/contract/auth';
 import type { AlertPrefs } from '@fleet/contract/users';
-import { useMutation, useQueries, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { unwrap } from '../../api/unwrap';
 import { useApi, useSession } from '../../session/session-hooks';
-
-/** Keeps the stored account current when the user or the organisation changes elsewhere. Mount it while signed in. */
-export function AccountSync(): null {
-  const api = useApi();
-  const session = useSession();
-
-  async function syncAccount(): Promise<null> {
-    await session.updateAccount(await unwrap(api.GET('/me')));
-    return null;
-  }
-
-  // One query for each realtime resource that the account contains.
-  useQueries({
-    queries: [
-      ['user', 'me'],
-      ['organisation', 'me'],
-    ].map((queryKey) => ({ queryKey, queryFn: syncAccount })),
-  });
-  return null;
-}
 
 function useAccountUpdate(): (body: UpdateAccountInput) => Promise<void> {
   const api = useApi();

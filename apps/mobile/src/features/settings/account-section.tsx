@@ -13,10 +13,14 @@ interface AccountSectionProps {
   signOutMessage: string;
   isLastAdmin?: boolean;
   /** When set, deleting the account shows this reason instead of the form. */
-  deletionBlocker?: string;
+  deletionBlockedReason?: string;
 }
 
-export function AccountSection({ signOutMessage, isLastAdmin, deletionBlocker }: AccountSectionProps): ReactElement {
+export function AccountSection({
+  signOutMessage,
+  isLastAdmin,
+  deletionBlockedReason,
+}: AccountSectionProps): ReactElement {
   const session = useSession();
   const [openSheet, setOpenSheet] = useState<'password' | 'deletion'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -31,10 +35,10 @@ export function AccountSection({ signOutMessage, isLastAdmin, deletionBlocker }:
   }
 
   function openDeletion(): void {
-    if (!deletionBlocker) return setOpenSheet('deletion');
+    if (!deletionBlockedReason) return setOpenSheet('deletion');
     void requestConfirmation({
       title: "Can't delete your account yet",
-      message: deletionBlocker,
+      message: deletionBlockedReason,
       confirmLabel: 'OK',
       cancelLabel: null,
     });

@@ -4,7 +4,7 @@ import { confirmDialog, fillFields } from '../../../testing/form-actions';
 import { renderScreen } from '../../../testing/render-screen';
 import { buildSession } from '../../../testing/session-factories';
 import { pressButton } from '../../../testing/user-actions';
-import { AccountSync } from './account-hooks';
+import { AccountSync } from './account-sync';
 import { ManagerSettingsScreen } from './manager-settings-screen';
 
 const { user, organisation } = buildSession();
@@ -13,7 +13,7 @@ function getTripEventsSwitch() {
   return screen.getByRole('switch', { name: 'Trip events' });
 }
 
-it('moves a toggle before the server answers', async () => {
+it('updates a toggle before the server responds', async () => {
   const { api } = await renderScreen(<ManagerSettingsScreen />, { api: { 'PATCH /me': neverRespond } });
 
   await userEvent.press(getTripEventsSwitch());
@@ -22,7 +22,7 @@ it('moves a toggle before the server answers', async () => {
   expect(api.listRequests('PATCH /me')).toMatchObject([{ body: { alertPrefs: { tripEvents: false } } }]);
 });
 
-it('moves a toggle back when the server refuses', async () => {
+it('reverts a toggle when the request fails', async () => {
   await renderScreen(<ManagerSettingsScreen />, {
     api: { 'PATCH /me': createErrorResponse(503, 'service_unavailable') },
   });
@@ -97,7 +97,7 @@ it('signs out after deleting the account', async () => {
   expect(services.session.store.getState().account).toBeNull();
 });
 
-it('offers the last admin to delete the organisation instead', async () => {
+it('offers organisation deletion to the last admin', async () => {
   await renderScreen(<ManagerSettingsScreen />, { api: { 'GET /users': createPage([user]) } });
 
   await pressButton('Delete account');

@@ -32,12 +32,6 @@ export function OrganisationSection(): ReactElement {
         title="Organisation"
         action={{ label: 'Edit', accessibilityLabel: 'Edit organisation', onPress: () => setIsEditing(true) }}
       >
-        <SettingsRow
-          icon={UsersRound}
-          title="Team"
-          subtitle="Managers and admins"
-          onPress={() => router.push('/settings/team')}
-        />
         <SettingsRow icon={Building} title="Name" trailing={<SettingValue value={name} />} />
         <SettingsRow
           icon={Globe}
@@ -49,6 +43,12 @@ export function OrganisationSection(): ReactElement {
           icon={Ruler}
           title="Distances"
           trailing={<SettingValue value={DISTANCE_UNIT_LABELS[distanceUnit]} />}
+        />
+        <SettingsRow
+          icon={UsersRound}
+          title="Team"
+          subtitle="Managers and admins"
+          onPress={() => router.push('/settings/team')}
         />
       </SettingsSection>
       {isEditing && <EditOrganisationSheet onClose={() => setIsEditing(false)} />}

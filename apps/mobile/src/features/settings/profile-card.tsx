@@ -16,7 +16,7 @@ export function ProfileCard(): ReactElement {
   const isTextLarge = useIsTextLarge();
   const [isEditing, setIsEditing] = useState(false);
   return (
-    <Card>
+    <Card style={{ flexGrow: 1, justifyContent: 'center' }}>
       <Row gap="md">
         {!isTextLarge && <Avatar name={user.name} tone="info" size={56} />}
         <Column flex={1}>

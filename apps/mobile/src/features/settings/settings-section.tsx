@@ -1,30 +1,13 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ButtonProps } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { IconTile, type IconComponent } from '../../ui/icon';
-import { useContentInsets } from '../../ui/insets';
 import { ListRow } from '../../ui/list-row';
-import { Screen, ScreenHeader, useScreenGutter } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { Divider } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
-
-export function SettingsPage({ children }: { children: ReactNode }): ReactElement {
-  const gutter = useScreenGutter();
-  const insets = useContentInsets();
-  return (
-    <Screen>
-      <ScreenHeader title="Settings" />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: spacing.lg, paddingHorizontal: gutter, paddingBottom: insets.bottom + gutter }}
-      >
-        {children}
-      </ScrollView>
-    </Screen>
-  );
-}
 
 interface SettingsSectionProps {
   title: string;
@@ -56,11 +39,12 @@ interface SettingsRowProps {
 }
 
 export function SettingsRow({ icon, isDestructive = false, ...rowProps }: SettingsRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow
       {...rowProps}
       titleColor={isDestructive ? 'danger' : 'text'}
-      leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} />}
+      leading={!isTextLarge && <IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} />}
       maxLineCount={0}
       hasChevron={Boolean(rowProps.onPress)}
       hasDivider={false}
@@ -71,5 +55,5 @@ export function SettingsRow({ icon, isDestructive = false, ...rowProps }: Settin
 
 const styles = StyleSheet.create({
   header: { paddingTop: 0, paddingHorizontal: spacing.lg },
-  row: { paddingHorizontal: spacing.lg },
+  row: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAccount } from '../../session/session-hooks';
 import { Banner } from '../../ui/banner';
-import { useNotificationPermission } from '../notifications/use-notification-permission';
+import { useNotificationPermission } from './use-notification-permission';
 
 /** Renders nothing unless the notification permission is denied. */
 export function NotificationsOffBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
