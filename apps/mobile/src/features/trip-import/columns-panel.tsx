@@ -15,7 +15,7 @@ import { FormScrollView } from '../../ui/form-scroll-view';
 import { PanelHeader } from '../../ui/panel-header';
 import { SelectField, type SelectOption } from '../../ui/select-field';
 import { IMPORT_FIELD_LABELS } from './import-labels';
-import { useDirtyReport, type ImportPanelProps } from './panel-props';
+import { useReportDirtyState, type ImportPanelProps } from './panel-props';
 
 const FIELD_OPTIONS: SelectOption<ImportField | null>[] = [
   { value: null, label: 'Not imported' },
@@ -31,7 +31,7 @@ export function ColumnsPanel({ columns, onApply, onClose, onDirtyChange }: Colum
   const isOnline = useIsOnline();
   const initialMapping = Object.fromEntries(columns.map(({ name, field }) => [name, field]));
   const [mapping, setMapping] = useState<ColumnMapping>(initialMapping);
-  useDirtyReport(!isEqual(mapping, initialMapping), onDirtyChange);
+  useReportDirtyState(!isEqual(mapping, initialMapping), onDirtyChange);
 
   function changeField(name: string, newField: ImportField | null): void {
     const isShared = newField === null || MULTI_COLUMN_FIELDS.includes(newField);

@@ -8,7 +8,6 @@ import { useAccount } from '../../session/session-hooks';
 import { useNow } from '../../session/use-now';
 import { FooterBar } from '../../ui/footer-bar';
 import { findFieldError, useAppForm, useIsFormDirty } from '../../ui/form';
-import { FormScrollView } from '../../ui/form-scroll-view';
 import { PanelHeader } from '../../ui/panel-header';
 import { AddressField } from '../address-search/address-field';
 import { EMPTY_STOP, findPin } from '../address-search/stop';
@@ -21,8 +20,8 @@ import {
   toFormValues,
   type TripFormValues,
 } from '../trip-editor/trip-form-values';
-import { PanelMap } from './panel-map';
-import { useDirtyReport, type ImportPanelProps } from './panel-props';
+import { MapFormBody } from './map-form-body';
+import { useReportDirtyState, type ImportPanelProps } from './panel-props';
 
 const DEFAULT_WINDOW_MINUTES = 180;
 
@@ -74,13 +73,12 @@ export function DefaultsPanel({ defaults, onApply, onClose, onDirtyChange }: Def
   });
   const pickup = useStore(form.store, ({ values }) => values.pickup);
   const stopEditor = useStopEditor({ pickup, dropoff: EMPTY_STOP }, (_, stop) => form.setFieldValue('pickup', stop));
-  useDirtyReport(useIsFormDirty(form), onDirtyChange);
+  useReportDirtyState(useIsFormDirty(form), onDirtyChange);
 
   return (
     <>
       <PanelHeader title="For all rows" subtitle="Used wherever the file has no value." onClose={onClose} />
-      <PanelMap stopEditor={stopEditor} />
-      <FormScrollView>
+      <MapFormBody stopEditor={stopEditor}>
         <form.Field name="pickup">
           {({ state }) => <AddressField kind="pickup" editor={stopEditor} error={findFieldError(state.meta.errors)} />}
         </form.Field>
@@ -93,7 +91,7 @@ export function DefaultsPanel({ defaults, onApply, onClose, onDirtyChange }: Def
         <form.AppField name="proofRequired">
           {(field) => <field.SegmentedField label="Proof of delivery" options={PROOF_OPTIONS} />}
         </form.AppField>
-      </FormScrollView>
+      </MapFormBody>
       <FooterBar>
         <form.AppForm>
           <form.SubmitButton label="Apply" isDisabled={!isOnline} style={styles.button} />

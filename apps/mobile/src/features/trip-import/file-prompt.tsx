@@ -16,10 +16,11 @@ import { useScreenGutter } from '../../ui/screen';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-import { ExampleSheet } from './example-sheet';
+import { ExampleSpreadsheet } from './example-spreadsheet';
+import { MAX_FILE_SIZE_LABEL } from './import-labels';
 import { useTemplateMutation } from './trip-import-hooks';
 
-const FACTS = [
+const FEATURES = [
   {
     icon: Columns3,
     title: 'Keep your own columns',
@@ -39,20 +40,21 @@ const FACTS = [
 
 export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): ReactElement {
   const gutter = useScreenGutter();
-  const factStyle = useLayoutSize() === 'expanded' ? styles.columnFact : styles.fullWidthFact;
+  const featureStyle = useLayoutSize() === 'expanded' ? styles.columnFeature : styles.fullWidthFeature;
   const isOnline = useIsOnline();
   const templateMutation = useTemplateMutation();
 
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal: gutter, paddingBottom: gutter }]}>
       <Card style={styles.prompt}>
-        <ExampleSheet />
+        <ExampleSpreadsheet />
         <Column gap="xs">
           <Text role="heading" variant="heading" align="center">
             Start from a spreadsheet
           </Text>
           <Text color="textMuted" align="center">
-            A CSV or XLSX file with one trip per row, up to {formatNumber(MAX_IMPORT_ROW_COUNT)} rows and 5 MB.
+            A CSV or XLSX file with one trip per row, up to {formatNumber(MAX_IMPORT_ROW_COUNT)} rows and{' '}
+            {MAX_FILE_SIZE_LABEL}.
           </Text>
         </Column>
         <Row isWrapping gap="sm" justify="center">
@@ -67,8 +69,8 @@ export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): Reac
         </Row>
       </Card>
       <Row isWrapping gap="md" align="stretch">
-        {FACTS.map(({ icon, ...texts }) => (
-          <Card key={texts.title} style={factStyle}>
+        {FEATURES.map(({ icon, ...texts }) => (
+          <Card key={texts.title} style={featureStyle}>
             <RowContent {...texts} maxLineCount={0} leading={<IconTile icon={icon} />} />
           </Card>
         ))}
@@ -80,6 +82,6 @@ export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): Reac
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
-  columnFact: { flex: 1 },
-  fullWidthFact: { width: '100%' },
+  columnFeature: { flex: 1 },
+  fullWidthFeature: { width: '100%' },
 });

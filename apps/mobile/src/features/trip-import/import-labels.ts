@@ -1,4 +1,6 @@
-import type { ImportError, ImportField } from '@fleet/contract/trip-imports';
+import { MAX_IMPORT_FILE_BYTES, type ImportError, type ImportField } from '@fleet/contract/trip-imports';
+
+export const MAX_FILE_SIZE_LABEL = `${MAX_IMPORT_FILE_BYTES / 2 ** 20} MB`;
 
 export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
   pickupAddress: 'Pickup',

@@ -1,24 +1,20 @@
 import type { ImportPreview } from '@fleet/contract/trip-imports';
-import { countBy } from 'es-toolkit';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
-import { formatCount, formatNumber, joinDetails } from '../../format/text';
+import { formatNumber } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Chip, ChipBar } from '../../ui/chip';
-import { FooterBar } from '../../ui/footer-bar';
 import { Column } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { createStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { listQuestions, listSharedErrorTexts } from './file-questions';
+import { ImportFooter } from './import-footer';
 import type { PanelSelection } from './import-panel';
-import { ImportProgressBar } from './import-progress';
-import { ImportQuestions, listSharedErrorTexts } from './import-questions';
 import { ImportTable } from './import-table';
+import { MissingValuesBanner, QuestionBanner } from './question-banners';
+import { listProblemRows } from './reviewed-rows';
 import type { ImportDraft } from './use-import-draft';
 
 interface ImportReviewProps {
@@ -30,65 +26,38 @@ interface ImportReviewProps {
   onImport: () => void;
 }
 
-function ImportFooter({ draft, selection, isImporting, onImport }: ImportReviewProps): ReactElement {
-  const styles = useStyles();
-  const isOnline = useIsOnline();
-  const counts = countBy(draft.rows, ({ status }) => status);
-  const { ready = 0, problem = 0, imported = 0, excluded = 0 } = counts;
-  const summary = joinDetails(
-    problem > 0 && `${formatNumber(ready)} of ${formatCount(draft.rows.length, 'row')} ready`,
-    imported > 0 && `${formatNumber(imported)} already imported`,
-    excluded > 0 && `${formatNumber(excluded)} left out`,
-  );
-  const verb = isImporting ? 'Importing' : 'Import';
-
-  return (
-    <View style={styles.footer}>
-      <FooterBar>
-        <View role="status" style={styles.status}>
-          {draft.isReading || isImporting ? (
-            <ImportProgressBar initialLabel={isImporting ? 'Sending the trips' : 'Checking the rows again'} />
-          ) : (
-            <Text color="textMuted">{summary || 'Every row is ready'}</Text>
-          )}
-        </View>
-        <Button
-          variant={selection === undefined ? 'primary' : 'secondary'}
-          label={ready === 0 ? verb : `${verb} ${formatCount(ready, 'trip')}`}
-          isLoading={isImporting}
-          isDisabled={ready === 0 || !isOnline || draft.isReading || draft.error !== null}
-          onPress={onImport}
-        />
-      </FooterBar>
-    </View>
-  );
-}
-
-export function ImportReview(props: ImportReviewProps): ReactElement {
-  const { draft, preview, selection, onSelect } = props;
-  const styles = useStyles();
+export function ImportReview({
+  draft,
+  preview,
+  selection,
+  isImporting,
+  onSelect,
+  onImport,
+}: ImportReviewProps): ReactElement {
   const isOnline = useIsOnline();
   const [isFilterOn, setIsFilterOn] = useState(false);
-  const problemRows = draft.rows.filter(({ status }) => status === 'problem');
+  const problemRows = listProblemRows(draft.rows);
   const isFiltered = isFilterOn && problemRows.length > 0;
 
   const header = (
-    <Column gap="sm" style={styles.header}>
+    <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
       {draft.error && (
         <Banner
           tone="danger"
           title="Your last change isn't applied yet"
           message={getErrorMessage(draft.error)}
-          action={{ label: 'Retry', onPress: draft.reread }}
+          action={{ label: 'Retry', onPress: draft.refreshPreview }}
         />
       )}
-      <ImportQuestions
-        preview={preview}
-        rows={draft.rows}
-        isDisabled={!isOnline || draft.isReading}
-        onAnswer={(defaults) => draft.reread({ defaults })}
-        onOpenPanel={onSelect}
-      />
+      <MissingValuesBanner columns={preview.columns} problemRows={problemRows} onOpenPanel={onSelect} />
+      {listQuestions(preview).map((question) => (
+        <QuestionBanner
+          key={question.text}
+          question={question}
+          isDisabled={!isOnline || draft.isPreviewPending}
+          onAnswer={(defaults) => draft.refreshPreview({ defaults })}
+        />
+      ))}
       <ChipBar>
         {problemRows.length > 0 && (
           <Chip
@@ -112,13 +81,7 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
         selectedRowNumber={typeof selection === 'number' ? selection : undefined}
         onRowPress={({ rowNumber }) => onSelect(rowNumber)}
       />
-      <ImportFooter {...props} />
+      <ImportFooter draft={draft} isPanelOpen={selection !== undefined} isImporting={isImporting} onImport={onImport} />
     </>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  header: { paddingBottom: spacing.sm },
-  footer: { backgroundColor: colors.surface },
-  status: { flex: 1, justifyContent: 'center', paddingRight: spacing.sm },
-}));

@@ -8,10 +8,9 @@ import { RowContent } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/tokens';
+import { NO_VALUE } from '../reports/report-format';
 import { describeError, getErrorSubject } from './import-labels';
 import type { ReviewedRow, RowStatus } from './reviewed-rows';
-
-const NO_VALUE = '–';
 
 const BADGE_BY_STATUS: Record<RowStatus, { label: string; tone: Tone }> = {
   ready: { label: 'Ready', tone: 'success' },
@@ -30,7 +29,7 @@ function RowErrors({ row, sharedErrorTexts }: { row: ReviewedRow; sharedErrorTex
   return (
     <View>
       {lines.map((line) => (
-        <Text key={line} variant="secondary" color="danger" numberOfLines={2}>
+        <Text key={line} variant="secondary" color="danger" maxLineCount={2}>
           {line}
         </Text>
       ))}

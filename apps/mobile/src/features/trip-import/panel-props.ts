@@ -6,6 +6,6 @@ export interface ImportPanelProps {
   onDirtyChange: (isDirty: boolean) => void;
 }
 
-export function useDirtyReport(isDirty: boolean, onDirtyChange: ImportPanelProps['onDirtyChange']): void {
+export function useReportDirtyState(isDirty: boolean, onDirtyChange: ImportPanelProps['onDirtyChange']): void {
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 }

@@ -5,7 +5,7 @@ import { getStopCoordinates, STOP_KINDS } from '@fleet/domain/trip-stops';
 
 export type RowStatus = 'ready' | 'problem' | 'imported' | 'excluded';
 
-/** What the manager decided for a row: a corrected trip, or to leave it out. An `id` imports the row again. */
+/** What the manager decided for a row: a corrected trip, or its exclusion. An `id` imports the row again. */
 export type RowDecision = (TripFields & { id?: string }) | 'excluded';
 export type RowDecisions = Partial<Record<number, RowDecision>>;
 
@@ -69,6 +69,10 @@ export function reviewRows(rows: ImportRow[], decisions: RowDecisions): Reviewed
   });
 }
 
+export function listProblemRows(rows: ReviewedRow[]): ReviewedRow[] {
+  return rows.filter(({ status }) => status === 'problem');
+}
+
 export function listReadyTrips(rows: ReviewedRow[]): ImportTripsInput['trips'] {
   return rows
     .filter(({ status }) => status === 'ready')
@@ -77,6 +81,6 @@ export function listReadyTrips(rows: ReviewedRow[]): ImportTripsInput['trips'] {
 
 /** The first row with a problem after `rowNumber`, or else before it. */
 export function findNextProblemRow(rows: ReviewedRow[], rowNumber: number): ReviewedRow | undefined {
-  const problemRows = rows.filter((row) => row.status === 'problem' && row.rowNumber !== rowNumber);
+  const problemRows = listProblemRows(rows).filter((row) => row.rowNumber !== rowNumber);
   return problemRows.find((row) => row.rowNumber > rowNumber) ?? problemRows[0];
 }

@@ -7,7 +7,6 @@ import { useAccount } from '../../session/session-hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useIsFormDirty } from '../../ui/form';
-import { FormScrollView } from '../../ui/form-scroll-view';
 import { PanelHeader } from '../../ui/panel-header';
 import { chooseResult, type Stop } from '../address-search/stop';
 import { TripFormFields } from '../trip-editor/trip-form-fields';
@@ -15,8 +14,8 @@ import { TripFormFooter } from '../trip-editor/trip-form-footer';
 import { toFormValues } from '../trip-editor/trip-form-values';
 import { useTripForm } from '../trip-editor/use-trip-form';
 import { describeError } from './import-labels';
-import { PanelMap } from './panel-map';
-import { useDirtyReport, type ImportPanelProps } from './panel-props';
+import { MapFormBody } from './map-form-body';
+import { useReportDirtyState, type ImportPanelProps } from './panel-props';
 import type { ReviewedRow, RowDecision } from './reviewed-rows';
 
 interface RowPanelProps extends ImportPanelProps {
@@ -40,7 +39,7 @@ export function RowPanel({ row, onDecide, onClose, onDirtyChange }: RowPanelProp
     pickup: applySuggestion(row, 'pickup', values.pickup),
     dropoff: applySuggestion(row, 'dropoff', values.dropoff),
   });
-  useDirtyReport(useIsFormDirty(form), onDirtyChange);
+  useReportDirtyState(useIsFormDirty(form), onDirtyChange);
 
   function saveRow(fields: TripFields): void {
     onDecide({ ...fields, id: row.isImported ? createId() : undefined });
@@ -49,14 +48,13 @@ export function RowPanel({ row, onDecide, onClose, onDirtyChange }: RowPanelProp
   return (
     <>
       <PanelHeader title={`Row ${row.rowNumber}`} subtitle={row.trip.dropoffAddress} onClose={onClose} />
-      <PanelMap stopEditor={stopEditor} />
-      <FormScrollView>
+      <MapFormBody stopEditor={stopEditor}>
         {isImported && <Banner title="This row is already a trip" message="Importing it again creates a second one." />}
         {row.errors.length > 0 && (
           <Banner tone="warning" title="Check before saving" message={row.errors.map(describeError).join('\n')} />
         )}
         <TripFormFields form={form} stopEditor={stopEditor} />
-      </FormScrollView>
+      </MapFormBody>
       <TripFormFooter form={form}>
         {!isImported && (
           <Button variant="secondary" label="Leave out" onPress={() => onDecide('excluded')} style={styles.button} />

@@ -8,10 +8,10 @@ import { DetailLayout } from '../../ui/detail-layout';
 import { useDiscardGuard } from '../../ui/discard-guard';
 import { ScreenHeader } from '../../ui/screen';
 import { FilePrompt } from './file-prompt';
-import { ImportSuccess, PreviewFailure, PreviewProgress } from './import-outcomes';
+import { ImportSuccess, PreviewFailure, PreviewProgress } from './import-states';
 import { ImportPanel, type PanelSelection } from './import-panel';
 import { ImportReview } from './import-review';
-import { listReadyTrips } from './reviewed-rows';
+import { listProblemRows, listReadyTrips } from './reviewed-rows';
 import { useImportMutation } from './trip-import-hooks';
 import { useImportDraft, type ImportDraft } from './use-import-draft';
 
@@ -54,11 +54,10 @@ export function TripImportScreen(): ReactElement {
 
   async function importReadyRows(): Promise<void> {
     if (isPanelDirty && !(await confirmDiscard())) return;
-    const problemCount = draft.rows.filter(({ status }) => status === 'problem').length;
+    const problemCount = listProblemRows(draft.rows).length;
     if (problemCount > 0 && !(await confirmOmission(problemCount))) return;
     showPanel();
-    const input = { trips: listReadyTrips(draft.rows), mapping: draft.request?.mapping };
-    importMutation.mutate(input);
+    importMutation.mutate({ trips: listReadyTrips(draft.rows), mapping: draft.request?.mapping });
   }
 
   function renderContent(): ReactElement {

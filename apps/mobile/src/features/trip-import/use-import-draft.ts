@@ -1,8 +1,9 @@
-import { MAX_IMPORT_FILE_BYTES, type ImportDefaults, type ImportPreview } from '@fleet/contract/trip-imports';
+import { MAX_IMPORT_FILE_BYTES, type ImportPreview } from '@fleet/contract/trip-imports';
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { usePlatform } from '../../platform/platform-context';
 import { showErrorToast } from '../../ui/toast';
+import { MAX_FILE_SIZE_LABEL } from './import-labels';
 import { reviewRows, type ReviewedRow, type RowDecision, type RowDecisions } from './reviewed-rows';
 import { usePreviewMutation, type PreviewRequest } from './trip-import-hooks';
 
@@ -16,18 +17,20 @@ const MIME_TYPES = [
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
 
-/** A chosen file, the server's reading of it, and the manager's corrections. */
+export type PreviewChanges = Partial<Omit<PreviewRequest, 'file'>>;
+
+/** A chosen file, the server's preview of it, and the manager's corrections. */
 export interface ImportDraft {
   request: PreviewRequest | undefined;
-  /** The latest one. It stays while a changed request is being read. */
+  /** The last successful preview. It is kept while the next one is pending. */
   preview: ImportPreview | undefined;
   rows: ReviewedRow[];
-  isReading: boolean;
+  isPreviewPending: boolean;
   error: Error | null;
   hasDecisions: boolean;
   chooseFile: () => Promise<void>;
-  /** Reads the file again. `defaults` are merged into the current ones. */
-  reread: (changes?: Partial<Omit<PreviewRequest, 'file'>>) => void;
+  /** Requests a new preview. `defaults` are merged into the current ones. */
+  refreshPreview: (changes?: PreviewChanges) => void;
   /** Returns the rows as they are after the decision. */
   decideRow: (rowNumber: number, decision: RowDecision) => ReviewedRow[];
   clear: () => void;
@@ -44,8 +47,8 @@ export function useImportDraft(): ImportDraft {
   const navigation = useNavigation();
   const [{ request, preview, decisions }, setState] = useState<DraftState>({ decisions: {} });
   // Unlike a callback passed to `mutate`, this one also runs while the manager is on another tab.
-  const previewMutation = usePreviewMutation((newPreview, readRequest) =>
-    setState((state) => (state.request === readRequest ? { ...state, preview: newPreview } : state)),
+  const previewMutation = usePreviewMutation((newPreview, sentRequest) =>
+    setState((state) => (state.request === sentRequest ? { ...state, preview: newPreview } : state)),
   );
   const filePath = request?.file.path;
 
@@ -56,7 +59,7 @@ export function useImportDraft(): ImportDraft {
     return () => queueMicrotask(unsubscribe);
   }, [navigation, files, filePath]);
 
-  function read(newRequest: PreviewRequest): void {
+  function requestPreview(newRequest: PreviewRequest): void {
     setState((state) => ({ ...state, request: newRequest }));
     previewMutation.mutate(newRequest);
   }
@@ -72,24 +75,23 @@ export function useImportDraft(): ImportDraft {
     if (result.status === 'failed') showErrorToast("That file can't be opened. Choose another one.");
     if (result.status !== 'picked') return;
     if (result.file.sizeBytes > MAX_IMPORT_FILE_BYTES) {
-      showErrorToast(`${result.file.name} is larger than 5 MB. Split it into smaller files.`);
+      showErrorToast(`${result.file.name} is larger than ${MAX_FILE_SIZE_LABEL}. Split it into smaller files.`);
       return files.remove(result.file.path);
     }
     clear();
-    const defaults: ImportDefaults = { proofRequired: 'photo' };
-    read({ file: result.file, mapping: {}, defaults });
+    requestPreview({ file: result.file, mapping: {}, defaults: { proofRequired: 'photo' } });
   }
 
   return {
     request,
     preview,
     rows: reviewRows(preview?.rows ?? [], decisions),
-    isReading: previewMutation.isPending,
+    isPreviewPending: previewMutation.isPending,
     error: previewMutation.error,
     hasDecisions: Object.keys(decisions).length > 0,
     chooseFile,
-    reread: (changes) => {
-      if (request) read({ ...request, ...changes, defaults: { ...request.defaults, ...changes?.defaults } });
+    refreshPreview: (changes) => {
+      if (request) requestPreview({ ...request, ...changes, defaults: { ...request.defaults, ...changes?.defaults } });
     },
     decideRow: (rowNumber, decision) => {
       const newDecisions = { ...decisions, [rowNumber]: decision };

@@ -13,7 +13,7 @@ const COLUMNS = [
 ];
 
 /** An illustration of a file. */
-export function ExampleSheet(): ReactElement {
+export function ExampleSpreadsheet(): ReactElement {
   const styles = useStyles();
   const columns = useLayoutSize() === 'compact' ? COLUMNS.slice(0, 2) : COLUMNS;
   return (

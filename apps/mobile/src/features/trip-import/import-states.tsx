@@ -27,11 +27,11 @@ export function PreviewProgress(): ReactElement {
   );
 }
 
-/** A fault of the file asks for another file. Any other failure can be retried. */
+/** An invalid file needs another file. Any other failure can be retried. */
 export function PreviewFailure({ draft, error }: { draft: ImportDraft; error: Error }): ReactElement {
   const message = getErrorMessage(error);
   if (!(error instanceof ApiError && error.fields.file)) {
-    return <ErrorState title="Couldn't check the file" message={message} onRetry={draft.reread} />;
+    return <ErrorState title="Couldn't check the file" message={message} onRetry={draft.refreshPreview} />;
   }
   return (
     <EmptyState
