@@ -76,3 +76,9 @@ test('create organisation', async ({ openApp }) => {
   await expect(page.getByText('That setup code is wrong or has been used.')).toBeVisible();
   await captureState(page, 'create-organisation/error', MANAGER_DEVICES);
 });
+
+test('create organisation with large text', async ({ openApp }) => {
+  const page = await openApp({ path: '/create-organisation', fontScale: 2 });
+  await expect(page.getByRole('heading', { name: 'Create organisation' })).toBeVisible();
+  await captureState(page, 'large-text/create-organisation', ['tablet', 'phone']);
+});

@@ -14,6 +14,10 @@ test.describe('with the demo fleet', () => {
     await expect(page.getByText('Lucía Ferreira')).toBeVisible();
     await captureState(page, 'reports/filled', MANAGER_DEVICES);
 
+    await page.getByRole('radio', { name: 'Today' }).click();
+    await expect(page.getByText('Lucía Ferreira')).toBeVisible();
+    await captureState(page, 'reports/today', MANAGER_DEVICES);
+
     await page.getByRole('button', { name: 'Export' }).click();
     await captureState(page, 'reports/export', MANAGER_DEVICES);
 

@@ -79,3 +79,16 @@ test('reviewing rows', async ({ openApp }) => {
   await pressButton(page, 'Open the Dashboard');
   await expect(page).toHaveURL(/\/dashboard$/);
 });
+
+test('import with large text', async ({ openApp }) => {
+  const page = await openApp({ user: DEMO_ADMIN, path: '/trips/import', fontScale: 2 });
+  await expect(page.getByText('Start from a spreadsheet')).toBeVisible();
+  await captureState(page, 'large-text/import-file', ['tablet', 'phone']);
+
+  await chooseCsvFile(page, LINES);
+  await expect(page.getByRole('button', { name: '12 January', exact: true })).toBeVisible();
+  await captureState(page, 'large-text/import-review', ['tablet', 'phone']);
+
+  await pressButton(page, 'Columns');
+  await captureState(page, 'large-text/import-columns', ['tablet', 'phone']);
+});
