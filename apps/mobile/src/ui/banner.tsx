@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconComponent } from './icon';
@@ -29,8 +29,6 @@ interface BannerProps {
   action?: ButtonProps;
   /** Makes the whole banner a button with a chevron. */
   onPress?: () => void;
-  /** Replaces `action` when there are several buttons. */
-  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,7 +39,6 @@ export function Banner({
   icon = ICON_BY_TONE[tone],
   action,
   onPress,
-  children,
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
@@ -70,7 +67,6 @@ export function Banner({
     <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={bannerStyle}>
       {content}
       {action && <Button variant="outline" size="small" {...action} />}
-      {children}
     </View>
   );
 }

@@ -7,20 +7,25 @@ import {
 } from '@fleet/contract/trip-imports';
 import { isEqual, mapValues } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
 import { FooterBar } from '../../ui/footer-bar';
-import { FormScrollView } from '../../ui/form-scroll-view';
+import { ListRow } from '../../ui/list-row';
 import { PanelHeader } from '../../ui/panel-header';
-import { SelectField, type SelectOption } from '../../ui/select-field';
+import { SelectSheet } from '../../ui/select-field';
+import { Divider } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { IMPORT_FIELD_LABELS } from './import-labels';
 import { useReportDirtyState, type ImportPanelProps } from './panel-props';
 
-const FIELD_OPTIONS: SelectOption<ImportField | null>[] = [
-  { value: null, label: 'Not imported' },
-  ...importFieldSchema.options.map((value) => ({ value, label: IMPORT_FIELD_LABELS[value] })),
-];
+function getFieldLabel(field: ImportField | null): string {
+  return field ? IMPORT_FIELD_LABELS[field] : 'Not imported';
+}
+
+const FIELD_OPTIONS = [null, ...importFieldSchema.options].map((value) => ({ value, label: getFieldLabel(value) }));
 
 interface ColumnsPanelProps extends ImportPanelProps {
   columns: ImportPreview['columns'];
@@ -41,23 +46,27 @@ export function ColumnsPanel({ columns, onApply, onClose, onDirtyChange }: Colum
 
   return (
     <>
-      <PanelHeader
-        title="Columns"
-        subtitle="Several columns can form one address. Your choices are remembered."
-        onClose={onClose}
-      />
-      <FormScrollView>
+      <PanelHeader title="Columns" subtitle="What each one is imported as" onClose={onClose} />
+      <Divider />
+      <ScrollView>
         {columns.map(({ name, example }) => (
-          <SelectField
+          <ListRow
             key={name}
-            label={name}
-            hint={example ? `For example: ${example}` : 'Empty in every row'}
-            options={FIELD_OPTIONS}
-            value={mapping[name]}
-            onChange={(field) => changeField(name, field)}
+            title={name}
+            subtitle={example || 'Empty in every row'}
+            trailing={
+              <FieldChip
+                columnName={name}
+                field={mapping[name] ?? null}
+                onChange={(field) => changeField(name, field)}
+              />
+            }
           />
         ))}
-      </FormScrollView>
+        <Text variant="secondary" color="textMuted" style={styles.note}>
+          Several columns can form one address. Your choices are remembered.
+        </Text>
+      </ScrollView>
       <FooterBar>
         <Button label="Apply" isDisabled={!isOnline} onPress={() => onApply(mapping)} style={styles.button} />
       </FooterBar>
@@ -65,4 +74,35 @@ export function ColumnsPanel({ columns, onApply, onClose, onDirtyChange }: Colum
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+interface FieldChipProps {
+  columnName: string;
+  field: ImportField | null;
+  onChange: (field: ImportField | null) => void;
+}
+
+function FieldChip({ columnName, field, onChange }: FieldChipProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const label = getFieldLabel(field);
+  return (
+    <>
+      <Chip
+        hasMenu
+        label={label}
+        accessibilityLabel={`${columnName}: ${label}`}
+        isSelected={field !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SelectSheet
+          title={columnName}
+          options={FIELD_OPTIONS}
+          value={field}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { padding: spacing.xl }, button: { flex: 1 } });

@@ -9,7 +9,7 @@ const COLUMNS = [
   { flex: 3, cells: ['Drop-off', '12 Harbour Road', '480 Mill Street', '7 Station Square'] },
   { flex: 3, cells: ['Customer', 'Corner Pharmacy', 'Oak & Pine', 'City Clinic'] },
   { flex: 2.2, cells: ['Window', '09:00–11:00', '10:30–12:00', '14:00–16:00'] },
-  { flex: 1.3, cells: ['Fee', '30', '19.99', '42'] },
+  { flex: 1.3, cells: ['Fee', '30.00', '19.50', '42.00'] },
 ];
 
 /** An illustration of a file. */
@@ -25,12 +25,20 @@ export function ExampleSpreadsheet(): ReactElement {
             weight="semibold"
             color="info"
             numberOfLines={1}
+            allowFontScaling={false}
             style={[styles.cell, styles.header]}
           >
             {header}
           </Text>
           {values.map((value) => (
-            <Text key={value} variant="secondary" color="textMuted" numberOfLines={1} style={styles.cell}>
+            <Text
+              key={value}
+              variant="secondary"
+              color="textMuted"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.cell}
+            >
               {value}
             </Text>
           ))}

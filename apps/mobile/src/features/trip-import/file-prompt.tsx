@@ -9,6 +9,7 @@ import { formatNumber } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { IconTile } from '../../ui/icon';
 import { useLayoutSize } from '../../ui/layout-size';
 import { RowContent } from '../../ui/list-row';
@@ -40,7 +41,8 @@ const FEATURES = [
 
 export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): ReactElement {
   const gutter = useScreenGutter();
-  const featureStyle = useLayoutSize() === 'expanded' ? styles.columnFeature : styles.fullWidthFeature;
+  const isTextLarge = useIsTextLarge();
+  const featureStyle = useLayoutSize() === 'expanded' && !isTextLarge ? styles.columnFeature : styles.fullWidthFeature;
   const isOnline = useIsOnline();
   const templateMutation = useTemplateMutation();
 

@@ -1,17 +1,51 @@
 import type { ImportDefaults, ImportError, ImportPreview } from '@fleet/contract/trip-imports';
 import { formatLocalDate } from '@fleet/domain/calendar';
-import { compact } from 'es-toolkit';
-import { describeError } from './import-labels';
+import { compact, uniq } from 'es-toolkit';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { formatCount } from '../../format/text';
+import type { IconComponent } from '../../ui/icon';
+import { describeError, getErrorSubject } from './import-labels';
 import type { ReviewedRow } from './reviewed-rows';
 
-/** An ambiguity that the manager resolves once for the whole file. */
+/** Either sets `defaults` or opens a `panel`. */
+export type Answer = { label: string } & ({ defaults: ImportDefaults } | { panel: 'columns' | 'defaults' });
+
+/** A problem that the manager resolves once for the whole file. */
 export interface Question {
+  icon: IconComponent;
   text: string;
-  answers: { label: string; defaults: ImportDefaults }[];
+  answers: Answer[];
+}
+
+const DROPOFF_COLUMN_QUESTION: Question = {
+  icon: Columns3,
+  text: 'Which column has the drop-off?',
+  answers: [{ label: 'Match columns', panel: 'columns' }],
+};
+
+function isFixableByDefault({ field, isMissing }: ImportError): boolean {
+  return isMissing && field !== 'dropoffAddress';
+}
+
+function findMissingValuesQuestion(problemRows: ReviewedRow[]): Question | undefined {
+  const missingErrorsByRow = problemRows
+    .map(({ errors }) => errors.filter(isFixableByDefault))
+    .filter((errors) => errors.length > 0);
+  if (missingErrorsByRow.length === 0) return undefined;
+  const subjects = uniq(missingErrorsByRow.flat().map(getErrorSubject)).join(', ').toLowerCase();
+  return {
+    icon: ListChecks,
+    text: `Missing in ${formatCount(missingErrorsByRow.length, 'row')}: ${subjects}`,
+    answers: [{ label: 'Fill in once', panel: 'defaults' }],
+  };
 }
 
 function toDateQuestion({ text, dayFirst, monthFirst }: NonNullable<ImportPreview['ambiguousDate']>): Question {
   return {
+    icon: Calendar,
     text: `Which day is “${text}”?`,
     answers: [
       { label: formatLocalDate(dayFirst, 'D MMMM'), defaults: { dateOrder: 'day_first' } },
@@ -23,6 +57,7 @@ function toDateQuestion({ text, dayFirst, monthFirst }: NonNullable<ImportPrevie
 function toAmountQuestion(text: string): Question {
   const [separator, otherSeparator] = text.includes(',') ? ([',', '.'] as const) : (['.', ','] as const);
   return {
+    icon: Banknote,
     text: `How much is “${text}”?`,
     answers: [
       { label: text.replace(separator, ''), defaults: { decimalSeparator: otherSeparator } },
@@ -31,21 +66,22 @@ function toAmountQuestion(text: string): Question {
   };
 }
 
-export function listQuestions({ ambiguousDate, ambiguousAmount }: ImportPreview): Question[] {
+export function listQuestions(
+  { columns, ambiguousDate, ambiguousAmount }: ImportPreview,
+  problemRows: ReviewedRow[],
+): Question[] {
+  const hasDropoffColumn = columns.some(({ field }) => field?.startsWith('dropoff'));
   return compact([
+    hasDropoffColumn ? findMissingValuesQuestion(problemRows) : DROPOFF_COLUMN_QUESTION,
     ambiguousDate && toDateQuestion(ambiguousDate),
     ambiguousAmount && toAmountQuestion(ambiguousAmount),
   ]);
 }
 
-export function isFixableByDefault({ field, isMissing }: ImportError): boolean {
-  return isMissing && field !== 'dropoffAddress';
-}
-
-/** The errors that every row in `problemRows` has, and that one default or answer fixes. */
+/** The errors that every row in `problemRows` has, and that a question already states. */
 export function listSharedErrorTexts({ ambiguousDate }: ImportPreview, problemRows: ReviewedRow[]): string[] {
-  const isFileLevel = (error: ImportError): boolean =>
+  const hasQuestion = (error: ImportError): boolean =>
     isFixableByDefault(error) || (ambiguousDate !== null && error.message.includes(`“${ambiguousDate.text}”`));
-  const fileLevelTexts = problemRows[0]?.errors.filter(isFileLevel).map(describeError) ?? [];
-  return fileLevelTexts.filter((text) => problemRows.every(({ errors }) => errors.map(describeError).includes(text)));
+  const errorTexts = problemRows[0]?.errors.filter(hasQuestion).map(describeError) ?? [];
+  return errorTexts.filter((text) => problemRows.every(({ errors }) => errors.map(describeError).includes(text)));
 }

@@ -6,6 +6,8 @@ import { useIsOnline } from '../../realtime/use-is-online';
 import { Button } from '../../ui/button';
 import { FixedBar } from '../../ui/fixed-bar';
 import { FooterBar } from '../../ui/footer-bar';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
@@ -38,7 +40,12 @@ export function ImportFooter({ draft, isPanelOpen, isImporting, onImport }: Impo
           {draft.isPreviewPending || isImporting ? (
             <ImportProgressBar initialLabel={isImporting ? 'Sending the trips' : 'Checking the rows again'} />
           ) : (
-            <Text color="textMuted">{summary || 'Every row is ready'}</Text>
+            <Column gap="sm" style={styles.summary}>
+              <Text variant="secondary" weight="medium">
+                {summary || 'Every row is ready'}
+              </Text>
+              <ProgressBar ratio={1 - problem / draft.rows.length} />
+            </Column>
           )}
         </View>
         <Button
@@ -55,5 +62,6 @@ export function ImportFooter({ draft, isPanelOpen, isImporting, onImport }: Impo
 
 const useStyles = createStyles(({ colors }) => ({
   footer: { backgroundColor: colors.surface },
+  summary: { maxWidth: 360 },
   status: { flex: 1, justifyContent: 'center', paddingRight: spacing.sm },
 }));

@@ -9,11 +9,11 @@ import { Banner } from '../../ui/banner';
 import { Chip, ChipBar } from '../../ui/chip';
 import { Column } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
-import { listQuestions, listSharedErrorTexts } from './file-questions';
+import { listQuestions, listSharedErrorTexts, type Answer } from './file-questions';
 import { ImportFooter } from './import-footer';
 import type { PanelSelection } from './import-panel';
 import { ImportTable } from './import-table';
-import { MissingValuesBanner, QuestionBanner } from './question-banners';
+import { QuestionsCard } from './questions-card';
 import { listProblemRows } from './reviewed-rows';
 import type { ImportDraft } from './use-import-draft';
 
@@ -38,6 +38,12 @@ export function ImportReview({
   const [isFilterOn, setIsFilterOn] = useState(false);
   const problemRows = listProblemRows(draft.rows);
   const isFiltered = isFilterOn && problemRows.length > 0;
+  const questions = listQuestions(preview, problemRows);
+
+  function applyAnswer(answer: Answer): void {
+    if ('panel' in answer) onSelect(answer.panel);
+    else draft.refreshPreview({ defaults: answer.defaults });
+  }
 
   const header = (
     <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
@@ -49,15 +55,9 @@ export function ImportReview({
           action={{ label: 'Retry', onPress: draft.refreshPreview }}
         />
       )}
-      <MissingValuesBanner columns={preview.columns} problemRows={problemRows} onOpenPanel={onSelect} />
-      {listQuestions(preview).map((question) => (
-        <QuestionBanner
-          key={question.text}
-          question={question}
-          isDisabled={!isOnline || draft.isPreviewPending}
-          onAnswer={(defaults) => draft.refreshPreview({ defaults })}
-        />
-      ))}
+      {questions.length > 0 && (
+        <QuestionsCard questions={questions} isDisabled={!isOnline || draft.isPreviewPending} onAnswer={applyAnswer} />
+      )}
       <ChipBar>
         {problemRows.length > 0 && (
           <Chip

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
+import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
-import { formatCount, joinDetails } from '../../format/text';
+import { formatCount, joinDetails, shortenText } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { confirmDiscard, requestConfirmation } from '../../ui/confirm';
 import { DetailLayout } from '../../ui/detail-layout';
 import { useDiscardGuard } from '../../ui/discard-guard';
+import { useLayoutSize } from '../../ui/layout-size';
 import { ScreenHeader } from '../../ui/screen';
 import { FilePrompt } from './file-prompt';
 import { ImportSuccess, PreviewFailure, PreviewProgress } from './import-states';
@@ -15,8 +17,13 @@ import { listProblemRows, listReadyTrips } from './reviewed-rows';
 import { useImportMutation } from './trip-import-hooks';
 import { useImportDraft, type ImportDraft } from './use-import-draft';
 
-function describeFile({ request, preview }: ImportDraft): string | undefined {
-  return preview ? joinDetails(request?.file.name, formatCount(preview.rows.length, 'row')) : request?.file.name;
+const MAX_FILE_NAME_LENGTH = 24;
+
+function describeFile({ request, preview }: ImportDraft): string {
+  return joinDetails(
+    request && shortenText(request.file.name, MAX_FILE_NAME_LENGTH),
+    preview && formatCount(preview.rows.length, 'row'),
+  );
 }
 
 function confirmOmission(problemCount: number): Promise<boolean> {
@@ -30,6 +37,7 @@ function confirmOmission(problemCount: number): Promise<boolean> {
 
 export function TripImportScreen(): ReactElement {
   const isOnline = useIsOnline();
+  const HeaderButton = useLayoutSize() === 'compact' ? IconButton : Button;
   const draft = useImportDraft();
   const importMutation = useImportMutation(draft.clear);
   const [selection, setSelection] = useState<PanelSelection>();
@@ -99,8 +107,9 @@ export function TripImportScreen(): ReactElement {
         onBack={() => router.dismissTo('/trips')}
         actions={
           draft.preview && (
-            <Button
+            <HeaderButton
               variant="outline"
+              icon={Upload}
               label="Change file"
               isDisabled={!isOnline || importMutation.isPending}
               onPress={() => void changeFile()}
