@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from './button';
-import { useIsTextLarge } from './font-scale';
+import { FixedBar } from './fixed-bar';
 import { Text } from './text';
 import { spacing } from './tokens';
 
@@ -15,7 +15,6 @@ interface PanelHeaderProps {
   subtitleAccessory?: ReactNode;
   onBack?: () => void;
   onClose?: () => void;
-  /** Decorative: it is omitted when the text is large. */
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -33,32 +32,26 @@ export function PanelHeader({
   trailing,
   style,
 }: PanelHeaderProps): ReactElement {
-  const isTextLarge = useIsTextLarge();
-  const subtitleLine = (
-    <View style={styles.subtitleLine}>
-      {subtitle ? (
-        <Text variant="secondary" color="textMuted" style={styles.subtitle}>
-          {subtitle}
-        </Text>
-      ) : null}
-      {subtitleAccessory}
-    </View>
-  );
-
   return (
-    <View style={[styles.header, isTextLarge && styles.wrapping, style]}>
+    <FixedBar style={[styles.header, style]}>
       {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
-      {!isTextLarge && leading}
+      {leading}
       <View style={styles.texts}>
         <Text role="heading" variant="heading" numberOfLines={maxTitleLineCount}>
           {title}
         </Text>
-        {!isTextLarge && subtitleLine}
+        <View style={styles.subtitleLine}>
+          {subtitle ? (
+            <Text variant="secondary" color="textMuted" style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {subtitleAccessory}
+        </View>
       </View>
       {trailing}
       {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
-      {isTextLarge && subtitleLine}
-    </View>
+    </FixedBar>
   );
 }
 
@@ -71,9 +64,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
   },
-  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
   subtitleLine: {
-    width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

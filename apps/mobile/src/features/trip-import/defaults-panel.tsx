@@ -77,7 +77,7 @@ export function DefaultsPanel({ defaults, onApply, onClose, onDirtyChange }: Def
 
   return (
     <>
-      <PanelHeader title="For all rows" subtitle="Used wherever the file has no value." onClose={onClose} />
+      <PanelHeader title="For all rows" subtitle="Used wherever the file has no value" onClose={onClose} />
       <MapFormBody stopEditor={stopEditor}>
         <form.Field name="pickup">
           {({ state }) => <AddressField kind="pickup" editor={stopEditor} error={findFieldError(state.meta.errors)} />}
@@ -86,7 +86,14 @@ export function DefaultsPanel({ defaults, onApply, onClose, onDirtyChange }: Def
           {({ state, handleChange }) => <PickupWindowField value={state.value} onChange={handleChange} />}
         </form.Field>
         <form.AppField name="customerName">
-          {(field) => <field.TextField label="Customer" autoCapitalize="words" onFocus={stopEditor.clearMode} />}
+          {(field) => (
+            <field.TextField
+              label="Customer"
+              placeholder="Optional"
+              autoCapitalize="words"
+              onFocus={stopEditor.clearMode}
+            />
+          )}
         </form.AppField>
         <form.AppField name="proofRequired">
           {(field) => <field.SegmentedField label="Proof of delivery" options={PROOF_OPTIONS} />}
