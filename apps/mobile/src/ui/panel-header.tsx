@@ -34,8 +34,12 @@ export function PanelHeader({
 }: PanelHeaderProps): ReactElement {
   return (
     <FixedBar style={[styles.header, style]}>
-      {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
-      {leading}
+      {onBack || leading ? (
+        <View style={styles.side}>
+          {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+          {leading}
+        </View>
+      ) : null}
       <View style={styles.texts}>
         <Text role="heading" variant="heading" numberOfLines={maxTitleLineCount}>
           {title}
@@ -49,8 +53,12 @@ export function PanelHeader({
           {subtitleAccessory}
         </View>
       </View>
-      {trailing}
-      {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
+      {trailing || onClose ? (
+        <View style={styles.side}>
+          {trailing}
+          {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
+        </View>
+      ) : null}
     </FixedBar>
   );
 }
@@ -64,6 +72,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
   },
+  // Centred beside two lines of text, and at the top beside more.
+  side: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: spacing.md, maxHeight: 56 },
   subtitleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
