@@ -20,6 +20,10 @@ test.describe('with the demo fleet', () => {
     await page.getByRole('button', { name: /^5 Jan/ }).click();
     await expect(page.getByRole('heading', { name: '5 Jan' })).toBeVisible();
     await captureState(page, 'earnings/one-day-of-30', DRIVER_DEVICES);
+
+    await page.getByRole('radio', { name: 'Today' }).click();
+    await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+    await captureState(page, 'earnings/today', DRIVER_DEVICES);
   });
 });
 

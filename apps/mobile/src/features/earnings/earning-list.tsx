@@ -71,7 +71,15 @@ export function EarningList({ range, days, header, onRefresh }: EarningListProps
         </Card>
       );
     }
-    return <EmptyState icon={Wallet} title="No deliveries" message="Your trips and their pay appear here." />;
+    return (
+      <Card style={styles.emptyCard}>
+        <EmptyState
+          icon={Wallet}
+          title="No deliveries"
+          message="Deliver a trip to see its pay here, or choose another period."
+        />
+      </Card>
+    );
   }
 
   return (
@@ -106,4 +114,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   skeleton: { marginTop: spacing.lg },
+  emptyCard: { minHeight: 260, marginTop: spacing.lg },
 }));

@@ -51,7 +51,7 @@ it('requests 30 days including today', async () => {
   expect(api.listRequests(PERFORMANCE_ROUTE).at(-1)?.query).toEqual({ startDate: '2026-12-13', endDate: '2027-01-11' });
 });
 
-it('explains an empty period', async () => {
+it('shows the empty state for a period without trips', async () => {
   await renderEarnings({ [EARNINGS_ROUTE]: createPage([]) });
 
   expect(await screen.findByText('No deliveries')).toBeOnTheScreen();

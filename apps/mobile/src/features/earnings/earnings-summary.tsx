@@ -1,6 +1,7 @@
 import type { DriverPerformance } from '@fleet/contract/reports';
 import { formatLocalDate, type LocalDate } from '@fleet/domain/calendar';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { BarChart } from '../../ui/bar-chart';
@@ -8,10 +9,11 @@ import { Button } from '../../ui/button';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { radii, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { getAxisDatePattern } from '../reports/periods';
 
 const CHART_HEIGHT = 120;
+const SKELETON_BAR_HEIGHTS = [72, 96, CHART_HEIGHT, 56, 32, 104, 64];
 
 interface EarningsSummaryProps {
   /** Describes the whole period. */
@@ -59,7 +61,7 @@ export function EarningsSummary({
             size="small"
             label="All days"
             onPress={() => onSelectDate(undefined)}
-            style={{ alignItems: 'flex-start', paddingTop: 0 }}
+            style={styles.allDaysButton}
           />
         )}
       </Row>
@@ -78,10 +80,22 @@ export function EarningsSummary({
 
 export function EarningsSummarySkeleton({ hasChart }: { hasChart: boolean }): ReactElement {
   return (
-    <SkeletonGroup style={{ gap: spacing.md }}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton width={130} height={12} />
       <Skeleton width={190} height={30} />
-      {hasChart && <Skeleton height={CHART_HEIGHT + 20} radius={radii.control} />}
+      {hasChart && (
+        <Row align="flex-end" justify="space-between" style={styles.skeletonChart}>
+          {SKELETON_BAR_HEIGHTS.map((height) => (
+            <Skeleton key={height} width="12%" height={height} />
+          ))}
+        </Row>
+      )}
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  allDaysButton: { alignItems: 'flex-start', paddingTop: 0 },
+  skeleton: { gap: spacing.md },
+  skeletonChart: { paddingBottom: spacing.xl },
+});
