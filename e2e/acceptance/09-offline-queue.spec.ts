@@ -28,7 +28,7 @@ test('after 2 minutes in airplane mode the path has every fix, once and in order
   await expect.poll(async () => (await listPoints()).length).toBeGreaterThanOrEqual(2);
 
   await setAirplaneMode(page, true);
-  await expect(page.getByText('No signal. Your progress is saved.')).toBeVisible();
+  await expect(page.getByText('No signal. Progress is saved.')).toBeVisible();
   const onlinePointCount = (await listPoints()).length;
   await driveFor(page, backend, OFFLINE_DURATION_MS);
   expect(await listPoints()).toHaveLength(onlinePointCount);

@@ -10,7 +10,7 @@ test('ending the shift during a trip is refused with an explanation', async ({ b
   await page.getByRole('switch', { name: 'On shift' }).click();
 
   await expect(page.getByText("You can't end your shift during a trip.")).toBeVisible();
-  await pressButton(page, 'OK');
+  await pressButton(page, 'Close');
   await expect(page.getByRole('switch', { name: 'On shift' })).toBeChecked();
   const { status } = await getDriver(backend.database, { orgId: driver.orgId, driverId: driver.userId });
   expect(status).toBe('on_trip');

@@ -27,11 +27,9 @@ function recordStep(step) {
 }
 
 function captureProof(phone: TestPhone) {
-  const { tripActions, proofDrafts } = phone.getApp().driver;
-  proofDrafts.updateDraft(getActiveTrip(phone), {
-    photos: [{ ...tripActions.createCapture('photo'), file: phone.createFile() }],
-    signature: { ...tripActions.createCapture('signature'), drawing: { pathData: 'M0 0L9 9', width: 9, height: 9 } },
-  });
+  const { tripActions } = phone.getApp().driver;
+  tripActions.addPhoto(getActiveTrip(phone), phone.createFile(), 'camera');
+  tripActions.setSignature(getActiveTrip(phone), { pathData: 'M0 0L9 9', width: 9, height: 9 });
 }
 
 function deliver(phone: TestPhone) {

@@ -5,21 +5,27 @@ import { dispatchTrip } from '@fleet/server/features/dispatch/dispatch-service';
 import { recordTripEvent } from '@fleet/server/features/trips/trip-event-service';
 import type { Page } from '@playwright/test';
 import { captureState } from '../support/capture.ts';
-import { DRIVER_DEVICES } from '../support/devices.ts';
+import { DRIVER_DEVICES, type Device } from '../support/devices.ts';
 import { allowLocation, createDriverOnTrip, drawSignature, setAirplaneMode, takePhoto } from '../support/driver-app.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { pressButton } from '../support/form-actions.ts';
 
 const PHONE = { position: { lat: -34.9075, lng: -56.2005 } };
+const WIDE_DEVICES: Device[] = ['tablet', 'tablet-portrait', 'phone-landscape'];
 const TRIP = {
   proofRequired: 'both',
   notes: 'Ring 3B. Keep the box upright.',
   deliverBy: '2027-01-12T15:00:00Z',
 } as const;
 
-async function captureWithText(page: Page, name: string, text: string | RegExp): Promise<void> {
+async function captureWithText(
+  page: Page,
+  name: string,
+  text: string | RegExp,
+  devices = DRIVER_DEVICES,
+): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureState(page, `driver/${name}`, DRIVER_DEVICES);
+  await captureState(page, `driver/${name}`, devices);
 }
 
 test('shift and offer', async ({ backend, openApp }) => {
@@ -49,8 +55,7 @@ test('trip and proof', async ({ backend, openApp }) => {
   await allowLocation(page);
   await page.getByRole('switch', { name: 'On shift' }).click();
   await captureWithText(page, 'shift-lock', 'Finish your trip first');
-  await pressButton(page, 'OK');
-  await pressButton(page, 'Continue trip');
+  await pressButton(page, 'Open trip');
   await captureWithText(page, 'to-pickup', 'Arrived at pickup');
 
   await setAirplaneMode(page, true);
@@ -121,6 +126,54 @@ test('long text and problems', async ({ backend, openApp }) => {
   await captureWithText(page, 'report-problem', 'Send to dispatch');
   await pressButton(page, 'Send to dispatch');
   await captureWithText(page, 'issue-open', 'Trips are paused');
+});
+
+test('expired offer', async ({ backend, openApp }) => {
+  const { driver } = await createDriverOnTrip(backend, { state: 'assigned', ...TRIP });
+  await backend.database.updateTable('tripOffers').set({ expiresAt: backend.clock.now() }).execute();
+  const page = await openApp({ user: driver, ...PHONE });
+  await allowLocation(page);
+  await captureWithText(page, 'offer-expired', 'Time ran out');
+});
+
+test('rejected photo', async ({ backend, openApp }) => {
+  const { driver } = await createDriverOnTrip(backend, { state: 'at_dropoff' });
+  const page = await openApp({ user: driver, ...PHONE });
+  const json = { errorCode: 'payload_too_large', message: 'request body is too large' };
+  await page.route('**/uploads', (route) => route.fulfill({ status: 413, json }));
+  await allowLocation(page);
+  await pressButton(page, 'Continue trip');
+  await pressButton(page, 'Add proof of delivery');
+  await takePhoto(page);
+  await pressButton(page, 'Delivered');
+  await captureWithText(page, 'home-rejected', '2 updates not accepted');
+  await pressButton(page, /2 updates not accepted/);
+  await captureWithText(page, 'uploads-rejected-file', 'Retry');
+});
+
+test('tablet and landscape', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend);
+  const driver = await createDriver(backend, admin.orgId);
+  await createTrip(backend, admin, { driver, state: 'delivered' });
+  const page = await openApp({ user: driver, ...PHONE });
+  await captureWithText(page, 'wide-off-shift', 'Ready when you are', WIDE_DEVICES);
+  await pressButton(page, 'Start shift');
+  await pressButton(page, 'Continue');
+  await page.getByRole('tab', { name: 'Earnings' }).click();
+  await captureWithText(page, 'wide-earnings', /T-\d+/, WIDE_DEVICES);
+
+  const trip = await createTrip(backend, admin, TRIP);
+  await dispatchTrip(backend, admin, { tripId: trip.id, driverId: driver.userId });
+  await captureWithText(page, 'wide-offer', 'Accept', WIDE_DEVICES);
+  await pressButton(page, 'Accept');
+  await captureWithText(page, 'wide-trip', 'Arrived at pickup', WIDE_DEVICES);
+
+  await pressButton(page, 'Arrived at pickup');
+  await pressButton(page, 'Picked up');
+  await pressButton(page, 'Arrived at drop-off');
+  await pressButton(page, 'Add proof of delivery');
+  await takePhoto(page);
+  await captureWithText(page, 'wide-proof', 'Added', WIDE_DEVICES);
 });
 
 test('permissions denied', async ({ backend, openApp }) => {

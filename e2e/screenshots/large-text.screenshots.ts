@@ -5,6 +5,7 @@ import { dispatchTrip } from '@fleet/server/features/dispatch/dispatch-service';
 import type { Page } from '@playwright/test';
 import { captureState } from '../support/capture.ts';
 import type { Device } from '../support/devices.ts';
+import { takePhoto } from '../support/driver-app.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { pressButton } from '../support/form-actions.ts';
 
@@ -47,6 +48,9 @@ test('offer, trip and proof', async ({ backend, openApp }) => {
   await pressButton(page, 'Arrived at drop-off');
   await pressButton(page, 'Add proof of delivery');
   await captureWithText(page, 'driver-proof', 'Received by', DRIVER_DEVICES);
+  await takePhoto(page);
+  await pressButton(page, 'Delivered');
+  await captureWithText(page, 'driver-proof-validation', 'Signature required', DRIVER_DEVICES);
 });
 
 test.describe('with the demo fleet', () => {

@@ -3,6 +3,7 @@ export const VIEWPORTS = {
   'tablet-portrait': { width: 834, height: 1194 },
   phone: { width: 390, height: 844 },
   'small-phone': { width: 360, height: 640 },
+  'phone-landscape': { width: 844, height: 390 },
 };
 
 export type Device = keyof typeof VIEWPORTS;
@@ -13,6 +14,7 @@ export const SAFE_AREA_INSETS: Record<Device, { top: number; bottom: number }> =
   'tablet-portrait': { top: 24, bottom: 20 },
   phone: { top: 47, bottom: 34 },
   'small-phone': { top: 24, bottom: 16 },
+  'phone-landscape': { top: 0, bottom: 21 },
 };
 
 export const MANAGER_DEVICES: Device[] = ['tablet', 'tablet-portrait', 'phone'];

@@ -4,10 +4,7 @@ import { listPendingItems } from '../outbox/outbox';
 import type { OutboxEntry } from '../outbox/outbox-queries';
 import { applyEvent } from './trip-machine';
 
-/**
- * The server's open trip, advanced by the steps that are still in the outbox. Its state is final when the driver has
- * ended it and the server does not know yet.
- */
+/** The server's open trip, advanced by the events that are still in the outbox. The resulting state can be final. */
 export function findLocalTrip(shift: Shift | null, entries: OutboxEntry[]): Trip | undefined {
   const trip = shift?.openTrip;
   if (!trip) return undefined;

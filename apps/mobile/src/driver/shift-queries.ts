@@ -4,15 +4,20 @@ import { z } from 'zod';
 import { readJsonColumn } from '../database/json-row';
 import type { LocalDatabase } from '../platform/storage';
 
+const dayTotalsSchema = z.object({ date: z.string(), earningsMinor: z.number(), tripCount: z.number() });
+export type DayTotals = z.infer<typeof dayTotalsSchema>;
+
 const shiftStateSchema = z.object({
   /** The last state that the server reported. Null until the first response. */
   shift: shiftSchema.nullable(),
   /** A trip in progress that a manager cancelled or reassigned, until the driver has read the notice. */
   withdrawnTrip: tripSchema.nullable(),
+  /** The totals that Home last loaded. Their `date` can be in the past. */
+  dayTotals: dayTotalsSchema.nullable().default(null),
 });
 export type ShiftState = z.infer<typeof shiftStateSchema>;
 
-export const EMPTY_SHIFT_STATE: ShiftState = { shift: null, withdrawnTrip: null };
+export const EMPTY_SHIFT_STATE: ShiftState = { shift: null, withdrawnTrip: null, dayTotals: null };
 
 const ownerRowSchema = z.object({ owner_id: z.string() });
 

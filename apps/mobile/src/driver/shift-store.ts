@@ -1,5 +1,7 @@
+import { driverPerformanceSchema } from '@fleet/contract/reports';
 import { shiftSchema, type Shift } from '@fleet/contract/shifts';
 import type { Trip } from '@fleet/contract/trips';
+import type { LocalDate } from '@fleet/domain/calendar';
 import { isInProgress, isOpenState } from '@fleet/domain/trip-state';
 import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -10,13 +12,14 @@ import type { LocalDatabase } from '../platform/storage';
 import { findLocalTrip } from './local-trip';
 import { deleteShiftState, EMPTY_SHIFT_STATE, readShiftState, writeShiftState, type ShiftState } from './shift-queries';
 
-/** The driver's shift and open trip, persisted so that they are available after a start without a network. */
+/** The driver's shift, open trip and day totals, persisted so that they are available after an offline start. */
 export interface ShiftStore {
   store: StoreApi<ShiftState>;
   isOnShift: () => boolean;
   /** The trip that the driver has accepted and not yet ended, including the steps in the outbox. */
   findActiveTrip: () => Trip | undefined;
   refresh: () => Promise<void>;
+  refreshDayTotals: (date: LocalDate) => Promise<void>;
   start: () => Promise<void>;
   end: () => Promise<void>;
   applyTrip: (trip: Trip) => void;
@@ -74,6 +77,14 @@ export function createShiftStore({ database, api, driverId, listOutboxEntries }:
     isOnShift: () => Boolean(store.getState().shift?.shiftStartedAt),
     findActiveTrip,
     refresh,
+
+    async refreshDayTotals(date) {
+      const params = { path: { id: driverId }, query: { startDate: date, endDate: date } };
+      const request = api.GET('/drivers/{id}/performance', { params });
+      const { earningsMinor, tripCount } = await unwrapValidated(request, driverPerformanceSchema);
+      // A response that arrives after sign-out must not recreate the deleted row.
+      if (store.getState().shift) saveState({ dayTotals: { date, earningsMinor, tripCount } });
+    },
 
     async start() {
       const { shiftStartedAt } = await unwrapValidated(api.POST('/shift/start'), shiftSchema);

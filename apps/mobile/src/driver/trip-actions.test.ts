@@ -7,7 +7,7 @@ const DRAWING = { pathData: 'M0 0L90 40', width: 350, height: 200 };
 
 async function addPhoto({ platform, driver }, trip) {
   const { file } = await platform.imagePicker.pickImage('camera');
-  driver.proofDrafts.updateDraft(trip, { photos: [{ ...driver.tripActions.createCapture('photo'), file }] });
+  driver.tripActions.addPhoto(trip, file, 'camera');
 }
 
 it('records a repeated step once', async () => {
@@ -53,9 +53,7 @@ it('uploads the proof draft of a trip that is withdrawn during capture', async (
 it("uploads a photo that is added while a withdrawn trip's signature is being encoded", async () => {
   const trip = buildOwnTrip('at_dropoff');
   const { platform, api, driver } = await createDriverDevice({ openTrip: trip });
-  driver.proofDrafts.updateDraft(trip, {
-    signature: { ...driver.tripActions.createCapture('signature'), drawing: DRAWING },
-  });
+  driver.tripActions.setSignature(trip, DRAWING);
   api.setHandlers({ 'GET /shift': buildShift() });
   await driver.shift.refresh();
   const signatureFile = await platform.signatureEncoder.encode(DRAWING);
@@ -71,7 +69,7 @@ it("uploads a photo that is added while a withdrawn trip's signature is being en
   expect(listBodies(api, 'POST /uploads')).toMatchObject([{ kind: 'photo' }, { kind: 'signature' }]);
 });
 
-it('sends the delivery again with the refused photo that it was missing', async () => {
+it('sends the delivery again with the rejected photo that it was missing', async () => {
   const trip = buildOwnTrip('at_dropoff');
   const { platform, api, driver } = await createDriverDevice({ openTrip: trip });
   api.setHandlers({

@@ -6,6 +6,7 @@ import { runInTransaction } from '../database/transaction';
 import type { Outbox } from '../outbox/outbox';
 import type { OutboxItem, QueuedEventType, TripEventItem, TripReference } from '../outbox/outbox-item';
 import { postTripEvent } from '../outbox/send-item';
+import type { ImageSource, LocalFile, SignatureDrawing } from '../platform/files';
 import type { HeadlessPlatform } from '../platform/headless-platform';
 import type { Tracker } from '../tracking/tracker';
 import type { Capture, ProofDrafts } from './proof-drafts';
@@ -20,8 +21,10 @@ export interface TripActions {
   /** Queues the trip's proof draft and then the final event. */
   endTrip: (trip: Trip, type: 'delivered' | 'failed', note?: string) => Promise<void>;
   reportIssue: (reason: string) => void;
-  /** Returns the id, time and location of a proof that is captured now. */
-  createCapture: (kind: ProofKind) => Capture;
+  /** Stores `file` in the trip's proof draft, with the current time and position. */
+  addPhoto: (trip: TripReference, file: LocalFile, source: ImageSource) => void;
+  /** Stores `drawing` in the trip's proof draft, with the current time and position. */
+  setSignature: (trip: TripReference, drawing: SignatureDrawing) => void;
   /** Queues the drafts of trips that were cancelled or reassigned during capture. */
   submitAbandonedDrafts: () => Promise<void>;
 }
@@ -53,7 +56,13 @@ export function createTripActions(options: TripActionsOptions): TripActions {
     };
   }
 
-  function canRecord(trip: TripReference, type: QueuedEventType): boolean {
+  function createCapture(kind: ProofKind, source?: ImageSource): Capture {
+    const fix = tracker.findRecentFix();
+    const location = fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, isLocationMocked: fix.isMocked };
+    return { id: platform.createId(), fields: { kind, source, capturedAt: clock.now().toISOString(), ...location } };
+  }
+
+  function canRecordEvent(trip: TripReference, type: QueuedEventType): boolean {
     const activeTrip = shift.findActiveTrip();
     return activeTrip?.id === trip.id && canApplyEvent(activeTrip.state, type);
   }
@@ -74,7 +83,7 @@ export function createTripActions(options: TripActionsOptions): TripActions {
       file,
       fields: { ...fields, recipientName: recipientName.trim() || undefined },
     }));
-    if (finalItem && canRecord(trip, finalItem.fields.type)) items.push(finalItem);
+    if (finalItem && canRecordEvent(trip, finalItem.fields.type)) items.push(finalItem);
 
     runInTransaction(platform.database, () => {
       outbox.enqueue(items);
@@ -90,7 +99,7 @@ export function createTripActions(options: TripActionsOptions): TripActions {
     },
 
     recordStep(trip, step) {
-      if (canRecord(trip, step)) outbox.enqueue([createEventItem(trip, step)]);
+      if (canRecordEvent(trip, step)) outbox.enqueue([createEventItem(trip, step)]);
     },
 
     endTrip: (trip, type, note) => submitDraft(trip, createEventItem(trip, type, note)),
@@ -102,10 +111,13 @@ export function createTripActions(options: TripActionsOptions): TripActions {
       ]);
     },
 
-    createCapture(kind) {
-      const fix = tracker.findRecentFix();
-      const location = fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, isLocationMocked: fix.isMocked };
-      return { id: platform.createId(), fields: { kind, capturedAt: clock.now().toISOString(), ...location } };
+    addPhoto(trip, file, source) {
+      const photo = { ...createCapture('photo', source), file };
+      proofDrafts.updateDraft(trip, { photos: [...proofDrafts.getDraft(trip).photos, photo] });
+    },
+
+    setSignature(trip, drawing) {
+      proofDrafts.updateDraft(trip, { signature: { ...createCapture('signature'), drawing } });
     },
 
     async submitAbandonedDrafts() {

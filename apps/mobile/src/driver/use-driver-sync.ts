@@ -5,7 +5,7 @@ import { usePlatform } from '../platform/platform-context';
 import { useDriverServices, useShiftRefreshQuery } from './driver-hooks';
 
 const SEND_INTERVAL_MS = SECOND_MS;
-/** Location can be switched off from the system's quick settings, which the app is not told of. */
+/** Location can be switched off from the system's quick settings, which emits no event. */
 const RECONCILE_INTERVAL_MS = 15 * SECOND_MS;
 
 /** Keeps the shift, the queues and the tracking current in the foreground. The location task does it otherwise. */

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { FixedBar } from './fixed-bar';
@@ -8,6 +8,9 @@ import { useIsWindowShort, useLayoutSize } from './layout-size';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { sizes, spacing } from './tokens';
+
+/** Limits the content of each `Screen` below it to a centred column of this width. */
+export const ScreenMaxWidthContext = createContext<number | undefined>(undefined);
 
 interface ScreenProps {
   background?: 'background' | 'surface';
@@ -18,11 +21,12 @@ interface ScreenProps {
 export function Screen({ background = 'background', children }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const { top, left, right } = useContentInsets();
+  const maxWidth = use(ScreenMaxWidthContext);
   return (
     <View
       style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right, backgroundColor: colors[background] }}
     >
-      {children}
+      <View style={[styles.content, { maxWidth }]}>{children}</View>
     </View>
   );
 }
@@ -71,6 +75,7 @@ export function ScreenToolbar({ children }: { children: ReactNode }): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1, width: '100%', alignSelf: 'center' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

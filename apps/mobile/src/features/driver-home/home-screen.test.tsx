@@ -1,10 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { listBodies } from '../../../testing/driver-device';
 import { createErrorResponse, neverRespond } from '../../../testing/fake-api';
 import { renderDriverApp } from '../../../testing/render-driver-app';
+import { buildDriverPerformance } from '../../../testing/report-factories';
+import { TEST_USER_ID } from '../../../testing/session-factories';
 import { buildOwnTrip, buildShift, OFF_SHIFT } from '../../../testing/shift-factories';
 import { pressButton } from '../../../testing/user-actions';
 
+const PERFORMANCE_ROUTE = 'GET /drivers/{id}/performance';
 const OFFER = buildOwnTrip('assigned', { offerExpiresAt: '2027-01-11T13:02:38.000Z' });
 
 async function toggleShift() {
@@ -91,6 +94,15 @@ describe('shift', () => {
     expect(await screen.findByText(/You can't end your shift during a trip/)).toBeOnTheScreen();
   });
 
+  it('opens the trip that prevents ending the shift', async () => {
+    await renderDriverApp({ shift: { openTrip: buildOwnTrip('picked_up') } });
+    await toggleShift();
+
+    await pressButton('Open trip');
+
+    expect(await screen.findByRole('button', { name: 'Arrived at drop-off' })).toBeOnTheScreen();
+  });
+
   it('warns when location is switched off during the shift', async () => {
     const { device } = await renderDriverApp();
     await screen.findByText('Waiting for a trip');
@@ -99,6 +111,38 @@ describe('shift', () => {
     await act(() => jest.advanceTimersByTimeAsync(15_000));
 
     expect(screen.getByText("Your phone's location is off")).toBeOnTheScreen();
+  });
+});
+
+describe("today's totals", () => {
+  it('shows the earnings', async () => {
+    await renderDriverApp({ api: { [PERFORMANCE_ROUTE]: buildDriverPerformance() } });
+
+    expect(await screen.findByLabelText('Earned today: $ 35.00')).toBeOnTheScreen();
+  });
+
+  it('stores the totals during a trip', async () => {
+    const { services } = await renderDriverApp({
+      url: '/driver/trip',
+      shift: { openTrip: buildOwnTrip('picked_up') },
+      api: { [PERFORMANCE_ROUTE]: buildDriverPerformance() },
+    });
+    const { store } = services.getDriverServices(TEST_USER_ID).shift;
+
+    await waitFor(() => expect(store.getState().dayTotals).toMatchObject({ earningsMinor: 3500 }));
+  });
+
+  it("hides the previous day's totals after midnight", async () => {
+    const { platform } = await renderDriverApp({
+      now: '2027-01-12T02:59:30.000Z',
+      api: { [PERFORMANCE_ROUTE]: buildDriverPerformance() },
+    });
+    await screen.findByLabelText('Earned today: $ 35.00');
+    await act(() => platform.setOnline(false));
+
+    await act(() => jest.advanceTimersByTimeAsync(61_000));
+
+    expect(await screen.findByLabelText('Earned today: Not available')).toBeOnTheScreen();
   });
 });
 
@@ -137,7 +181,7 @@ describe('offer', () => {
     expect(listBodies(api, 'POST /trips/{id}/events')).toMatchObject([{ type: 'declined' }]);
   });
 
-  it('cannot be answered without signal', async () => {
+  it('cannot be answered while offline', async () => {
     const { platform } = await renderDriverApp({ shift: { openTrip: OFFER } });
     await screen.findByRole('button', { name: 'Accept' });
 

@@ -6,13 +6,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalTrip, useShift, useShiftRefreshQuery } from '../../driver/driver-hooks';
 import { Button } from '../../ui/button';
-import { useIsTextLarge } from '../../ui/font-scale';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { radii, sizes, spacing } from '../../ui/tokens';
-import { RejectionBanner, SyncBanner } from '../driver-outbox/sync-banner';
-import { MapLayout, MapPanel } from '../driver-shell/map-layout';
+import { RejectionBanner } from '../driver-outbox/rejection-banner';
+import { SyncBanner } from '../driver-outbox/sync-banner';
+import { MapLayout } from '../driver-shell/map-layout';
+import { MapPanel } from '../driver-shell/map-panel';
 import { useDriverScene } from '../driver-shell/use-driver-scene';
-import { ShiftCard } from '../driver-shift/shift-card';
+import { ShiftCard, ShiftCardSkeleton } from '../driver-shift/shift-card';
 import { ShiftDialog } from '../driver-shift/shift-dialog';
 import { TrackingBanner } from '../driver-shift/tracking-banner';
 import { useShiftActor } from '../driver-shift/use-shift-actor';
@@ -20,6 +21,7 @@ import { NextStopSummary } from '../driver-trip/next-stop-summary';
 import { QueryErrorState } from '../query-errors/query-error';
 import { IdlePanel } from './idle-panel';
 import { OfferPanel } from './offer-panel';
+import { useTodayTotalsRefreshQuery } from './today-stats';
 import { useResumeTripOnLaunch } from './use-resume-trip-on-launch';
 
 export function HomeScreen(): ReactElement {
@@ -34,12 +36,12 @@ function LoadedHome({ shift }: { shift: Shift }): ReactElement {
   const openTrip = localTrip && isOpenState(localTrip.state) ? localTrip : undefined;
   const scene = useDriverScene(openTrip);
   const hasOffer = openTrip?.state === 'assigned';
-  // With large text, the shift card would push the offer out of view.
-  const isShiftCardHidden = useIsTextLarge() && hasOffer;
+  // Also during a trip, which can end offline.
+  useTodayTotalsRefreshQuery();
 
   const header = (
     <>
-      {!isShiftCardHidden && <ShiftCard shift={shift} actor={shiftActor} />}
+      {!hasOffer && <ShiftCard shift={shift} actor={shiftActor} />}
       <TrackingBanner actor={shiftActor} />
       {!hasOffer && <SyncBanner />}
     </>
@@ -56,9 +58,7 @@ function LoadedHome({ shift }: { shift: Shift }): ReactElement {
 }
 
 function ActiveTripPanel({ trip }: { trip: Trip }): ReactElement {
-  const continueButton = (
-    <Button size="large" label="Continue trip" onPress={() => router.navigate('/driver/trip')} style={styles.button} />
-  );
+  const continueButton = <Button size="large" label="Continue trip" onPress={() => router.navigate('/driver/trip')} />;
   return (
     <MapPanel actions={continueButton}>
       <NextStopSummary trip={trip} />
@@ -70,7 +70,7 @@ function ActiveTripPanel({ trip }: { trip: Trip }): ReactElement {
 function LoadingHome(): ReactElement {
   const shiftQuery = useShiftRefreshQuery('driver');
   return (
-    <MapLayout scene={undefined} header={null}>
+    <MapLayout scene={undefined} header={!shiftQuery.error && <ShiftCardSkeleton />}>
       <MapPanel>
         {shiftQuery.error ? (
           <QueryErrorState title="Couldn't load your shift" query={shiftQuery} />
@@ -87,4 +87,4 @@ function LoadingHome(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 }, skeleton: { gap: spacing.md } });
+const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });

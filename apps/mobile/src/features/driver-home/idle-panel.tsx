@@ -4,27 +4,24 @@ import { useSelector } from '@xstate/react';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../format/use-format';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/stack';
-import { StatGroup } from '../../ui/stat-group';
 import { Text } from '../../ui/text';
 import { ExpiringDocumentBanner } from '../documents/expiring-document-banner';
-import { RejectionBanner } from '../driver-outbox/sync-banner';
-import { MapPanel } from '../driver-shell/map-layout';
+import { RejectionBanner } from '../driver-outbox/rejection-banner';
+import { MapPanel } from '../driver-shell/map-panel';
 import type { ShiftActor } from '../driver-shift/use-shift-actor';
 import { IssueSheet } from '../driver-trip/problem-sheets';
 import { EndedTripBanner, WithdrawnTripBanner } from '../driver-trip/trip-notices';
-import { NO_VALUE } from '../reports/report-format';
-import { useOwnTodayPerformanceQuery } from '../reports/report-hooks';
 import { NotificationsOffBanner } from '../notifications/notifications-off-banner';
+import { TodayStats } from './today-stats';
 
 interface IdlePanelProps {
   shift: Shift;
   shiftActor: ShiftActor;
-  /** A trip that the driver has ended while the server does not know yet. */
+  /** A trip whose final event is still in the outbox. */
   endedTrip: Trip | undefined;
 }
 
@@ -54,7 +51,6 @@ export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): Rea
       isDisabled={!isOnline}
       isLoading={isBusy}
       onPress={() => shiftActor.send({ type: 'start' })}
-      style={styles.fill}
     />
   );
 
@@ -90,18 +86,4 @@ export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): Rea
   );
 }
 
-function TodayStats({ vehiclePlate }: Pick<Shift, 'vehiclePlate'>): ReactElement {
-  const { formatMoney } = useFormat();
-  const today = useOwnTodayPerformanceQuery().data;
-  return (
-    <StatGroup
-      stats={[
-        { label: 'Earned today', value: today ? formatMoney(today.earningsMinor) : NO_VALUE },
-        { label: 'Trips', value: today ? String(today.tripCount) : NO_VALUE },
-        { label: 'Vehicle', value: vehiclePlate ?? 'None' },
-      ]}
-    />
-  );
-}
-
-const styles = StyleSheet.create({ fill: { flex: 1 }, title: { flexShrink: 1 } });
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

@@ -5,6 +5,7 @@ import { getElapsedMs, SECOND_MS } from '@fleet/domain/time';
 import { getStopCoordinates } from '@fleet/domain/trip-stops';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriverServices, useOwnFix } from '../../driver/driver-hooks';
@@ -16,10 +17,11 @@ import { useNow } from '../../session/use-now';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { PROOF_KIND_ICONS, PROOF_KIND_LABELS } from '../driver-outbox/outbox-labels';
-import { MapPanel } from '../driver-shell/map-layout';
+import { MapPanel } from '../driver-shell/map-panel';
+import { PROOF_KIND_ICONS, PROOF_KIND_LABELS } from '../proof-capture/proof-kind-labels';
 import { TripStopRows } from '../trips/trip-stop-rows';
 import { OfferCountdown } from './offer-countdown';
 
@@ -28,20 +30,25 @@ export function OfferPanel({ trip }: { trip: Trip }): ReactElement {
   const now = useNow(SECOND_MS);
   const fix = useOwnFix();
   const isOnline = useIsOnline();
+  const isTextLarge = useIsTextLarge();
   const remainingMs = getElapsedMs(now, trip.offerExpiresAt ?? now);
   const isExpired = remainingMs <= 0;
   const pickupDetail = joinDetails(
     `Pick up ${formatTimeRange(trip.windowStart, trip.windowEnd)}`,
     fix && `${formatDistance(getDistanceM(fix, getStopCoordinates(trip, 'pickup')))} away`,
   );
+  const heading = (
+    <Text role="heading" variant="secondary" weight="semibold" color="textMuted">
+      {joinDetails('New trip', trip.ref)}
+    </Text>
+  );
 
   return (
     <MapPanel actions={<OfferActions trip={trip} isDisabled={isExpired || !isOnline} />}>
+      {isTextLarge && heading}
       <Row gap="md">
         <Column flex={1}>
-          <Text role="heading" variant="secondary" weight="semibold" color="textMuted">
-            {joinDetails('New trip', trip.ref)}
-          </Text>
+          {!isTextLarge && heading}
           <Text variant="display" isTabular>
             {formatMoney(trip.driverPayMinor)}
           </Text>
@@ -49,7 +56,9 @@ export function OfferPanel({ trip }: { trip: Trip }): ReactElement {
         <OfferCountdown remainingMs={remainingMs} />
       </Row>
       {isExpired && <Banner tone="neutral" title="Time ran out. This trip goes back to dispatch." />}
-      {!isExpired && !isOnline && <Banner tone="warning" title="You need signal to accept or decline." />}
+      {!isExpired && !isOnline && (
+        <Banner tone="warning" icon={CloudOff} title="You need signal to accept or decline." />
+      )}
       <TripStopRows trip={trip} pickupDetail={pickupDetail} />
       <Row gap="sm" isWrapping>
         {listRequiredProofKinds(trip.proofRequired).map((kind) => (
@@ -76,7 +85,7 @@ function OfferActions({ trip, isDisabled }: { trip: Trip; isDisabled: boolean })
   const pendingAnswer = answer.isPending ? answer.variables : undefined;
 
   return (
-    <>
+    <Row gap="sm" isWrapping>
       <Button
         size="large"
         variant="secondary"
@@ -94,7 +103,7 @@ function OfferActions({ trip, isDisabled }: { trip: Trip; isDisabled: boolean })
         onPress={() => answer.mutate('accepted')}
         style={styles.accept}
       />
-    </>
+    </Row>
   );
 }
 

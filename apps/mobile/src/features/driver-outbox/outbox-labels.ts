@@ -1,15 +1,13 @@
-import type { ProofKind } from '@fleet/domain/proof';
-import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Package from 'lucide-react-native/icons/package';
 import PackageCheck from 'lucide-react-native/icons/package-check';
-import Signature from 'lucide-react-native/icons/signature';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { OutboxItem, QueuedEventType } from '../../outbox/outbox-item';
 import type { IconComponent } from '../../ui/icon';
+import { PROOF_KIND_ICONS, PROOF_KIND_LABELS } from '../proof-capture/proof-kind-labels';
 
 export const DRIVER_EVENTS: Record<QueuedEventType, { label: string; icon: IconComponent }> = {
   at_pickup: { label: 'Arrived at pickup', icon: Package },
@@ -19,9 +17,6 @@ export const DRIVER_EVENTS: Record<QueuedEventType, { label: string; icon: IconC
   failed: { label: 'Not completed', icon: CircleX },
   issue: { label: 'Problem report', icon: TriangleAlert },
 };
-
-export const PROOF_KIND_LABELS: Record<ProofKind, string> = { photo: 'Photo', signature: 'Signature' };
-export const PROOF_KIND_ICONS: Record<ProofKind, IconComponent> = { photo: Camera, signature: Signature };
 
 interface ItemDescription {
   icon: IconComponent;

@@ -15,36 +15,46 @@ async function renderWithPhoto(uploadResponse: Response) {
   return result;
 }
 
-it('says when nothing is waiting', async () => {
+it('shows the empty state for an empty outbox', async () => {
   await renderDriverApp({ url: '/driver/outbox' });
 
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });
 
-it('lists a waiting photo with its trip and time', async () => {
+it('lists a pending photo with its trip and time', async () => {
   await renderWithPhoto(createErrorResponse(503, 'service_unavailable'));
 
   expect(await screen.findByText('Saved, waiting to upload')).toBeOnTheScreen();
   expect(screen.getByText('T-000415 · 09:45')).toBeOnTheScreen();
 });
 
-it('says why a photo was refused', async () => {
+it('shows why a photo was rejected', async () => {
   await renderWithPhoto(createErrorResponse(413, 'payload_too_large'));
 
   expect(await screen.findByText('That file is too large.')).toBeOnTheScreen();
 });
 
-it('uploads a refused photo on request', async () => {
+it('uploads a rejected photo on Retry', async () => {
   const { api } = await renderWithPhoto(createErrorResponse(413, 'payload_too_large'));
   await screen.findByText('Not accepted');
   api.setHandlers({ 'POST /uploads': { fileKey: 'file-key' } });
 
-  await pressButton('Try again: Photo');
+  await pressButton('Retry: Photo');
 
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });
 
-it('asks before it deletes a refused photo', async () => {
+it('shows an error when Retry cannot write to the database', async () => {
+  const { platform } = await renderWithPhoto(createErrorResponse(413, 'payload_too_large'));
+  await screen.findByText('Not accepted');
+  platform.database.execute('PRAGMA query_only = ON');
+
+  await pressButton('Retry: Photo');
+
+  expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
+});
+
+it('requires confirmation to delete a rejected photo', async () => {
   const { device } = await renderWithPhoto(createErrorResponse(413, 'payload_too_large'));
 
   await pressButton('Delete: Photo');

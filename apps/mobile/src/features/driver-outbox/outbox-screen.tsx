@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { partition } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -10,8 +10,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useDriverServices, useOutboxEntries } from '../../driver/driver-hooks';
 import { formatCount } from '../../format/text';
-import { listItemFiles } from '../../outbox/outbox-item';
-import type { OutboxEntry } from '../../outbox/outbox-queries';
+import { listPendingItems } from '../../outbox/outbox';
+import type { OutboxItem } from '../../outbox/outbox-item';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -26,6 +26,7 @@ import { SectionHeader } from '../../ui/section-header';
 import { showErrorToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 import { OutboxRow } from './outbox-row';
+import { RejectedSection } from './rejected-section';
 
 /** A single ping is in the queue whenever a request is in flight. */
 const MIN_DISPLAYED_PING_COUNT = 2;
@@ -33,20 +34,19 @@ const MIN_DISPLAYED_PING_COUNT = 2;
 export function OutboxScreen(): ReactElement {
   const insets = useContentInsets();
   const isOnline = useIsOnline();
-  const [pendingEntries, rejectedEntries] = partition(useOutboxEntries(), (entry) => entry.rejectionCode === null);
+  const entries = useOutboxEntries();
+  const pendingItems = listPendingItems(entries);
+  const rejectionCodes = uniq(entries.flatMap(({ rejectionCode }) => rejectionCode ?? []));
   const pingCount = useStore(useDriverServices().pingQueue.store, ({ count }) =>
     count >= MIN_DISPLAYED_PING_COUNT ? count : 0,
   );
-  const isWaiting = pendingEntries.length > 0 || pingCount > 0;
-  const isTripWithdrawn = rejectedEntries.some(
-    ({ rejectionCode }) => rejectionCode === 'trip_cancelled' || rejectionCode === 'trip_reassigned',
-  );
+  const hasPendingUploads = pendingItems.length > 0 || pingCount > 0;
 
   return (
     <Screen>
       <ScreenHeader title="Uploads" onBack={() => router.back()} />
       <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-        {isWaiting && !isOnline && (
+        {hasPendingUploads && !isOnline && (
           <Banner
             tone="warning"
             icon={CloudOff}
@@ -54,10 +54,15 @@ export function OutboxScreen(): ReactElement {
             message="These will upload by themselves."
           />
         )}
-        {isTripWithdrawn && <Banner title="Dispatch still gets any proof you added." />}
-        {rejectedEntries.length > 0 && <RejectedSection entries={rejectedEntries} />}
-        {isWaiting && <PendingSection entries={pendingEntries} pingCount={pingCount} />}
-        {!isWaiting && rejectedEntries.length === 0 && (
+        {rejectionCodes.map((code) => (
+          <RejectedSection
+            key={code}
+            rejectionCode={code}
+            items={entries.filter(({ rejectionCode }) => rejectionCode === code).map(({ item }) => item)}
+          />
+        ))}
+        {hasPendingUploads && <PendingSection items={pendingItems} pingCount={pingCount} />}
+        {!hasPendingUploads && rejectionCodes.length === 0 && (
           <EmptyState
             icon={CloudCheck}
             tone="success"
@@ -66,40 +71,17 @@ export function OutboxScreen(): ReactElement {
           />
         )}
       </ScrollView>
-      {isWaiting && isOnline && <UploadFooter />}
+      {hasPendingUploads && isOnline && <UploadFooter />}
     </Screen>
   );
 }
 
-function RejectedSection({ entries }: { entries: OutboxEntry[] }): ReactElement {
-  const { outbox } = useDriverServices();
-  // An item with files is deleted only after its own confirmation.
-  const dismissibleItems = entries.map(({ item }) => item).filter((item) => listItemFiles(item).length === 0);
-  const dismissAction = {
-    label: 'Dismiss',
-    onPress: () => dismissibleItems.forEach((item) => void outbox.discard(item)),
-  };
-
-  return (
-    <Card isFlush>
-      <SectionHeader
-        title="Not accepted"
-        action={dismissibleItems.length > 0 ? dismissAction : undefined}
-        style={styles.row}
-      />
-      {entries.map((entry) => (
-        <OutboxRow key={entry.item.id} entry={entry} isLast={entry === entries.at(-1)} />
-      ))}
-    </Card>
-  );
-}
-
-function PendingSection({ entries, pingCount }: { entries: OutboxEntry[]; pingCount: number }): ReactElement {
+function PendingSection({ items, pingCount }: { items: OutboxItem[]; pingCount: number }): ReactElement {
   return (
     <Card isFlush>
       <SectionHeader title="Saved, waiting to upload" style={styles.row} />
-      {entries.map((entry) => (
-        <OutboxRow key={entry.item.id} entry={entry} isLast={pingCount === 0 && entry === entries.at(-1)} />
+      {items.map((item) => (
+        <OutboxRow key={item.id} item={item} hasDivider={pingCount > 0 || item !== items.at(-1)} />
       ))}
       {pingCount > 0 && (
         <ListRow

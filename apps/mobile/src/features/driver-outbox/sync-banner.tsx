@@ -4,10 +4,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { getErrorCodeMessage } from '../../api/error-messages';
+import { useOutboxEntries } from '../../driver/driver-hooks';
 import { formatCount } from '../../format/text';
 import { listPendingItems } from '../../outbox/outbox';
-import { useOutboxEntries } from '../../driver/driver-hooks';
 import { useConnectionStatus } from '../../realtime/realtime-provider';
 import { Banner } from '../../ui/banner';
 import { shadows } from '../../ui/tokens';
@@ -20,7 +19,7 @@ function openOutbox(): void {
   router.push('/driver/outbox');
 }
 
-/** Says that there is no connection or that uploads are waiting. Renders nothing otherwise. */
+/** Shows a lost connection or pending uploads. Renders nothing otherwise. */
 export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const connectionStatus = useConnectionStatus();
   const pendingCount = listPendingItems(useOutboxEntries()).length;
@@ -29,27 +28,13 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
   const props = { style: [{ boxShadow: shadows.raised }, style], onPress: pendingCount > 0 ? openOutbox : undefined };
 
   if (connectionStatus === 'offline') {
-    return <Banner tone="warning" icon={CloudOff} title="No signal. Your progress is saved." {...props} />;
+    return <Banner tone="warning" icon={CloudOff} title="No signal. Progress is saved." {...props} />;
   }
   if (isReconnectSlow) {
-    return <Banner tone="warning" icon={CloudOff} title="Reconnecting. Your progress is saved." {...props} />;
+    return <Banner tone="warning" icon={CloudOff} title="Reconnecting. Progress is saved." {...props} />;
   }
-  return isUploadSlow ? (
-    <Banner icon={CloudUpload} title={`Uploading ${formatCount(pendingCount, 'item')}`} {...props} />
-  ) : null;
-}
-
-/** Names the first item that the server refused. Renders nothing without one. */
-export function RejectionBanner(): ReactElement | null {
-  const rejectionCodes = useOutboxEntries().flatMap(({ rejectionCode }) => rejectionCode ?? []);
-  const [firstCode] = rejectionCodes;
-  if (!firstCode) return null;
-  return (
-    <Banner
-      tone="danger"
-      title={`${formatCount(rejectionCodes.length, 'update')} not accepted`}
-      message={getErrorCodeMessage(firstCode)}
-      onPress={openOutbox}
-    />
-  );
+  if (isUploadSlow) {
+    return <Banner icon={CloudUpload} title={`Uploading ${formatCount(pendingCount, 'item')}`} {...props} />;
+  }
+  return null;
 }

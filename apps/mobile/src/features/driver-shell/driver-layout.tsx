@@ -5,6 +5,10 @@ import { useLocalTrip } from '../../driver/driver-hooks';
 import { useDriverSync } from '../../driver/use-driver-sync';
 import { usePlatform } from '../../platform/platform-context';
 import { RealtimeProvider } from '../../realtime/realtime-provider';
+import { ScreenMaxWidthContext } from '../../ui/screen';
+
+/** The driver's screens have one column, which a tablet would otherwise stretch. */
+const MAX_SCREEN_WIDTH = 600;
 
 export function DriverLayout(): ReactElement {
   const { haptics, keepAwake } = usePlatform();
@@ -23,8 +27,10 @@ export function DriverLayout(): ReactElement {
 
   return (
     <RealtimeProvider>
-      {/* On iOS, a back swipe from anywhere would take over map pans and signature strokes. */}
-      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
+      <ScreenMaxWidthContext value={MAX_SCREEN_WIDTH}>
+        {/* On iOS, a back swipe from anywhere would take over map pans and signature strokes. */}
+        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
+      </ScreenMaxWidthContext>
     </RealtimeProvider>
   );
 }

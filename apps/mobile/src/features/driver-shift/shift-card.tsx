@@ -6,11 +6,12 @@ import { useStore } from 'zustand';
 import { useDriverServices } from '../../driver/driver-hooks';
 import { useFormat } from '../../format/use-format';
 import { Card } from '../../ui/card';
+import { Skeleton } from '../../ui/skeleton';
 import { Column } from '../../ui/stack';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { radii, spacing } from '../../ui/tokens';
 import type { ShiftActor } from './use-shift-actor';
 
 export function ShiftCard({ shift, actor }: { shift: Shift; actor: ShiftActor }): ReactElement {
@@ -40,6 +41,18 @@ export function ShiftCard({ shift, actor }: { shift: Shift; actor: ShiftActor })
   );
 }
 
+export function ShiftCardSkeleton(): ReactElement {
+  return (
+    <Card variant="floating" style={styles.card}>
+      <Column flex={1} gap="sm">
+        <Skeleton width={120} height={16} />
+        <Skeleton width={180} height={12} />
+      </Column>
+      <Skeleton width={52} height={32} radius={radii.full} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 64, paddingVertical: 10 },
 });

@@ -1,20 +1,29 @@
 import { useSelector } from '@xstate/react';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { router, type Href } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Power from 'lucide-react-native/icons/power';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePlatform } from '../../platform/platform-context';
-import { useAccount } from '../../session/session-hooks';
 import { Banner } from '../../ui/banner';
 import { Button, type ButtonProps } from '../../ui/button';
-import { IconTile } from '../../ui/icon';
-import { RowContent } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { LocationDisclosure } from './location-disclosure';
 import { LOCATION_PROBLEM_TEXTS } from './location-problem-texts';
 import type { ShiftActor } from './use-shift-actor';
+
+const SHIFT_LOCKS = {
+  lockedByTrip: {
+    message: "You can't end your shift during a trip. Deliver it, or use Problem on the trip if you can't complete it.",
+    label: 'Open trip',
+    href: '/driver/trip',
+  },
+  lockedByUpload: {
+    message: 'Dispatch still has you on a trip. You can end your shift once its last steps have uploaded.',
+    label: 'Open uploads',
+    href: '/driver/outbox',
+  },
+} as const;
 
 interface DialogContent {
   title: string;
@@ -28,13 +37,18 @@ export function ShiftDialog({ actor }: { actor: ShiftActor }): ReactElement | nu
   const state = useSelector(actor, (snapshot) => snapshot.value);
   const problem = useSelector(actor, (snapshot) => snapshot.context.problem);
 
-  function dismiss(): void {
+  function closeDialog(): void {
     actor.send({ type: 'dismiss' });
   }
 
   function openSettings(): void {
-    dismiss();
+    closeDialog();
     void links.openSettings();
+  }
+
+  function openScreen(href: Href): void {
+    closeDialog();
+    router.navigate(href);
   }
 
   function findContent(): DialogContent | undefined {
@@ -44,8 +58,9 @@ export function ShiftDialog({ actor }: { actor: ShiftActor }): ReactElement | nu
       return { title: 'Share your location', body: <LocationDisclosure />, action };
     }
     if (state === 'lockedByTrip' || state === 'lockedByUpload') {
-      const body = <Text color="textMuted">{LOCK_MESSAGES[state]}</Text>;
-      return { title: 'Finish your trip first', body, action: { label: 'OK', onPress: dismiss } };
+      const { message, label, href } = SHIFT_LOCKS[state];
+      const body = <Text color="textMuted">{message}</Text>;
+      return { title: 'Finish your trip first', body, action: { label, onPress: () => openScreen(href) } };
     }
     if (!problem) return undefined;
     const { title, remedy } = LOCATION_PROBLEM_TEXTS[problem];
@@ -61,43 +76,11 @@ export function ShiftDialog({ actor }: { actor: ShiftActor }): ReactElement | nu
   return (
     <Sheet
       title={content.title}
-      onClose={dismiss}
+      onClose={closeDialog}
       footer={<Button size="large" style={styles.button} {...content.action} />}
     >
       {content.body}
     </Sheet>
-  );
-}
-
-const LOCK_MESSAGES = {
-  lockedByTrip:
-    "You can't end your shift during a trip. Deliver it, or use Problem on the trip if you can't complete it.",
-  lockedByUpload: 'Dispatch still has you on a trip. You can end your shift once its last steps have uploaded.',
-};
-
-function LocationDisclosure(): ReactElement {
-  const { organisation } = useAccount();
-  return (
-    <>
-      <RowContent
-        leading={<IconTile icon={MapPin} tone="info" size={40} />}
-        title="Trips near you"
-        subtitle={`${organisation.name} sees your position to offer you nearby trips and record each route. Customers see how far away you are.`}
-        maxLineCount={0}
-      />
-      <RowContent
-        leading={<IconTile icon={Smartphone} tone="info" size={40} />}
-        title="Also in the background"
-        subtitle="This app collects your location even when it is closed or not in use, so you can navigate with another app."
-        maxLineCount={0}
-      />
-      <RowContent
-        leading={<IconTile icon={Power} tone="info" size={40} />}
-        title="Only on shift"
-        subtitle="Sharing stops when your shift ends."
-        maxLineCount={0}
-      />
-    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { shadows } from '../../ui/tokens';
 import { LOCATION_PROBLEM_TEXTS } from './location-problem-texts';
 import type { ShiftActor } from './use-shift-actor';
 
-/** Says why dispatch cannot see the driver, and leads to the remedy. Renders nothing while tracking works. */
+/** Shows the tracker's `problem`, if any. A press repeats the location checks and restarts the tracking. */
 export function TrackingBanner({ actor }: { actor: ShiftActor }): ReactElement | null {
   const problem = useStore(useDriverServices().tracker.store, (state) => state.problem);
   if (!problem) return null;

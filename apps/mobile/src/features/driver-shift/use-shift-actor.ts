@@ -8,7 +8,7 @@ import { showErrorToast } from '../../ui/toast';
 
 export type ShiftActor = ActorRefFrom<typeof shiftMachine>;
 
-/** While on shift, its `start` event repairs the tracking through the same checks. */
+/** While on shift, its `start` event restarts the tracking through the same checks. */
 export function useShiftActor(): ShiftActor {
   const { location, haptics } = usePlatform();
   const { shift, tracker, sendQueued } = useDriverServices();
@@ -25,7 +25,7 @@ export function useShiftActor(): ShiftActor {
       },
 
       async endShift() {
-        // The server has to know that the last trip has ended.
+        // The server rejects the request until it has received the trip's final event.
         if (shift.store.getState().shift?.openTrip) await sendQueued();
         await shift.end();
         haptics.play('impact');

@@ -3,13 +3,15 @@ import { getDistanceM } from '@fleet/domain/geo';
 import { getNextStopKind, getStopCoordinates } from '@fleet/domain/trip-stops';
 import { getTripTiming } from '@fleet/domain/trip-timing';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOwnFix } from '../../driver/driver-hooks';
 import { joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { useNow } from '../../session/use-now';
-import { Column, Row } from '../../ui/stack';
+import { useIsTextLarge } from '../../ui/font-scale';
+import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { TRIP_STATE_LABELS } from '../trips/trip-labels';
 import { TripProgressBar } from '../trips/trip-progress-bar';
 
@@ -19,6 +21,7 @@ const MAX_TITLE_ADDRESS_LENGTH = 40;
 export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
   const { formatDistance, formatDateTime } = useFormat();
   const fix = useOwnFix();
+  const isTextLarge = useIsTextLarge();
   const isLate = getTripTiming(trip, fix ?? null, useNow()).punctuality === 'late';
   const stopKind = getNextStopKind(trip.state);
   const [address, deadline] =
@@ -27,8 +30,13 @@ export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
 
   return (
     <Column gap="xs">
-      <Row isWrapping justify="space-between" gap="xs">
-        <Text variant="secondary" weight="semibold" color={isLate ? 'danger' : 'textMuted'} style={styles.status}>
+      <View style={isTextLarge ? styles.statusColumn : styles.statusRow}>
+        <Text
+          variant="secondary"
+          weight="semibold"
+          color={isLate ? 'danger' : 'textMuted'}
+          style={!isTextLarge && styles.status}
+        >
           {joinDetails(
             TRIP_STATE_LABELS[trip.state],
             isDriving && fix && formatDistance(getDistanceM(fix, getStopCoordinates(trip, stopKind))),
@@ -36,8 +44,8 @@ export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
           )}
         </Text>
         <TripProgressBar state={trip.state} />
-      </Row>
-      <Text role="heading" variant={address.length > MAX_TITLE_ADDRESS_LENGTH ? 'heading' : 'title'}>
+      </View>
+      <Text role="heading" variant={isTextLarge || address.length > MAX_TITLE_ADDRESS_LENGTH ? 'heading' : 'title'}>
         {address}
       </Text>
       <Text color="textMuted">{joinDetails(trip.customerName, trip.ref)}</Text>
@@ -45,4 +53,9 @@ export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ status: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  statusRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  statusColumn: { flexDirection: 'column-reverse', gap: spacing.sm },
+  // The progress bar shrinks before the status wraps.
+  status: { maxWidth: '80%', flexShrink: 0 },
+});

@@ -42,7 +42,7 @@ function FailTripSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): 
   return (
     <ReasonSheet
       title="Can't complete the trip"
-      subtitle={`This ends ${trip.ref} as failed, and can't be undone.`}
+      subtitle={`Ending ${trip.ref} can't be undone.`}
       warning={isPickedUp ? 'You have the goods. Ask dispatch where to take them.' : undefined}
       suggestions={isPickedUp ? DROPOFF_FAILURE_SUGGESTIONS : PICKUP_FAILURE_SUGGESTIONS}
       submitButton={{ label: 'End trip as failed', variant: 'danger' }}

@@ -20,7 +20,7 @@ interface ReasonSheetProps {
   title: string;
   subtitle: string;
   warning?: string;
-  /** Common reasons, which save typing in the cab. */
+  /** Preset reasons. Pressing one replaces the field's value. */
   suggestions: string[];
   submitButton: Pick<ButtonProps, 'label' | 'variant'>;
   onSubmit: (reason: string) => Promise<void> | void;

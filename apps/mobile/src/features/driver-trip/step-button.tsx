@@ -1,7 +1,6 @@
 import type { Trip } from '@fleet/contract/trips';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDriverServices } from '../../driver/driver-hooks';
 import { saveOrShowError } from '../../driver/save-or-show-error';
 import { findNextStep, type TripStep } from '../../driver/trip-machine';
@@ -38,9 +37,6 @@ export function StepButton({ trip }: { trip: Trip }): ReactElement | null {
       label={nextStep === 'delivered' ? 'Add proof of delivery' : DRIVER_EVENTS[nextStep].label}
       isDisabled={isCoolingDown}
       onPress={() => handleStepPress(nextStep)}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -5,10 +5,11 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useDriverServices } from '../../driver/driver-hooks';
+import { saveOrShowError } from '../../driver/save-or-show-error';
 import { Banner } from '../../ui/banner';
 import { useTripQuery } from '../trips/trip-hooks';
 
-/** For a trip that the driver has ended while the server does not know yet. */
+/** For a trip whose final event is still in the outbox. */
 export function EndedTripBanner({ trip }: { trip: Trip }): ReactElement {
   return (
     <Banner
@@ -20,7 +21,7 @@ export function EndedTripBanner({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-/** Tells the driver that dispatch took a trip away, until they confirm it. */
+/** Shows the trip that a manager cancelled or reassigned, until the driver dismisses it. */
 export function WithdrawnTripBanner(): ReactElement | null {
   const { shift } = useDriverServices();
   const trip = useStore(shift.store, (state) => state.withdrawnTrip);
@@ -36,7 +37,7 @@ export function WithdrawnTripBanner(): ReactElement | null {
           ? 'If you still have the goods, ask dispatch where to take them.'
           : `You don't need to pick up at ${trip.pickupAddress}.`
       }
-      action={{ label: 'Got it', onPress: shift.dismissWithdrawnTrip }}
+      action={{ label: 'Got it', onPress: () => saveOrShowError(shift.dismissWithdrawnTrip) }}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { listBodies } from '../../../testing/driver-device';
 import { renderDriverApp } from '../../../testing/render-driver-app';
 import { buildOwnTrip, buildShift } from '../../../testing/shift-factories';
@@ -35,14 +36,14 @@ it('ignores the second tap of a double tap', async () => {
   expect(api.listRequests(EVENTS)).toHaveLength(1);
 });
 
-it('advances without signal', async () => {
+it('advances to the next step while offline', async () => {
   const { platform } = await renderTrip('at_pickup');
   await act(() => platform.setOnline(false));
 
   await pressButton('Picked up');
 
   expect(screen.getByRole('heading', { name: 'Avenida Brasil 2890' })).toBeOnTheScreen();
-  expect(screen.getByText('No signal. Your progress is saved.')).toBeOnTheScreen();
+  expect(screen.getByText('No signal. Progress is saved.')).toBeOnTheScreen();
 });
 
 it('shows the distance to the next stop and its deadline', async () => {
@@ -73,7 +74,7 @@ it('keeps the screen awake', async () => {
   expect(device.isScreenKeptAwake).toBe(true);
 });
 
-it('needs a reason to fail the trip', async () => {
+it('requires a reason to fail the trip', async () => {
   await renderTrip('picked_up');
   await pressButton('Problem');
   await pressButton(/Can't complete the trip/);
@@ -95,7 +96,18 @@ it('fails the trip with a reason and returns to Home', async () => {
   expect(listBodies(api, EVENTS)).toMatchObject([{ type: 'failed', note: 'Gate locked' }]);
 });
 
-it('tells the driver that the trip was cancelled', async () => {
+it('keeps a typed reason when the device rotates', async () => {
+  await renderTrip('picked_up');
+  await pressButton('Problem');
+  await pressButton(/Can't complete the trip/);
+  await userEvent.type(await screen.findByLabelText('Reason'), 'Gate locked');
+
+  await act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 2, fontScale: 1 } }));
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Gate locked');
+});
+
+it('shows a notice when the trip is cancelled', async () => {
   const { api, device } = await renderTrip('picked_up');
   api.setHandlers({ 'GET /shift': buildShift(), 'GET /trips/{id}': buildOwnTrip('cancelled') });
 

@@ -1,16 +1,14 @@
 import { clamp } from 'es-toolkit';
-import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDriverServices } from '../../driver/driver-hooks';
 import type { ProofDraft } from '../../driver/proof-drafts';
 import { saveOrShowError } from '../../driver/save-or-show-error';
 import type { ImageSource, LocalFile } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
-import { IconButton } from '../../ui/button';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { ImageViewer } from '../../ui/image-viewer';
 import { Column, Row } from '../../ui/stack';
@@ -19,6 +17,7 @@ import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { PickFailureBanner, type PickFailure } from '../file-picking/pick-failure-banner';
+import { PhotoTile } from './photo-tile';
 
 const MAX_PHOTO_COUNT = 4;
 const MIN_TILE_HEIGHT = 112;
@@ -32,21 +31,18 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
   const { proofDrafts, tripActions } = useDriverServices();
   const [failure, setFailure] = useState<PickFailure>();
   const [viewedIndex, setViewedIndex] = useState<number>();
+  const isTextLarge = useIsTextLarge();
   const windowHeight = useWindowDimensions().height;
   const tileSize = { minHeight: clamp(windowHeight - RESERVED_HEIGHT, MIN_TILE_HEIGHT, MAX_TILE_HEIGHT) };
   const { trip, photos } = draft;
   const images = photos.map(({ file }, index) => ({ file, url: files.getUri(file.path), title: `Photo ${index + 1}` }));
 
-  async function addPhoto(source: ImageSource): Promise<void> {
-    // Android can end the app while the camera is open. A stored draft makes it reopen on this screen.
+  async function pickPhoto(source: ImageSource): Promise<void> {
+    // Android can kill the app while the camera is open. A stored draft makes it reopen on this screen.
     if (!saveOrShowError(() => proofDrafts.updateDraft(trip, {}))) return;
     const result = await imagePicker.pickImage(source);
     setFailure(result.status === 'failed' ? result.reason : undefined);
-    if (result.status !== 'picked') return;
-
-    const { id, fields } = tripActions.createCapture('photo');
-    const photo = { id, fields: { ...fields, source }, file: result.file };
-    saveOrShowError(() => proofDrafts.updateDraft(trip, { photos: [...proofDrafts.getDraft(trip).photos, photo] }));
+    if (result.status === 'picked') saveOrShowError(() => tripActions.addPhoto(trip, result.file, source));
   }
 
   function removePhoto({ path }: LocalFile): void {
@@ -58,37 +54,28 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
     <Column gap="sm">
       <Row gap="sm" align="stretch" isWrapping>
         {images.map(({ file, url, title }, index) => (
-          <View key={file.path} style={[styles.photo, photos.length === 2 && styles.narrowPhoto, tileSize]}>
-            <Touchable
-              aria-label={`View ${title}`}
-              onPress={() => setViewedIndex(index)}
-              style={StyleSheet.absoluteFill}
-            >
-              <Image source={url} accessibilityLabel={title} contentFit="cover" style={StyleSheet.absoluteFill} />
-            </Touchable>
-            <IconButton
-              size="small"
-              variant="floating"
-              icon={X}
-              label={`Remove ${title}`}
-              onPress={() => removePhoto(file)}
-              style={styles.remove}
-            />
-          </View>
+          <PhotoTile
+            key={file.path}
+            url={url}
+            title={title}
+            onView={() => setViewedIndex(index)}
+            onRemove={() => removePhoto(file)}
+            style={[styles.photo, photos.length === 2 && styles.narrowPhoto, tileSize]}
+          />
         ))}
         {photos.length < MAX_PHOTO_COUNT && (
-          <View style={[photos.length === 0 ? styles.sourceRow : styles.sourceColumn, tileSize]}>
+          <View style={[photos.length === 0 || isTextLarge ? styles.sourceRow : styles.sourceColumn, tileSize]}>
             <SourceTile
               icon={Camera}
               label="Take photo"
               isInvalid={isInvalid}
-              onPress={() => void addPhoto('camera')}
+              onPress={() => void pickPhoto('camera')}
             />
             <SourceTile
               icon={Images}
               label="From gallery"
               isInvalid={isInvalid}
-              onPress={() => void addPhoto('gallery')}
+              onPress={() => void pickPhoto('gallery')}
             />
           </View>
         )}
@@ -121,17 +108,10 @@ function SourceTile({ icon, label, isInvalid, onPress }: SourceTileProps): React
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  photo: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    overflow: 'hidden',
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceMuted,
-  },
+  photo: { flexGrow: 1, flexBasis: '40%' },
   // Two photos share their row with the source tiles, which would otherwise wrap alone.
   narrowPhoto: { flexBasis: '25%' },
-  remove: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-  sourceRow: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  sourceRow: { width: '100%', flexDirection: 'row', gap: spacing.sm },
   sourceColumn: { width: 112, gap: spacing.sm },
   sourceTile: {
     flex: 1,

@@ -27,7 +27,7 @@ it('blocks the delivery without the required signature', async () => {
   expect(api.listRequests('POST /trips/{id}/events')).toEqual([]);
 });
 
-it('does not take a stray touch for a signature', async () => {
+it('ignores a first stroke below the minimum length', async () => {
   await renderProof('signature');
   await drawStroke(3);
 
@@ -51,7 +51,7 @@ it('uploads both proofs with the recipient and the source', async () => {
   ]);
 });
 
-it('finishes a delivery without signal', async () => {
+it('queues a delivery while offline', async () => {
   const { platform } = await renderProof('photo');
   await act(() => platform.setOnline(false));
   await pressButton('Take photo');
@@ -87,7 +87,7 @@ it('clears the signature', async () => {
   expect(screen.getByRole('img', { name: 'Signature pad, empty' })).toBeOnTheScreen();
 });
 
-it('says when a full disk cannot store the signature', async () => {
+it('shows an error when the signature cannot be stored', async () => {
   const { platform } = await renderProof('signature');
   // Makes every write fail, as a full disk does.
   platform.database.execute('PRAGMA query_only = ON');

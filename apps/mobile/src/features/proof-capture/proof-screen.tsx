@@ -1,6 +1,5 @@
 import type { Trip } from '@fleet/contract/trips';
 import { proofUploadFieldsSchema } from '@fleet/contract/uploads';
-import { listRequiredProofKinds, type ProofKind } from '@fleet/domain/proof';
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -10,7 +9,6 @@ import { useStore } from 'zustand';
 import { useDriverServices } from '../../driver/driver-hooks';
 import { listMissingKinds, selectDraft, type ProofDraft } from '../../driver/proof-drafts';
 import { saveOrShowError } from '../../driver/save-or-show-error';
-import type { SignatureDrawing } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
@@ -43,13 +41,15 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
   const draft = submittedDraft ?? selectDraft(drafts, trip);
   const [isValidated, setIsValidated] = useState(false);
   const missingKinds = listMissingKinds(draft, trip.proofRequired);
+  const hasPhotoError = isValidated && missingKinds.includes('photo');
+  const hasSignatureError = isValidated && missingKinds.includes('signature');
 
   const delivery = useMutation({
     mutationFn: () => tripActions.endTrip(trip, 'delivered'),
     onError: () => setSubmittedDraft(undefined),
     onSuccess: () => {
       haptics.play('success');
-      // Without signal, Home shows that the delivery is waiting to upload.
+      // Offline, Home shows that the delivery is waiting to upload.
       if (connectivity.isOnline()) showSuccessToast(`${trip.ref} delivered`);
     },
   });
@@ -65,17 +65,6 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
     saveOrShowError(() => proofDrafts.updateDraft(trip, changes));
   }
 
-  function setSignature(drawing: SignatureDrawing): void {
-    updateDraft({ signature: { ...tripActions.createCapture('signature'), drawing } });
-  }
-
-  function getSectionProps(kind: ProofKind): { kind: ProofKind; isRequired: boolean; isMissing: boolean } {
-    const isRequired = listRequiredProofKinds(trip.proofRequired).includes(kind);
-    return { kind, isRequired, isMissing: isValidated && missingKinds.includes(kind) };
-  }
-
-  const photoSection = getSectionProps('photo');
-  const signatureSection = getSectionProps('signature');
   const clearButton = (
     <Button
       variant="link"
@@ -97,10 +86,12 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
       />
       <FormScrollView contentContainerStyle={styles.content}>
         <ProofSection
-          {...photoSection}
+          kind="photo"
+          requirement={trip.proofRequired}
+          hasError={hasPhotoError}
           trailing={draft.photos.length > 0 && <Badge tone="success" icon={Check} label="Added" />}
         >
-          <PhotoPicker draft={draft} isInvalid={photoSection.isMissing} />
+          <PhotoPicker draft={draft} isInvalid={hasPhotoError} />
         </ProofSection>
         <TextField
           label="Received by"
@@ -112,11 +103,16 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
           onChangeText={(recipientName) => updateDraft({ recipientName })}
           style={styles.recipient}
         />
-        <ProofSection {...signatureSection} trailing={draft.signature && clearButton}>
+        <ProofSection
+          kind="signature"
+          requirement={trip.proofRequired}
+          hasError={hasSignatureError}
+          trailing={draft.signature && clearButton}
+        >
           <SignaturePad
             drawing={draft.signature?.drawing}
-            isInvalid={signatureSection.isMissing}
-            onChange={setSignature}
+            isInvalid={hasSignatureError}
+            onChange={(drawing) => saveOrShowError(() => tripActions.setSignature(trip, drawing))}
           />
         </ProofSection>
       </FormScrollView>

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import type { SignatureDrawing } from '../../platform/files';
@@ -24,6 +24,8 @@ interface SignaturePadProps {
 export function SignaturePad({ drawing, isInvalid, onChange }: SignaturePadProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // In landscape, a pad of full width would be taller than the scroll view.
+  const maxWidth = useWindowDimensions().height;
   const [padWidth, setPadWidth] = useState(CANVAS.width);
   const [strokePathData, setStrokePathData] = useState('');
   const strokePointsRef = useRef<Point[]>([]);
@@ -61,7 +63,7 @@ export function SignaturePad({ drawing, isInvalid, onChange }: SignaturePadProps
         accessible
         role="img"
         aria-label={drawing ? 'Signature pad, signed' : 'Signature pad, empty'}
-        style={[styles.pad, isInvalid && styles.invalid]}
+        style={[styles.pad, { maxWidth }, isInvalid && styles.invalid]}
         onLayout={(event) => setPadWidth(event.nativeEvent.layout.width)}
       >
         <View style={[StyleSheet.absoluteFill, styles.content]}>
@@ -91,6 +93,7 @@ export function SignaturePad({ drawing, isInvalid, onChange }: SignaturePadProps
 
 const useStyles = createStyles(({ colors }) => ({
   pad: {
+    width: '100%',
     aspectRatio: CANVAS.width / CANVAS.height,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,

@@ -59,10 +59,6 @@ export function useDriverPerformanceQuery(driverId: string, range: DateRange): U
   });
 }
 
-export function useOwnTodayPerformanceQuery(): UseQueryResult<DriverPerformance> {
-  return useDriverPerformanceQuery(useAccount().user.id, useRecentDateRange(1));
-}
-
 export function useEarningsQuery(driverId: string, range: DateRange): UseInfiniteQueryResult<Earning[]> {
   const api = useApi();
   return useInfiniteQuery({

@@ -20,7 +20,7 @@ export function TripProgressBar({ state }: { state: TripState }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', gap: 3 },
-  segment: { width: 16, height: 4, borderRadius: radii.full, backgroundColor: colors.border },
+  bar: { flexDirection: 'row', flexShrink: 1, gap: 3 },
+  segment: { flexShrink: 1, width: 16, height: 4, borderRadius: radii.full, backgroundColor: colors.border },
   reached: { backgroundColor: colors.info },
 }));

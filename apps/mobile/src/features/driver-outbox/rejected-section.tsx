@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getErrorCodeMessage } from '../../api/error-messages';
+import { useDriverServices } from '../../driver/driver-hooks';
+import { saveOrShowError } from '../../driver/save-or-show-error';
+import { listItemFiles, type OutboxItem } from '../../outbox/outbox-item';
+import type { OutboxEntry } from '../../outbox/outbox-queries';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { requestConfirmation } from '../../ui/confirm';
+import { SectionHeader } from '../../ui/section-header';
+import { Row } from '../../ui/stack';
+import { spacing } from '../../ui/tokens';
+import { describeItem } from './outbox-labels';
+import { OutboxRow } from './outbox-row';
+
+interface RejectedSectionProps {
+  rejectionCode: NonNullable<OutboxEntry['rejectionCode']>;
+  items: OutboxItem[];
+}
+
+function hasFiles(item: OutboxItem): boolean {
+  return listItemFiles(item).length > 0;
+}
+
+/** The items that the server rejected with one `rejectionCode`. */
+export function RejectedSection({ rejectionCode, items }: RejectedSectionProps): ReactElement {
+  const { outbox } = useDriverServices();
+  const isTripWithdrawn = rejectionCode === 'trip_cancelled' || rejectionCode === 'trip_reassigned';
+  // An item with files is deleted only after its own confirmation.
+  const dismissibleItems = items.filter((item) => !hasFiles(item));
+  const dismissAction = {
+    label: 'Dismiss',
+    onPress: () => dismissibleItems.forEach((item) => void outbox.discard(item)),
+  };
+
+  return (
+    <>
+      <Banner
+        tone="danger"
+        title={getErrorCodeMessage(rejectionCode)}
+        message={isTripWithdrawn ? 'Dispatch still gets any proof you added.' : undefined}
+      />
+      <Card isFlush>
+        <SectionHeader
+          title="Not accepted"
+          action={dismissibleItems.length > 0 ? dismissAction : undefined}
+          style={styles.header}
+        />
+        {items.map((item) => (
+          <OutboxRow key={item.id} item={item} hasDivider={item !== items.at(-1)}>
+            {hasFiles(item) && <FileActions item={item} />}
+          </OutboxRow>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+function FileActions({ item }: { item: OutboxItem }): ReactElement {
+  const { outbox } = useDriverServices();
+  const { title } = describeItem(item);
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete this ${title.toLowerCase()}?`,
+      message: 'It was never uploaded, and this phone has the only copy.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) await outbox.discard(item);
+  }
+
+  return (
+    <Row gap="sm" isWrapping style={styles.actions}>
+      <Button
+        size="small"
+        variant="secondary"
+        label="Retry"
+        accessibilityLabel={`Retry: ${title}`}
+        onPress={() => saveOrShowError(() => outbox.retry(item))}
+      />
+      <Button
+        size="small"
+        variant="dangerSecondary"
+        label="Delete"
+        accessibilityLabel={`Delete: ${title}`}
+        onPress={() => void confirmDelete()}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.lg }, actions: { marginTop: spacing.sm } });
