@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@fleet/domain/time';
+import { ApiError } from '../api/api-error';
 import { getBackoffDelayMs } from '../api/backoff';
 
 export const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -12,20 +13,36 @@ export interface RetryWorker {
   runIfDue: () => Promise<void>;
 }
 
+interface Backoff {
+  failureCount: number;
+  startMs: number;
+  endMs: number;
+}
+
+function startBackoff(failureCount: number): Backoff {
+  const startMs = Date.now();
+  return { failureCount, startMs, endMs: startMs + getBackoffDelayMs(failureCount, BACKOFF_LIMITS) };
+}
+
+/** Comparing with `startMs` ends the backoff when the device clock is set back. */
+function isBackoffActive({ startMs, endMs }: Backoff): boolean {
+  return Date.now() >= startMs && Date.now() < endMs;
+}
+
+/** Every failure is retried, because `task` sends work that exists only on this device. */
 export function createRetryWorker(task: () => Promise<void>): RetryWorker {
   let currentRun: Promise<boolean> | undefined;
-  let failureCount = 0;
-  let backoff = { startMs: 0, endMs: 0 };
+  let backoff: Backoff | undefined;
 
   async function runTask(): Promise<boolean> {
     try {
       await task();
-      failureCount = 0;
-      backoff = { startMs: 0, endMs: 0 };
+      backoff = undefined;
       return true;
-    } catch {
-      failureCount += 1;
-      backoff = { startMs: Date.now(), endMs: Date.now() + getBackoffDelayMs(failureCount, BACKOFF_LIMITS) };
+    } catch (error) {
+      backoff = startBackoff((backoff?.failureCount ?? 0) + 1);
+      // A failed request is routine. Any other error is a fault of the device or of the app.
+      if (!(error instanceof ApiError)) console.error(`task failed: failureCount=${backoff.failureCount}`, error);
       return false;
     }
   }
@@ -35,12 +52,10 @@ export function createRetryWorker(task: () => Promise<void>): RetryWorker {
     return currentRun;
   }
 
-  return {
-    run,
-    async runIfDue() {
-      // Comparing with `startMs` ends the backoff when the device clock is set back.
-      const isBackingOff = Date.now() >= backoff.startMs && Date.now() < backoff.endMs;
-      if (!currentRun && !isBackingOff) await run();
-    },
-  };
+  async function runIfDue(): Promise<void> {
+    if (currentRun || (backoff && isBackoffActive(backoff))) return;
+    await run();
+  }
+
+  return { run, runIfDue };
 }
