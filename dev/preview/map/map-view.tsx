@@ -23,7 +23,6 @@ export function MapView({ ref, padding, colorScheme, children, ...props }: MapVi
         style: createBasemapStyle(colorScheme),
         center: props.initialCamera.center,
         zoom: props.initialCamera.zoom,
-        interactive: props.isInteractive,
         attributionControl: false,
         dragRotate: false,
         touchPitch: false,

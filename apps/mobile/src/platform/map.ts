@@ -44,7 +44,6 @@ export interface MapViewProps {
   /** The covered edges, which the map's legal notice stays clear of. */
   padding: MapPadding;
   colorScheme: 'light' | 'dark';
-  isInteractive: boolean;
   /** Called when `setCamera` can be used. */
   onReady: () => void;
   /** Called when the map has given up loading its tiles. */

@@ -20,7 +20,7 @@ async function renderMap(props = {}, options = {}) {
     </MapSurface>,
     options,
   );
-  return { platform, map: ref.current, onMarkerPress, getViewport: () => onViewportChange.mock.lastCall[0] };
+  return { platform, ref, map: ref.current, onMarkerPress, getViewport: () => onViewportChange.mock.lastCall[0] };
 }
 
 function resizeMap(width: number, height: number) {
@@ -52,6 +52,14 @@ describe('camera', () => {
 
     expect(getViewport().bounds.west).toBeLessThan(PICKUP.lng);
     expect(getViewport().bounds.east).toBeGreaterThan(DROPOFF.lng);
+  });
+
+  it('clears the bottom area by panning down by the overlap', async () => {
+    const { ref } = await renderMap();
+
+    await act(() => ref.current.panDown(ref.current.getBottomOverlap(PICKUP, 600)));
+
+    expect(ref.current.getBottomOverlap(PICKUP, 600)).toBeCloseTo(0);
   });
 
   it('does not fit again after a gesture', async () => {

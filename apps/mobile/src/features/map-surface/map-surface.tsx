@@ -10,6 +10,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import {
   NO_PADDING,
   type MapCamera,
@@ -21,7 +22,15 @@ import {
   type MapViewport,
 } from '../../platform/map';
 import { usePlatform } from '../../platform/platform-context';
-import { getCameraBounds, getFittingCamera, getPaddedCamera, type MapSize } from '../../platform/map-projection';
+import {
+  getCameraBounds,
+  getCoordinatesAtOffset,
+  getFittingCamera,
+  getPaddedCamera,
+  getWorldSize,
+  projectCoordinates,
+  type MapSize,
+} from '../../platform/map-projection';
 import { useTheme } from '../../ui/theme';
 import { GridLine } from './grid/grid-line';
 import { GridMapView } from './grid/grid-map-view';
@@ -30,17 +39,13 @@ import { useTileFailure } from './use-tile-failure';
 
 export type MapLayer = 'streets' | 'grid';
 
-interface CameraOptions {
-  isAnimated?: boolean;
-  /** Overrides the `padding` prop for this call. */
-  padding?: MapPadding;
-}
-
-/** Both methods keep their target clear of `padding`, and can be called before the map is ready. */
 export interface MapSurfaceHandle {
-  /** Does nothing for an empty array. */
-  fitCoordinates: (coordinates: Coordinates[], options?: CameraOptions & { maxZoom?: number }) => void;
-  centerOn: (coordinates: Coordinates, options?: CameraOptions & { zoom?: number }) => void;
+  /** Can be called before the map is ready. Does nothing for an empty array. `padding` defaults to the prop. */
+  fitCoordinates: (coordinates: Coordinates[], options?: { maxZoom?: number; padding?: MapPadding }) => void;
+  /** How far a pin at `coordinates` reaches into the lowest `height` points of the map. Negative when it is above them. */
+  getBottomOverlap: (coordinates: Coordinates, height: number) => number;
+  /** Moves the camera south by `distance` points. */
+  panDown: (distance: number) => void;
 }
 
 interface MapSurfaceProps {
@@ -48,7 +53,6 @@ interface MapSurfaceProps {
   initialCamera: MapCamera;
   padding?: MapPadding;
   layer?: MapLayer;
-  isInteractive?: boolean;
   onPress?: (coordinates: Coordinates) => void;
   onGestureStart?: () => void;
   /** Called once the map is ready, and whenever the camera comes to rest. */
@@ -62,6 +66,8 @@ const DEFAULT_FIT_MAX_ZOOM = 15;
 /** Keeps a whole pin visible at the edge of a fitted area. */
 const FIT_MARGIN = 40;
 const MIN_FIT_LENGTH = 48;
+/** An animation that starts further out would load the tiles of every zoom level on its way. */
+const MIN_ANIMATED_ZOOM = 5;
 
 const GRID_MAP: MapProvider = { View: GridMapView, Marker: GridMarker, Line: GridLine };
 
@@ -73,7 +79,6 @@ export function MapSurface({
   initialCamera,
   padding = NO_PADDING,
   layer = 'streets',
-  isInteractive = true,
   onPress,
   onGestureStart,
   onViewportChange,
@@ -81,6 +86,7 @@ export function MapSurface({
 }: MapSurfaceProps): ReactElement {
   const { streetMap } = usePlatform();
   const colorScheme = useTheme().isDark ? 'dark' : 'light';
+  const isMotionReduced = useReducedMotion();
   const windowSize = useWindowDimensions();
   const [camera, setCamera] = useState(initialCamera);
   const tileFailure = useTileFailure(layer === 'streets');
@@ -113,16 +119,23 @@ export function MapSurface({
     syncCamera();
   }
 
+  function requestCamera(resolveCamera: CameraResolver): void {
+    requestRef.current = resolveCamera;
+    applyRequest(!isMotionReduced && camera.zoom >= MIN_ANIMATED_ZOOM);
+  }
+
   useImperativeHandle(ref, () => ({
-    fitCoordinates(coordinates, { isAnimated = true, maxZoom = DEFAULT_FIT_MAX_ZOOM, padding: inset = padding } = {}) {
+    fitCoordinates(coordinates, { maxZoom = DEFAULT_FIT_MAX_ZOOM, padding: inset = padding } = {}) {
       if (coordinates.length === 0) return;
-      requestRef.current = (size) =>
-        getPaddedCamera(getFittingCamera(coordinates, getFitArea(size, inset), maxZoom), inset);
-      applyRequest(isAnimated);
+      requestCamera((size) => getPaddedCamera(getFittingCamera(coordinates, getFitArea(size, inset), maxZoom), inset));
     },
-    centerOn(center, { isAnimated = true, zoom = camera.zoom, padding: inset = padding } = {}) {
-      requestRef.current = () => getPaddedCamera({ center, zoom }, inset);
-      applyRequest(isAnimated);
+    getBottomOverlap(coordinates, height) {
+      const offsetY =
+        (projectCoordinates(coordinates).y - projectCoordinates(camera.center).y) * getWorldSize(camera.zoom);
+      return offsetY + FIT_MARGIN - (sizeRef.current.height / 2 - height);
+    },
+    panDown(distance) {
+      requestCamera(() => ({ center: getCoordinatesAtOffset(camera, 0, distance), zoom: camera.zoom }));
     },
   }));
 
@@ -134,7 +147,6 @@ export function MapSurface({
           initialCamera={camera}
           padding={padding}
           colorScheme={colorScheme}
-          isInteractive={isInteractive}
           onReady={() => {
             readyProviderRef.current = provider;
             syncCamera();

@@ -49,7 +49,8 @@ export function FleetLayer({
   const positionsByDriverId = usePositionSnapshot(RECLUSTER_INTERVAL_MS);
   const positions = driverIds.flatMap((driverId) => positionsByDriverId.get(driverId) ?? []);
 
-  // A new function would render every memoised cluster marker again.
+  // A new function would render every memoised marker again.
+  const selectDriver = useLatestCallback(onDriverPress);
   const openCluster = useLatestCallback((clusterDriverIds: string[]) => {
     const points = clusterDriverIds.flatMap((driverId) => positionStore.findPosition(driverId) ?? []);
     const isStack = points.every((point) => getDistanceM(point, points[0] ?? point) < STACK_RADIUS_M);
@@ -63,7 +64,7 @@ export function FleetLayer({
     if (!firstDriver) return [];
     const { id, name, status } = firstDriver;
     if (drivers.length === 1) {
-      return <LiveDriverMarker key={id} driverId={id} name={name} status={status} onPress={onDriverPress} />;
+      return <LiveDriverMarker key={id} driverId={id} name={name} status={status} onPress={selectDriver} />;
     }
     const statuses = drivers.map((driver) => driver.status);
     return <ClusterMarker key={id} {...cluster} statuses={statuses} onPress={openCluster} />;

@@ -10,8 +10,11 @@ import { DRIVER_STATUS_LABELS, DRIVER_STATUS_TONES } from '../drivers/driver-lab
 import { MapMarker } from '../map-surface/map-surface';
 import type { ScenePin } from './map-scene';
 import { PIN_COLORS, PIN_SHADOW, PinFrame } from './pin-frame';
+import { StopTile } from './stop-tile';
 
 const SIZES = { normal: { frame: 50, disc: 34 }, selected: { frame: 58, disc: 38 } } as const;
+/** Has room for a stop's tile on the pin's corner. */
+const STOP_FRAME_SIZE = 72;
 
 /** Android redraws a marker's bitmap when its appearance changes, so small turns are ignored. */
 const HEADING_STEP_DEGREES = 15;
@@ -26,6 +29,7 @@ export function DriverMarker({
   coordinates,
   heading = null,
   label,
+  stopKind,
   isStale = false,
   isSelected = false,
   isMuted = false,
@@ -34,6 +38,7 @@ export function DriverMarker({
 }: DriverMarkerProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { frame, disc } = SIZES[isSelected ? 'selected' : 'normal'];
+  const frameSize = { width: frame, height: frame };
   const displayedStatus = isMuted ? 'offline' : status;
   const tone = DRIVER_STATUS_TONES[displayedStatus];
   const rotation =
@@ -46,15 +51,15 @@ export function DriverMarker({
     <MapMarker
       coordinates={coordinates}
       accessibilityLabel={joinDetails(name, DRIVER_STATUS_LABELS[status], isStale && 'No recent location')}
-      appearanceKey={[name, displayedStatus, rotation, label, isStale, isSelected, isDark].join()}
+      appearanceKey={[name, displayedStatus, rotation, label, stopKind, isStale, isSelected, isDark].join()}
       zIndex={isSelected ? 5 : Number(displayedStatus !== 'offline') + 2}
       isAnimated={isAnimated}
       onPress={onPress}
     >
-      <PinFrame size={frame} label={label}>
-        {isSelected && <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: colors[tone] }]} />}
+      <PinFrame size={stopKind ? STOP_FRAME_SIZE : frame} label={label}>
+        {isSelected && <View style={[styles.halo, frameSize, { backgroundColor: colors[tone] }]} />}
         {rotation !== null && (
-          <View style={[StyleSheet.absoluteFill, styles.wedge, { transform: [{ rotate: `${rotation}deg` }] }]}>
+          <View style={[styles.wedge, frameSize, { transform: [{ rotate: `${rotation}deg` }] }]}>
             <Svg width={10} height={7}>
               <Path d="M5 0 10 7H0Z" fill={colors[tone]} />
             </Svg>
@@ -65,14 +70,16 @@ export function DriverMarker({
             {getInitials(name)}
           </Text>
         </View>
+        {stopKind && <StopTile kind={stopKind} style={styles.stop} />}
       </PinFrame>
     </MapMarker>
   );
 }
 
 const styles = StyleSheet.create({
-  halo: { borderRadius: radii.full, opacity: 0.22 },
-  wedge: { alignItems: 'center' },
+  halo: { position: 'absolute', borderRadius: radii.full, opacity: 0.22 },
+  wedge: { position: 'absolute', alignItems: 'center' },
+  stop: { position: 'absolute', top: 2, right: 2 },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,17 +3,14 @@ import { memo, type ReactElement } from 'react';
 import { useDriverPosition } from '../../realtime/position-hooks';
 import { useNow } from '../../session/use-now';
 import { DriverMarker } from './driver-marker';
+import type { SceneDriver } from './map-scene';
 
 /** Below this speed a reported heading is noise. */
 const MIN_MOVING_SPEED_KMH = 3;
 
-interface LiveDriverMarkerProps {
-  driverId: string;
+interface LiveDriverMarkerProps extends Omit<SceneDriver, 'onPress'> {
   name: string;
   status: DriverStatus;
-  label?: string;
-  isSelected?: boolean;
-  isMuted?: boolean;
   onPress?: (driverId: string) => void;
 }
 

@@ -28,6 +28,8 @@ interface PinOptions {
   /** Shown under the pin. */
   label?: string;
   isSelected?: boolean;
+  /** The stop that the driver is at. The pin covers that stop's marker, so it repeats the marker on its corner. */
+  stopKind?: StopKind;
   onPress?: () => void;
 }
 
@@ -76,7 +78,7 @@ export interface MapScene {
   /** A driver who is also in `drivers` is drawn from there, and never clustered. */
   fleet?: SceneFleet;
   onPress?: (coordinates: Coordinates) => void;
-  /** On a phone, lowers the panel so that the map can be used, for example to place a pin. */
+  /** Lowers a panel that is over the map, so that the map can be used, for example to place a pin. */
   isPanelCollapsed?: boolean;
   /** Rendered over the map, outside the panel's React tree: pass state through props, not context. */
   topOverlay?: ReactNode;

@@ -2,8 +2,8 @@ import { difference } from 'es-toolkit';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NO_PADDING, type MapCamera, type MapPadding, type MapViewport } from '../../platform/map';
+import { usePositionStore } from '../../realtime/position-hooks';
 import { useLayoutSize } from '../../ui/layout-size';
-import { spacing } from '../../ui/tokens';
 import { MapSurface, type MapLayer, type MapSurfaceHandle } from '../map-surface/map-surface';
 import { FleetLayer, SceneDriverLayer } from './driver-layers';
 import { DriverMarker } from './driver-marker';
@@ -11,6 +11,8 @@ import { MapControls } from './map-controls';
 import { MapPlaceholder } from './map-placeholder';
 import type { MapScene } from './map-scene';
 import { SceneLines } from './scene-lines';
+import { LEGAL_NOTICE_HEIGHT, SceneOverlays } from './scene-overlays';
+import { findSelectedPosition, listCameraPoints } from './scene-points';
 import { StopMarker } from './stop-marker';
 import { useSceneCamera } from './use-scene-camera';
 
@@ -20,8 +22,6 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 1 };
 const TOP_OVERLAY_HEIGHT = 64;
 const CONTROLS_WIDTH = 48;
 const WIDE_MAP_MARGIN = 24;
-/** The height that overlays keep free for the map's legal notice. */
-const LEGAL_NOTICE_HEIGHT = 28;
 
 interface SceneMapProps {
   scene: MapScene;
@@ -33,6 +33,7 @@ interface SceneMapProps {
 /** Fills its parent with a map of `scene`. */
 export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: SceneMapProps): ReactElement {
   const { stops = [], lines = [], pins = [], drivers = [], fleet, topOverlay, bottomOverlay } = scene;
+  const positionStore = usePositionStore();
   const surfaceRef = useRef<MapSurfaceHandle>(null);
   const [layer, setLayer] = useState<MapLayer>('streets');
   const [viewport, setViewport] = useState<MapViewport>();
@@ -42,9 +43,12 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
   const isNarrow = useLayoutSize() === 'compact';
   const bottomOverlayInset = bottomOverlay ? bottomOverlayHeight + LEGAL_NOTICE_HEIGHT : 0;
   const margin = isNarrow ? 0 : WIDE_MAP_MARGIN;
-  const camera = useSceneCamera(surfaceRef, scene, {
-    viewport,
-    fitPadding: {
+  const camera = useSceneCamera(surfaceRef, {
+    key: scene.cameraKey,
+    points: listCameraPoints(scene, positionStore),
+    maxZoom: scene.cameraMaxZoom,
+    selectedPosition: findSelectedPosition(scene, positionStore),
+    padding: {
       top: padding.top + (topOverlay ? TOP_OVERLAY_HEIGHT : margin),
       right: padding.right + (hasControls ? CONTROLS_WIDTH : 0),
       bottom: padding.bottom + Math.max(bottomOverlayInset, LEGAL_NOTICE_HEIGHT),
@@ -87,39 +91,18 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
         ))}
       </MapSurface>
       {!hasArea && <MapPlaceholder padding={padding} />}
-
-      <View style={[styles.overlays, padding]}>
-        <View style={styles.topOverlay}>{topOverlay}</View>
-        <View style={[styles.bottomGroup, isNarrow ? styles.stacked : styles.sideBySide]}>
-          {bottomOverlay && (
-            <View
-              style={[styles.bottomOverlay, isNarrow ? styles.fullWidth : styles.remainingWidth]}
-              onLayout={({ nativeEvent }) => setBottomOverlayHeight(nativeEvent.layout.height)}
-            >
-              {bottomOverlay}
-            </View>
-          )}
-          {hasControls && hasArea && <MapControls layer={layer} onLayerChange={setLayer} onFit={camera.fitScene} />}
-        </View>
-      </View>
+      <SceneOverlays
+        padding={padding}
+        isNarrow={isNarrow}
+        top={topOverlay}
+        bottom={bottomOverlay}
+        controls={
+          hasControls && hasArea && <MapControls layer={layer} onLayerChange={setLayer} onFit={camera.fitScene} />
+        }
+        onBottomHeightChange={setBottomOverlayHeight}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  overlays: {
-    position: 'absolute',
-    justifyContent: 'space-between',
-    padding: spacing.lg,
-    paddingBottom: LEGAL_NOTICE_HEIGHT,
-    pointerEvents: 'box-none',
-  },
-  topOverlay: { alignItems: 'flex-start', pointerEvents: 'box-none' },
-  bottomGroup: { alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
-  stacked: { flexDirection: 'column-reverse' },
-  sideBySide: { flexDirection: 'row', justifyContent: 'flex-end' },
-  bottomOverlay: { pointerEvents: 'box-none' },
-  fullWidth: { alignSelf: 'stretch' },
-  remainingWidth: { flex: 1 },
-});
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,22 +1,25 @@
+import type { DriverPosition } from '@fleet/contract/realtime';
 import type { Coordinates } from '@fleet/domain/geo';
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
-import { NO_PADDING, type MapPadding, type MapViewport } from '../../platform/map';
-import { getCoordinatesAtOffset, getWorldSize, projectCoordinates } from '../../platform/map-projection';
-import { usePositionStore } from '../../realtime/position-hooks';
-import type { PositionStore } from '../../realtime/position-store';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import type { MapPadding } from '../../platform/map';
 import type { MapSurfaceHandle } from '../map-surface/map-surface';
-import type { MapScene } from './map-scene';
 
 const CLUSTER_MAX_ZOOM = 18;
-const SELECTED_PIN_MARGIN = 40;
 
-interface SceneCameraOptions {
-  viewport: MapViewport | undefined;
+/** `automatic` follows the scene. `gesture` lasts while the user moves the map, and `manual` from then on. */
+type CameraMode = 'automatic' | 'gesture' | 'manual';
+
+interface CameraTarget {
+  /** A new value fits the points again, even in `manual` mode. */
+  key: string;
+  points: Coordinates[];
+  maxZoom: number | undefined;
   /** The edges that a fit keeps free. */
-  fitPadding: MapPadding;
-  /** A change fits the scene again. */
+  padding: MapPadding;
+  /** The height that is hidden across the map's whole width. */
   coveredHeight: number;
+  /** Stays above `padding.bottom`, so that the card of a selected driver does not cover the pin. */
+  selectedPosition: DriverPosition | undefined;
 }
 
 interface SceneCamera {
@@ -26,96 +29,47 @@ interface SceneCamera {
   handleCameraIdle: () => void;
 }
 
-function listScenePoints(scene: MapScene, positionStore: PositionStore): Coordinates[] {
-  if (scene.cameraPoints) return scene.cameraPoints;
-  const { stops = [], pins = [], lines = [], drivers = [] } = scene;
-  return [
-    ...[...stops, ...pins].map(({ coordinates }) => coordinates),
-    ...lines.flatMap(({ points }) => points),
-    ...drivers.flatMap(({ driverId }) => positionStore.findPosition(driverId) ?? []),
-  ];
-}
-
-function getHeightAboveBottomEdge(point: Coordinates, { bounds, zoom }: MapViewport): number {
-  const bottomEdge = projectCoordinates({ lat: bounds.south, lng: point.lng });
-  return (bottomEdge.y - projectCoordinates(point).y) * getWorldSize(zoom);
-}
-
 /**
- * Fits the scene when its `cameraKey`, its number of points or the covered area changes. The camera never moves
- * during a gesture, and after one it stays where the user left it until the next `cameraKey`.
+ * Fits the target when its key, its number of points or the covered height changes. The camera never moves during a
+ * gesture, and after one it stays where the user left it until the next key.
  */
-export function useSceneCamera(
-  surfaceRef: RefObject<MapSurfaceHandle | null>,
-  scene: MapScene,
-  { viewport, fitPadding, coveredHeight }: SceneCameraOptions,
-): SceneCamera {
-  const positionStore = usePositionStore();
-  const isMotionReduced = useReducedMotion();
-  const stateRef = useRef({
-    cameraKey: scene.cameraKey,
-    hasFitted: false,
-    isGestureActive: false,
-    isMovedByUser: false,
-  });
-  const pointCount = listScenePoints(scene, positionStore).length;
-
-  function fitPoints(points: Coordinates[], maxZoom: number | undefined): void {
-    const isAnimated = stateRef.current.hasFitted && !isMotionReduced;
-    surfaceRef.current?.fitCoordinates(points, { isAnimated, maxZoom, padding: fitPadding });
-    stateRef.current.hasFitted = true;
+export function useSceneCamera(surfaceRef: RefObject<MapSurfaceHandle | null>, target: CameraTarget): SceneCamera {
+  const { key, points, maxZoom, padding, coveredHeight, selectedPosition } = target;
+  const [mode, setMode] = useState<CameraMode>('automatic');
+  const [previousKey, setPreviousKey] = useState(key);
+  if (key !== previousKey) {
+    setPreviousKey(key);
+    if (mode === 'manual') setMode('automatic');
   }
 
-  function fitScene(): void {
-    stateRef.current.isMovedByUser = false;
-    fitPoints(listScenePoints(scene, positionStore), scene.cameraMaxZoom);
+  function fitTarget(): void {
+    surfaceRef.current?.fitCoordinates(points, { maxZoom, padding });
   }
 
-  const fitUnlessMovedByUser = useEffectEvent(() => {
-    if (!stateRef.current.isMovedByUser) fitScene();
+  const followTarget = useEffectEvent(() => {
+    if (mode === 'automatic') fitTarget();
   });
+  useEffect(() => followTarget(), [key, points.length, coveredHeight]);
 
-  useEffect(() => {
-    // Effects also run when a hidden tab is shown again, which must not undo the user's pan.
-    if (stateRef.current.cameraKey === scene.cameraKey) return;
-    stateRef.current.cameraKey = scene.cameraKey;
-    stateRef.current.isMovedByUser = stateRef.current.isGestureActive;
-  }, [scene.cameraKey]);
-
-  useEffect(() => {
-    if (pointCount > 0) fitUnlessMovedByUser();
-  }, [scene.cameraKey, pointCount, coveredHeight]);
-
-  // The card that opens for a selected driver must not cover that driver's pin.
-  const selectedDriverId = scene.bottomOverlay
-    ? scene.drivers?.find(({ isSelected }) => isSelected)?.driverId
-    : undefined;
-  const revealDriver = useEffectEvent((driverId: string) => {
-    const position = positionStore.findPosition(driverId);
-    if (!position || !viewport || stateRef.current.isGestureActive) return;
-    const overlap = fitPadding.bottom + SELECTED_PIN_MARGIN - getHeightAboveBottomEdge(position, viewport);
-    if (overlap <= 0) return;
-    if (!stateRef.current.isMovedByUser) return fitScene();
-    const center = getCoordinatesAtOffset(viewport, 0, overlap);
-    surfaceRef.current?.centerOn(center, { isAnimated: !isMotionReduced, padding: NO_PADDING });
+  const revealSelection = useEffectEvent(() => {
+    const surface = surfaceRef.current;
+    if (!surface || !selectedPosition) return;
+    const overlap = surface.getBottomOverlap(selectedPosition, padding.bottom);
+    if (overlap > 0 && mode === 'automatic') fitTarget();
+    if (overlap > 0 && mode === 'manual') surface.panDown(overlap);
   });
-
-  useEffect(() => {
-    if (selectedDriverId) revealDriver(selectedDriverId);
-  }, [selectedDriverId, fitPadding.bottom]);
+  useEffect(() => revealSelection(), [selectedPosition?.driverId, padding.bottom]);
 
   return {
-    fitScene,
-    zoomTo: (points) => {
-      stateRef.current.isMovedByUser = true;
-      fitPoints(points, CLUSTER_MAX_ZOOM);
+    fitScene: () => {
+      setMode('automatic');
+      fitTarget();
     },
-    handleGestureStart: () => {
-      stateRef.current.isGestureActive = true;
-      stateRef.current.isMovedByUser = true;
+    zoomTo: (clusterPoints) => {
+      setMode('manual');
+      surfaceRef.current?.fitCoordinates(clusterPoints, { maxZoom: CLUSTER_MAX_ZOOM, padding });
     },
-    handleCameraIdle: () => {
-      stateRef.current.isGestureActive = false;
-    },
+    handleGestureStart: () => setMode('gesture'),
+    handleCameraIdle: () => setMode((current) => (current === 'gesture' ? 'manual' : current)),
   };
 }

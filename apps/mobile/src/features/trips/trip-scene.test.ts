@@ -23,3 +23,12 @@ it('draws one path for a trip that ended before the pickup', () => {
 
   expect(lines.map(({ points }) => points)).toEqual([[START, PICKUP]]);
 });
+
+it.each([
+  ['accepted', 'text'],
+  ['at_pickup', 'info'],
+] as const)('draws the line to the drop-off in state %s in the colour %s', (state, expectedColor) => {
+  const lines = listTripLines(buildTrip({ state, driverId: 'camila' }));
+
+  expect(lines.at(-1)).toMatchObject({ id: 'stop-to-stop', color: expectedColor });
+});

@@ -1,15 +1,11 @@
-import type { Coordinates } from '@fleet/domain/geo';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
-import { Marker, Polyline, type LatLng, type MapMarker as NativeMarker } from 'react-native-maps';
+import { Marker, Polyline, type MapMarker as NativeMarker } from 'react-native-maps';
 import { DOT_SPACING, MARKER_ANIMATION_MS, type MapLineProps, type MapMarkerProps } from '../map';
+import { toCoordinates, toLatLng } from './map-region';
 
 /** Google-only; Apple centres a marker by default. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-
-function toLatLng({ lat, lng }: Coordinates): LatLng {
-  return { latitude: lat, longitude: lng };
-}
 
 export function MapMarker(props: MapMarkerProps): ReactElement {
   const { coordinates, accessibilityLabel, appearanceKey, zIndex, isAnimated, onPress, onDragEnd, children } = props;
@@ -44,9 +40,7 @@ export function MapMarker(props: MapMarkerProps): ReactElement {
       stopPropagation
       draggable={onDragEnd !== undefined}
       onPress={() => onPress?.()}
-      onDragEnd={({ nativeEvent: { coordinate } }) =>
-        onDragEnd?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
+      onDragEnd={({ nativeEvent }) => onDragEnd?.(toCoordinates(nativeEvent.coordinate))}
     >
       <View collapsable={false} onLayout={redrawBitmap}>
         {children}

@@ -1,6 +1,15 @@
-import type { Region } from 'react-native-maps';
+import type { Coordinates } from '@fleet/domain/geo';
+import type { LatLng, Region } from 'react-native-maps';
 import type { MapCamera, MapPadding } from '../map';
 import { getCoordinatesAtOffset, getPaddedCamera, getWorldSize, type MapSize } from '../map-projection';
+
+export function toLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+export function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
+  return { lat: latitude, lng: longitude };
+}
 
 // Both native maps describe the area inside `mapPadding` as a region, whereas a `MapCamera` covers the whole view.
 
@@ -17,6 +26,5 @@ export function toRegion(camera: MapCamera, { width, height }: MapSize, padding:
 
 export function toCamera(region: Region, { width }: MapSize, padding: MapPadding): MapCamera {
   const worldSize = ((width - padding.left - padding.right) * 360) / region.longitudeDelta;
-  const center = { lat: region.latitude, lng: region.longitude };
-  return getPaddedCamera({ center, zoom: Math.log2(worldSize / getWorldSize(0)) }, padding);
+  return getPaddedCamera({ center: toCoordinates(region), zoom: Math.log2(worldSize / getWorldSize(0)) }, padding);
 }

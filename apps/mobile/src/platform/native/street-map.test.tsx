@@ -46,7 +46,7 @@ it('restores a camera from its padded region', () => {
 describe('MapView', () => {
   async function renderMap() {
     const props = { ref: createRef(), onReady: jest.fn(), onLoadFailure: jest.fn(), onPress: jest.fn() };
-    await render(<MapView initialCamera={CAMERA} padding={PADDING} colorScheme="light" isInteractive {...props} />);
+    await render(<MapView initialCamera={CAMERA} padding={PADDING} colorScheme="light" {...props} />);
     await fireEvent(screen.root, 'layout', { nativeEvent: { layout: SIZE } });
     return { ...props, map: screen.getByLabelText('Map') };
   }

@@ -1,26 +1,19 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-  useTapGesture,
-} from 'react-native-gesture-handler';
-import { clamp, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import type { MapCamera, MapViewProps } from '../../../platform/map';
-import { MAX_ZOOM, MIN_ZOOM, projectCoordinates, unprojectPoint } from '../../../platform/map-projection';
+import { projectCoordinates, unprojectPoint } from '../../../platform/map-projection';
 import { createStyles } from '../../../ui/theme';
 import { GridContext, type LinesById } from './grid-context';
-import { offsetWorldPoint, toWorldPoint, zoomFrame, type GridFrame } from './grid-frame';
+import type { GridFrame } from './grid-frame';
 import { GridCanvas } from './grid-line';
 import { ScaleBar } from './scale-bar';
+import { useGridGesture } from './use-grid-gesture';
 
 /** A map without tiles. Gestures move its content on the UI thread, and React renders only when the camera rests. */
 export function GridMapView(props: MapViewProps): ReactElement {
-  const { ref, initialCamera, padding, isInteractive, onPress, onGestureStart, onCameraChange, children } = props;
+  const { ref, initialCamera, padding, onPress, onGestureStart, onCameraChange, children } = props;
   const styles = useStyles();
   const [restingCamera, setRestingCamera] = useState(initialCamera);
   const [lines, setLines] = useState<LinesById>({});
@@ -57,44 +50,7 @@ export function GridMapView(props: MapViewProps): ReactElement {
 
   useEffect(() => handleReady(), []);
 
-  function startGesture(): void {
-    'worklet';
-    scheduleOnRN(onGestureStart);
-  }
-
-  function endGesture(): void {
-    'worklet';
-    scheduleOnRN(reportFrame, frame.get());
-  }
-
-  const pan = usePanGesture({
-    enabled: isInteractive,
-    onActivate: startGesture,
-    onDeactivate: endGesture,
-    averageTouches: true,
-    onUpdate: ({ changeX, changeY }) => {
-      'worklet';
-      const current = frame.get();
-      const { x, y } = offsetWorldPoint(current, current.center, -changeX, -changeY);
-      frame.set({ ...current, center: { x: clamp(x, 0, 1), y: clamp(y, 0, 1) } });
-    },
-  });
-  const pinch = usePinchGesture({
-    enabled: isInteractive,
-    onActivate: startGesture,
-    onDeactivate: endGesture,
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      'worklet';
-      const zoom = clamp(frame.get().zoom + Math.log2(scaleChange), MIN_ZOOM, MAX_ZOOM);
-      frame.set(zoomFrame(frame.get(), zoom, { x: focalX, y: focalY }));
-    },
-  });
-  const tap = useTapGesture({
-    enabled: isInteractive,
-    runOnJS: true,
-    onActivate: ({ x, y }) => onPress(unprojectPoint(toWorldPoint(frame.get(), { x, y }))),
-  });
-  const gesture = useCompetingGestures(useSimultaneousGestures(pan, pinch), tap);
+  const gesture = useGridGesture(frame, { onStart: onGestureStart, onEnd: reportFrame, onPress });
 
   return (
     <GridContext value={context}>
