@@ -19,6 +19,16 @@ test.describe('with demo data', () => {
     await page.getByRole('button', { name: 'Andrés Vidal · On trip' }).click();
     await expect(page.getByRole('button', { name: /^Open trip/ })).toBeVisible();
     await captureState(page, 'dashboard/driver-card', MANAGER_DEVICES);
+
+    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('checkbox', { name: /Available/ }).click();
+    await captureState(page, 'dashboard/filtered', MANAGER_DEVICES);
+  });
+
+  test('driver card with large text', async ({ openApp }) => {
+    const page = await openApp({ user: DEMO_ADMIN, fontScale: 2 });
+    await page.getByRole('button', { name: 'Lucía Ferreira · On trip' }).click();
+    await captureState(page, 'large-text/driver-card', MANAGER_DEVICES);
   });
 
   // A second organisation, beside the demo one, whose gazetteer finds the city that the empty map opens on.

@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { router } from 'expo-router';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
@@ -10,14 +9,10 @@ import { useContentInsets } from '../../ui/insets';
 import { LiveList } from '../../ui/live-list';
 import { useRefreshProps } from '../../ui/refresh-props';
 import { SectionHeader } from '../../ui/section-header';
-import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { Column, Divider, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { radii, sizes, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import type { BoardItem, BoardSection, CurrentSection } from './trip-board';
 import { ActiveTripRow, RecentTripRow, UnassignedTripRow } from './trip-rows';
-
-const SKELETON_ROW_COUNT = 5;
 
 const EMPTY_SECTION_MESSAGES: Record<CurrentSection, string> = {
   unassigned: 'No trip is waiting for a driver.',
@@ -103,31 +98,4 @@ export function BoardList({
   );
 }
 
-export function BoardSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup>
-      <Row style={styles.skeletonHeader}>
-        <Skeleton width={96} height={10} />
-      </Row>
-      {range(SKELETON_ROW_COUNT).map((index) => (
-        <Column key={index}>
-          <Divider />
-          <Row gap="md" style={styles.skeletonRow}>
-            <Column flex={1} gap="sm">
-              <Skeleton width="55%" />
-              <Skeleton width="85%" height={10} />
-              <Skeleton width={120} height={20} />
-            </Column>
-            <Skeleton width={88} height={36} radius={radii.control} />
-          </Row>
-        </Column>
-      ))}
-    </SkeletonGroup>
-  );
-}
-
-const styles = StyleSheet.create({
-  emptySection: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xxxl },
-  skeletonHeader: { height: sizes.touchTarget, paddingHorizontal: spacing.xl },
-  skeletonRow: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
-});
+const styles = StyleSheet.create({ emptySection: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xxxl } });

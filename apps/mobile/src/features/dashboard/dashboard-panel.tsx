@@ -18,7 +18,7 @@ import { formatRate } from '../reports/report-format';
 import { useTodaySummaryQuery } from '../reports/report-hooks';
 import { useIsPanelWide, usePanelLayout } from '../trips/panel-layout';
 import { openNewTrip } from '../trips/panel-navigation';
-import { FleetScene } from './fleet-scene';
+import { FleetScene, type DriverSelection } from './fleet-scene';
 import { TripsTab } from './trips-tab';
 
 type DashboardTab = 'trips' | 'alerts' | 'expiring';
@@ -41,7 +41,7 @@ export function DashboardPanel(): ReactElement {
   const unreadAlertCount = useUnreadAlertCount();
   const expiringDocumentCount = useDueDocumentCount();
   const [tab, setTab] = useState<DashboardTab>('trips');
-  const [selectedDriverId, setSelectedDriverId] = useState<string>();
+  const [selection, setSelection] = useState<DriverSelection>();
 
   const tabs = (
     <SegmentedControl
@@ -60,7 +60,7 @@ export function DashboardPanel(): ReactElement {
 
   return (
     <View style={styles.panel}>
-      <FleetScene selectedDriverId={selectedDriverId} onSelectDriver={setSelectedDriverId} />
+      <FleetScene selection={selection} onSelectionChange={setSelection} />
       <PanelHeader
         title={organisation.name}
         maxTitleLineCount={isBesideMap ? 2 : 1}
@@ -79,7 +79,7 @@ export function DashboardPanel(): ReactElement {
         }
       />
       {isWide ? <Divider /> : tabs}
-      {tab === 'trips' && <TripsTab selectedDriverId={selectedDriverId} />}
+      {tab === 'trips' && <TripsTab selectedDriverId={selection?.driverId} />}
       {tab === 'alerts' && <AlertList />}
       {tab === 'expiring' && <ExpiringDocumentList />}
     </View>

@@ -25,6 +25,8 @@ import { IssueBanner } from '../drivers/issue-banner';
 import { useCallPhone } from '../drivers/use-call-phone';
 import { NO_VALUE } from '../reports/report-format';
 import { openTripDetail } from '../trips/panel-navigation';
+import { TRIP_STATE_LABELS } from '../trips/trip-labels';
+import { findCurrentStopKind } from '../trips/trip-scene';
 import { formatArrival, getLiveTiming, PUNCTUALITY_COLORS } from '../trips/trip-urgency';
 
 interface DriverCardProps {
@@ -50,9 +52,9 @@ function LiveStats({ driver, trip }: Omit<DriverCardProps, 'onClose'>): ReactEle
       color: isStale && driver.shiftStartedAt ? 'warning' : 'text',
     },
     { label: 'Speed', value: speedKmh === null ? NO_VALUE : format.formatSpeed(speedKmh) },
-    timing
+    trip && timing
       ? {
-          label: 'Arrives',
+          label: findCurrentStopKind(trip) ? TRIP_STATE_LABELS[trip.state] : 'Arrives',
           value: formatArrival(timing, now, format) ?? NO_VALUE,
           color: PUNCTUALITY_COLORS[timing.punctuality],
         }

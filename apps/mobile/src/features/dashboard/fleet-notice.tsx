@@ -1,8 +1,9 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
+import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -10,11 +11,14 @@ import { IconTile } from '../../ui/icon';
 import { RowContent } from '../../ui/list-row';
 import { spacing } from '../../ui/tokens';
 import { useDriversQuery } from '../drivers/driver-hooks';
+import { InviteSheet } from '../invitations/invite-sheet';
 
 /** Explains why the map has no drivers. */
 export function FleetNotice(): ReactElement | null {
   const { user } = useAccount();
   const driversQuery = useDriversQuery();
+  const isOnline = useIsOnline();
+  const [isInviting, setIsInviting] = useState(false);
   if (driversQuery.isPending) return null;
 
   if (driversQuery.isLoadingError) {
@@ -47,7 +51,19 @@ export function FleetNotice(): ReactElement | null {
         title={needsFirstDriver ? 'Invite your first driver' : 'No drivers on the map yet'}
         subtitle="Drivers on shift appear here."
         maxLineCount={0}
+        trailing={
+          needsFirstDriver && (
+            <Button
+              variant="secondary"
+              size="small"
+              label="Invite"
+              isDisabled={!isOnline}
+              onPress={() => setIsInviting(true)}
+            />
+          )
+        }
       />
+      {isInviting && <InviteSheet invitee="driver" onClose={() => setIsInviting(false)} />}
     </Card>
   );
 }

@@ -96,3 +96,11 @@ it('lists the drivers of a cluster that is parked at one spot', async () => {
 
   expect(screen.getByRole('heading', { name: '2 drivers here' })).toBeOnTheScreen();
 });
+
+it('invites the first driver from the map', async () => {
+  await renderDashboard({ trips: [buildTrip()] });
+
+  await pressButton('Invite');
+
+  expect(screen.getByRole('heading', { name: 'Invite a driver' })).toBeOnTheScreen();
+});

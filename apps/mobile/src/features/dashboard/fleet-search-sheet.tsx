@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { joinDetails, matchesSearch } from '../../format/text';
+import { formatCount, joinDetails, matchesSearch } from '../../format/text';
 import { Avatar } from '../../ui/avatar';
 import { NoResultsState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon';
@@ -14,17 +14,24 @@ import { SearchField } from '../../ui/text-field';
 import { spacing } from '../../ui/tokens';
 import { DRIVER_STATUS_ORDER, DRIVER_STATUS_TONES, formatVehicle } from '../drivers/driver-labels';
 import { DriverStatusBadge } from '../drivers/driver-status-badge';
+import { openTripDetail } from '../trips/panel-navigation';
 import { STOP_ICONS } from '../trips/trip-labels';
 import { TripStateBadge } from '../trips/trip-state-badge';
 
+/** Every driver and open trip, or only the drivers of one cluster. */
+export type SearchScope = { kind: 'fleet' } | { kind: 'cluster'; driverIds: string[] };
+
 interface FleetSearchSheetProps {
-  title: string;
+  scope: SearchScope;
   drivers: Driver[];
   /** Listed only once there is a query. */
   trips: Trip[];
   onDriverPress: (driverId: string) => void;
-  onTripPress: (tripId: string) => void;
   onClose: () => void;
+}
+
+function isTrip(match: Driver | Trip): match is Trip {
+  return 'ref' in match;
 }
 
 function listMatches(query: string, drivers: Driver[], trips: Trip[]): (Driver | Trip)[] {
@@ -39,25 +46,32 @@ function listMatches(query: string, drivers: Driver[], trips: Trip[]): (Driver |
 }
 
 export function FleetSearchSheet({
-  title,
+  scope,
   drivers,
   trips,
   onDriverPress,
-  onTripPress,
   onClose,
 }: FleetSearchSheetProps): ReactElement {
   const [query, setQuery] = useState('');
-  const matches = listMatches(query, drivers, trips);
+  const clusterDrivers = scope.kind === 'cluster' && drivers.filter(({ id }) => scope.driverIds.includes(id));
+  const title = clusterDrivers ? `${formatCount(clusterDrivers.length, 'driver')} here` : 'Search';
+  const matches = clusterDrivers ? listMatches(query, clusterDrivers, []) : listMatches(query, drivers, trips);
+
+  function openMatch(match: Driver | Trip): void {
+    onClose();
+    if (isTrip(match)) openTripDetail(match.id);
+    else onDriverPress(match.id);
+  }
 
   function renderItem({ item }: { item: Driver | Trip }): ReactElement {
-    if ('ref' in item) {
+    if (isTrip(item)) {
       return (
         <ListRow
           leading={<IconTile icon={STOP_ICONS.pickup} />}
           title={item.customerName}
           subtitle={joinDetails(item.ref, item.dropoffAddress)}
           trailing={<TripStateBadge state={item.state} />}
-          onPress={() => onTripPress(item.id)}
+          onPress={() => openMatch(item)}
         />
       );
     }
@@ -67,7 +81,7 @@ export function FleetSearchSheet({
         title={item.name}
         subtitle={formatVehicle(item)}
         trailing={<DriverStatusBadge driver={item} />}
-        onPress={() => onDriverPress(item.id)}
+        onPress={() => openMatch(item)}
       />
     );
   }
@@ -76,7 +90,7 @@ export function FleetSearchSheet({
     <Sheet title={title} layout="list" onClose={onClose}>
       <SearchField
         label="Driver, plate, trip or address"
-        autoFocus
+        autoFocus={scope.kind === 'fleet'}
         value={query}
         onChangeText={setQuery}
         style={styles.field}

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import Route from 'lucide-react-native/icons/route';
 import Truck from 'lucide-react-native/icons/truck';
 import Upload from 'lucide-react-native/icons/upload';
@@ -9,28 +8,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { IconTile, type IconComponent } from '../../ui/icon';
-import { ListRow } from '../../ui/list-row';
-import { ListSkeleton } from '../../ui/skeleton';
-import { Column } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
 import { useDriversQuery } from '../drivers/driver-hooks';
 import { InviteSheet } from '../invitations/invite-sheet';
 import { openNewTrip } from '../trips/panel-navigation';
 import { useTripListQuery } from '../trips/trip-hooks';
 import { useVehiclesQuery } from '../vehicles/vehicle-hooks';
 import { VehicleSheet } from '../vehicles/vehicle-sheet';
-
-interface SetupStep {
-  icon: IconComponent;
-  title: string;
-  hint: string;
-  isDone: boolean;
-  onPress: () => void;
-}
+import { BoardSkeleton } from './board-skeleton';
+import { SetupChecklist, type SetupStep } from './setup-checklist';
 
 function ImportButton(): ReactElement {
   const isOnline = useIsOnline();
@@ -42,45 +28,6 @@ function ImportButton(): ReactElement {
       isDisabled={!isOnline}
       onPress={() => router.navigate('/trips/import', { withAnchor: true })}
     />
-  );
-}
-
-function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactElement {
-  const isOnline = useIsOnline();
-  const doneCount = steps.filter(({ isDone }) => isDone).length;
-  return (
-    <Column gap="lg" padding="xl">
-      <Column gap="xs">
-        <Text role="heading" variant="subheading">
-          Set up your fleet
-        </Text>
-        <Text color="textMuted">
-          {doneCount === 0 ? 'Three steps to your first delivery.' : `${doneCount} of ${steps.length} steps done.`}
-        </Text>
-      </Column>
-      <Card isFlush>
-        {steps.map(({ icon, title, hint, isDone, onPress }, index) => (
-          <ListRow
-            key={title}
-            leading={<IconTile icon={isDone ? Check : icon} tone={isDone ? 'success' : 'info'} size={40} />}
-            title={title}
-            subtitle={isDone ? 'Done' : hint}
-            subtitleColor={isDone ? 'success' : 'textMuted'}
-            hasChevron
-            hasDivider={index < steps.length - 1}
-            isDisabled={!isOnline}
-            onPress={onPress}
-            style={styles.step}
-          />
-        ))}
-      </Card>
-      <Column gap="sm">
-        <Text variant="secondary" color="textMuted">
-          Already have trips in a spreadsheet?
-        </Text>
-        <ImportButton />
-      </Column>
-    </Column>
   );
 }
 
@@ -100,7 +47,7 @@ export function NoTripsState(): ReactElement {
   const tripsQuery = useTripListQuery({ limit: 1 });
   const [openSheet, setOpenSheet] = useState<'vehicle' | 'invite'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  if (driversQuery.isPending || vehiclesQuery.isPending || tripsQuery.isPending) return <ListSkeleton />;
+  if (driversQuery.isPending || vehiclesQuery.isPending || tripsQuery.isPending) return <BoardSkeleton />;
 
   const hasVehicle = vehiclesQuery.data?.length !== 0;
   const hasDriver = driversQuery.data?.length !== 0;
@@ -132,7 +79,7 @@ export function NoTripsState(): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {user.role === 'admin' && !(hasVehicle && hasDriver && hasTrip) ? (
-        <SetupChecklist steps={steps} />
+        <SetupChecklist steps={steps} importButton={<ImportButton />} />
       ) : (
         <EmptyBoard />
       )}
@@ -142,7 +89,4 @@ export function NoTripsState(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  step: { paddingHorizontal: spacing.lg },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -2,12 +2,12 @@ import type { Driver } from '@fleet/contract/drivers';
 import type { DriverStatus } from '@fleet/domain/driver-status';
 import { countBy, xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../format/text';
 import { Card } from '../../ui/card';
 import { useLayoutSize } from '../../ui/layout-size';
 import { Text } from '../../ui/text';
-import { createStyles, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import { FIXED_SHAPE_MAX_FONT_SCALE, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { DRIVER_STATUS_LABELS, DRIVER_STATUS_ORDER, DRIVER_STATUS_TONES } from '../drivers/driver-labels';
@@ -21,13 +21,17 @@ interface StatusFilterBarProps {
 
 /** The map's legend. Each entry also filters the map. */
 export function StatusFilterBar({ drivers, selectedStatuses, onChange }: StatusFilterBarProps): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   const isNarrow = useLayoutSize() === 'compact';
   const countByStatus: Partial<Record<DriverStatus, number>> = countBy(drivers, (driver) => driver.status);
 
   return (
-    <Card variant="floating" role="group" aria-label="Filter drivers by status" style={styles.bar}>
+    <Card
+      variant="floating"
+      role="group"
+      aria-label="Filter drivers by status"
+      style={[styles.bar, isNarrow && styles.growing]}
+    >
       {DRIVER_STATUS_ORDER.map((status) => {
         const count = formatNumber(countByStatus[status] ?? 0);
         const tone = DRIVER_STATUS_TONES[status];
@@ -39,7 +43,7 @@ export function StatusFilterBar({ drivers, selectedStatuses, onChange }: StatusF
             aria-checked={isSelected}
             aria-label={`${count} ${DRIVER_STATUS_LABELS[status]}`}
             onPress={() => onChange(xor(selectedStatuses, [status]))}
-            style={styles.target}
+            style={[styles.target, styles.growing]}
           >
             <View
               style={[
@@ -69,7 +73,7 @@ export function StatusFilterBar({ drivers, selectedStatuses, onChange }: StatusF
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -79,9 +83,10 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
   },
+  growing: { flexGrow: 1 },
   target: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   entry: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 10, borderRadius: 9 },
-  stacked: { flexDirection: 'column', gap: 0, paddingVertical: 1 },
+  stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: spacing.xs, paddingVertical: 1 },
   count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 9, height: 9, borderRadius: radii.full },
-}));
+});

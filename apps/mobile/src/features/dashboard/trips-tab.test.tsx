@@ -137,3 +137,9 @@ it.each([
 
   expect(screen.getByText("Couldn't load the recent trips")).toBeOnTheScreen();
 });
+
+it('keeps the column of an empty section on a tablet in portrait', async () => {
+  await renderDashboard({ trips: [buildTrip()] }, { windowSize: 'tablet-portrait' });
+
+  expect(await screen.findByText('Trips appear here once they are dispatched.')).toBeOnTheScreen();
+});

@@ -1,34 +1,24 @@
 import { SECOND_MS } from '@fleet/domain/time';
 import { partition, xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePositionSnapshot } from '../../realtime/position-hooks';
 import { useNow } from '../../session/use-now';
-import { createStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { QueryErrorBanner, QueryErrorState } from '../query-errors/query-error';
+import { PanelColumns } from '../trips/panel-columns';
 import { useIsPanelWide } from '../trips/panel-layout';
 import { useCurrentTripsQuery, useTripListQuery } from '../trips/trip-hooks';
 import { sortByUrgency } from '../trips/trip-urgency';
-import { BoardList, BoardSkeleton } from './board-list';
+import { BoardList } from './board-list';
+import { BoardSkeleton } from './board-skeleton';
 import { NoTripsState } from './no-trips-state';
 import { listCurrentItems, listRecentItems, type BoardItem, type CurrentSection } from './trip-board';
 
 const TIMING_INTERVAL_MS = 5 * SECOND_MS;
 const RECENT_TRIP_COUNT = 20;
 
-function BoardColumns({ left, right }: { left: ReactElement; right: ReactElement }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.columns}>
-      <View style={styles.column}>{left}</View>
-      <View style={[styles.column, styles.rightColumn]}>{right}</View>
-    </View>
-  );
-}
-
 export function TripsTab({ selectedDriverId }: { selectedDriverId: string | undefined }): ReactElement {
-  const styles = useStyles();
   const isWide = useIsPanelWide();
   const now = useNow(TIMING_INTERVAL_MS);
   const positions = usePositionSnapshot(TIMING_INTERVAL_MS);
@@ -40,9 +30,7 @@ export function TripsTab({ selectedDriverId }: { selectedDriverId: string | unde
   const isEmpty = currentTrips.length === 0 && recentItems.length === 0;
 
   if (currentQuery.isLoadingError) return <QueryErrorState title="Couldn't load the trips" query={currentQuery} />;
-  if (currentQuery.isPending || (isEmpty && recentQuery.isPending)) {
-    return isWide ? <BoardColumns left={<BoardSkeleton />} right={<BoardSkeleton />} /> : <BoardSkeleton />;
-  }
+  if (currentQuery.isPending || (isEmpty && recentQuery.isPending)) return <BoardSkeleton />;
   if (isEmpty && !recentQuery.isLoadingError) return <NoTripsState />;
 
   const [unassignedTrips, activeTrips] = partition(currentTrips, ({ trip }) => trip.state === 'unassigned');
@@ -66,16 +54,11 @@ export function TripsTab({ selectedDriverId }: { selectedDriverId: string | unde
 
   if (!isWide) return renderList([...unassignedItems, ...activeItems, ...recentItems], recentError);
   return (
-    <BoardColumns
+    <PanelColumns
       left={renderList(unassignedItems)}
       right={renderList([...activeItems, ...recentItems], recentError)}
     />
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  columns: { flex: 1, flexDirection: 'row' },
-  column: { flex: 1 },
-  rightColumn: { borderLeftWidth: 1, borderLeftColor: colors.border },
-  recentError: { margin: spacing.xl },
-}));
+const styles = StyleSheet.create({ recentError: { margin: spacing.xl } });
