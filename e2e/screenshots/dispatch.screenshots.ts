@@ -5,6 +5,7 @@ import { endShift } from '@fleet/server/features/shifts/shift-service';
 import { captureState } from '../support/capture.ts';
 import { MANAGER_DEVICES } from '../support/devices.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { captureRequestStates } from '../support/request-states.ts';
 
 const ON_SHIFT = { isOnShift: true, position: { lat: -34.89, lng: -56.17 } };
 const LONG_NAME = 'Maximiliano Alejandro Fernández de la Fuente y Etchegoyen Jr';
@@ -29,6 +30,12 @@ test.describe('with demo data', () => {
     const page = await openApp({ user: DEMO_ADMIN, path: '/dashboard/dispatch-all' });
     await expect(page.getByText('Earliest deadline first')).toBeVisible();
     await captureState(page, 'dispatch-all/filled', MANAGER_DEVICES);
+  });
+
+  test('plan with large text', async ({ openApp }) => {
+    const page = await openApp({ user: DEMO_ADMIN, path: '/dashboard/dispatch-all', fontScale: 2 });
+    await expect(page.getByText('Earliest deadline first')).toBeVisible();
+    await captureState(page, 'large-text/dispatch-all', MANAGER_DEVICES);
   });
 });
 
@@ -78,6 +85,22 @@ test('loading and error', async ({ backend, openApp }) => {
   failure.resolve(undefined);
   await expect(page.getByText("Couldn't rank the drivers")).toBeVisible();
   await captureState(page, 'dispatch/error', MANAGER_DEVICES);
+});
+
+captureRequestStates({
+  name: 'dispatch-all',
+  role: 'admin',
+  path: '/dashboard/dispatch-all',
+  apiPath: '/dispatch/plan',
+});
+
+test('ended trip', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend);
+  const trip = await createTrip(backend, admin, { state: 'cancelled' });
+
+  const page = await openApp({ user: admin, path: `/dashboard/trips/${trip.id}/dispatch` });
+  await expect(page.getByText('This trip has ended')).toBeVisible();
+  await captureState(page, 'dispatch/ended', MANAGER_DEVICES);
 });
 
 test('removed and refused pairs', async ({ backend, openApp }) => {

@@ -9,13 +9,13 @@ import { useIsOnline } from '../../realtime/use-is-online';
 import { Avatar } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { FooterBar } from '../../ui/footer-bar';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { spacing } from '../../ui/tokens';
+import { DispatchLayout } from '../dispatch/dispatch-layout';
 import { useMapScene } from '../map/use-map-scene';
 import { closePanel } from '../trips/panel-navigation';
-import { getPlanScene } from './plan-scene';
+import { getPickupScene } from './plan-scene';
 
 function describeFailure({ driverName, errorCode }: PlannedAssignment & { errorCode: ErrorCode }): string {
   if (errorCode === 'driver_not_eligible') return `${driverName} is no longer available`;
@@ -37,34 +37,45 @@ export function BatchFailures({ assignments, result, onPlanAgain }: BatchFailure
     return failure ? [{ ...pair, errorCode: failure.errorCode }] : [];
   });
   const totalCount = result.dispatchedTripIds.length + result.failures.length;
-  useMapScene({ ...getPlanScene(failedPairs), lines: [], drivers: [] });
+  useMapScene(getPickupScene(failedPairs));
 
   return (
-    <>
-      <Banner
-        tone="warning"
-        title={`${formatNumber(result.dispatchedTripIds.length)} of ${formatCount(totalCount, 'trip')} dispatched`}
-        message="Something changed after the plan was made."
-        style={styles.banner}
-      />
-      <SectionHeader title="Not dispatched" />
-      <FlashList
-        data={failedPairs}
-        keyExtractor={({ tripId }) => tripId}
-        renderItem={({ item }) => (
-          <ListRow
-            leading={<Avatar name={item.driverName} size={40} />}
-            title={joinDetails(item.customerName, item.tripRef)}
-            subtitle={describeFailure(item)}
-            subtitleColor="danger"
-          />
-        )}
-      />
-      <FooterBar>
-        <Button variant="secondary" label="Done" onPress={closePanel} style={styles.button} />
-        <Button label="Plan again" isDisabled={!isOnline} onPress={onPlanAgain} style={styles.button} />
-      </FooterBar>
-    </>
+    <DispatchLayout
+      summary={
+        <Banner
+          tone="warning"
+          title={`${formatNumber(result.dispatchedTripIds.length)} of ${formatCount(totalCount, 'trip')} dispatched`}
+          message="Something changed after the plan was made."
+          style={styles.banner}
+        />
+      }
+      actions={
+        <>
+          <Button variant="secondary" label="Done" onPress={closePanel} style={styles.button} />
+          <Button label="Plan again" isDisabled={!isOnline} onPress={onPlanAgain} style={styles.button} />
+        </>
+      }
+      renderList={(header) => (
+        <FlashList
+          data={failedPairs}
+          keyExtractor={({ tripId }) => tripId}
+          ListHeaderComponent={
+            <>
+              {header}
+              <SectionHeader title="Not dispatched" />
+            </>
+          }
+          renderItem={({ item }) => (
+            <ListRow
+              leading={<Avatar name={item.driverName} size={40} />}
+              title={joinDetails(item.customerName, item.tripRef)}
+              subtitle={describeFailure(item)}
+              subtitleColor="danger"
+            />
+          )}
+        />
+      )}
+    />
   );
 }
 

@@ -25,6 +25,23 @@ it('shows the distance saved against dispatching one by one', async () => {
   expect(await screen.findByLabelText('Saved vs one by one: 2.0 km')).toBeOnTheScreen();
 });
 
+it('shows the distance saved on a phone', async () => {
+  await renderScreen(<DispatchAllPanel />, { windowSize: 'phone', api: { 'POST /dispatch/plan': PLAN } });
+
+  expect(await screen.findByText('Saves 2.0 km')).toBeOnTheScreen();
+});
+
+it.each(['tablet', 'tablet-portrait', 'phone'] as const)(
+  'warns about a trip without a driver on a %s',
+  async (windowSize) => {
+    const plan = { ...PLAN, unassignedTripIds: ['third'] };
+
+    await renderScreen(<DispatchAllPanel />, { windowSize, api: { 'POST /dispatch/plan': plan } });
+
+    expect(await screen.findByText('No free driver for 1 more trip')).toBeOnTheScreen();
+  },
+);
+
 it('leaves a removed pair out of the dispatch', async () => {
   const { api } = await renderPanel(PLAN);
 

@@ -1,29 +1,27 @@
 import type { PlannedAssignment } from '@fleet/contract/dispatch-plans';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/error-messages';
 import { formatCount } from '../../format/text';
 import { usePlatform } from '../../platform/platform-context';
-import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { ErrorState } from '../../ui/empty-state';
 import { PanelHeader } from '../../ui/panel-header';
+import { SectionHeader } from '../../ui/section-header';
 import { ListSkeleton } from '../../ui/skeleton';
 import { Column } from '../../ui/stack';
 import { showSuccessToast } from '../../ui/toast';
 import { closePanel } from '../trips/panel-navigation';
 import { BatchFailures } from './batch-failures';
 import { useDispatchBatchMutation, useDispatchPlanQuery } from './dispatch-plan-hooks';
+import { EmptyPlan } from './empty-plan';
 import { PlanReview } from './plan-review';
 
-function EmptyPlan({ waitingCount, onRetry }: { waitingCount: number; onRetry: () => void }): ReactElement {
-  const action = { label: 'Check again', icon: RotateCw, variant: 'secondary', onPress: onRetry } as const;
-  if (waitingCount === 0) {
-    const message = 'No unassigned trip has a pickup window that opens within the hour.';
-    return <EmptyState icon={CalendarClock} title="Nothing to dispatch yet" message={message} action={action} />;
-  }
-  const message = `${formatCount(waitingCount, 'trip is', 'trips are')} waiting for a driver to become free.`;
-  return <EmptyState icon={UserX} title="No driver is available" message={message} action={action} />;
+function PlanSkeleton(): ReactElement {
+  return (
+    <>
+      <SectionHeader title="Matching trips to drivers" />
+      <ListSkeleton />
+    </>
+  );
 }
 
 function PlanContent(): ReactElement {
@@ -47,14 +45,14 @@ function PlanContent(): ReactElement {
     });
   }
 
-  if (planQuery.isPending || planQuery.isFetching) return <ListSkeleton />;
+  if (planQuery.isPending || planQuery.isFetching) return <PlanSkeleton />;
   if (planQuery.isError) {
     return <ErrorState title="Couldn't make a plan" message={getErrorMessage(planQuery.error)} onRetry={planAgain} />;
   }
 
   const plan = planQuery.data;
   if (plan.assignments.length === 0) {
-    return <EmptyPlan waitingCount={plan.unassignedTripIds.length} onRetry={planAgain} />;
+    return <EmptyPlan waitingTripIds={plan.unassignedTripIds} onRetry={planAgain} />;
   }
   if (dispatchBatch.isSuccess && dispatchBatch.data.failures.length > 0) {
     return <BatchFailures assignments={plan.assignments} result={dispatchBatch.data} onPlanAgain={planAgain} />;

@@ -1,55 +1,26 @@
 import type { DispatchPlan, PlannedAssignment } from '@fleet/contract/dispatch-plans';
 import { getEtaMinutes } from '@fleet/domain/geo';
 import { FlashList } from '@shopify/flash-list';
-import { compact, sumBy, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount, formatNumber, joinDetails } from '../../format/text';
-import { useFormat } from '../../format/use-format';
+import { formatCount, joinDetails } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Avatar } from '../../ui/avatar';
-import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
-import { FooterBar } from '../../ui/footer-bar';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { Column, Row } from '../../ui/stack';
-import { StatGroup } from '../../ui/stat-group';
 import { spacing } from '../../ui/tokens';
 import { TravelEstimate } from '../dispatch/candidate-rows';
+import { DispatchLayout } from '../dispatch/dispatch-layout';
 import { useMapScene } from '../map/use-map-scene';
+import { usePanelLayout } from '../trips/panel-layout';
 import { getPlanScene } from './plan-scene';
-
-function PlanSummary({ pairs, waitingCount }: { pairs: PlannedAssignment[]; waitingCount: number }): ReactElement {
-  const { formatDistance } = useFormat();
-  const totalM = sumBy(pairs, ({ distanceKm }) => distanceKm) * 1000;
-  const savedM = Math.round(sumBy(pairs, ({ oneByOneDistanceKm }) => oneByOneDistanceKm) * 1000 - totalM);
-
-  return (
-    <>
-      <Column gap="sm" style={styles.summary}>
-        <StatGroup
-          stats={compact([
-            { label: 'Trips', value: formatNumber(pairs.length) },
-            { label: 'To pickups', value: formatDistance(totalM) },
-            savedM > 0 && { label: 'Saved vs one by one', value: formatDistance(savedM), color: 'success' },
-          ])}
-        />
-        {waitingCount > 0 && (
-          <Banner
-            tone="warning"
-            title={`No free driver for ${formatCount(waitingCount, 'more trip')}`}
-            message="Dispatch again once a driver is free."
-          />
-        )}
-      </Column>
-      <SectionHeader title="Earliest deadline first" />
-    </>
-  );
-}
+import { PlanStats, PlanStatsHeader, WaitingTripsBanner } from './plan-summary';
 
 interface PairRowProps {
   pair: PlannedAssignment;
@@ -95,22 +66,21 @@ export function PlanReview({ plan, isDispatching, onConfirm }: PlanReviewProps):
   const keptPairs = plan.assignments.filter(({ tripId }) => !removedTripIds.includes(tripId));
   useMapScene(getPlanScene(keptPairs));
 
+  const waitingCount = plan.unassignedTripIds.length;
+  const waitingBanner = waitingCount > 0 && <WaitingTripsBanner tripCount={waitingCount} />;
+  // A phone's sheet has the height for three rows, so the figures take one line and the warning follows the rows.
+  const isSheet = usePanelLayout() === 'sheet';
+  const summary = (
+    <Column gap="sm" style={styles.summary}>
+      <PlanStats pairs={keptPairs} />
+      {waitingBanner}
+    </Column>
+  );
+
   return (
-    <>
-      <FlashList
-        data={plan.assignments}
-        keyExtractor={({ tripId }) => tripId}
-        ListHeaderComponent={<PlanSummary pairs={keptPairs} waitingCount={plan.unassignedTripIds.length} />}
-        renderItem={({ item }) => (
-          <PairRow
-            pair={item}
-            isRemoved={removedTripIds.includes(item.tripId)}
-            isDisabled={isDispatching}
-            onToggle={() => setRemovedTripIds(xor(removedTripIds, [item.tripId]))}
-          />
-        )}
-      />
-      <FooterBar>
+    <DispatchLayout
+      summary={isSheet ? undefined : summary}
+      actions={
         <Button
           size="large"
           icon={Zap}
@@ -120,13 +90,35 @@ export function PlanReview({ plan, isDispatching, onConfirm }: PlanReviewProps):
           onPress={() => onConfirm(keptPairs)}
           style={styles.confirmButton}
         />
-      </FooterBar>
-    </>
+      }
+      renderList={(header) => (
+        <FlashList
+          data={plan.assignments}
+          keyExtractor={({ tripId }) => tripId}
+          ListHeaderComponent={
+            <>
+              {header}
+              {isSheet ? <PlanStatsHeader pairs={keptPairs} /> : <SectionHeader title="Earliest deadline first" />}
+            </>
+          }
+          ListFooterComponent={isSheet && waitingBanner ? <Column style={styles.footer}>{waitingBanner}</Column> : null}
+          renderItem={({ item }) => (
+            <PairRow
+              pair={item}
+              isRemoved={removedTripIds.includes(item.tripId)}
+              isDisabled={isDispatching}
+              onToggle={() => setRemovedTripIds(xor(removedTripIds, [item.tripId]))}
+            />
+          )}
+        />
+      )}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.xl },
+  footer: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   row: { paddingRight: spacing.sm },
   confirmButton: { flex: 1 },
 });

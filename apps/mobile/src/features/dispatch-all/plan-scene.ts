@@ -4,32 +4,35 @@ import { uniqBy } from 'es-toolkit';
 import { formatMinutes } from '../../format/durations';
 import type { MapScene, SceneStop } from '../map/map-scene';
 
-/** Each pair mounts two markers, and the map allows 300. */
-const MAX_DRAWN_PAIR_COUNT = 100;
+/** Each trip mounts up to two markers, and the map allows 300. */
+const MAX_DRAWN_TRIP_COUNT = 100;
 /** More labels than this would cover each other. */
-const MAX_LABELLED_PAIR_COUNT = 12;
+const MAX_LABEL_COUNT = 12;
+
+/** Trips that share a pickup share its marker. */
+export function getPickupScene(trips: { pickupLat: number; pickupLng: number }[]): MapScene {
+  const stops = trips.slice(0, MAX_DRAWN_TRIP_COUNT).map(({ pickupLat: lat, pickupLng: lng }): SceneStop => ({
+    id: `${lat} ${lng}`,
+    kind: 'pickup',
+    coordinates: { lat, lng },
+  }));
+  return { cameraKey: 'dispatch-all', stops: uniqBy(stops, ({ id }) => id) };
+}
 
 export function getPlanScene(assignments: PlannedAssignment[]): MapScene {
-  const pairs = assignments.slice(0, MAX_DRAWN_PAIR_COUNT).map((assignment) => ({
-    ...assignment,
-    pickup: { lat: assignment.pickupLat, lng: assignment.pickupLng },
-  }));
-  const stops = pairs.map(({ tripId, pickup }): SceneStop => ({ id: tripId, kind: 'pickup', coordinates: pickup }));
-  const hasLabels = pairs.length <= MAX_LABELLED_PAIR_COUNT;
-
+  const pairs = assignments.slice(0, MAX_DRAWN_TRIP_COUNT);
   return {
-    cameraKey: 'dispatch-all',
-    stops: uniqBy(stops, ({ coordinates }) => `${coordinates.lat} ${coordinates.lng}`),
-    lines: pairs.map(({ tripId, driverId, pickup }) => ({
+    ...getPickupScene(pairs),
+    lines: pairs.map(({ tripId, driverId, pickupLat, pickupLng }) => ({
       id: tripId,
       kind: 'estimate',
       color: 'success',
-      points: [pickup],
+      points: [{ lat: pickupLat, lng: pickupLng }],
       driverId,
     })),
     drivers: pairs.map(({ driverId, distanceKm }) => ({
       driverId,
-      label: hasLabels ? formatMinutes(getEtaMinutes(distanceKm * 1000)) : undefined,
+      label: pairs.length <= MAX_LABEL_COUNT ? formatMinutes(getEtaMinutes(distanceKm * 1000)) : undefined,
     })),
   };
 }

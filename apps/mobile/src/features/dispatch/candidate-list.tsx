@@ -1,10 +1,13 @@
 import type { Candidates, EligibleCandidate, IneligibleCandidate } from '@fleet/contract/dispatch';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/empty-state';
 import { LiveList } from '../../ui/live-list';
 import { SectionHeader } from '../../ui/section-header';
+import { ListSkeleton } from '../../ui/skeleton';
+import { QueryErrorState } from '../query-errors/query-error';
 import { EligibleRow, IneligibleRow } from './candidate-rows';
 import { isDriverBusy } from './ineligibility';
 
@@ -15,39 +18,65 @@ type CandidateItem = { key: string } & (
   | { type: 'empty' }
 );
 
-function listItems({ eligible, ineligible }: Candidates): CandidateItem[] {
-  const items: CandidateItem[] = [
-    eligible.length > 0
-      ? { key: 'eligible', type: 'header', title: 'Available · tap to assign' }
-      : { key: 'empty', type: 'empty' },
+function listEligibleItems(candidates: EligibleCandidate[]): CandidateItem[] {
+  if (candidates.length === 0) return [{ key: 'empty', type: 'empty' }];
+  return [
+    { key: 'eligible', type: 'header', title: 'Available · tap to assign' },
+    ...candidates.map((candidate, index): CandidateItem => ({
+      key: candidate.driverId,
+      type: 'eligible',
+      candidate,
+      isBestMatch: index === 0,
+    })),
   ];
-  for (const [index, candidate] of eligible.entries()) {
-    items.push({ key: candidate.driverId, type: 'eligible', candidate, isBestMatch: index === 0 });
-  }
-  if (ineligible.length > 0) items.push({ key: 'ineligible', type: 'header', title: "Can't take this trip" });
-  for (const candidate of sortBy(ineligible, [isDriverBusy])) {
-    items.push({ key: candidate.driverId, type: 'ineligible', candidate });
-  }
-  return items;
+}
+
+function listIneligibleItems(candidates: IneligibleCandidate[]): CandidateItem[] {
+  if (candidates.length === 0) return [];
+  return [
+    { key: 'ineligible', type: 'header', title: "Can't take this trip" },
+    ...sortBy(candidates, [isDriverBusy]).map((candidate): CandidateItem => ({
+      key: candidate.driverId,
+      type: 'ineligible',
+      candidate,
+    })),
+  ];
+}
+
+function RankingSkeleton(): ReactElement {
+  return (
+    <>
+      <SectionHeader title="Finding the nearest drivers" />
+      <ListSkeleton rowCount={4} />
+    </>
+  );
 }
 
 interface CandidateListProps {
-  candidates: Candidates;
+  query: UseQueryResult<Candidates>;
   /** Scrolls with the list. */
-  header: ReactElement;
+  header: ReactElement | undefined;
+  /** The driver who has the trip is not listed. */
+  currentDriverId: string | null;
   assigningDriverId: string | undefined;
   isDisabled: boolean;
   onAssign: (driverId: string) => void;
 }
 
 export function CandidateList({
-  candidates,
+  query,
   header,
+  currentDriverId,
   assigningDriverId,
   isDisabled,
   onAssign,
 }: CandidateListProps): ReactElement {
-  const items = listItems(candidates);
+  const items: CandidateItem[] = query.data
+    ? [
+        ...listEligibleItems(query.data.eligible),
+        ...listIneligibleItems(query.data.ineligible.filter(({ driverId }) => driverId !== currentDriverId)),
+      ]
+    : [];
 
   function renderItem({ item }: { item: CandidateItem }): ReactElement {
     switch (item.type) {
@@ -85,6 +114,9 @@ export function CandidateList({
       // A keyboard can still scroll the list when no row is enabled.
       tabIndex={0}
       ListHeaderComponent={header}
+      ListEmptyComponent={
+        query.isError ? <QueryErrorState title="Couldn't rank the drivers" query={query} /> : <RankingSkeleton />
+      }
     />
   );
 }

@@ -124,3 +124,10 @@ it('lists a driver with a problem before one who is only busy', async () => {
 
   expect(firstReason).toHaveTextContent('Has an open issue');
 });
+
+it('offers no Auto when no driver is available', async () => {
+  await renderPanel({});
+
+  expect(await screen.findByText('No driver is available')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Auto/ })).not.toBeOnTheScreen();
+});

@@ -15,6 +15,11 @@ const MAX_INELIGIBLE_PIN_COUNT = 12;
 const FRAMED_DRIVER_COUNT = 3;
 
 export function getDispatchScene(trip: Trip, { eligible, ineligible }: Candidates, positions: PositionStore): MapScene {
+  // After pickup, the next driver collects the goods from the current one.
+  const handoverDriverId = hasGoodsOnBoard(trip.state) ? trip.driverId : null;
+  const handoverPoint = handoverDriverId === null ? undefined : positions.findPosition(handoverDriverId);
+  const collectionPoint = handoverPoint ?? getStopCoordinates(trip, 'pickup');
+
   const eligibleDrivers = eligible
     .slice(0, MAX_ELIGIBLE_PIN_COUNT)
     .map(({ driverId, etaMinutes }, index): SceneDriver => ({
@@ -26,12 +31,12 @@ export function getDispatchScene(trip: Trip, { eligible, ineligible }: Candidate
   const ineligibleDrivers = ineligible
     .filter((candidate) => candidate.driverId === trip.driverId || !isDriverBusy(candidate))
     .slice(0, MAX_INELIGIBLE_PIN_COUNT)
-    .map(({ driverId }): SceneDriver => ({ driverId, isMuted: true }));
+    .map(({ driverId }): SceneDriver => ({
+      driverId,
+      isMuted: true,
+      stopKind: driverId === handoverDriverId ? 'pickup' : undefined,
+    }));
 
-  // After pickup, the next driver collects the goods from the current one.
-  const handoverPoint =
-    hasGoodsOnBoard(trip.state) && trip.driverId ? positions.findPosition(trip.driverId) : undefined;
-  const collectionPoint = handoverPoint ?? getStopCoordinates(trip, 'pickup');
   const approachLines = eligible.slice(0, 1).map(({ driverId }): SceneLine => ({
     id: 'approach',
     kind: 'estimate',
@@ -47,7 +52,7 @@ export function getDispatchScene(trip: Trip, { eligible, ineligible }: Candidate
       getStopCoordinates(trip, 'dropoff'),
       ...eligible.slice(0, FRAMED_DRIVER_COUNT).flatMap(({ driverId }) => positions.findPosition(driverId) ?? []),
     ],
-    stops: listTripStops(trip),
+    stops: listTripStops(trip).filter(({ kind }) => kind === 'dropoff' || !handoverPoint),
     lines: [
       { id: 'delivery', kind: 'estimate', points: [collectionPoint, getStopCoordinates(trip, 'dropoff')] },
       ...approachLines,
