@@ -71,6 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     minHeight: 36,
     paddingHorizontal: spacing.md,

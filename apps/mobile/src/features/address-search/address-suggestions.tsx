@@ -24,7 +24,7 @@ function describeResult({ usage, precision, area }: GeocodeResult): string {
 
 function findStatusMessage({ query, isCurrent }: AddressSearch, hasText: boolean): string | undefined {
   if (!hasText) return undefined;
-  if (query.isError) return "Can't search addresses right now. You can still place a pin.";
+  if (query.isError) return "Can't search addresses. Place a pin instead.";
   if (query.data?.length) return undefined;
   return isCurrent ? 'No address found. Check the spelling, or place a pin.' : 'Searching…';
 }
@@ -48,11 +48,9 @@ function SuggestionRow({ icon, label, detail, isHighlighted, onPress }: Suggesti
     >
       <Icon icon={icon} size={17} color="textMuted" />
       <View style={styles.texts}>
-        <Text maxLineCount={2} style={styles.text}>
-          {label}
-        </Text>
+        <Text maxLineCount={2}>{label}</Text>
         {detail ? (
-          <Text variant="caption" color="textMuted" maxLineCount={1} style={styles.text}>
+          <Text variant="caption" color="textMuted" maxLineCount={1}>
             {detail}
           </Text>
         ) : null}
@@ -78,7 +76,7 @@ export function AddressSuggestions({ search, hasText, onChoose, onPlacePin }: Ad
       <View role="group" aria-label="Address suggestions" style={styles.list}>
         {statusMessage && (
           <View role="status" style={styles.row}>
-            <Text variant="secondary" color="textMuted" style={styles.text}>
+            <Text variant="secondary" color="textMuted" style={styles.texts}>
               {statusMessage}
             </Text>
           </View>
@@ -125,13 +123,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   highlighted: { backgroundColor: colors.surfaceSelected },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  text: { flexShrink: 1 },
+  texts: { flex: 1 },
 }));

@@ -36,7 +36,7 @@ export function EditTripPanel(): ReactElement {
       title={title}
       trip={trip}
       initialValues={toFormValues(trip, currency)}
-      notice={trip.driverName ? `${trip.driverName} is told about any change.` : undefined}
+      notice={trip.driverName ? { title: `${trip.driverName} is told about any change.` } : undefined}
     />
   );
 }

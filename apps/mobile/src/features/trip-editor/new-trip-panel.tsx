@@ -23,7 +23,7 @@ export function NewTripPanel(): ReactElement {
 
   const values = getNewTripValues(sourceTrip, currency, now);
   if (!retryOf || !sourceTrip) {
-    const notice = sourceTrip && `Copied from ${sourceTrip.ref}, with a new pickup window.`;
+    const notice = sourceTrip && { title: `Copied from ${sourceTrip.ref}`, message: 'The pickup window is new.' };
     return <TripEditor key={sourceTripId} title={title} initialValues={values} notice={notice} />;
   }
   return (
@@ -32,7 +32,7 @@ export function NewTripPanel(): ReactElement {
       title={title}
       initialValues={{ ...values, pickup: getGoodsStop(sourceTrip, pathQuery.data?.points ?? []) }}
       previousTripId={sourceTrip.id}
-      notice={`Follows ${sourceTrip.ref}. The pickup is where the goods were last.`}
+      notice={{ title: `Follows ${sourceTrip.ref}`, message: 'The pickup is where the goods were last.' }}
     />
   );
 }

@@ -9,9 +9,8 @@ import { useNow } from '../../session/use-now';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { PickerField, type FieldProps } from '../../ui/field';
+import { FieldRow } from '../../ui/field-row';
 import { Sheet } from '../../ui/sheet';
-import { Row } from '../../ui/stack';
-import { spacing } from '../../ui/tokens';
 import { InstantFields } from './instant-fields';
 import { createWindowFromNow, type TimeWindow } from './trip-form-values';
 
@@ -58,7 +57,7 @@ function PickupWindowSheet({ value, onChange, onClose }: WindowProps & { onClose
       onClose={onClose}
       footer={<Button label="Set window" isDisabled={durationMs <= 0} onPress={saveWindow} style={styles.button} />}
     >
-      <Row isWrapping style={styles.presets}>
+      <FieldRow>
         {listPresets(now, timeZone).map((preset) => (
           <Chip
             key={preset.label}
@@ -67,7 +66,7 @@ function PickupWindowSheet({ value, onChange, onClose }: WindowProps & { onClose
             onPress={() => setDraft(preset.window)}
           />
         ))}
-      </Row>
+      </FieldRow>
       <InstantFields dateLabel="Start day" timeLabel="Start time" value={draft.start} onChange={changeStart} />
       <InstantFields
         dateLabel="End day"
@@ -103,4 +102,4 @@ export function PickupWindowField({
   );
 }
 
-const styles = StyleSheet.create({ presets: { columnGap: spacing.sm }, button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1 } });

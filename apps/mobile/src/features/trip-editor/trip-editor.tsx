@@ -31,7 +31,7 @@ interface TripEditorProps {
   /** The trip to update. Without it, saving creates one. */
   trip?: TripDetail;
   previousTripId?: string;
-  notice?: string;
+  notice?: { title: string; message?: string };
 }
 
 function useRouteSummary(stops: Stops): string {
@@ -82,7 +82,7 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
         }
       />
       <FormScrollView>
-        {notice && <Banner title={notice} />}
+        {notice && <Banner {...notice} />}
         <TripFormFields form={form} stopEditor={stopEditor} isWide={isWide} />
       </FormScrollView>
       <TripFormFooter form={form}>
@@ -100,7 +100,7 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
             isDisabled={isDisabled}
             isLoading={pendingStep === 'dispatch'}
             onPress={() => submitForm('dispatch')}
-            style={styles.wideButton}
+            style={isWide ? styles.button : styles.longButton}
           />
         )}
       </TripFormFooter>
@@ -108,4 +108,4 @@ export function TripEditor({ title, initialValues, trip, previousTripId, notice 
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 }, wideButton: { flex: 1.5 } });
+const styles = StyleSheet.create({ button: { flex: 1 }, longButton: { flex: 1.5 } });

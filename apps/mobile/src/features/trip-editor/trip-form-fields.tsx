@@ -130,7 +130,13 @@ function OrderFields({ form, stopEditor }: TripForm): ReactElement {
       <WrappingRow>
         <form.AppField name="customerName">
           {(field) => (
-            <field.TextField {...inputProps} label="Customer" autoCapitalize="words" style={styles.customerName} />
+            <field.TextField
+              {...inputProps}
+              label="Customer"
+              placeholder="Name"
+              autoCapitalize="words"
+              style={styles.customerName}
+            />
           )}
         </form.AppField>
         <form.AppField name="customerPhone">
