@@ -7,7 +7,7 @@ import { ConsumedInsetsContext, useContentInsets } from '../ui/insets';
 import { useLayoutSize } from '../ui/layout-size';
 import { Text } from '../ui/text';
 import { createStyles } from '../ui/theme';
-import { radii, shadows, spacing } from '../ui/tokens';
+import { radii, shadows, sizes, spacing } from '../ui/tokens';
 import { useConnectionStatus } from './realtime-provider';
 
 const BOTTOM_TABS_CLEARANCE = 56;
@@ -40,7 +40,7 @@ export function ConnectionBar({ children }: { children?: ReactNode }): ReactElem
         {children}
       </ConsumedInsetsContext>
       {status === 'reconnecting' && (
-        <View style={[styles.pillRow, { bottom: pillOffset }]}>
+        <View style={[styles.pillRow, { left: isCompact ? 0 : sizes.rail, bottom: pillOffset }]}>
           <View role="status" aria-live="polite" style={styles.pill}>
             <Icon icon={RefreshCw} size={12} color="warning" />
             <Text variant="caption" weight="semibold" color="warning">
@@ -65,7 +65,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.warningTint,
   },
   explanation: { flexShrink: 1 },
-  pillRow: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
+  pillRow: { position: 'absolute', right: 0, alignItems: 'center', pointerEvents: 'none' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -45,6 +45,6 @@ export function useStopEditor(stops: Stops, changeStop: StopEditor['changeStop']
     startSearch: (kind) => setMode({ type: 'search', kind }),
     startPinning,
     clearMode,
-    scene,
+    scene: { ...scene, isPanelExpanded: mode?.type === 'search' },
   };
 }

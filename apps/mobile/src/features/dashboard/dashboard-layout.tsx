@@ -1,4 +1,4 @@
-import { Stack, usePathname } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,23 +11,11 @@ import { SceneMap } from '../map/scene-map';
 import { createMapSceneStore, MapSceneContext, type MapSceneStore } from '../map/use-map-scene';
 import { usePanelLayout } from '../trips/panel-layout';
 import { PanelFrame } from './panel-frame';
-import { getCoveredHeight, getDefaultPosition, getSheetHeights, type SheetPosition } from './sheet-position';
+import { getCoveredHeight, getSheetHeights } from './sheet-position';
+import { useSheetPosition } from './use-sheet-position';
 
 function DashboardMap({ sceneStore, padding }: { sceneStore: MapSceneStore; padding: MapPadding }): ReactElement {
   return <SceneMap scene={useStore(sceneStore)} padding={padding} />;
-}
-
-/** The position that the user chose, until another panel opens or the panel asks for the map. */
-function useSheetPosition(sceneStore: MapSceneStore): [SheetPosition, (position: SheetPosition) => void] {
-  const pathname = usePathname();
-  const layout = usePanelLayout();
-  const isTextLarge = useIsTextLarge();
-  const isPanelCollapsed = useStore(sceneStore, (scene) => scene.isPanelCollapsed ?? false);
-  const defaultPosition = getDefaultPosition({ layout, pathname, isTextLarge, isPanelCollapsed });
-  const panelKey = `${pathname} ${defaultPosition}`;
-  const [choice, setChoice] = useState({ panelKey, position: defaultPosition });
-  if (choice.panelKey !== panelKey) setChoice({ panelKey, position: defaultPosition });
-  return [choice.position, (position) => setChoice({ panelKey, position })];
 }
 
 /** One map that stays mounted, and a stack of panels. The focused panel decides what the map shows. */
@@ -35,12 +23,13 @@ export function DashboardLayout(): ReactElement {
   const { colors } = useTheme();
   const insets = useContentInsets();
   const panelLayout = usePanelLayout();
+  const isTextLarge = useIsTextLarge();
   const windowHeight = useWindowDimensions().height;
   const [layoutHeight, setLayoutHeight] = useState(windowHeight);
   const [sceneStore] = useState(createMapSceneStore);
   const [sheetPosition, setSheetPosition] = useSheetPosition(sceneStore);
 
-  const sheetHeights = getSheetHeights(panelLayout, layoutHeight - insets.top - spacing.md);
+  const sheetHeights = getSheetHeights(panelLayout, layoutHeight - insets.top - spacing.md, isTextLarge);
   const coveredHeight = getCoveredHeight(panelLayout, sheetHeights, sheetPosition);
   const mapPadding = panelLayout === 'side' ? { ...insets, right: 0 } : { ...insets, bottom: coveredHeight };
 

@@ -12,13 +12,7 @@ import { DriverCard } from './driver-card';
 import { FleetNotice } from './fleet-notice';
 import { FleetSearchSheet, type SearchScope } from './fleet-search-sheet';
 import { StatusFilterBar } from './status-filter-bar';
-import { useFleetCamera } from './use-fleet-camera';
-
-export interface DriverSelection {
-  driverId: string;
-  /** Unlike a tapped pin, a driver from the search can be anywhere, so the camera goes there. */
-  source: 'pin' | 'search';
-}
+import { useFleetCamera, type DriverSelection } from './use-fleet-camera';
 
 interface FleetSceneProps {
   selection: DriverSelection | undefined;
@@ -37,7 +31,7 @@ export function FleetScene({ selection, onSelectionChange }: FleetSceneProps): R
   const selectedDriver = drivers.find(({ id }) => id === selection?.driverId);
   const selectedTrip = trips.find(({ driverId }) => driverId === selectedDriver?.id);
   const pathQuery = useTripPathQuery(selectedTrip?.id, { isLive: true });
-  const camera = useFleetCamera(drivers, trips, selection?.source === 'search' ? selection.driverId : undefined);
+  const camera = useFleetCamera(drivers, trips, selection);
   const clearSelection = (): void => onSelectionChange(undefined);
 
   const toolbar = (

@@ -1,4 +1,5 @@
 import { minBy } from 'es-toolkit';
+import type { MapScene } from '../map/map-scene';
 import type { PanelLayout } from '../trips/panel-layout';
 
 export type SheetPosition = 'collapsed' | 'half' | 'full';
@@ -7,16 +8,16 @@ export type SheetHeights = Record<SheetPosition, number>;
 const SHEET_POSITIONS: readonly SheetPosition[] = ['collapsed', 'half', 'full'];
 
 /** Shows the handle and a panel's header. */
-const COLLAPSED_HEIGHT = 92;
+const COLLAPSED_HEIGHTS = { defaultText: 92, largeText: 106 };
 
 const PHONE_HEIGHT_FRACTIONS = { half: 0.58, full: 1 };
 /** A tablet has the height to keep some of the map visible above a form. */
 const TABLET_HEIGHT_FRACTIONS = { half: 0.48, full: 0.7 };
 
-export function getSheetHeights(layout: PanelLayout, availableHeight: number): SheetHeights {
+export function getSheetHeights(layout: PanelLayout, availableHeight: number, isTextLarge: boolean): SheetHeights {
   const { half, full } = layout === 'sheet' ? PHONE_HEIGHT_FRACTIONS : TABLET_HEIGHT_FRACTIONS;
   return {
-    collapsed: COLLAPSED_HEIGHT,
+    collapsed: isTextLarge ? COLLAPSED_HEIGHTS.largeText : COLLAPSED_HEIGHTS.defaultText,
     half: Math.round(availableHeight * half),
     full: Math.round(availableHeight * full),
   };
@@ -32,16 +33,17 @@ export function getNearestPosition(heights: SheetHeights, height: number): Sheet
   return minBy(SHEET_POSITIONS, (position) => Math.abs(heights[position] - height)) ?? 'half';
 }
 
-interface PanelState {
+interface PanelState extends Pick<MapScene, 'isPanelCollapsed' | 'isPanelExpanded'> {
   layout: PanelLayout;
-  pathname: string;
-  isTextLarge: boolean;
-  isPanelCollapsed: boolean;
+  isForm?: boolean;
+  isTextLarge?: boolean;
+  isKeyboardVisible?: boolean;
 }
 
-export function getDefaultPosition({ layout, pathname, isTextLarge, isPanelCollapsed }: PanelState): SheetPosition {
-  // A tablet's half sheet already leaves enough of the map.
-  if (isPanelCollapsed) return layout === 'sheet' || isTextLarge ? 'collapsed' : 'half';
-  const isForm = /\/(new-trip|edit)$/.test(pathname);
-  return isForm || isTextLarge ? 'full' : 'half';
+export function getDefaultPosition(state: PanelState): SheetPosition {
+  // On a tablet, the half sheet leaves enough of the map, and holds a form until the keyboard covers it.
+  const isPhone = state.layout === 'sheet';
+  if (state.isPanelCollapsed) return isPhone ? 'collapsed' : 'half';
+  if (state.isForm && (isPhone || state.isKeyboardVisible)) return 'full';
+  return state.isPanelExpanded || state.isTextLarge ? 'full' : 'half';
 }

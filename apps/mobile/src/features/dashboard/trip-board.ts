@@ -19,13 +19,14 @@ export type BoardItem = { key: string } & (
 export function listCurrentItems(
   section: CurrentSection,
   sortedTrips: TripWithTiming[],
-  { expandedSections, showsEmptySection }: { expandedSections: CurrentSection[]; showsEmptySection: boolean },
+  { expandedSections, hasColumns }: { expandedSections: CurrentSection[]; hasColumns: boolean },
 ): BoardItem[] {
   const tripCount = sortedTrips.length;
   const header: BoardItem = { key: section, type: 'header', section, tripCount };
-  if (tripCount === 0) return showsEmptySection ? [header, { key: `${section}-empty`, type: 'empty', section }] : [];
+  if (tripCount === 0) return hasColumns ? [header, { key: `${section}-empty`, type: 'empty', section }] : [];
 
-  const collapsedRowCount = COLLAPSED_ROW_COUNTS[section];
+  const hasSectionBelow = !hasColumns || section === 'active';
+  const collapsedRowCount = hasSectionBelow ? COLLAPSED_ROW_COUNTS[section] : tripCount;
   const rows = sortedTrips
     .slice(0, expandedSections.includes(section) ? tripCount : collapsedRowCount)
     .map((entry, index): BoardItem => ({ key: entry.trip.id, type: section, isFirst: index === 0, ...entry }));

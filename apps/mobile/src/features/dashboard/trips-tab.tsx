@@ -34,7 +34,7 @@ export function TripsTab({ selectedDriverId }: { selectedDriverId: string | unde
   if (isEmpty && !recentQuery.isLoadingError) return <NoTripsState />;
 
   const [unassignedTrips, activeTrips] = partition(currentTrips, ({ trip }) => trip.state === 'unassigned');
-  const sectionOptions = { expandedSections, showsEmptySection: isWide };
+  const sectionOptions = { expandedSections, hasColumns: isWide };
   const unassignedItems = listCurrentItems('unassigned', unassignedTrips, sectionOptions);
   const activeItems = listCurrentItems('active', activeTrips, sectionOptions);
   const recentError = recentQuery.isLoadingError ? (

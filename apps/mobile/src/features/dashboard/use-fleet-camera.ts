@@ -6,10 +6,17 @@ import { getStopCoordinates } from '@fleet/domain/trip-stops';
 import { usePositionSnapshot } from '../../realtime/position-hooks';
 import type { MapScene } from '../map/map-scene';
 import { useHomeLocation } from '../map/use-home-location';
+import { usePanelLayout } from '../trips/panel-layout';
+import { listTripStops } from '../trips/trip-scene';
 
 const POSITION_INTERVAL_MS = 5 * SECOND_MS;
 const FLEET_MAX_ZOOM = 14;
 const CITY_ZOOM = 11.5;
+
+export interface DriverSelection {
+  driverId: string;
+  source: 'pin' | 'search';
+}
 
 type FleetCamera = Pick<MapScene, 'cameraKey' | 'cameraPoints' | 'cameraMaxZoom'>;
 
@@ -17,12 +24,19 @@ type FleetCamera = Pick<MapScene, 'cameraKey' | 'cameraPoints' | 'cameraMaxZoom'
 export function useFleetCamera(
   drivers: Driver[],
   trips: Trip[],
-  framedDriverId: string | undefined,
+  selection: DriverSelection | undefined,
 ): FleetCamera | undefined {
   const positions = usePositionSnapshot(POSITION_INTERVAL_MS);
+  const hasFullHeightMap = usePanelLayout() === 'side';
   const listPositions = (group: Driver[]): Coordinates[] => group.flatMap(({ id }) => positions.get(id) ?? []);
+  const selectedStops = trips.filter(({ driverId }) => driverId === selection?.driverId).flatMap(listTripStops);
+  const selectedPoints = [
+    ...listPositions(drivers.filter(({ id }) => id === selection?.driverId)),
+    ...selectedStops.map(({ coordinates }) => coordinates),
+  ];
   const subject = [
-    { key: `driver ${framedDriverId}`, points: listPositions(drivers.filter(({ id }) => id === framedDriverId)) },
+    // Unlike a tapped pin, a driver from the search can be outside the viewport.
+    { key: `driver ${selection?.driverId}`, points: selection?.source === 'search' ? selectedPoints : [] },
     // Before all drivers, because one who ended a shift far away would zoom the map out for everyone.
     { key: 'drivers on shift', points: listPositions(drivers.filter(({ shiftStartedAt }) => shiftStartedAt !== null)) },
     { key: 'all drivers', points: listPositions(drivers) },
@@ -30,6 +44,8 @@ export function useFleetCamera(
   ].find(({ points }) => points.length > 0);
   const homeLocation = useHomeLocation({ isEnabled: !subject });
 
-  if (subject) return { cameraKey: subject.key, cameraPoints: subject.points, cameraMaxZoom: FLEET_MAX_ZOOM };
-  return homeLocation && { cameraKey: 'city', cameraPoints: [homeLocation], cameraMaxZoom: CITY_ZOOM };
+  if (!subject) return homeLocation && { cameraKey: 'city', cameraPoints: [homeLocation], cameraMaxZoom: CITY_ZOOM };
+  // Above a sheet, the driver's card leaves room for the trip but not for the whole fleet.
+  const cameraPoints = selectedStops.length > 0 && !hasFullHeightMap ? selectedPoints : subject.points;
+  return { cameraKey: subject.key, cameraPoints, cameraMaxZoom: FLEET_MAX_ZOOM };
 }

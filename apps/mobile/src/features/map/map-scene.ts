@@ -80,6 +80,8 @@ export interface MapScene {
   onPress?: (coordinates: Coordinates) => void;
   /** Lowers a panel that is over the map, so that the map can be used, for example to place a pin. */
   isPanelCollapsed?: boolean;
+  /** Raises that panel to its full height, for example for a list of suggestions. */
+  isPanelExpanded?: boolean;
   /** Rendered over the map, outside the panel's React tree: pass state through props, not context. */
   topOverlay?: ReactNode;
   bottomOverlay?: ReactNode;

@@ -50,7 +50,7 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
     selectedPosition: findSelectedPosition(scene, positionStore),
     padding: {
       top: padding.top + (topOverlay ? TOP_OVERLAY_HEIGHT : margin),
-      right: padding.right + (hasControls ? CONTROLS_WIDTH : 0),
+      right: padding.right + margin + (hasControls ? CONTROLS_WIDTH : 0),
       bottom: padding.bottom + Math.max(bottomOverlayInset, LEGAL_NOTICE_HEIGHT),
       left: padding.left + margin,
     },
