@@ -8,7 +8,7 @@ export interface SheetRow {
 }
 
 /** A parsed value, or a message for the user. */
-export type Reading<Value> = { value: Value } | { problem: string };
+export type ParseResult<Value> = { value: Value } | { problem: string };
 
 /** Removes what a spreadsheet adds to keep a value as text: `="099"`, or an apostrophe before `+598`. */
 export function cleanText(text: string): string {

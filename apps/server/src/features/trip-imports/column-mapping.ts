@@ -22,29 +22,33 @@ const ADDRESS_PARTS = [
 const LATITUDE_NAMES = ['lat', 'latitude', 'latitud'];
 const LONGITUDE_NAMES = ['lng', 'lon', 'long', 'longitude', 'longitud'];
 
-function combine(prefixes: string[], suffixes: string[]): string[] {
+function combineWords(prefixes: string[], suffixes: string[]): string[] {
   return prefixes.flatMap((prefix) => suffixes.map((suffix) => prefix + suffix));
 }
 
 const COLUMN_KEYS_BY_FIELD: Record<ImportField, string[]> = {
-  pickupAddress: ['pickup', 'origin', 'origen', 'retiro', ...combine(PICKUP_PREFIXES, ADDRESS_PARTS)],
-  pickupLat: combine(PICKUP_PREFIXES, LATITUDE_NAMES),
-  pickupLng: combine(PICKUP_PREFIXES, LONGITUDE_NAMES),
-  dropoffAddress: ['dropoff', 'destination', 'destino', 'direccion', ...combine(DROPOFF_PREFIXES, ADDRESS_PARTS)],
-  dropoffLat: combine(DROPOFF_PREFIXES, LATITUDE_NAMES),
-  dropoffLng: combine(DROPOFF_PREFIXES, LONGITUDE_NAMES),
+  pickupAddress: ['pickup', 'origin', 'origen', 'retiro', ...combineWords(PICKUP_PREFIXES, ADDRESS_PARTS)],
+  pickupLat: combineWords(PICKUP_PREFIXES, LATITUDE_NAMES),
+  pickupLng: combineWords(PICKUP_PREFIXES, LONGITUDE_NAMES),
+  dropoffAddress: ['dropoff', 'destination', 'destino', 'direccion', ...combineWords(DROPOFF_PREFIXES, ADDRESS_PARTS)],
+  dropoffLat: combineWords(DROPOFF_PREFIXES, LATITUDE_NAMES),
+  dropoffLng: combineWords(DROPOFF_PREFIXES, LONGITUDE_NAMES),
   date: ['date', 'day', 'pickupdate', 'deliverydate', 'fecha'],
   windowStart: [
-    ...combine(['', 'pickup', 'time'], ['window', 'windowstart', 'windowfrom']),
+    ...combineWords(['', 'pickup', 'time'], ['window', 'windowstart', 'windowfrom']),
     ...['start', 'starttime', 'pickupstart', 'pickuptime', 'earliest', 'desde'],
   ],
   windowEnd: [
-    ...combine(['', 'pickup', 'time'], ['windowend', 'windowto']),
+    ...combineWords(['', 'pickup', 'time'], ['windowend', 'windowto']),
     ...['end', 'endtime', 'pickupend', 'pickupby', 'until', 'latest', 'hasta'],
   ],
   deliverBy: ['deliverby', 'deadline', 'deliverydeadline', 'due'],
-  customerName: ['cliente', 'nombre', ...combine(['', 'customer', 'client', 'recipient', 'contact'], ['', 'name'])],
-  customerPhone: combine(
+  customerName: [
+    'cliente',
+    'nombre',
+    ...combineWords(['', 'customer', 'client', 'recipient', 'contact'], ['', 'name']),
+  ],
+  customerPhone: combineWords(
     ['', 'customer', 'recipient', 'contact'],
     ['phone', 'phonenumber', 'telephone', 'tel', 'mobile', 'telefono'],
   ),
@@ -57,6 +61,9 @@ const COLUMN_KEYS_BY_FIELD: Record<ImportField, string[]> = {
 const BUILT_IN_FIELD_BY_COLUMN_KEY = new Map(
   importFieldSchema.options.flatMap((field) => COLUMN_KEYS_BY_FIELD[field].filter(Boolean).map((key) => [key, field])),
 );
+
+/** The field of each column, by column index. `null` leaves the column out. */
+export type ColumnFields = (ImportField | null)[];
 
 /** An organisation's earlier choices by column key. */
 export type RememberedFields = Map<string, ImportField | null>;
@@ -73,12 +80,12 @@ export function findColumnField(name: string, rememberedFields: RememberedFields
   return BUILT_IN_FIELD_BY_COLUMN_KEY.get(getColumnKey(nameWithoutRemark)) ?? null;
 }
 
-/** The field of each column. Of several columns with a single-column field, a chosen one or else the first keeps it. */
+/** Of several columns with a single-column field, a chosen one or else the first keeps it. */
 export function mapColumns(
   columnNames: string[],
   chosenMapping: ColumnMapping,
   rememberedFields: RememberedFields,
-): (ImportField | null)[] {
+): ColumnFields {
   const chosenFields = new Map(Object.entries(chosenMapping));
   const fields = columnNames.map((name) =>
     chosenFields.has(name) ? (chosenFields.get(name) ?? null) : findColumnField(name, rememberedFields),

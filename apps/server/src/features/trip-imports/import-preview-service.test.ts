@@ -19,7 +19,7 @@ const ROW = {
 };
 const DEFAULT_WINDOW = { windowStart: '2027-01-11T17:00:00.000Z', windowEnd: '2027-01-11T19:00:00.000Z' };
 
-async function preview(row: object, options = {}) {
+async function previewRow(row: object, options = {}) {
   const result = await getPreview(
     testServer,
     await createAdmin(testServer),
@@ -31,7 +31,7 @@ async function preview(row: object, options = {}) {
 
 describe('values', () => {
   it("reads times in the organisation's zone", async () => {
-    const { trip } = await preview({ ...ROW, 'Deliver by': '12:30' });
+    const { trip } = await previewRow({ ...ROW, 'Deliver by': '12:30' });
 
     expect(trip).toMatchObject({
       windowStart: '2027-01-12T12:00:00.000Z',
@@ -41,13 +41,13 @@ describe('values', () => {
   });
 
   it('reads amounts as minor units', async () => {
-    const { trip } = await preview({ ...ROW, Fee: '30', 'Driver pay': '19.99' });
+    const { trip } = await previewRow({ ...ROW, Fee: '30', 'Driver pay': '19.99' });
 
     expect(trip).toMatchObject({ feeMinor: 3000, driverPayMinor: 1999 });
   });
 
   it('keeps the leading zero of a phone number', async () => {
-    expect((await preview({ ...ROW, Phone: '099123456' })).trip.customerPhone).toBe('099123456');
+    expect((await previewRow({ ...ROW, Phone: '099123456' })).trip.customerPhone).toBe('099123456');
   });
 
   it.each([
@@ -59,7 +59,7 @@ describe('values', () => {
     ['notes', { Notes: 'x'.repeat(501) }],
     ['dropoffAddress', { Lat: '91', Lng: '10' }],
   ])('reports an invalid %s', async (field, cells) => {
-    expect((await preview({ ...ROW, ...cells })).errors).toMatchObject([{ field, isMissing: false }]);
+    expect((await previewRow({ ...ROW, ...cells })).errors).toMatchObject([{ field, isMissing: false }]);
   });
 
   it('reports a row with more cells than columns', async () => {
@@ -71,17 +71,17 @@ describe('values', () => {
 
 describe('addresses', () => {
   it('geocodes an address without coordinates', async () => {
-    expect((await preview(ROW)).trip).toMatchObject({ dropoffLat: dropoff.lat, dropoffLng: dropoff.lng });
+    expect((await previewRow(ROW)).trip).toMatchObject({ dropoffLat: dropoff.lat, dropoffLng: dropoff.lng });
   });
 
   it('prefers the coordinates of the file', async () => {
-    const { trip } = await preview({ ...ROW, dst_lat: '-34,8', dst_lng: '-56,1' });
+    const { trip } = await previewRow({ ...ROW, dst_lat: '-34,8', dst_lng: '-56,1' });
 
     expect(trip).toMatchObject({ dropoffLat: -34.8, dropoffLng: -56.1 });
   });
 
   it('suggests an approximate match and takes no position from it', async () => {
-    const { trip, errors, suggestions } = await preview({ ...ROW, 'Drop-off': 'Avenida Bra' });
+    const { trip, errors, suggestions } = await previewRow({ ...ROW, 'Drop-off': 'Avenida Bra' });
 
     expect(trip.dropoffLat).toBeUndefined();
     expect(errors).toMatchObject([{ field: 'dropoffAddress', message: `Did you mean ${dropoff.label}?` }]);
@@ -89,7 +89,7 @@ describe('addresses', () => {
   });
 
   it('joins the columns of one address', async () => {
-    const { trip } = await preview({ Street: 'Rúa Nova', 'House number': '4', City: 'Vigo' });
+    const { trip } = await previewRow({ Street: 'Rúa Nova', 'House number': '4', City: 'Vigo' });
 
     expect(trip.dropoffAddress).toBe('Rúa Nova, 4, Vigo');
   });
@@ -97,7 +97,7 @@ describe('addresses', () => {
 
 describe('defaults', () => {
   it('reports what a list of drop-offs lacks', async () => {
-    const { errors } = await preview({ Address: dropoff.label });
+    const { errors } = await previewRow({ Address: dropoff.label });
 
     expect(errors.map(({ field, isMissing }) => isMissing && field)).toEqual([
       'pickupAddress',
@@ -110,17 +110,17 @@ describe('defaults', () => {
   it('completes a list of drop-offs', async () => {
     const defaults = { pickupAddress: pickup.label, ...DEFAULT_WINDOW, customerName: 'Acme', proofRequired: 'both' };
 
-    expect(await preview({ Address: dropoff.label }, { defaults })).toMatchObject({ trip: defaults, errors: [] });
+    expect(await previewRow({ Address: dropoff.label }, { defaults })).toMatchObject({ trip: defaults, errors: [] });
   });
 
   it('never replaces a value of the file', async () => {
-    const { trip } = await preview(ROW, { defaults: { ...DEFAULT_WINDOW, customerName: 'Acme' } });
+    const { trip } = await previewRow(ROW, { defaults: { ...DEFAULT_WINDOW, customerName: 'Acme' } });
 
     expect(trip).toMatchObject({ customerName: 'Clínica Sur', windowStart: '2027-01-12T12:00:00.000Z' });
   });
 
   it("moves the default window to the row's date", async () => {
-    const { trip } = await preview({ Address: dropoff.label, Date: '2027-01-20' }, { defaults: DEFAULT_WINDOW });
+    const { trip } = await previewRow({ Address: dropoff.label, Date: '2027-01-20' }, { defaults: DEFAULT_WINDOW });
 
     expect(trip).toMatchObject({ windowStart: '2027-01-20T17:00:00.000Z', windowEnd: '2027-01-20T19:00:00.000Z' });
   });
@@ -128,14 +128,14 @@ describe('defaults', () => {
 
 describe('questions', () => {
   it('asks about an ambiguous date', async () => {
-    expect(await preview({ ...ROW, Date: '03/04' })).toMatchObject({
+    expect(await previewRow({ ...ROW, Date: '03/04' })).toMatchObject({
       ambiguousDate: { text: '03/04', dayFirst: '2027-04-03', monthFirst: '2027-03-04' },
       errors: [{ field: 'windowStart' }],
     });
   });
 
   it('asks about an ambiguous amount', async () => {
-    expect(await preview({ ...ROW, Fee: '1,500' })).toMatchObject({
+    expect(await previewRow({ ...ROW, Fee: '1,500' })).toMatchObject({
       ambiguousAmount: '1,500',
       errors: [{ field: 'feeMinor' }],
     });
@@ -144,7 +144,7 @@ describe('questions', () => {
   it('applies the answers', async () => {
     const defaults = { dateOrder: 'day_first', decimalSeparator: '.' };
 
-    expect(await preview({ ...ROW, Date: '03/04', Fee: '1,500' }, { defaults })).toMatchObject({
+    expect(await previewRow({ ...ROW, Date: '03/04', Fee: '1,500' }, { defaults })).toMatchObject({
       ambiguousDate: null,
       ambiguousAmount: null,
       trip: { windowStart: '2027-04-03T12:00:00.000Z', feeMinor: 150_000 },
@@ -153,7 +153,7 @@ describe('questions', () => {
 });
 
 it('gives a chosen column the field that another column matched by name', async () => {
-  const { trip } = await preview({ ...ROW, Kunde: 'Acme' }, { mapping: { Kunde: 'customerName' } });
+  const { trip } = await previewRow({ ...ROW, Kunde: 'Acme' }, { mapping: { Kunde: 'customerName' } });
 
   expect(trip.customerName).toBe('Acme');
 });

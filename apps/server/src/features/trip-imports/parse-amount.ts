@@ -2,7 +2,7 @@ import { MAX_AMOUNT_MINOR } from '@fleet/contract/common';
 import type { ImportDefaults } from '@fleet/contract/trip-imports';
 import { getCurrencySymbol, parseMoney } from '@fleet/domain/money';
 import { memoize } from 'es-toolkit';
-import { quoteCell, type Cell, type Reading } from './cell.ts';
+import { quoteCell, type Cell, type ParseResult } from './cell.ts';
 
 type DecimalSeparator = NonNullable<ImportDefaults['decimalSeparator']>;
 
@@ -32,7 +32,7 @@ export function findAmbiguousAmount(cell: Cell, currency: string): string | unde
 }
 
 /** In minor units. `decimalSeparator` decides an ambiguous amount only. */
-export function parseAmount(cell: Cell, currency: string, decimalSeparator?: DecimalSeparator): Reading<number> {
+export function parseAmount(cell: Cell, currency: string, decimalSeparator?: DecimalSeparator): ParseResult<number> {
   const text = stripCurrency(String(cell), currency);
   let separators: DecimalSeparator[] = typeof cell === 'number' ? ['.'] : ['.', ','];
   if (findAmbiguousAmount(cell, currency)) {

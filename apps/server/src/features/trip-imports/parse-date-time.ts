@@ -1,7 +1,7 @@
 import type { ImportDefaults, ImportPreview } from '@fleet/contract/trip-imports';
 import type { LocalDate } from '@fleet/domain/calendar';
 import { en, type ParsedComponents, type ParsedResult } from 'chrono-node';
-import { quoteCell, type Reading } from './cell.ts';
+import { quoteCell, type ParseResult } from './cell.ts';
 
 const MAX_TEXT_LENGTH = 60;
 const PARSER_BY_DATE_ORDER = { day_first: en.GB, month_first: en.casual };
@@ -75,7 +75,7 @@ function parseWholeText(text: string, today: LocalDate, dateOrder: DateOrder): P
   return result?.text === normalizedText ? result : undefined;
 }
 
-/** Both readings of a date such as "03/04". */
+/** Both interpretations of a date such as "03/04". */
 export function findAmbiguousDate(text: string, today: LocalDate): ImportPreview['ambiguousDate'] {
   const [dayFirst, monthFirst] = (['day_first', 'month_first'] as const).map((dateOrder) => {
     const result = parseWholeText(text, today, dateOrder);
@@ -84,11 +84,12 @@ export function findAmbiguousDate(text: string, today: LocalDate): ImportPreview
   return dayFirst && monthFirst && dayFirst !== monthFirst ? { text, dayFirst, monthFirst } : null;
 }
 
-export function parseDateTime(text: string, today: LocalDate, dateOrder?: DateOrder): Reading<DateTimeParts> {
+export function parseDateTime(text: string, today: LocalDate, dateOrder?: DateOrder): ParseResult<DateTimeParts> {
   if (!dateOrder && findAmbiguousDate(text, today)) return { problem: `${quoteCell(text)} can mean two dates` };
   const result = parseWholeText(text, today, dateOrder ?? 'day_first');
   const value = result && { ...toParts(result.start), end: result.end ? toParts(result.end) : undefined };
-  if (!value?.date && !value?.time)
+  if (!value?.date && !value?.time) {
     return { problem: `${quoteCell(text)} isn't a date or time such as ${today} 14:30` };
+  }
   return { value };
 }

@@ -5,7 +5,7 @@ import { readTable } from './read-table.ts';
 
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
-function read(content: string | Uint8Array) {
+function readContent(content: string | Uint8Array) {
   return readTable(Buffer.from(content), (name) => ['Address', 'Fee'].includes(name));
 }
 
@@ -28,24 +28,24 @@ describe('CSV', () => {
     ['a repeated header', 'Address;Fee\nRúa 1, 2A;1,5\nAddress;Fee\n'],
     ['padded cells', 'Address , Fee\n "Rúa 1, 2A", "1,5"\n'],
   ])('reads a file with %s', async (_, content) => {
-    expect(await read(content)).toMatchObject({
+    expect(await readContent(content)).toMatchObject({
       columnNames: ['Address', 'Fee'],
       rows: [{ cells: ['Rúa 1, 2A', '1,5'] }],
     });
   });
 
   it('numbers rows as a spreadsheet does', async () => {
-    const { rows } = await read('Address,Fee\n"two\nlines",1\n\nRúa 2,2\n');
+    const { rows } = await readContent('Address,Fee\n"two\nlines",1\n\nRúa 2,2\n');
 
     expect(rows.map((row) => row.rowNumber)).toEqual([2, 4]);
   });
 
   it('gives empty and repeated headers their own names', async () => {
-    expect((await read('Address,,Address\na,b,c')).columnNames).toEqual(['Address', 'Column 2', 'Address (3)']);
+    expect((await readContent('Address,,Address\na,b,c')).columnNames).toEqual(['Address', 'Column 2', 'Address (3)']);
   });
 
   it('reads 5,000 rows', async () => {
-    expect((await read(`Address\n${'Rúa 1\n'.repeat(5000)}`)).rows).toHaveLength(5000);
+    expect((await readContent(`Address\n${'Rúa 1\n'.repeat(5000)}`)).rows).toHaveLength(5000);
   });
 
   it.each([
@@ -57,7 +57,7 @@ describe('CSV', () => {
     ['too_many_columns', `Address${',x'.repeat(100)}\nRúa 1`],
     ['too_large', 'x'.repeat(5 * 1024 * 1024 + 1)],
   ])('rejects a file with the problem %s', async (problem, content) => {
-    await expect(read(content)).rejects.toThrow(new RegExp(`problem=${problem}$`));
+    await expect(readContent(content)).rejects.toThrow(new RegExp(`problem=${problem}$`));
   });
 });
 
@@ -75,7 +75,7 @@ describe('XLSX', () => {
       ],
     ]);
 
-    expect((await read(workbook)).rows).toEqual([
+    expect((await readContent(workbook)).rows).toEqual([
       { rowNumber: 2, cells: ['Rúa 1', '099123456', 0.3, '2027-04-03', '2027-04-03 10:20:00', '12:00:00'] },
     ]);
   });
@@ -89,32 +89,32 @@ describe('XLSX', () => {
   ])('reads a serial number in the format %s', async (format, value, expectedCell) => {
     const workbook = await createWorkbook([['Address'], [{ value, format }]]);
 
-    expect((await read(workbook)).rows[0].cells).toEqual([expectedCell]);
+    expect((await readContent(workbook)).rows[0].cells).toEqual([expectedCell]);
   });
 
   it("reads a strict workbook's date and time without a time zone", async () => {
     const row = '<row r="3"><c r="A3" t="d"><v>2027-01-13T09:20:00</v></c><c r="B3" t="d"><v>14:30:00</v></c></row>';
     const workbook = await editSheet((xml) => xml.replace('</sheetData>', `${row}</sheetData>`));
 
-    expect((await read(workbook)).rows[1].cells).toEqual(['2027-01-13T09:20:00', '14:30:00']);
+    expect((await readContent(workbook)).rows[1].cells).toEqual(['2027-01-13T09:20:00', '14:30:00']);
   });
 
   it('rejects a truncated workbook', async () => {
     const workbook = await createWorkbook([['Address'], ['Rúa 1']]);
 
-    await expect(read(workbook.subarray(0, 300))).rejects.toThrow('problem=invalid_workbook');
+    await expect(readContent(workbook.subarray(0, 300))).rejects.toThrow('problem=invalid_workbook');
   });
 
   it('rejects a workbook that unpacks to more than 25 MB', async () => {
     const workbook = await editSheet((xml) => xml + ' '.repeat(26 * 1024 * 1024));
 
-    await expect(read(workbook)).rejects.toThrow('problem=too_large_unpacked');
+    await expect(readContent(workbook)).rejects.toThrow('problem=too_large_unpacked');
   });
 
   it('rejects a workbook with a value in the last cell of the sheet', async () => {
     const lastRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
     const workbook = await editSheet((xml) => xml.replace('</sheetData>', `${lastRow}</sheetData>`));
 
-    await expect(read(workbook)).rejects.toThrow('problem=too_large_unpacked');
+    await expect(readContent(workbook)).rejects.toThrow('problem=too_large_unpacked');
   });
 });

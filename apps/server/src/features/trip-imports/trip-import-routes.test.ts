@@ -59,7 +59,7 @@ it('imports more trips than one batch holds', async () => {
 });
 
 /** Starts a preview that waits after reading its rows. It finishes with the test. */
-async function startHeldPreview(admin: TestUser) {
+async function startPendingPreview(admin: TestUser) {
   const isGeocoding = Promise.withResolvers();
   const exactResults = Promise.withResolvers();
   const spy = vi.spyOn(testServer.geocoder, 'searchExact').mockImplementation(() => {
@@ -82,13 +82,13 @@ async function getProgress(admin: TestUser) {
 it('reports the progress of a running preview', async () => {
   const admin = await createAdmin(testServer);
 
-  await startHeldPreview(admin);
+  await startPendingPreview(admin);
 
   expect(await getProgress(admin)).toEqual({ stage: 'reading', completedCount: 2, totalCount: 2 });
 });
 
 it("does not report another user's progress", async () => {
-  await startHeldPreview(await createAdmin(testServer));
+  await startPendingPreview(await createAdmin(testServer));
 
   expect(await getProgress(await createAdmin(testServer))).toBeNull();
 });
