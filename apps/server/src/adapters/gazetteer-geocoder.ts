@@ -3,8 +3,8 @@ import { Worker } from 'node:worker_threads';
 import type { Database } from '../database/database.ts';
 import { isBundledGazetteerLoaded } from '../features/gazetteer/address-import-service.ts';
 import { searchExactAddresses } from '../features/gazetteer/exact-search-service.ts';
+import { createGazetteerLoaders } from '../features/gazetteer/gazetteer-loaders.ts';
 import { searchGazetteer } from '../features/gazetteer/gazetteer-search-service.ts';
-import { createLocalityLookup } from '../features/gazetteer/locality-search-service.ts';
 import type { Geocoder } from './geocoder.ts';
 
 const WORKER_URL = new URL('../features/gazetteer/bundled-gazetteer-worker.ts', import.meta.url);
@@ -18,7 +18,7 @@ async function loadInWorker(database: Database, databaseUrl: string): Promise<vo
 
 /** Searches the gazetteer tables, and loads the bundled data into a database that lacks it. */
 export function createGazetteerGeocoder(database: Database, databaseUrl: string): Geocoder {
-  const lookUpLocalities = createLocalityLookup(database);
+  const loaders = createGazetteerLoaders(database);
   let preparation: Promise<void> | undefined;
 
   function prepare(): Promise<void> {
@@ -33,11 +33,11 @@ export function createGazetteerGeocoder(database: Database, databaseUrl: string)
     prepare,
     async search(query) {
       await prepare();
-      return searchGazetteer(database, query, lookUpLocalities);
+      return searchGazetteer(loaders, query);
     },
     async searchExact(texts, near) {
       await prepare();
-      return searchExactAddresses(database, texts, near);
+      return Promise.all(texts.map((text) => searchExactAddresses(loaders, text, near)));
     },
   };
 }

@@ -11,7 +11,8 @@ export interface GeocodeQuery {
 export interface Geocoder {
   /** Loads the data that searches need. Optional to call: the first search does the same. */
   prepare?(): Promise<void>;
+  /** Concurrent calls share their database queries. */
   search(query: GeocodeQuery): Promise<GeocodeResult[]>;
-  /** For each of `texts`, only the results with `isExact`. Much faster than one `search` per text. */
+  /** For each of `texts`, only the results with `isExact`. Faster than a `search` per text. */
   searchExact(texts: string[], near: Coordinates | undefined): Promise<GeocodeResult[][]>;
 }

@@ -5,9 +5,11 @@ import { gzipSync } from 'node:zlib';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { beforeEach, expect, it } from 'vitest';
 import { importAddressFile } from './address-import-service.ts';
+import { createGazetteerLoaders } from './gazetteer-loaders.ts';
 import { searchGazetteer } from './gazetteer-search-service.ts';
 
 const { database, config } = await startTestServer();
+const loaders = createGazetteerLoaders(database);
 const CSV = 'LON,LAT,NUMBER,STREET,CITY\n19.46,51.76,12,Ulica Żółta,Łódź\n';
 const EXPECTED_RESULT = { label: 'Ulica Żółta 12', lat: 51.76, lng: 19.46 };
 
@@ -17,8 +19,8 @@ async function importContent(content: string | Buffer, extension = 'csv') {
   return importAddressFile(database, filePath, () => undefined);
 }
 
-function search(text: string) {
-  return searchGazetteer(database, { text, near: undefined, limit: 6 });
+function searchText(text: string) {
+  return searchGazetteer(loaders, { text, near: undefined, limit: 6 });
 }
 
 beforeEach(async () => {
@@ -34,13 +36,19 @@ it.each([
 ])('imports %s', async (_, content) => {
   await importContent(content);
 
-  expect(await search('zolta 12')).toMatchObject([EXPECTED_RESULT]);
+  expect(await searchText('zolta 12')).toMatchObject([EXPECTED_RESULT]);
+});
+
+it.each(['"1,360"', '1 360', '1360.0'])('imports the house number %s as 1360', async (houseNumber) => {
+  await importContent(CSV.replace(',12,', `,${houseNumber},`));
+
+  expect(await searchText('zolta 1360')).toMatchObject([{ label: 'Ulica Żółta 1360' }]);
 });
 
 it('imports a gzipped file', async () => {
   await importContent(gzipSync(CSV), 'csv.gz');
 
-  expect(await search('zolta 12')).toMatchObject([EXPECTED_RESULT]);
+  expect(await searchText('zolta 12')).toMatchObject([EXPECTED_RESULT]);
 });
 
 it('imports GeoJSON lines, and writes the number first where the country does', async () => {
@@ -51,7 +59,7 @@ it('imports GeoJSON lines, and writes the number first where the country does', 
 
   await importContent(JSON.stringify(feature), 'geojsonl');
 
-  expect(await search('north maple road 10')).toMatchObject([{ label: '10 N Maple Rd', isExact: true }]);
+  expect(await searchText('north maple road 10')).toMatchObject([{ label: '10 N Maple Rd', isExact: true }]);
 });
 
 it('updates an address that is imported again', async () => {
@@ -59,13 +67,27 @@ it('updates an address that is imported again', async () => {
 
   await importContent(CSV.replace('51.76', '51.77'));
 
-  expect(await search('zolta 12')).toMatchObject([{ lat: 51.77 }]);
+  expect(await searchText('zolta 12')).toMatchObject([{ lat: 51.77 }]);
 });
 
 it('keeps equal addresses of different towns apart in a file without cities', async () => {
   await importContent('LON,LAT,NUMBER,STREET\n19.4,51.7,1,Polna\n21.0,52.2,1,Polna\n');
 
-  expect(await search('polna 1')).toHaveLength(2);
+  expect(await searchText('polna 1')).toHaveLength(2);
+});
+
+it('finds an address that is imported after a search for it', async () => {
+  await searchText('zolta 12');
+
+  await importContent(CSV);
+
+  expect(await searchText('zolta 12')).toMatchObject([EXPECTED_RESULT]);
+});
+
+it('estimates no position from a house number without digits', async () => {
+  await importContent(`${CSV}19.47,51.77,s/n,Ulica Żółta,Łódź\n`);
+
+  expect((await searchText('zolta 14'))[0]).toMatchObject({ precision: 'street', lat: 51.76 });
 });
 
 it('counts the rows that it skips', async () => {

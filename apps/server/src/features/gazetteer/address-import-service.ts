@@ -2,8 +2,8 @@ import path from 'node:path';
 import { ApplicationError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import { buildAddressBatch } from './address-batch.ts';
-import { openAddressFile } from './address-file.ts';
-import { parseAddressRow, type AddressRow } from './address-row.ts';
+import type { AddressRow } from './address-row.ts';
+import { readRowBatches } from './address-row-batches.ts';
 import { readLocalityBatches } from './bundled-localities.ts';
 import {
   analyzeGazetteer,
@@ -19,7 +19,6 @@ export const BUNDLED_ADDRESS_FILE = path.join(import.meta.dirname, '../../../dat
 const ADDRESS_SOURCE = 'montevideo';
 const LOCALITY_SOURCE = 'localities';
 const BUNDLED_CITY = 'Montevideo';
-const BATCH_SIZE = 2000;
 const NUMBER_FIRST_COUNTRIES = new Set('AU CA FR GB HK IE IN JM LU MY NZ PH PR SG TH US VN ZA'.split(' '));
 
 export interface AddressImportResult {
@@ -30,42 +29,18 @@ export interface AddressImportResult {
   firstSkippedRowNumber?: number;
 }
 
-/** Yields the valid rows and counts all rows in `result`. */
-async function* readRowBatches(filePath: string, result: AddressImportResult): AsyncGenerator<AddressRow[]> {
-  let batch: AddressRow[] = [];
-  try {
-    for await (const record of await openAddressFile(filePath)) {
-      const row = parseAddressRow(record);
-      if (row) {
-        result.importedCount += 1;
-        batch.push(row);
-      } else {
-        result.skippedCount += 1;
-        result.firstSkippedRowNumber ??= result.importedCount + 1;
-      }
-      if (batch.length < BATCH_SIZE) continue;
-      yield batch;
-      batch = [];
-    }
-  } catch (cause) {
-    const reason = cause instanceof Error ? cause.message : String(cause);
-    throw new ApplicationError('invalid_file', `cannot read ${filePath}: ${reason}`, { cause });
-  }
-  if (batch.length > 0) yield batch;
-}
-
 async function storeRows(transaction: Database, rows: AddressRow[], isNumberFirst: boolean): Promise<void> {
   const { places, addresses } = buildAddressBatch(rows, isNumberFirst);
   await insertPlaces(transaction, places);
   await upsertAddresses(transaction, addresses);
 }
 
-async function isInNumberFirstCountry(transaction: Database, [firstRow]: AddressRow[]): Promise<boolean> {
-  const countryCode = firstRow && (await findCountryCode(transaction, firstRow));
+async function isInNumberFirstCountry(transaction: Database, row: AddressRow): Promise<boolean> {
+  const countryCode = await findCountryCode(transaction, row);
   return NUMBER_FIRST_COUNTRIES.has(countryCode ?? '');
 }
 
-/** Runs `load` once per database, also when several processes start together. */
+/** Runs `load` once per database, also when several processes start together. Returns whether it ran. */
 async function loadSource(
   database: Database,
   name: string,
@@ -86,7 +61,7 @@ function loadBundledLocalities(database: Database): Promise<boolean> {
 
 function loadBundledAddresses(database: Database): Promise<boolean> {
   return loadSource(database, ADDRESS_SOURCE, async (transaction) => {
-    for await (const rows of readRowBatches(BUNDLED_ADDRESS_FILE, { importedCount: 0, skippedCount: 0 })) {
+    for await (const { rows } of readRowBatches(BUNDLED_ADDRESS_FILE)) {
       const rowsWithCity = rows.map((row) => ({ ...row, city: row.city || BUNDLED_CITY }));
       await storeRows(transaction, rowsWithCity, false);
     }
@@ -113,9 +88,14 @@ export async function importAddressFile(
   const result: AddressImportResult = { importedCount: 0, skippedCount: 0 };
   await database.transaction().execute(async (transaction) => {
     let isNumberFirst: boolean | undefined;
-    for await (const rows of readRowBatches(filePath, result)) {
-      isNumberFirst ??= await isInNumberFirstCountry(transaction, rows);
+    for await (const { rows, skippedRowNumbers } of readRowBatches(filePath)) {
+      result.skippedCount += skippedRowNumbers.length;
+      result.firstSkippedRowNumber ??= skippedRowNumbers[0];
+      const [firstRow] = rows;
+      if (!firstRow) continue;
+      isNumberFirst ??= await isInNumberFirstCountry(transaction, firstRow);
       await storeRows(transaction, rows, isNumberFirst);
+      result.importedCount += rows.length;
       onProgress(result.importedCount);
     }
   });

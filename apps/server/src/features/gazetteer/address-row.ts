@@ -3,8 +3,8 @@ import { parseCoordinate } from '../geocoding/coordinates.ts';
 import type { AddressRecord } from './address-file.ts';
 
 const MAX_FIELD_LENGTH = 150;
-// A spreadsheet can write the house number 1360 as "1,360" or "1360.0".
-const SPREADSHEET_NUMBER_PATTERN = /^(\d+)(?:[.,](\d{3}))?(?:[.,]0)?$/;
+// A spreadsheet can write the house number 1360 as "1,360", "1 360" or "1360.0".
+const SPREADSHEET_NUMBER_PATTERN = /^(\d+)(?:[., ](\d{3}))?(?:[.,]0)?$/;
 
 export interface AddressRow extends Coordinates {
   street: string;

@@ -56,7 +56,7 @@ export function splitWords(text: string): string[] {
   return asciiText.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
 }
 
-/** The words that a search uses. Their number bounds its cost. */
+/** The words that a search uses. The word count bounds its duration. */
 export function splitQueryWords(text: string): string[] {
   return splitWords(text).slice(0, MAX_QUERY_WORD_COUNT);
 }

@@ -1,35 +1,26 @@
 import type { GeocodeResult } from '@fleet/contract/geocoding';
 import type { Coordinates } from '@fleet/domain/geo';
-import { groupBy, uniq } from 'es-toolkit';
-import type { Database } from '../../database/database.ts';
+import { compact, uniq } from 'es-toolkit';
 import { isGenericWord, isNumeric, splitQueryWords } from './address-words.ts';
-import { listExactCandidates, type ExactCandidate } from './gazetteer-search-queries.ts';
-import { rankCandidates } from './ranking.ts';
-import { listQueryParses, matchPlace } from './street-match.ts';
-import { toAddressCandidate } from './street-search-service.ts';
+import type { GazetteerLoaders } from './gazetteer-loaders.ts';
+import { isFullyNamed, rankCandidates } from './ranking.ts';
+import { listQueryParses, matchAddress, matchPlace } from './street-match.ts';
 
-function rankExactCandidates(words: string[], rows: ExactCandidate[], near: Coordinates | undefined): GeocodeResult[] {
-  const parses = listQueryParses(words);
-  const candidates = rows.flatMap((row) => {
-    // The row has the address's position, which is all that the match uses of the place's.
-    const match = matchPlace(row, parses);
-    const candidate = match && toAddressCandidate(match, row);
-    return candidate?.result.isExact ? [candidate] : [];
-  });
-  return rankCandidates(candidates, near).filter(({ isExact }) => isExact);
-}
-
-/** The exact results for each of `texts`, from one query. It skips the typo and prefix terms that make a search slow. */
+/** The exact results of a search for `text`. It skips the typo and prefix terms, which take most of a search's time. */
 export async function searchExactAddresses(
-  database: Database,
-  texts: string[],
+  loaders: GazetteerLoaders,
+  text: string,
   near: Coordinates | undefined,
-): Promise<GeocodeResult[][]> {
-  const wordLists = texts.map(splitQueryWords);
-  const lookups = wordLists.flatMap((words, textIndex) => {
-    const textQuery = words.filter((word) => !isGenericWord(word)).join('|');
-    return uniq(words.filter(isNumeric)).map((digits) => ({ textIndex, textQuery, digits }));
+): Promise<GeocodeResult[]> {
+  const words = splitQueryWords(text);
+  const textQuery = words.filter((word) => !isGenericWord(word)).join('|');
+  const numbers = uniq(words.filter(isNumeric));
+  const rowLists = await Promise.all(numbers.map((digits) => loaders.addressesByNumber.load({ textQuery, digits })));
+
+  const parses = listQueryParses(words);
+  const candidates = rowLists.flat().map((row) => {
+    const match = matchPlace(row, parses);
+    return match && matchAddress(match, row);
   });
-  const rowsByTextIndex = groupBy(await listExactCandidates(database, lookups), ({ textIndex }) => textIndex);
-  return wordLists.map((words, textIndex) => rankExactCandidates(words, rowsByTextIndex[textIndex] ?? [], near));
+  return rankCandidates(compact(candidates).filter(isFullyNamed), near).filter(({ isExact }) => isExact);
 }

@@ -1,4 +1,6 @@
+// Each query takes many lookups and returns one list of rows per lookup.
 import type { Coordinates } from '@fleet/domain/geo';
+import { groupBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 
@@ -7,6 +9,10 @@ const MAX_ADDRESS_COUNT_PER_STREET = 60;
 const MAX_LOCALITY_COUNT = 200;
 const MAX_PREFIX_LOCALITY_COUNT = 10;
 
+/** In degrees, which is accurate enough to choose candidates. Null for a lookup without `near`. */
+const DISTANCE = sql`point(lng, lat) <-> (select point((lookup.near->>'lng')::float8, (lookup.near->>'lat')::float8))`;
+
+/** A street or a business. */
 export interface Place extends Coordinates {
   id: number;
   name: string;
@@ -16,13 +22,8 @@ export interface Place extends Coordinates {
 }
 
 export interface StreetAddress extends Coordinates {
-  placeId: number;
   numberKey: string;
   houseNumber: string;
-}
-
-export interface ExactCandidate extends Place, StreetAddress {
-  textIndex: number;
 }
 
 export interface Locality extends Coordinates {
@@ -31,109 +32,130 @@ export interface Locality extends Coordinates {
   areaCodes: string;
 }
 
-/** The subquery hides the many terms from the planner, which would otherwise choose a slower sequential scan. */
-export function matchSearchTerms(textQuery: string): RawBuilder<boolean> {
-  return sql`search_terms @@ (select ${textQuery}::tsquery)`;
+/** Runs `subquery` once per lookup, in one statement. It reads the fields that `columns` declares from the row `lookup`. */
+async function runLookups<Row>(
+  database: Database,
+  lookups: readonly object[],
+  { columns, subquery }: { columns: RawBuilder<unknown>; subquery: RawBuilder<unknown> },
+): Promise<Row[][]> {
+  const indexedLookups = lookups.map((lookup, index) => ({ ...lookup, index }));
+  const { rows } = await sql<Row & { index: number }>`
+    select lookup.index, result.*
+    from json_to_recordset(${JSON.stringify(indexedLookups)}) as lookup (index integer, ${columns})
+    cross join lateral (${subquery}) as result
+  `.execute(database);
+  const rowsByIndex = groupBy(rows, ({ index }) => index);
+  return lookups.map((_, index) => rowsByIndex[index] ?? []);
 }
 
-/** Orders rows by distance well enough to choose candidates; the ranking uses the true distance. */
-function buildDistanceOrder(near: Coordinates | undefined): RawBuilder<number> {
-  return near ? sql`point(lng, lat) <-> point(${near.lng}, ${near.lat})` : sql`null::float8`;
+export interface PlaceLookup {
+  candidateQuery: string;
+  wordQueries: string[];
+  near: Coordinates | undefined;
 }
 
 /** The places that match `candidateQuery`, those that match the most of `wordQueries` first. */
-export function listCandidatePlaces(
-  database: Database,
-  candidateQuery: string,
-  wordQueries: string[],
-  near: Coordinates | undefined,
-): Promise<Place[]> {
-  const matchedWordCount = sql.join(
-    wordQueries.map((wordQuery) => sql`(search_terms @@ ${wordQuery}::tsquery)::integer`),
-    sql` + `,
-  );
-  return database
-    .selectFrom('gazetteerPlaces')
-    .select(['id', 'name', 'businessAddress', 'area', 'isNumberFirst', 'lat', 'lng'])
-    .where(matchSearchTerms(candidateQuery))
-    .orderBy(matchedWordCount, 'desc')
-    .orderBy(sql`round(${buildDistanceOrder(near)})`)
-    .orderBy(sql`length(name)`)
-    .limit(MAX_PLACE_COUNT)
-    .execute();
+export function listPlaces(database: Database, lookups: readonly PlaceLookup[]): Promise<Place[][]> {
+  return runLookups(database, lookups, {
+    columns: sql`"candidateQuery" tsquery, "wordQueries" tsquery[], near jsonb`,
+    subquery: sql`
+      select id, name, business_address, area, is_number_first, lat, lng from gazetteer_places
+      where search_terms @@ lookup."candidateQuery"
+      order by
+        (select count(*) from unnest(lookup."wordQueries") as word_query where search_terms @@ word_query) desc,
+        round(${DISTANCE}),
+        length(name)
+      limit ${MAX_PLACE_COUNT}
+    `,
+  });
 }
 
-/** For each street, the addresses whose house number starts with `digits`. */
-export async function listAddressesByPrefix(
-  database: Database,
-  streets: { placeId: number; digits: string }[],
-): Promise<StreetAddress[]> {
-  const { rows } = await sql<StreetAddress>`
-    select address.*
-    from json_to_recordset(${JSON.stringify(streets)}) as street ("placeId" integer, digits text)
-    cross join lateral (
-      select * from gazetteer_addresses
-      where place_id = street."placeId" and number_key >= street.digits and number_key < street.digits || '~'
-      order by number_key
-      limit ${MAX_ADDRESS_COUNT_PER_STREET}
-    ) as address
-  `.execute(database);
-  return rows;
+export interface NumberLookup {
+  textQuery: string;
+  digits: string;
 }
 
-/** For each lookup, the addresses with the house number `digits`, with or without a suffix, on the matching streets. */
-export async function listExactCandidates(
+/** The addresses with the house number `digits`, with or without a suffix, on the streets that match `textQuery`. */
+export function listAddressesByNumber(
   database: Database,
-  lookups: { textIndex: number; textQuery: string; digits: string }[],
-): Promise<ExactCandidate[]> {
-  // `offset 0` keeps the lateral subquery from being flattened, so the search index is always the first step.
-  const { rows } = await sql<ExactCandidate>`
-    select lookup."textIndex", candidate.*
-    from json_to_recordset(${JSON.stringify(lookups)}) as lookup ("textIndex" integer, "textQuery" tsquery, digits text)
-    cross join lateral (
-      select place.id, place.name, place.business_address, place.area, place.is_number_first, address.*
+  lookups: readonly NumberLookup[],
+): Promise<(Place & StreetAddress)[][]> {
+  return runLookups(database, lookups, {
+    columns: sql`"textQuery" tsquery, digits text`,
+    // `offset 0` keeps the subquery from being flattened, so the search index is always the first step.
+    subquery: sql`
+      select id, name, business_address, area, is_number_first, number_key, house_number, address.lat, address.lng
       from gazetteer_places as place
       join gazetteer_addresses as address on address.place_id = place.id
-      where place.search_terms @@ lookup."textQuery"
-        and address.number_key >= lookup.digits and address.number_key < lookup.digits || '!'
+      where search_terms @@ lookup."textQuery" and number_key >= lookup.digits and number_key < lookup.digits || '!'
       offset 0
-    ) as candidate
-  `.execute(database);
-  return rows;
+    `,
+  });
 }
 
-/** The address whose house number is numerically closest to `digits`. */
-export function findClosestAddress(
+export interface NumberPrefixLookup {
+  placeId: number;
+  digits: string;
+}
+
+/** The addresses of a street whose house number starts with `digits`. */
+export function listAddressesByPrefix(
   database: Database,
-  placeId: number,
-  digits: string,
-): Promise<Coordinates | undefined> {
-  return database
-    .selectFrom('gazetteerAddresses')
-    .select(['lat', 'lng'])
-    .where('placeId', '=', placeId)
-    .orderBy(sql`abs(substring(number_key from '^\\d+')::numeric - ${digits}::numeric)`)
-    .limit(1)
-    .executeTakeFirst();
+  lookups: readonly NumberPrefixLookup[],
+): Promise<StreetAddress[][]> {
+  return runLookups(database, lookups, {
+    columns: sql`"placeId" integer, digits text`,
+    subquery: sql`
+      select number_key, house_number, lat, lng from gazetteer_addresses
+      where place_id = lookup."placeId" and number_key >= lookup.digits and number_key < lookup.digits || '~'
+      order by number_key
+      limit ${MAX_ADDRESS_COUNT_PER_STREET}
+    `,
+  });
+}
+
+export interface ClosestAddressLookup {
+  placeIds: number[];
+  digits: string;
+}
+
+/** The one address whose house number is numerically closest to `digits`. */
+export function listClosestAddresses(
+  database: Database,
+  lookups: readonly ClosestAddressLookup[],
+): Promise<Coordinates[][]> {
+  return runLookups(database, lookups, {
+    columns: sql`"placeIds" integer[], digits numeric`,
+    // The range leaves out a house number that does not start with a digit, such as "s/n".
+    subquery: sql`
+      select lat, lng from gazetteer_addresses
+      where place_id = any(lookup."placeIds") and number_key >= '0' and number_key < 'a'
+      order by abs(split_part(number_key, ' ', 1)::numeric - lookup.digits), number_key
+      limit 1
+    `,
+  });
+}
+
+export interface LocalityLookup {
+  nameKeys: string[];
+  prefix?: string;
+  near: Coordinates | undefined;
 }
 
 /** The localities with one of `nameKeys`, and the nearest ones whose name starts with `prefix`. */
-export async function listCandidateLocalities(
-  database: Database,
-  nameKeys: string[],
-  prefix: string,
-  near: Coordinates | undefined,
-): Promise<Locality[]> {
-  const { rows } = await sql<Locality>`
-    (
-      select name, area, area_codes, lat, lng from gazetteer_localities
-      where name_key = any(${nameKeys})
-      order by ${buildDistanceOrder(near)} limit ${MAX_LOCALITY_COUNT}
-    ) union all (
-      select name, area, area_codes, lat, lng from gazetteer_localities
-      where name_key > ${prefix} and name_key < ${`${prefix}~`}
-      order by ${buildDistanceOrder(near)}, length(name_key) limit ${MAX_PREFIX_LOCALITY_COUNT}
-    )
-  `.execute(database);
-  return rows;
+export function listLocalities(database: Database, lookups: readonly LocalityLookup[]): Promise<Locality[][]> {
+  return runLookups(database, lookups, {
+    columns: sql`"nameKeys" text[], prefix text, near jsonb`,
+    subquery: sql`
+      (
+        select name, area, area_codes, lat, lng from gazetteer_localities
+        where name_key = any(lookup."nameKeys")
+        order by ${DISTANCE} limit ${MAX_LOCALITY_COUNT}
+      ) union all (
+        select name, area, area_codes, lat, lng from gazetteer_localities
+        where name_key > lookup.prefix and name_key < lookup.prefix || '~'
+        order by ${DISTANCE}, length(name_key) limit ${MAX_PREFIX_LOCALITY_COUNT}
+      )
+    `,
+  });
 }

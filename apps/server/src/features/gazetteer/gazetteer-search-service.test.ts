@@ -1,19 +1,19 @@
 import { startTestServer } from '@fleet/dev/testing/test-server';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createGazetteerGeocoder } from '../../adapters/gazetteer-geocoder.ts';
 
 const MONTEVIDEO = { lat: -34.9, lng: -56.18 };
 const { database, config } = await startTestServer();
 const geocoder = createGazetteerGeocoder(database, config.DATABASE_URL);
 
-async function findFirst(text: string, near = MONTEVIDEO) {
+async function findFirstResult(text: string, near = MONTEVIDEO) {
   const [result] = await geocoder.search({ text, near, limit: 6 });
   return result;
 }
 
 describe('street addresses', () => {
   it('returns the position of an address', async () => {
-    expect(await findFirst('Avenida 18 de Julio 1360')).toEqual({
+    expect(await findFirstResult('Avenida 18 de Julio 1360')).toEqual({
       label: 'Avenida 18 de Julio 1360',
       lat: -34.9057,
       lng: -56.18617,
@@ -34,7 +34,7 @@ describe('street addresses', () => {
     ['a numbered street', 'pasaje 12 3507', 'Pasaje 12 3507'],
     ['a unit, city and country', 'Brasil 2890 apto 301, Montevideo, Uruguay', 'Avenida Brasil 2890'],
   ])('matches exactly with %s', async (_, text, label) => {
-    expect(await findFirst(text)).toMatchObject({ label, isExact: true });
+    expect(await findFirstResult(text)).toMatchObject({ label, isExact: true });
   });
 
   it.each([
@@ -46,15 +46,19 @@ describe('street addresses', () => {
     ['transposed letters', 'avenida barsil 2890'],
     ['a missing space', 'avenidabrasil 2890'],
   ])('matches approximately with %s', async (_, text) => {
-    expect(await findFirst(text)).toMatchObject({ label: 'Avenida Brasil 2890', isExact: false });
+    expect(await findFirstResult(text)).toMatchObject({ label: 'Avenida Brasil 2890', isExact: false });
   });
 
   it('estimates an unknown house number from the closest one', async () => {
-    expect(await findFirst('Avenida Brasil 2891')).toMatchObject({
+    expect(await findFirstResult('Avenida Brasil 2891')).toMatchObject({
       precision: 'street',
       lat: -34.91063,
       lng: -56.1524,
     });
+  });
+
+  it('estimates an unknown house number on a street that crosses grid cells', async () => {
+    expect(await findFirstResult('Burgues 3182')).toMatchObject({ precision: 'street', lat: -34.8673, lng: -56.18663 });
   });
 
   it('has no exact match for an address in another city', async () => {
@@ -64,11 +68,11 @@ describe('street addresses', () => {
   });
 
   it('finds a business by name', async () => {
-    expect(await findFirst('cafe paris')).toMatchObject({ label: 'Cafe Paris, Arenal Grande 1512' });
+    expect(await findFirstResult('cafe paris')).toMatchObject({ label: 'Cafe Paris, Arenal Grande 1512' });
   });
 
   it.each(['zzzqqq 12', '12345', "' & | ! :* (", '%'])('finds nothing for %s', async (text) => {
-    expect(await findFirst(text)).toBeUndefined();
+    expect(await findFirstResult(text)).toBeUndefined();
   });
 });
 
@@ -80,20 +84,55 @@ describe('localities', () => {
     ['johannesbrug', 'Johannesburg'],
     ['antananar', 'Antananarivo'],
   ])('finds %s', async (text, label) => {
-    expect(await findFirst(text)).toMatchObject({ label, precision: 'locality' });
+    expect(await findFirstResult(text)).toMatchObject({ label, precision: 'locality' });
   });
 
   it('prefers the locality near the fleet', async () => {
-    expect(await findFirst('Springfield', { lat: 42.3, lng: -72.5 })).toMatchObject({
+    expect(await findFirstResult('Springfield', { lat: 42.3, lng: -72.5 })).toMatchObject({
       area: 'Massachusetts, United States',
     });
   });
 
+  it('finds a locality with a typo after the house number', async () => {
+    expect(await findFirstResult('Vilakazi, 8115, Johannesbrug')).toMatchObject({ label: 'Johannesburg' });
+  });
+
   it('falls back to the locality of an unknown street', async () => {
-    expect(await findFirst('12 Woodland Dr, Stafford, VA 22556')).toMatchObject({
+    expect(await findFirstResult('12 Woodland Dr, Stafford, VA 22556')).toMatchObject({
       label: 'Stafford',
       area: 'Virginia, United States',
     });
+  });
+});
+
+describe('concurrent searches', () => {
+  function searchAll(texts: string[], searchGeocoder = geocoder) {
+    return Promise.all(texts.map((text) => searchGeocoder.search({ text, near: MONTEVIDEO, limit: 6 })));
+  }
+
+  async function countQueries(texts: string[]) {
+    const transformResult = vi.fn(async ({ result }) => result);
+    const countingDatabase = database.withPlugin({ transformQuery: ({ node }) => node, transformResult });
+    await searchAll(texts, createGazetteerGeocoder(countingDatabase, config.DATABASE_URL));
+    return transformResult.mock.calls.length;
+  }
+
+  it('returns the results of its own text to each search', async () => {
+    const resultLists = await searchAll(['barsil 2890', 'zzzqqq 12', 'Colonia 99999', 'lodz', 'barsil 2890']);
+
+    expect(resultLists.map(([result]) => result?.label)).toEqual([
+      'Avenida Brasil 2890',
+      undefined,
+      'Colonia',
+      'Łódź',
+      'Avenida Brasil 2890',
+    ]);
+  });
+
+  it('runs as many queries for 50 unknown house numbers as for one', async () => {
+    const texts = Array.from({ length: 50 }, (_, index) => `Avenida Brasil ${20_000 + index}`);
+
+    expect(await countQueries(texts)).toBe(await countQueries(texts.slice(0, 1)));
   });
 });
 

@@ -1,26 +1,15 @@
 import getEditDistance from 'damerau-levenshtein';
-import { sumBy } from 'es-toolkit';
 import { isGenericWord, isNumeric, isUnitWord, listAdjacentPairs, listSynonyms } from './address-words.ts';
+import type { Difference } from './ranking.ts';
 import { allowsTypo } from './search-terms.ts';
 
-/** The cost of each difference between a query and a name. The result with the lowest total ranks first. */
-const COST = {
-  prefix: 0.2,
-  typo: 0.35,
-  missingGenericWord: 0.08,
-  missingWord: 0.4,
-  missingNumber: 1,
-  extraDetail: 0.2,
-  extraWord: 0.55,
-};
-
-export interface NameMatch {
-  cost: number;
-  /** The query has every distinctive word of the name, in full, and nothing that contradicts it. */
-  isExact: boolean;
-  /** The query has a distinctive word that is in neither the name nor the area. */
-  hasExtraWord: boolean;
-  hasExtraNumber: boolean;
+interface WordPairing {
+  /** The differences within the pairs. */
+  spellingDifferences: Difference[];
+  /** The query words without a pair. */
+  extraWords: string[];
+  /** The name words without a pair. */
+  omittedWords: string[];
 }
 
 function isSameWord(queryWord: string, nameWord: string): boolean {
@@ -28,20 +17,20 @@ function isSameWord(queryWord: string, nameWord: string): boolean {
 }
 
 function isPrefix(queryWord: string, nameWord: string): boolean {
-  return !isNumeric(queryWord) && nameWord.startsWith(queryWord);
+  return nameWord.startsWith(queryWord) && !isNumeric(queryWord);
 }
 
 function isTypo(queryWord: string, nameWord: string): boolean {
-  if (!allowsTypo(queryWord) && !allowsTypo(nameWord)) return false;
-  // One edit leaves the first or the last letter in place. This test is much cheaper than the edit distance.
+  // One edit changes the length by at most 1 and keeps the first or last letter. Both tests are cheaper than the distance.
+  if (Math.abs(queryWord.length - nameWord.length) > 1) return false;
   if (queryWord.at(0) !== nameWord.at(0) && queryWord.at(-1) !== nameWord.at(-1)) return false;
-  return Math.abs(queryWord.length - nameWord.length) <= 1 && getEditDistance(queryWord, nameWord).steps === 1;
+  return (allowsTypo(queryWord) || allowsTypo(nameWord)) && getEditDistance(queryWord, nameWord).steps === 1;
 }
 
-const COMPARISONS = [
-  { isMatch: isSameWord, cost: 0 },
-  { isMatch: isPrefix, cost: COST.prefix },
-  { isMatch: isTypo, cost: COST.typo },
+const WORD_COMPARISONS: { isMatch: typeof isSameWord; difference?: Difference }[] = [
+  { isMatch: isSameWord },
+  { isMatch: isPrefix, difference: 'word_prefix' },
+  { isMatch: isTypo, difference: 'typo' },
 ];
 
 /** Splits each query word that is two adjacent name words without their space. */
@@ -51,30 +40,40 @@ function restoreSpaces(queryWords: string[], nameWords: string[]): string[] {
 }
 
 /** Pairs each query word with at most one name word, closest comparisons first. */
-function pairWords(queryWords: string[], nameWords: string[]): { cost: number; extra: string[]; missing: string[] } {
-  const extra = restoreSpaces(queryWords, nameWords);
-  const missing = [...nameWords];
-  let totalCost = (extra.length - queryWords.length) * COST.typo;
-  for (const { isMatch, cost } of COMPARISONS) {
-    for (const queryWord of [...extra]) {
-      const index = missing.findIndex((nameWord) => isMatch(queryWord, nameWord));
+function pairWords(queryWords: string[], nameWords: string[]): WordPairing {
+  const extraWords = restoreSpaces(queryWords, nameWords);
+  const omittedWords = [...nameWords];
+  const restoredSpaceCount = extraWords.length - queryWords.length;
+  const spellingDifferences = Array<Difference>(restoredSpaceCount).fill('typo');
+  for (const { isMatch, difference } of WORD_COMPARISONS) {
+    for (const queryWord of [...extraWords]) {
+      const index = omittedWords.findIndex((nameWord) => isMatch(queryWord, nameWord));
       if (index === -1) continue;
-      missing.splice(index, 1);
-      extra.splice(extra.indexOf(queryWord), 1);
-      totalCost += cost;
+      omittedWords.splice(index, 1);
+      extraWords.splice(extraWords.indexOf(queryWord), 1);
+      if (difference) spellingDifferences.push(difference);
     }
   }
-  return { cost: totalCost, extra, missing };
-}
-
-function getMissingWordCost(word: string): number {
-  if (isNumeric(word)) return COST.missingNumber;
-  return isGenericWord(word) ? COST.missingGenericWord : COST.missingWord;
+  return { spellingDifferences, extraWords, omittedWords };
 }
 
 /** A postcode, a unit, an initial or a street type: it does not name another location. */
 function isDetail(word: string): boolean {
   return word.length === 1 || isNumeric(word) || isUnitWord(word) || isGenericWord(word);
+}
+
+function classifyOmittedWord(word: string): Difference {
+  if (isNumeric(word)) return 'omitted_name_number';
+  return isGenericWord(word) ? 'omitted_generic_word' : 'omitted_word';
+}
+
+function classifyExtraWord(word: string): Difference {
+  if (isNumeric(word)) return 'extra_number';
+  return isDetail(word) ? 'extra_detail' : 'extra_word';
+}
+
+function countDistinctiveWords(words: string[]): number {
+  return words.filter((word) => !isGenericWord(word)).length;
 }
 
 /** Drops the area and whatever follows it, which is the region, the postcode or the country. */
@@ -92,23 +91,17 @@ function dropArea(words: string[], areaWords: string[]): string[] {
 export function matchName(
   { queryWords, contextWords }: { queryWords: string[]; contextWords: string[] },
   { nameWords, areaWords }: { nameWords: string[]; areaWords: string[] },
-): NameMatch | undefined {
-  const { cost, extra, missing } = pairWords(queryWords, nameWords);
-  const missingDistinctive = missing.filter((word) => !isGenericWord(word));
-  const hasDistinctivePair = missingDistinctive.length < nameWords.filter((word) => !isGenericWord(word)).length;
-  if (!hasDistinctivePair && extra.length > 0 && missing.length > 0) return undefined;
+): Difference[] | undefined {
+  const { spellingDifferences, extraWords, omittedWords } = pairWords(queryWords, nameWords);
+  const hasDistinctivePair = countDistinctiveWords(omittedWords) < countDistinctiveWords(nameWords);
+  if (!hasDistinctivePair && extraWords.length > 0 && omittedWords.length > 0) return undefined;
 
-  const unexplained = [...dropArea(extra, areaWords), ...dropArea(contextWords, areaWords)];
-  const hasExtraWord = !unexplained.every(isDetail);
-  // "S Tower St" is another street than "N Tower Rd", although they differ in generic words only.
-  const hasReplacedWord = missing.length > 0 && extra.some(isGenericWord);
-  return {
-    cost:
-      cost +
-      sumBy(missing, getMissingWordCost) +
-      sumBy(unexplained, (word) => (isDetail(word) ? COST.extraDetail : COST.extraWord)),
-    isExact: cost === 0 && missingDistinctive.length === 0 && !hasExtraWord && !hasReplacedWord,
-    hasExtraWord,
-    hasExtraNumber: unexplained.some(isNumeric),
-  };
+  const differences = [
+    ...spellingDifferences,
+    ...omittedWords.map(classifyOmittedWord),
+    ...dropArea(extraWords, areaWords).map(classifyExtraWord),
+    ...dropArea(contextWords, areaWords).map(classifyExtraWord),
+  ];
+  const hasReplacedWord = omittedWords.length > 0 && extraWords.some(isGenericWord);
+  return hasReplacedWord ? [...differences, 'replaced_generic_word'] : differences;
 }

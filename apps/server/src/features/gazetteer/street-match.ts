@@ -1,43 +1,38 @@
-import { minBy } from 'es-toolkit';
+import { compact, minBy } from 'es-toolkit';
 import { isNumeric, splitWords } from './address-words.ts';
-import type { Place } from './gazetteer-search-queries.ts';
-import { matchName, type NameMatch } from './name-match.ts';
-
-// Few addresses have words before a leading house number, as in "Flat B, 10 Downing Street".
-const INNER_NUMBER_COST = 0.5;
+import type { Place, StreetAddress } from './gazetteer-search-queries.ts';
+import { matchName } from './name-match.ts';
+import { getPenalty, type Candidate, type Difference } from './ranking.ts';
 
 /** One way to divide a query into a street name, a house number and the rest. */
 export interface QueryParse {
   queryWords: string[];
   contextWords: string[];
-  /** The house number's digits and every word after them, which can include a suffix such as `bis`. */
-  numberWords: string[];
-  isNumberFirst?: boolean;
-  cost: number;
+  houseNumber?: {
+    digits: string;
+    /** Every word after the digits. The first ones can be a suffix such as `bis`. */
+    followingWords: string[];
+    isBeforeStreet: boolean;
+  };
 }
 
-export interface PlaceMatch extends NameMatch {
+export interface PlaceMatch {
   place: Place;
   parse: QueryParse;
+  differences: Difference[];
 }
 
 /** Any number can be the house number, before or after the street, because street names have digits too. */
 export function listQueryParses(words: string[]): QueryParse[] {
-  const parses: QueryParse[] = [{ queryWords: words, contextWords: [], numberWords: [], cost: 0 }];
-  for (const [index, word] of words.entries()) {
-    if (!isNumeric(word)) continue;
-    const before = words.slice(0, index);
-    const after = words.slice(index + 1);
-    const numberWords = [word, ...after];
+  const parses: QueryParse[] = [{ queryWords: words, contextWords: [] }];
+  for (const [index, digits] of words.entries()) {
+    if (!isNumeric(digits)) continue;
+    const precedingWords = words.slice(0, index);
+    const followingWords = words.slice(index + 1);
+    const number = { digits, followingWords };
     parses.push(
-      { queryWords: before, contextWords: after, numberWords, cost: 0 },
-      {
-        queryWords: after,
-        contextWords: before,
-        numberWords,
-        isNumberFirst: true,
-        cost: index === 0 ? 0 : INNER_NUMBER_COST,
-      },
+      { queryWords: precedingWords, contextWords: followingWords, houseNumber: { ...number, isBeforeStreet: false } },
+      { queryWords: followingWords, contextWords: precedingWords, houseNumber: { ...number, isBeforeStreet: true } },
     );
   }
   return parses.filter((parse) => parse.queryWords.length > 0);
@@ -47,22 +42,54 @@ export function listQueryParses(words: string[]): QueryParse[] {
 export function matchPlace(place: Place, parses: QueryParse[]): PlaceMatch | undefined {
   const target = { nameWords: splitWords(place.name), areaWords: splitWords(place.area ?? '') };
   const matches = parses
-    .filter((parse) => place.businessAddress === null || parse.numberWords.length === 0)
-    .flatMap((parse) => {
-      const match = matchName(parse, target);
-      return match ? [{ ...match, cost: match.cost + parse.cost, place, parse }] : [];
+    .filter((parse) => place.businessAddress === null || !parse.houseNumber)
+    .map((parse): PlaceMatch | undefined => {
+      const differences = matchName(parse, target);
+      if (!differences) return undefined;
+      const hasLeadingWords = parse.houseNumber?.isBeforeStreet && parse.contextWords.length > 0;
+      return { place, parse, differences: hasLeadingWords ? [...differences, 'leading_words'] : differences };
     });
-  return minBy(matches, (match) => match.cost);
+  return minBy(compact(matches), ({ differences }) => getPenalty(differences));
 }
 
-/** The match as it is once `suffixWords`, such as `bis`, are known to belong to the house number. */
-export function rematchWithoutSuffix(match: PlaceMatch, suffixWords: string[]): PlaceMatch {
-  if (suffixWords.length === 0) return match;
-  const { place, parse } = match;
-  const followingKey = parse.isNumberFirst ? 'queryWords' : 'contextWords';
-  return matchPlace(place, [{ ...parse, [followingKey]: parse[followingKey].slice(suffixWords.length) }]) ?? match;
+/** `parse` without the `wordCount` words after the digits, which are known to be the house number's suffix. */
+function dropNumberSuffix(parse: QueryParse, wordCount: number): QueryParse {
+  return parse.houseNumber?.isBeforeStreet
+    ? { ...parse, queryWords: parse.queryWords.slice(wordCount) }
+    : { ...parse, contextWords: parse.contextWords.slice(wordCount) };
+}
+
+function findAddressDifferences(
+  { place, parse, differences }: PlaceMatch,
+  numberKey: string,
+): Difference[] | undefined {
+  if (!parse.houseNumber) return undefined;
+  const { digits, followingWords } = parse.houseNumber;
+  const [addressDigits, ...suffixWords] = numberKey.split(' ');
+  const isSuffixOmitted = suffixWords.some((word, index) => word !== followingWords[index]);
+  const suffixDifferences: Difference[] = isSuffixOmitted ? ['omitted_number_suffix'] : [];
+
+  if (addressDigits !== digits) {
+    // Only the last word of a query can be incomplete.
+    return followingWords.length === 0 ? [...differences, 'number_prefix', ...suffixDifferences] : undefined;
+  }
+  if (isSuffixOmitted || suffixWords.length === 0) return [...differences, ...suffixDifferences];
+  // `differences` counts the suffix among the extra words.
+  return matchPlace(place, [dropNumberSuffix(parse, suffixWords.length)])?.differences ?? differences;
 }
 
 export function formatStreetAddress(street: string, houseNumber: string, isNumberFirst: boolean): string {
   return isNumberFirst ? `${houseNumber} ${street}` : `${street} ${houseNumber}`;
+}
+
+/** `address` is on the matched street, and its house number starts with the digits of the query. */
+export function matchAddress(
+  match: PlaceMatch,
+  { numberKey, houseNumber, lat, lng }: StreetAddress,
+): Candidate | undefined {
+  const differences = findAddressDifferences(match, numberKey);
+  if (!differences) return undefined;
+  const { name, area, isNumberFirst } = match.place;
+  const label = formatStreetAddress(name, houseNumber, isNumberFirst);
+  return { result: { label, lat, lng, precision: 'address', area }, differences };
 }

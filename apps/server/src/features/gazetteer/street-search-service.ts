@@ -1,106 +1,97 @@
-import type { Coordinates } from '@fleet/domain/geo';
-import { compact, groupBy, sortBy } from 'es-toolkit';
-import type { Database } from '../../database/database.ts';
+import { getDistanceM, type Coordinates } from '@fleet/domain/geo';
+import { compact, sortBy, uniqWith } from 'es-toolkit';
 import { isNumeric } from './address-words.ts';
-import {
-  findClosestAddress,
-  listAddressesByPrefix,
-  listCandidatePlaces,
-  type StreetAddress,
-} from './gazetteer-search-queries.ts';
-import { getDistanceCost, type Candidate } from './ranking.ts';
+import type { GazetteerLoaders } from './gazetteer-loaders.ts';
+import type { Place } from './gazetteer-search-queries.ts';
+import { getLowestPenalty, getPenalty, getScore, selectBest, type Candidate, type Difference } from './ranking.ts';
 import { buildCandidateQuery, buildWordQuery } from './search-terms.ts';
-import {
-  formatStreetAddress,
-  listQueryParses,
-  matchPlace,
-  rematchWithoutSuffix,
-  type PlaceMatch,
-} from './street-match.ts';
+import { listQueryParses, matchAddress, matchPlace, type PlaceMatch } from './street-match.ts';
 
-const MAX_STREET_COUNT = 16;
-const MAX_APPROXIMATE_STREET_COUNT = 3;
+const MAX_MATCH_COUNT = 16;
+const MAX_ESTIMATE_COUNT = 3;
+// A long street is stored as one place per grid cell of about 11 km.
+const MAX_STREET_LENGTH_M = 25_000;
 
-const COST = {
-  business: 0.1,
-  otherSuffix: 0.25,
-  numberPrefix: 0.3,
-  unknownNumber: 0.6,
-};
+interface ScoredMatch extends PlaceMatch {
+  score: number;
+}
 
-export function toAddressCandidate(match: PlaceMatch, address: StreetAddress): Candidate | undefined {
-  const { place, parse } = match;
-  const addressWords = address.numberKey.split(' ');
-  const isSameNumber = addressWords.every((word, index) => word === parse.numberWords[index]);
-  const hasSameDigits = addressWords[0] === parse.numberWords[0];
-  // Only the last word of a query can be unfinished.
-  if (!hasSameDigits && parse.numberWords.length > 1) return undefined;
+/** A match of a query that has a house number. */
+interface NumberedMatch extends ScoredMatch {
+  digits: string;
+}
 
-  const { cost, isExact, hasExtraWord } = isSameNumber ? rematchWithoutSuffix(match, addressWords.slice(1)) : match;
-  const differenceCost = hasSameDigits ? COST.otherSuffix : COST.numberPrefix + addressWords.length / 100;
+/** The best matches first. */
+async function listPlaceMatches(
+  loaders: GazetteerLoaders,
+  words: string[],
+  near: Coordinates | undefined,
+): Promise<ScoredMatch[]> {
+  const lookup = { candidateQuery: buildCandidateQuery(words), wordQueries: words.map(buildWordQuery), near };
+  const places = await loaders.places.load(lookup);
+  const parses = listQueryParses(words);
+  const matches = compact(places.map((place) => matchPlace(place, parses)));
+  const scoredMatches = matches.map((match) => ({ ...match, score: getScore(match.differences, match.place, near) }));
+  return sortBy(scoredMatches, ['score']).slice(0, MAX_MATCH_COUNT);
+}
+
+/** The street or business itself, which leaves any number of the query unmatched. */
+function toPlaceCandidate(match: PlaceMatch, { lat, lng }: Coordinates): Candidate {
+  const { name, area, businessAddress } = match.place;
+  const hasNumber = match.parse.houseNumber !== undefined || match.differences.includes('extra_number');
+  const differences: Difference[] = hasNumber ? [...match.differences, 'unknown_number'] : match.differences;
+  if (businessAddress === null) return { result: { label: name, lat, lng, precision: 'street', area }, differences };
   return {
-    result: {
-      label: formatStreetAddress(place.name, address.houseNumber, place.isNumberFirst),
-      lat: address.lat,
-      lng: address.lng,
-      precision: 'address',
-      area: place.area,
-      isExact: isExact && isSameNumber,
-    },
-    cost: isSameNumber ? cost : cost + differenceCost,
-    hasExtraWord,
+    result: { label: `${name}, ${businessAddress}`, lat, lng, precision: 'address', area },
+    differences: [...differences, 'business'],
   };
 }
 
-function toPlaceCandidate(match: PlaceMatch, { lat, lng }: Coordinates): Candidate {
-  const { place, parse, hasExtraWord, hasExtraNumber } = match;
-  const cost = match.cost + (parse.numberWords.length > 0 || hasExtraNumber ? COST.unknownNumber : 0);
-  const result = { lat, lng, area: place.area, isExact: false };
-  if (place.businessAddress !== null) {
-    const label = `${place.name}, ${place.businessAddress}`;
-    return { result: { ...result, label, precision: 'address' }, cost: cost + COST.business, hasExtraWord };
-  }
-  return { result: { ...result, label: place.name, precision: 'street' }, cost, hasExtraWord };
+async function listAddressCandidates(loaders: GazetteerLoaders, match: NumberedMatch): Promise<Candidate[]> {
+  const addresses = await loaders.addressesByPrefix.load({ placeId: match.place.id, digits: match.digits });
+  return compact(addresses.map((address) => matchAddress(match, address)));
 }
 
-function getDigits({ parse }: PlaceMatch): string {
-  return parse.numberWords[0] ?? '';
+function isSameStreet(first: Place, second: Place): boolean {
+  return first.name === second.name && first.area === second.area && getDistanceM(first, second) < MAX_STREET_LENGTH_M;
 }
 
-/** Addresses on the matching streets. A street that lacks the house number yields its closest one as an estimate. */
-async function listNumberedCandidates(database: Database, matches: PlaceMatch[]): Promise<Candidate[]> {
-  if (matches.length === 0) return [];
-  const streets = matches.map((match) => ({ placeId: match.place.id, digits: getDigits(match) }));
-  const addressesByPlaceId = groupBy(await listAddressesByPrefix(database, streets), (address) => address.placeId);
-  const candidates = matches.flatMap((match) =>
-    compact((addressesByPlaceId[match.place.id] ?? []).map((address) => toAddressCandidate(match, address))),
+/** The streets on which even a prefix of a house number would match at least as well as all of `addresses`. */
+function selectStreetsToEstimate(matches: NumberedMatch[], addresses: Candidate[]): NumberedMatch[] {
+  const addressPenalty = getLowestPenalty(addresses);
+  const betterMatches = matches.filter(
+    ({ differences }) => getPenalty([...differences, 'number_prefix']) <= addressPenalty,
   );
+  const streets = uniqWith(selectBest(betterMatches), (first, second) => isSameStreet(first.place, second.place));
+  return streets.slice(0, MAX_ESTIMATE_COUNT);
+}
 
-  const bestCost = Math.min(...candidates.map(({ cost }) => cost));
-  const betterStreets = matches.filter(({ cost }) => cost + COST.unknownNumber / 2 < bestCost);
-  for (const match of betterStreets.slice(0, MAX_APPROXIMATE_STREET_COUNT)) {
-    const closestAddress = await findClosestAddress(database, match.place.id, getDigits(match));
-    candidates.push(toPlaceCandidate(match, closestAddress ?? match.place));
-  }
-  return candidates;
+/** Addresses on the matched streets. A street that lacks the house number yields its closest one as an estimate. */
+async function listNumberedCandidates(loaders: GazetteerLoaders, matches: NumberedMatch[]): Promise<Candidate[]> {
+  const addresses = (await Promise.all(matches.map((match) => listAddressCandidates(loaders, match)))).flat();
+  const estimates = selectStreetsToEstimate(matches, addresses).map(async (match) => {
+    const placeIds = matches.filter(({ place }) => isSameStreet(place, match.place)).map(({ place }) => place.id);
+    const [closestAddress] = await loaders.closestAddress.load({ placeIds, digits: match.digits });
+    return toPlaceCandidate(match, closestAddress ?? match.place);
+  });
+  return [...addresses, ...(await Promise.all(estimates))];
 }
 
 /** Addresses, streets and businesses, in no particular order. */
 export async function searchStreets(
-  database: Database,
+  loaders: GazetteerLoaders,
   words: string[],
   near: Coordinates | undefined,
 ): Promise<Candidate[]> {
   if (words.every(isNumeric)) return [];
-  const places = await listCandidatePlaces(database, buildCandidateQuery(words), words.map(buildWordQuery), near);
-  const parses = listQueryParses(words);
-  const matches = sortBy(compact(places.map((place) => matchPlace(place, parses))), [
-    (match) => match.cost + getDistanceCost(match.place, near),
-  ]).slice(0, MAX_STREET_COUNT);
-
-  const numberedCandidates = await listNumberedCandidates(database, matches.filter(getDigits));
-  const otherCandidates = matches
-    .filter((match) => !getDigits(match))
-    .map((match) => toPlaceCandidate(match, match.place));
-  return [...numberedCandidates, ...otherCandidates];
+  const matches = await listPlaceMatches(loaders, words, near);
+  const numberedMatches = matches.flatMap((match) => {
+    const { houseNumber } = match.parse;
+    return houseNumber ? { ...match, digits: houseNumber.digits } : [];
+  });
+  const otherMatches = matches.filter(({ parse }) => !parse.houseNumber);
+  return [
+    ...(await listNumberedCandidates(loaders, numberedMatches)),
+    ...otherMatches.map((match) => toPlaceCandidate(match, match.place)),
+  ];
 }

@@ -96,12 +96,11 @@ async function geocodeText(
 /** Only a text without an exact match gets the slower, tolerant search. */
 async function searchBatch(geocoder: Geocoder, texts: string[], near: Coordinates | undefined): Promise<Search[]> {
   const exactResults = await geocoder.searchExact(texts, near);
-  const searches: Search[] = [];
-  for (const [index, text] of texts.entries()) {
+  const searches = texts.map(async (text, index) => {
     const results = exactResults[index] ?? [];
-    searches.push({ text, results: results.length > 0 ? results : await searchText(geocoder, text, near) });
-  }
-  return searches;
+    return { text, results: results.length > 0 ? results : await searchText(geocoder, text, near) };
+  });
+  return Promise.all(searches);
 }
 
 /** For each of the distinct `texts`, its exact results or else the closest ones. */

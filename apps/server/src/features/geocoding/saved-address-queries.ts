@@ -1,7 +1,6 @@
 import type { Coordinates } from '@fleet/domain/geo';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { matchSearchTerms } from '../gazetteer/gazetteer-search-queries.ts';
 
 const MAX_CANDIDATE_COUNT = 200;
 
@@ -76,7 +75,8 @@ export async function searchSavedAddresses(
   textQuery: string,
   limit: number,
 ): Promise<SavedAddress[]> {
-  const isMatch = textQuery ? matchSearchTerms(textQuery) : sql`true`;
+  // The subquery hides the many terms from the planner, which would otherwise choose a slower sequential scan.
+  const isMatch = textQuery ? sql`search_terms @@ (select ${textQuery}::tsquery)` : sql`true`;
   const columns = sql.join(SAVED_ADDRESS_COLUMNS.map((column) => sql.ref(column)));
   const { rows } = await sql<SavedAddress>`
     select ${columns} from (
