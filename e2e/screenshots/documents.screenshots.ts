@@ -86,18 +86,41 @@ test('long text', async ({ backend, openApp }) => {
   const page = await openApp({ user: admin, path: `/documents?id=${id}` });
   await expect(page.getByRole('button', { name: 'Renew' })).toBeVisible();
   await captureState(page, 'documents/long-text', MANAGER_DEVICES);
+
+  await pressButton(page, 'Delete');
+  await captureState(page, 'documents/delete', MANAGER_DEVICES);
 });
 
-test("the driver's empty list and denied camera", async ({ backend, openApp }) => {
+test("the driver's empty list, form and denied camera", async ({ backend, openApp }) => {
   const driver = await createDriver(backend, (await createAdmin(backend)).orgId);
   const page = await openApp({ user: driver, path: '/driver/documents', cameraPermission: 'denied' });
   await expect(page.getByText('No documents yet')).toBeVisible();
   await captureState(page, 'driver-documents/empty', DRIVER_DEVICES);
 
   await pressButton(page, 'Add a document');
+  await captureState(page, 'driver-documents/add', DRIVER_DEVICES);
+
+  await pressButton(page, 'Send for approval');
+  await expect(page.getByText('Add at least one photo or PDF')).toBeVisible();
+  await captureState(page, 'driver-documents/validation', DRIVER_DEVICES);
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Add a document');
   await pressButton(page, 'Camera');
-  await page.getByText('Camera access is off').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Camera access is off')).toBeVisible();
   await captureState(page, 'driver-documents/camera-denied', DRIVER_DEVICES);
+});
+
+test('panel and form with large text', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend);
+  const driver = await createDriver(backend, admin.orgId);
+  const { id } = await createDocument(backend, admin, { ownerId: driver.userId, expiresOn: '2027-01-02' });
+  const page = await openApp({ user: admin, path: `/documents?id=${id}`, fontScale: 2 });
+  await expect(page.getByRole('button', { name: 'Renew' })).toBeVisible();
+  await captureState(page, 'large-text/document-panel', ['tablet', 'phone']);
+
+  await pressButton(page, 'Edit');
+  await captureState(page, 'large-text/document-form', ['tablet', 'phone', 'small-phone']);
 });
 
 captureRequestStates({ name: 'documents', role: 'admin', path: '/documents', apiPath: '/documents' });

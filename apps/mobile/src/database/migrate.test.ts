@@ -14,6 +14,18 @@ it('keeps the rows when it runs again', () => {
   expect(database.query('SELECT owner_id FROM shifts')).toEqual([{ owner_id: 'owner' }]);
 });
 
+it('keeps the rows of schema version 1 when it upgrades', () => {
+  const database = createNodeDatabase();
+  migrateDatabase(database);
+  database.execute('DROP TABLE document_drafts; PRAGMA user_version = 1');
+  database.execute(INSERT_SHIFT);
+
+  migrateDatabase(database);
+
+  expect(database.query('SELECT owner_id FROM shifts')).toEqual([{ owner_id: 'owner' }]);
+  expect(database.query('SELECT owner_id FROM document_drafts')).toEqual([]);
+});
+
 it('rolls a nested transaction back with the outer one', () => {
   const database = createNodeDatabase();
   migrateDatabase(database);

@@ -24,6 +24,7 @@ const MIGRATIONS = [
      json TEXT NOT NULL,
      PRIMARY KEY (owner_id, trip_id)
    );`,
+  'CREATE TABLE document_drafts (owner_id TEXT PRIMARY KEY, json TEXT NOT NULL);',
 ];
 
 const versionRowSchema = z.object({ user_version: z.int() });

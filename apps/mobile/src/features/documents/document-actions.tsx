@@ -3,98 +3,89 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button, IconButton } from '../../ui/button';
-import { requestConfirmation } from '../../ui/confirm';
 import { Row } from '../../ui/stack';
-import { showSuccessToast } from '../../ui/toast';
-import { useApproveDocumentMutation, useDeleteDocumentMutation } from './document-hooks';
-import { AddDocumentSheet, EditDocumentSheet } from './document-sheets';
+import type { DocumentDraft } from './document-draft';
+import { useApproveDocumentMutation } from './document-hooks';
+import { useDocumentDeletion } from './use-document-deletion';
 
 interface DocumentActionsProps {
   document: DocumentDetail;
-  /** Called with the renewal's id, or with `undefined` after a deletion. */
-  onSelect: (documentId: string | undefined) => void;
+  onOpenDraft: (draft: DocumentDraft) => void;
+  onDeleted: () => void;
 }
 
-function describeDeletion({ approvalStatus, ownerName, type }: DocumentDetail): string {
-  if (approvalStatus === 'pending') return `It is deleted, and ${ownerName} is asked to upload it again.`;
-  const hasPredecessors = approvalStatus === 'current' && type !== 'other';
-  return `Its files and alerts are deleted too.${hasPredecessors ? ' If it replaced another, that one counts again.' : ''}`;
+export function DocumentActions(props: DocumentActionsProps): ReactElement {
+  return props.document.approvalStatus === 'pending' ? <PendingActions {...props} /> : <ApprovedActions {...props} />;
 }
 
-export function DocumentActions({ document, onSelect }: DocumentActionsProps): ReactElement {
-  const isDisabled = !useIsOnline();
-  const approveDocument = useApproveDocumentMutation(document.id);
-  const deleteDocument = useDeleteDocumentMutation();
-  const [openSheet, setOpenSheet] = useState<'edit' | 'renew'>();
-  const isPending = document.approvalStatus === 'pending';
-  const deleteLabel = isPending ? 'Reject' : 'Delete';
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `${deleteLabel} this document?`,
-      message: describeDeletion(document),
-      confirmLabel: deleteLabel,
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteDocument.mutate(document.id, {
-      onSuccess: () => {
-        showSuccessToast(isPending ? 'Document rejected' : 'Document deleted');
-        onSelect(undefined);
-      },
-    });
-  }
-
-  const editButton = { label: 'Edit', icon: Pencil, isDisabled, onPress: () => setOpenSheet('edit') };
-  const deleteButton = {
-    label: deleteLabel,
-    isDisabled,
-    isLoading: deleteDocument.isPending,
-    onPress: () => void confirmDeletion(),
-  };
+function PendingActions({ document, onOpenDraft, onDeleted }: DocumentActionsProps): ReactElement {
+  const isOnline = useIsOnline();
+  const approval = useApproveDocumentMutation(document.id);
+  const rejection = useDocumentDeletion(document.id, {
+    verb: 'Reject',
+    consequence: `It is deleted, and ${document.ownerName} is asked to upload it again.`,
+    successMessage: 'Document rejected',
+    onDeleted,
+  });
 
   return (
     <Row gap="sm" isWrapping>
-      {isPending && (
-        <>
-          <Button
-            icon={Check}
-            label="Approve"
-            isDisabled={isDisabled}
-            isLoading={approveDocument.isPending}
-            onPress={() =>
-              approveDocument.mutate(undefined, { onSuccess: () => showSuccessToast('Document approved') })
-            }
-            style={styles.wideButton}
-          />
-          <Button {...deleteButton} variant="dangerSecondary" style={styles.wideButton} />
-          <IconButton {...editButton} />
-        </>
-      )}
-      {document.approvalStatus === 'current' && document.type !== 'other' && (
+      <Button
+        icon={Check}
+        label="Approve"
+        isDisabled={!isOnline}
+        isLoading={approval.isPending}
+        onPress={approval.mutate}
+        style={styles.wideButton}
+      />
+      <Button {...rejection.buttonProps} variant="dangerSecondary" style={styles.wideButton} />
+      <IconButton
+        icon={Pencil}
+        label="Edit"
+        isDisabled={!isOnline}
+        onPress={() => onOpenDraft({ action: 'edit', document })}
+      />
+    </Row>
+  );
+}
+
+function ApprovedActions({ document, onOpenDraft, onDeleted }: DocumentActionsProps): ReactElement {
+  const isOnline = useIsOnline();
+  const isRenewable = document.approvalStatus === 'current' && document.type !== 'other';
+  const deletion = useDocumentDeletion(document.id, {
+    verb: 'Delete',
+    consequence: isRenewable
+      ? 'Its files and alerts are deleted too. If it replaced another, that one counts again.'
+      : 'Its files and alerts are deleted too.',
+    successMessage: 'Document deleted',
+    onDeleted,
+  });
+
+  return (
+    <Row gap="sm" isWrapping>
+      {isRenewable && (
         <Button
           variant={document.state === 'valid' ? 'secondary' : 'primary'}
           icon={RefreshCw}
           label="Renew"
-          isDisabled={isDisabled}
-          onPress={() => setOpenSheet('renew')}
+          isDisabled={!isOnline}
+          onPress={() => onOpenDraft({ action: 'renew', document })}
           style={styles.wideButton}
         />
       )}
-      {!isPending && (
-        <>
-          <Button {...editButton} variant="secondary" style={styles.wideButton} />
-          <IconButton {...deleteButton} icon={Trash2} />
-        </>
-      )}
-      {openSheet === 'edit' && <EditDocumentSheet document={document} onClose={() => setOpenSheet(undefined)} />}
-      {openSheet === 'renew' && (
-        <AddDocumentSheet renewedDocument={document} onClose={() => setOpenSheet(undefined)} onSaved={onSelect} />
-      )}
+      <Button
+        variant="secondary"
+        icon={Pencil}
+        label="Edit"
+        isDisabled={!isOnline}
+        onPress={() => onOpenDraft({ action: 'edit', document })}
+        style={styles.wideButton}
+      />
+      <IconButton {...deletion.buttonProps} icon={Trash2} />
     </Row>
   );
 }

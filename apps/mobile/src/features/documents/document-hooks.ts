@@ -18,7 +18,8 @@ import { unwrap } from '../../api/unwrap';
 import { usePlatform } from '../../platform/platform-context';
 import { fetchAllPages } from '../../realtime/live-lists';
 import { useApi } from '../../session/session-hooks';
-import { isLocalFile, type DocumentDraft } from './document-draft';
+import { showSuccessToast } from '../../ui/toast';
+import { isLocalFile, type DocumentFormOutput } from './document-draft';
 
 // File links are valid for 15 minutes.
 const LINK_REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
@@ -83,14 +84,14 @@ function cacheDocument(queryClient: QueryClient, document: DocumentDetail): void
 /** Uploads the picked files, then saves. Adds a document when `existingId` is undefined. */
 export function useSaveDocumentMutation(
   existingId: string | undefined,
-): UseMutationResult<DocumentDetail, Error, DocumentDraft> {
+): UseMutationResult<DocumentDetail, Error, DocumentFormOutput> {
   const api = useApi();
   const queryClient = useQueryClient();
   const { createId, files: localFiles } = usePlatform();
   // The same id on every attempt, so that a retry after a lost response adds one document.
   const [newId] = useState(createId);
 
-  async function saveDocument({ files, ownerType, ownerId, ...details }: DocumentDraft): Promise<DocumentDetail> {
+  async function saveDocument({ files, ownerType, ownerId, ...details }: DocumentFormOutput): Promise<DocumentDetail> {
     const uploads = await Promise.all(
       files.map(async (file) =>
         isLocalFile(file)
@@ -119,7 +120,10 @@ export function useApproveDocumentMutation(id: string): UseMutationResult<Docume
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => unwrap(api.POST('/documents/{id}/approve', { params: { path: { id } } })),
-    onSuccess: (document) => cacheDocument(queryClient, document),
+    onSuccess: (document) => {
+      cacheDocument(queryClient, document);
+      showSuccessToast('Document approved');
+    },
   });
 }
 

@@ -3,11 +3,10 @@ import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
 import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import Truck from 'lucide-react-native/icons/truck';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { hasErrorCode } from '../../api/api-error';
 import { getErrorMessage } from '../../api/error-messages';
 import { Avatar } from '../../ui/avatar';
-import { Banner } from '../../ui/banner';
 import { DetailPanel } from '../../ui/detail-panel';
 import { EmptyState, ErrorState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon';
@@ -18,10 +17,13 @@ import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { radii, spacing } from '../../ui/tokens';
 import { DocumentActions } from './document-actions';
 import { DocumentBadge } from './document-badge';
+import type { DocumentDraft } from './document-draft';
 import { DocumentFacts } from './document-facts';
 import { useDocumentQuery, useOwnerDocumentsQuery } from './document-hooks';
 import { DOCUMENT_TYPE_ICONS, OWNER_TYPE_LABELS } from './document-labels';
+import { DocumentNotice } from './document-notice';
 import { DocumentRow } from './document-row';
+import { DocumentSheet } from './document-sheet';
 import { FileGrid } from './file-grid';
 
 interface DocumentPanelProps {
@@ -32,6 +34,7 @@ interface DocumentPanelProps {
 
 export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): ReactElement {
   const { data: document, error, refetch } = useDocumentQuery(documentId);
+  const [draft, setDraft] = useState<DocumentDraft>();
   const closePanel = (): void => onSelect(undefined);
 
   if (!document || hasErrorCode(error, 'not_found')) {
@@ -54,7 +57,7 @@ export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): Rea
       onClose={closePanel}
       summary={
         <>
-          <DocumentActions document={document} onSelect={onSelect} />
+          <DocumentActions document={document} onOpenDraft={setDraft} onDeleted={closePanel} />
           <DocumentNotice document={document} />
           <DocumentFacts document={document} />
           <FileGrid files={document.files} />
@@ -69,14 +72,16 @@ export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): Rea
         onPress={() => router.navigate(ownerType === 'driver' ? `/drivers?id=${ownerId}` : `/vehicles?id=${ownerId}`)}
       />
       {type !== 'other' && <OtherVersions document={document} />}
+      {draft && <DocumentSheet draft={draft} onClose={() => setDraft(undefined)} onSaved={onSelect} />}
     </DetailPanel>
   );
 }
 
 function MissingDocumentState({ error, onRetry }: { error: Error | null; onRetry: () => unknown }): ReactElement {
   if (hasErrorCode(error, 'not_found')) return <EmptyState icon={FileX} title="This document was deleted" />;
-  if (error)
+  if (error) {
     return <ErrorState title="Couldn't load the document" message={getErrorMessage(error)} onRetry={onRetry} />;
+  }
   return (
     <SkeletonGroup style={{ gap: spacing.lg, paddingHorizontal: spacing.xl }}>
       <Skeleton height={44} radius={radii.control} />
@@ -86,32 +91,12 @@ function MissingDocumentState({ error, onRetry }: { error: Error | null; onRetry
   );
 }
 
-function DocumentNotice({ document }: { document: DocumentDetail }): ReactElement | null {
-  const { approvalStatus, state, type, ownerType } = document;
-  if (approvalStatus === 'pending') {
-    return (
-      <Banner
-        title="Uploaded by the driver"
-        message="It counts once you approve it. Check the details against the files."
-      />
-    );
-  }
-  if (approvalStatus === 'replaced') {
-    return <Banner tone="neutral" title="A newer document replaced this one" />;
-  }
-  if (state === 'expired' && type === 'driver_license' && ownerType === 'driver') {
-    return <Banner tone="danger" title="This driver can't be dispatched until the license is renewed" />;
-  }
-  if (state === 'expiring') return <Banner tone="warning" title="Expiring" message="Ask for a renewal in time." />;
-  return null;
-}
-
 /** The owner's other documents of the same type: pending and current ones first, then the history, latest expiry first. */
 function OtherVersions({ document }: { document: DocumentDetail }): ReactElement | null {
   const { id, ownerId, type } = document;
-  const { data: liveDocuments = [] } = useOwnerDocumentsQuery(ownerId, { type });
+  const { data: activeDocuments = [] } = useOwnerDocumentsQuery(ownerId, { type });
   const { data: replacedDocuments = [] } = useOwnerDocumentsQuery(ownerId, { type, approvalStatus: 'replaced' });
-  const versions = [...replacedDocuments, ...liveDocuments].filter((version) => version.id !== id).reverse();
+  const versions = [...replacedDocuments, ...activeDocuments].filter((version) => version.id !== id).reverse();
   if (versions.length === 0) return null;
   return (
     <>

@@ -12,10 +12,11 @@ import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
 import { QueryErrorState } from '../query-errors/query-error';
+import type { DocumentDraft } from './document-draft';
 import { DocumentFilterBar } from './document-filter-bar';
 import { useDocumentsQuery } from './document-hooks';
 import { DocumentPanel } from './document-panel';
-import { AddDocumentSheet } from './document-sheets';
+import { DocumentSheet } from './document-sheet';
 import { DocumentTable } from './document-table';
 
 const SEARCH_DELAY_MS = 200;
@@ -29,7 +30,7 @@ export function DocumentsScreen(): ReactElement {
   const isOnline = useIsOnline();
   const [filter, setFilter] = useState<DocumentFilter>({});
   const [searchText, setSearchText] = useState('');
-  const [isAdding, setIsAdding] = useState(false);
+  const [draft, setDraft] = useState<DocumentDraft>();
   const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DELAY_MS);
   const documentsQuery = useDocumentsQuery({ ...filter, search });
 
@@ -39,7 +40,7 @@ export function DocumentsScreen(): ReactElement {
     label: 'Add a document',
     icon: Plus,
     isDisabled: !isOnline,
-    onPress: () => setIsAdding(true),
+    onPress: () => setDraft({ action: 'add' }),
   };
 
   function clearFilters(): void {
@@ -94,7 +95,7 @@ export function DocumentsScreen(): ReactElement {
         </ScreenToolbar>
       )}
       {renderContent()}
-      {isAdding && <AddDocumentSheet onClose={() => setIsAdding(false)} onSaved={selectDocument} />}
+      {draft && <DocumentSheet draft={draft} onClose={() => setDraft(undefined)} onSaved={selectDocument} />}
     </DetailLayout>
   );
 }

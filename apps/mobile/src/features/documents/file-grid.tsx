@@ -1,27 +1,30 @@
 import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalFiles } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
-import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { ImageViewer, type ViewerImage } from '../../ui/image-viewer';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
-import { radii, spacing } from '../../ui/tokens';
+import { FIXED_SHAPE_MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { isLocalFile, type DraftFile } from './document-draft';
 
+export const THUMBNAIL_SIZE = 80;
+/** The proportions of an identity card. */
+const TILE_ASPECT_RATIO = 1.586;
+
+/** `thumbnailUrl` is null for a PDF. */
 interface FileTile extends ViewerImage {
   key: string;
   file: DraftFile;
 }
 
-/** `thumbnailUrl` is null for a PDF. */
-function toTile(file: DraftFile, index: number, localFiles: LocalFiles): FileTile {
+function createTile(file: DraftFile, index: number, localFiles: LocalFiles): FileTile {
   const photoTitle = `Photo ${index + 1}`;
   if (!isLocalFile(file)) {
     return { ...file, key: file.fileKey, file, title: file.thumbnailUrl ? photoTitle : `PDF ${index + 1}` };
@@ -33,62 +36,35 @@ function toTile(file: DraftFile, index: number, localFiles: LocalFiles): FileTil
 
 interface FileGridProps {
   files: DraftFile[];
-  /** Adds a remove button to each file, and makes the tiles smaller. */
+  /** Shrinks the tiles to thumbnails, each with a remove button. */
   onRemove?: (file: DraftFile) => void;
+  /** Follows the last tile, on its line if there is room. */
+  children?: ReactNode;
 }
 
 /** A photo opens full screen, and a stored PDF opens in the system's viewer. */
-export function FileGrid({ files, onRemove }: FileGridProps): ReactElement {
+export function FileGrid({ files, onRemove, children }: FileGridProps): ReactElement {
   const styles = useStyles();
   const { files: localFiles, links } = usePlatform();
   const [viewedIndex, setViewedIndex] = useState<number>();
-  const tiles = files.map((file, index) => toTile(file, index, localFiles));
+  const tiles = files.map((file, index) => createTile(file, index, localFiles));
   const photos = tiles.filter(({ thumbnailUrl }) => thumbnailUrl);
-  const tileStyle = onRemove ? styles.smallTile : [styles.largeTile, tiles.length > 1 && styles.halfTile];
+  const sizeStyle = onRemove ? styles.thumbnail : [styles.fullWidth, tiles.length > 1 && styles.halfWidth];
 
-  function renderTile(tile: FileTile): ReactElement {
-    const { key, file, title, url, thumbnailUrl } = tile;
-    return (
-      <View key={key} style={[styles.tile, tileStyle]}>
-        <Touchable
-          aria-label={`View ${title}`}
-          disabled={!thumbnailUrl && isLocalFile(file)}
-          onPress={() => (thumbnailUrl ? setViewedIndex(photos.indexOf(tile)) : void links.openUrl(url))}
-          style={styles.content}
-        >
-          {thumbnailUrl ? (
-            <Image
-              source={{ uri: thumbnailUrl, cacheKey: key }}
-              accessibilityLabel={title}
-              contentFit="cover"
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <>
-              <Icon icon={FileText} size={24} color="textMuted" />
-              <Text variant="caption" weight="semibold" color="textMuted" maxLineCount={1}>
-                {title}
-              </Text>
-            </>
-          )}
-        </Touchable>
-        {onRemove && (
-          <IconButton
-            size="small"
-            variant="floating"
-            icon={X}
-            label={`Remove ${title}`}
-            onPress={() => onRemove(file)}
-            style={styles.remove}
-          />
-        )}
-      </View>
-    );
+  function openTile(tile: FileTile): void {
+    if (tile.thumbnailUrl) setViewedIndex(photos.indexOf(tile));
+    else void links.openUrl(tile.url);
   }
 
   return (
     <Row gap="sm" align="flex-start" isWrapping>
-      {tiles.map(renderTile)}
+      {tiles.map((tile) => (
+        <View key={tile.key} style={[styles.tile, sizeStyle]}>
+          <FilePreview tile={tile} onPress={() => openTile(tile)} />
+          {onRemove && <RemoveButton label={`Remove ${tile.title}`} onPress={() => onRemove(tile.file)} />}
+        </View>
+      ))}
+      {children}
       {viewedIndex !== undefined && (
         <ImageViewer images={photos} initialIndex={viewedIndex} onClose={() => setViewedIndex(undefined)} />
       )}
@@ -96,8 +72,48 @@ export function FileGrid({ files, onRemove }: FileGridProps): ReactElement {
   );
 }
 
-/** The proportions of an identity card. */
-const TILE_ASPECT_RATIO = 1.586;
+function FilePreview({ tile, onPress }: { tile: FileTile; onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const { key, file, title, thumbnailUrl } = tile;
+  const isLocalPdf = !thumbnailUrl && isLocalFile(file);
+  return (
+    <Touchable aria-label={`View ${title}`} disabled={isLocalPdf} onPress={onPress} style={styles.preview}>
+      {thumbnailUrl ? (
+        <Image
+          source={{ uri: thumbnailUrl, cacheKey: key }}
+          accessibilityLabel={title}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <>
+          <Icon icon={FileText} size={24} color="textMuted" />
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+/** A small circle in the corner of a full-size touch target, so that it hides little of the thumbnail. */
+function RemoveButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.removeTarget}>
+      <View style={styles.removeCircle}>
+        <Icon icon={X} size={14} />
+      </View>
+    </Touchable>
+  );
+}
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
@@ -107,9 +123,23 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },
-  largeTile: { width: '100%', aspectRatio: TILE_ASPECT_RATIO },
-  halfTile: { width: '48.6%' },
-  smallTile: { width: 132, height: 96 },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
-  remove: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  fullWidth: { width: '100%', aspectRatio: TILE_ASPECT_RATIO },
+  halfWidth: { width: '48.6%' },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  preview: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
+  removeTarget: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
+  removeCircle: {
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: shadows.raised,
+  },
 }));

@@ -6,13 +6,15 @@ import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
 import type { PickResult } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
-import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
+import { useFontScale } from '../../ui/font-scale';
 import { Row } from '../../ui/stack';
-import { spacing } from '../../ui/tokens';
 import { PickFailureBanner, type PickFailure } from '../file-picking/pick-failure-banner';
+import { SourceTile } from '../file-picking/source-tile';
 import { isLocalFile, type DraftFile } from './document-draft';
-import { FileGrid } from './file-grid';
+import { FileGrid, THUMBNAIL_SIZE } from './file-grid';
+
+const MIN_SOURCE_ROW_WIDTH = 216;
 
 interface FileListFieldProps {
   value: DraftFile[];
@@ -23,11 +25,17 @@ interface FileListFieldProps {
 export function FileListField({ value, error, onChange }: FileListFieldProps): ReactElement {
   const { imagePicker, filePicker, files: localFiles } = usePlatform();
   const [failure, setFailure] = useState<PickFailure>();
+  const sourceRowStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_SOURCE_ROW_WIDTH * useFontScale(),
+    minHeight: THUMBNAIL_SIZE,
+  };
 
   const sources = [
-    { label: 'Camera', icon: Camera, pick: () => imagePicker.pickImage('camera') },
-    { label: 'Gallery', icon: Images, pick: () => imagePicker.pickImage('gallery') },
-    { label: 'PDF', icon: FileUp, pick: () => filePicker.pickFile(['application/pdf']) },
+    { label: 'Camera', icon: Camera, pickFile: () => imagePicker.pickImage('camera') },
+    { label: 'Gallery', icon: Images, pickFile: () => imagePicker.pickImage('gallery') },
+    { label: 'PDF', icon: FileUp, pickFile: () => filePicker.pickFile(['application/pdf']) },
   ];
 
   function addFile(result: PickResult): void {
@@ -48,20 +56,21 @@ export function FileListField({ value, error, onChange }: FileListFieldProps): R
 
   return (
     <Field label="Photos or PDFs" error={error}>
-      {value.length > 0 && <FileGrid files={value} onRemove={removeFile} />}
-      <Row gap="sm" isWrapping>
-        {sources.map(({ label, icon, pick }) => (
-          <Button
-            key={label}
-            variant="secondary"
-            icon={icon}
-            label={label}
-            isDisabled={value.length >= MAX_DOCUMENT_FILE_COUNT}
-            onPress={() => void pick().then(addFile)}
-            style={{ flexGrow: 1, paddingHorizontal: spacing.md }}
-          />
-        ))}
-      </Row>
+      <FileGrid files={value} onRemove={removeFile}>
+        {value.length < MAX_DOCUMENT_FILE_COUNT && (
+          <Row gap="sm" align="stretch" style={sourceRowStyle}>
+            {sources.map(({ label, icon, pickFile }) => (
+              <SourceTile
+                key={label}
+                icon={icon}
+                label={label}
+                isInvalid={Boolean(error)}
+                onPress={() => void pickFile().then(addFile)}
+              />
+            ))}
+          </Row>
+        )}
+      </FileGrid>
       {failure && <PickFailureBanner failure={failure} />}
     </Field>
   );

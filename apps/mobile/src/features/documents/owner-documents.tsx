@@ -1,4 +1,3 @@
-import type { DocumentOwner } from '@fleet/contract/documents';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { SectionNotice } from '../../ui/detail-panel';
@@ -6,15 +5,16 @@ import { SectionHeader } from '../../ui/section-header';
 import { ListSkeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { QueryErrorBanner } from '../query-errors/query-error';
+import type { DocumentDraft, NamedOwner } from './document-draft';
 import { useOwnerDocumentsQuery } from './document-hooks';
 import { DocumentRow } from './document-row';
-import { AddDocumentSheet } from './document-sheets';
+import { DocumentSheet } from './document-sheet';
 
 /** The Documents section of a driver's or a vehicle's panel. */
-export function OwnerDocuments(owner: DocumentOwner): ReactElement {
+export function OwnerDocuments(owner: NamedOwner): ReactElement {
   const documentsQuery = useOwnerDocumentsQuery(owner.ownerId);
   const isOnline = useIsOnline();
-  const [isAdding, setIsAdding] = useState(false);
+  const [draft, setDraft] = useState<DocumentDraft>();
 
   function renderContent(): ReactNode {
     if (documentsQuery.isPending) return <ListSkeleton rowCount={2} />;
@@ -43,11 +43,11 @@ export function OwnerDocuments(owner: DocumentOwner): ReactElement {
           label: 'Add',
           accessibilityLabel: 'Add a document',
           isDisabled: !isOnline,
-          onPress: () => setIsAdding(true),
+          onPress: () => setDraft({ action: 'add', owner }),
         }}
       />
       {renderContent()}
-      {isAdding && <AddDocumentSheet owner={owner} onClose={() => setIsAdding(false)} />}
+      {draft && <DocumentSheet draft={draft} onClose={() => setDraft(undefined)} />}
     </>
   );
 }

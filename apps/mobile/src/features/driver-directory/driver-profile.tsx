@@ -46,7 +46,7 @@ export function DriverProfile({ driver, period, onPeriodChange, onClose }: Drive
         </>
       }
     >
-      <OwnerDocuments ownerType="driver" ownerId={driver.id} />
+      <OwnerDocuments ownerType="driver" ownerId={driver.id} ownerName={driver.name} />
       <ContactSection email={driver.email} phone={driver.phone} />
     </DetailPanel>
   );

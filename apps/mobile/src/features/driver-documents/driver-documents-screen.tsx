@@ -11,28 +11,37 @@ import { Screen, ScreenHeader, useScreenGutter } from '../../ui/screen';
 import { spacing } from '../../ui/tokens';
 import { useOwnerDocumentsQuery } from '../documents/document-hooks';
 import { ExpiringDocumentBanner } from '../documents/expiring-document-banner';
+import { useDocumentDraftStorage } from '../documents/use-document-draft-storage';
 import { QueryErrorState } from '../query-errors/query-error';
 import { DocumentCard, DocumentCardSkeleton } from './document-card';
 import { OwnDocumentSheet } from './own-document-sheet';
 import { QueuedDocuments, useQueuedDocuments } from './queued-documents';
 import { UploadDocumentSheet } from './upload-document-sheet';
 
-type OpenSheet = { kind: 'view'; document: FleetDocument } | { kind: 'upload'; renewedDocument?: FleetDocument };
-
 export function DriverDocumentsScreen(): ReactElement {
   const gutter = useScreenGutter();
-  const documentsQuery = useOwnerDocumentsQuery(useAccount().user.id);
+  const { user } = useAccount();
+  const documentsQuery = useOwnerDocumentsQuery(user.id);
   const queuedDocuments = useQueuedDocuments();
   const { refetch } = documentsQuery;
   const refreshProps = useRefreshProps(refetch);
-  const [openSheet, setOpenSheet] = useState<OpenSheet>();
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const [viewedDocument, setViewedDocument] = useState<FleetDocument>();
+  const [draft, setDraft] = useState(useDocumentDraftStorage().findDraft);
   const queuedCount = queuedDocuments.length;
 
   // A document that leaves the outbox is on the server by then.
   useEffect(() => {
     void refetch({ cancelRefetch: false });
   }, [queuedCount, refetch]);
+
+  function addDocument(): void {
+    setDraft({ action: 'add', owner: { ownerType: 'driver', ownerId: user.id, ownerName: user.name } });
+  }
+
+  function renewDocument(document: FleetDocument): void {
+    setViewedDocument(undefined);
+    setDraft({ action: 'renew', document });
+  }
 
   function renderDocuments(): ReactNode {
     if (documentsQuery.isPending) return <DocumentCardSkeleton />;
@@ -47,7 +56,7 @@ export function DriverDocumentsScreen(): ReactElement {
       );
     }
     return documents.map((document) => (
-      <DocumentCard key={document.id} document={document} onPress={() => setOpenSheet({ kind: 'view', document })} />
+      <DocumentCard key={document.id} document={document} onPress={() => setViewedDocument(document)} />
     ));
   }
 
@@ -58,27 +67,19 @@ export function DriverDocumentsScreen(): ReactElement {
         refreshControl={<RefreshControl {...refreshProps} />}
         contentContainerStyle={{ flexGrow: 1, gap: spacing.md, paddingHorizontal: gutter }}
       >
-        <ExpiringDocumentBanner onPress={(renewedDocument) => setOpenSheet({ kind: 'upload', renewedDocument })} />
+        <ExpiringDocumentBanner onPress={renewDocument} />
         {queuedCount > 0 && <QueuedDocuments documents={queuedDocuments} />}
         {renderDocuments()}
       </ScrollView>
-      <Button
-        size="large"
-        icon={Plus}
-        label="Add a document"
-        onPress={() => setOpenSheet({ kind: 'upload' })}
-        style={{ margin: gutter }}
-      />
-      {openSheet?.kind === 'view' && (
+      <Button size="large" icon={Plus} label="Add a document" onPress={addDocument} style={{ margin: gutter }} />
+      {viewedDocument && (
         <OwnDocumentSheet
-          document={openSheet.document}
-          onRenew={() => setOpenSheet({ kind: 'upload', renewedDocument: openSheet.document })}
-          onClose={closeSheet}
+          document={viewedDocument}
+          onRenew={() => renewDocument(viewedDocument)}
+          onClose={() => setViewedDocument(undefined)}
         />
       )}
-      {openSheet?.kind === 'upload' && (
-        <UploadDocumentSheet renewedDocument={openSheet.renewedDocument} onClose={closeSheet} />
-      )}
+      {draft && <UploadDocumentSheet draft={draft} onClose={() => setDraft(undefined)} />}
     </Screen>
   );
 }

@@ -5,17 +5,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/error-messages';
 import { useFormat } from '../../format/use-format';
-import { useIsOnline } from '../../realtime/use-is-online';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { requestConfirmation } from '../../ui/confirm';
 import { Sheet } from '../../ui/sheet';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { showSuccessToast } from '../../ui/toast';
 import { radii } from '../../ui/tokens';
 import { DocumentFacts } from '../documents/document-facts';
-import { useDeleteDocumentMutation, useDocumentQuery } from '../documents/document-hooks';
+import { useDocumentQuery } from '../documents/document-hooks';
 import { FileGrid } from '../documents/file-grid';
+import { useDocumentDeletion } from '../documents/use-document-deletion';
 import { QueryErrorBanner } from '../query-errors/query-error';
 
 interface OwnDocumentSheetProps {
@@ -26,35 +24,16 @@ interface OwnDocumentSheetProps {
 
 export function OwnDocumentSheet({ document, onRenew, onClose }: OwnDocumentSheetProps): ReactElement {
   const { today } = useFormat();
-  const isOnline = useIsOnline();
-  const deleteDocument = useDeleteDocumentMutation();
+  const withdrawal = useDocumentDeletion(document.id, {
+    verb: 'Withdraw',
+    consequence: 'It is deleted before a manager reviews it.',
+    successMessage: 'Document withdrawn',
+    onDeleted: onClose,
+  });
   const isPending = document.approvalStatus === 'pending';
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Withdraw this document?',
-      message: 'It is deleted before a manager reviews it.',
-      confirmLabel: 'Withdraw',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteDocument.mutate(document.id, {
-      onSuccess: () => {
-        showSuccessToast('Document withdrawn');
-        onClose();
-      },
-    });
-  }
-
   const footer = isPending ? (
-    <Button
-      variant="dangerSecondary"
-      label="Withdraw"
-      isDisabled={!isOnline}
-      isLoading={deleteDocument.isPending}
-      onPress={() => void confirmWithdrawal()}
-      style={{ flex: 1 }}
-    />
+    <Button {...withdrawal.buttonProps} variant="dangerSecondary" style={{ flex: 1 }} />
   ) : (
     <Button icon={RefreshCw} label="Renew" onPress={onRenew} style={{ flex: 1 }} />
   );
@@ -68,7 +47,7 @@ export function OwnDocumentSheet({ document, onRenew, onClose }: OwnDocumentShee
       footer={footer}
       onClose={onClose}
     >
-      {deleteDocument.error && <Banner tone="danger" title={getErrorMessage(deleteDocument.error)} />}
+      {withdrawal.error && <Banner tone="danger" title={getErrorMessage(withdrawal.error)} />}
       <DocumentFacts document={document} />
       <DocumentFiles documentId={document.id} />
     </Sheet>

@@ -22,11 +22,11 @@ import { QueryErrorState } from '../query-errors/query-error';
 import { IdlePanel } from './idle-panel';
 import { OfferPanel } from './offer-panel';
 import { useTodayTotalsRefreshQuery } from './today-stats';
-import { useResumeTripOnLaunch } from './use-resume-trip-on-launch';
+import { useResumeOnLaunch } from './use-resume-on-launch';
 
 export function HomeScreen(): ReactElement {
   const shift = useShift();
-  useResumeTripOnLaunch();
+  useResumeOnLaunch();
   return shift ? <LoadedHome shift={shift} /> : <LoadingHome />;
 }
 

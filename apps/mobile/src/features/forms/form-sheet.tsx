@@ -17,6 +17,8 @@ interface FormSheetProps {
   isDestructive?: boolean;
   /** For a form that saves on the device. */
   worksOffline?: boolean;
+  /** The default values are unsaved work, so closing asks even without an edit. */
+  isRestored?: boolean;
   /** The `error` of `useFormRequest`. */
   error: unknown;
   onClose: () => void;
@@ -29,12 +31,13 @@ export function FormSheet({
   submitLabel,
   isDestructive = false,
   worksOffline = false,
+  isRestored = false,
   error,
   children,
   ...sheetProps
 }: FormSheetProps): ReactElement {
   const canSubmit = useIsOnline() || worksOffline;
-  const isDirty = useIsFormDirty(form);
+  const isDirty = useIsFormDirty(form) || isRestored;
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
 
   return (

@@ -9,6 +9,7 @@ import { useLayoutSize } from '../../ui/layout-size';
 import { createStyles } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
 import { useUnreadAlertCount } from '../alerts/alert-hooks';
+import { RestoredDocumentSheet } from '../documents/document-sheet';
 import { BottomTabs } from './bottom-tabs';
 import { MANAGER_DESTINATIONS } from './destinations';
 import { Rail } from './rail';
@@ -20,6 +21,7 @@ export function ManagerLayout(): ReactElement {
       <ConnectionBar>
         <ManagerTabs />
       </ConnectionBar>
+      <RestoredDocumentSheet />
     </RealtimeProvider>
   );
 }

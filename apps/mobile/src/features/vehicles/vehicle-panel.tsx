@@ -50,7 +50,7 @@ export function VehiclePanel({ vehicle, onClose }: { vehicle: Vehicle; onClose: 
       }
     >
       <VehicleDrivers vehicle={vehicle} />
-      <OwnerDocuments ownerType="vehicle" ownerId={vehicle.id} />
+      <OwnerDocuments ownerType="vehicle" ownerId={vehicle.id} ownerName={vehicle.plate} />
       {isEditing && <VehicleSheet vehicle={vehicle} onClose={() => setIsEditing(false)} />}
     </DetailPanel>
   );
