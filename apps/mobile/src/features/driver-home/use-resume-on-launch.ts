@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useDriverServices } from '../../driver/driver-hooks';
 import { useDocumentDraftStorage } from '../documents/use-document-draft-storage';
@@ -7,6 +7,8 @@ import { useDocumentDraftStorage } from '../documents/use-document-draft-storage
 export function useResumeOnLaunch(): void {
   const { shift, proofDrafts } = useDriverServices();
   const documentDrafts = useDocumentDraftStorage();
+  // The imported `router` throws in an effect of the app's first render.
+  const router = useRouter();
   const isFocused = useIsFocused();
   const hasRunRef = useRef(false);
 
