@@ -4,6 +4,7 @@ import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
 import { captureState } from '../support/capture.ts';
 import { MANAGER_DEVICES } from '../support/devices.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { fillFields, pressButton } from '../support/form-actions.ts';
 import { captureRequestStates } from '../support/request-states.ts';
 
 test.describe('with the demo fleet', () => {
@@ -18,11 +19,11 @@ test.describe('with the demo fleet', () => {
     await expect(page.getByText('Earnings, last 7 days')).toBeVisible();
     await captureState(page, 'drivers/profile', MANAGER_DEVICES);
 
-    await page.getByRole('button', { name: 'More actions' }).click();
+    await pressButton(page, 'More actions');
     await captureState(page, 'drivers/actions', MANAGER_DEVICES);
 
-    await page.getByRole('button', { name: 'Flag an issue' }).click();
-    await page.getByRole('button', { name: 'Flag issue' }).click();
+    await pressButton(page, 'Flag an issue');
+    await pressButton(page, 'Flag issue');
     await expect(page.getByText('Give a reason')).toBeVisible();
     await captureState(page, 'drivers/flag-issue-validation', MANAGER_DEVICES);
   });
@@ -33,7 +34,7 @@ test.describe('with the demo fleet', () => {
     await expect(page.getByText('No matches')).toBeVisible();
     await captureState(page, 'drivers/no-results', MANAGER_DEVICES);
 
-    await page.getByRole('button', { name: 'Show all' }).click();
+    await pressButton(page, 'Show all');
     await page.getByRole('radio', { name: '30 days' }).click();
     await page.getByText('Julián Mora').click();
     await expect(page.getByText('Earnings, last 30 days')).toBeVisible();
@@ -51,6 +52,23 @@ test('empty', async ({ backend, openApp }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await page.getByRole('tab', { name: 'More' }).click();
   await captureState(page, 'navigation/more', ['phone']);
+});
+
+test('invited driver', async ({ backend, openApp }) => {
+  const page = await openApp({ user: await createAdmin(backend), path: '/drivers' });
+  await expect(page.getByText('Invite your first driver')).toBeVisible();
+  await pressButton(page, 'Invite a driver');
+  await fillFields(page, { Name: 'Mateo Silva', 'E-mail': 'mateo@northhaul.example' });
+  await pressButton(page, 'Send invitation');
+  await pressButton(page, 'Done');
+  await pressButton(page, /Mateo Silva/);
+  await expect(page.getByText('No documents yet.')).toBeVisible();
+  await captureState(page, 'drivers/invited', MANAGER_DEVICES);
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Assign a vehicle');
+  await expect(page.getByText('No active vehicles')).toBeVisible();
+  await captureState(page, 'drivers/assign-vehicle-empty', MANAGER_DEVICES);
 });
 
 captureRequestStates({ name: 'drivers', role: 'admin', path: '/drivers', apiPath: '/drivers' });

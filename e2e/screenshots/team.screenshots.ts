@@ -33,6 +33,31 @@ test('team', async ({ backend, openApp }) => {
 
   await pressButton(page, /Bruno Paz/);
   await captureState(page, 'team/member', MANAGER_DEVICES);
+
+  await pressButton(page, 'Deactivate');
+  await captureState(page, 'team/deactivate', MANAGER_DEVICES);
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /Irene Sosa/);
+  await captureState(page, 'team/invited-member', MANAGER_DEVICES);
+
+  await pressButton(page, 'Edit');
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await captureState(page, 'team/edit-offline', MANAGER_DEVICES);
+});
+
+test('team and invitation with large text', async ({ backend, openApp }) => {
+  const page = await openApp({ user: await createAdmin(backend), path: PATH, fontScale: 2 });
+  await pressButton(page, 'Invite a teammate');
+  await fillFields(page, { Name: 'Irene Sosa', 'E-mail': 'irene@northhaul.example' });
+  await pressButton(page, 'Send invitation');
+  await expect(page.getByText('One-time code', { exact: true })).toBeVisible();
+  await captureState(page, 'large-text/invitation-code', ['tablet', 'phone']);
+
+  await pressButton(page, 'Done');
+  await pressButton(page, /Irene Sosa/);
+  await captureState(page, 'large-text/team-member', ['tablet', 'phone']);
 });
 
 captureRequestStates({ name: 'team', role: 'admin', path: PATH, apiPath: '/users' });

@@ -24,6 +24,10 @@ test.describe('with the demo fleet', () => {
     await expect(page.getByText('Registration')).toBeVisible();
     await captureState(page, 'vehicles/panel', MANAGER_DEVICES);
 
+    await pressButton(page, 'Assign a driver');
+    await captureState(page, 'vehicles/assign-driver', MANAGER_DEVICES);
+
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
     await page.context().setOffline(true);
     await expect(page.getByRole('button', { name: 'Edit' })).toBeDisabled();
     await captureState(page, 'vehicles/offline', MANAGER_DEVICES);

@@ -1,14 +1,15 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from './button';
 import { useFontScale } from './font-scale';
 import { Icon } from './icon';
 import { SelectSheet } from './select-field';
 import { getCellStyle, getNextSort, type TableColumn, type TableSort } from './table-columns';
 import { Text } from './text';
-import { sizes, spacing } from './tokens';
+import { createStyles } from './theme';
+import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './touchable';
 
 interface TableHeaderProps<Row> {
@@ -22,41 +23,51 @@ function describeSort(header: string, sort: TableSort | undefined): string {
   return `Sorted by ${header}, ${sort.isDescending ? 'descending' : 'ascending'}`;
 }
 
+/** The top edge of a table. */
+export function HeaderRow({ isCompact, children }: { isCompact?: boolean; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.row, isCompact && styles.compactRow]}>{children}</View>;
+}
+
 export function ColumnHeaders<Row>({ columns, sort, onSortChange }: TableHeaderProps<Row>): ReactElement {
-  const fontScale = useFontScale();
   return (
-    <View style={styles.header}>
-      {columns.map((column) => {
-        const columnSort = sort?.columnId === column.id ? sort : undefined;
-        const cellStyle = [styles.cell, getCellStyle(column, fontScale)];
-        const title = (
-          <View style={styles.title}>
-            <Text
-              variant="secondary"
-              weight={columnSort ? 'semibold' : 'medium'}
-              color={columnSort ? 'text' : 'textMuted'}
-            >
-              {column.header}
-            </Text>
-            {columnSort && <Icon icon={columnSort.isDescending ? ArrowDown : ArrowUp} size={14} />}
-          </View>
-        );
-        return column.getSortValue ? (
-          <Touchable
-            key={column.id}
-            aria-label={describeSort(column.header, columnSort)}
-            onPress={() => onSortChange(getNextSort(sort, column))}
-            style={cellStyle}
-          >
-            {title}
-          </Touchable>
-        ) : (
-          <View key={column.id} style={cellStyle}>
-            {title}
-          </View>
-        );
-      })}
+    <HeaderRow>
+      {columns.map((column) => (
+        <ColumnHeader
+          key={column.id}
+          column={column}
+          sort={sort?.columnId === column.id ? sort : undefined}
+          onPress={() => onSortChange(getNextSort(sort, column))}
+        />
+      ))}
+    </HeaderRow>
+  );
+}
+
+interface ColumnHeaderProps<Row> {
+  column: TableColumn<Row>;
+  /** Undefined unless the table is sorted by `column`. */
+  sort: TableSort | undefined;
+  onPress: () => void;
+}
+
+function ColumnHeader<Row>({ column, sort, onPress }: ColumnHeaderProps<Row>): ReactElement {
+  const styles = useStyles();
+  const cellStyle = [styles.cell, getCellStyle(column, useFontScale())];
+  const title = (
+    <View style={styles.title}>
+      <Text variant="secondary" weight={sort ? 'semibold' : 'medium'} color={sort ? 'text' : 'textMuted'}>
+        {column.header}
+      </Text>
+      {sort && <Icon icon={sort.isDescending ? ArrowDown : ArrowUp} size={14} />}
     </View>
+  );
+
+  if (!column.getSortValue) return <View style={cellStyle}>{title}</View>;
+  return (
+    <Touchable aria-label={describeSort(column.header, sort)} onPress={onPress} style={cellStyle}>
+      {title}
+    </Touchable>
   );
 }
 
@@ -67,13 +78,18 @@ export function CompactHeader<Row>({
   sort,
   onSortChange,
 }: TableHeaderProps<Row> & { title: string }): ReactElement {
+  const styles = useStyles();
   const [isChoosing, setIsChoosing] = useState(false);
   const sortableColumns = columns.filter((column) => column.getSortValue);
   const sortedColumn = columns.find((column) => column.id === sort?.columnId);
-  const columnById = new Map(columns.map((column) => [column.id, column]));
+
+  function selectColumn(columnId: string): void {
+    const column = columns.find(({ id }) => id === columnId);
+    if (column) onSortChange(getNextSort(sort, column));
+  }
 
   return (
-    <View style={[styles.header, styles.compactHeader]}>
+    <HeaderRow isCompact>
       <Text variant="secondary" weight="semibold" color="textMuted" style={styles.compactTitle}>
         {title}
       </Text>
@@ -92,27 +108,29 @@ export function CompactHeader<Row>({
           title="Sort by"
           options={sortableColumns.map((column) => ({ value: column.id, label: column.header }))}
           value={sort?.columnId}
-          onChange={(columnId) => {
-            const column = columnById.get(columnId);
-            if (column) onSortChange(getNextSort(sort, column));
-          }}
+          onChange={selectColumn}
           onClose={() => setIsChoosing(false)}
         />
       )}
-    </View>
+    </HeaderRow>
   );
 }
 
-const styles = StyleSheet.create({
-  header: {
+const useStyles = createStyles(({ colors }) => ({
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.surface,
   },
-  compactHeader: { paddingHorizontal: spacing.lg },
+  compactRow: { paddingHorizontal: spacing.lg },
   compactTitle: { flex: 1 },
   cell: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});
+}));

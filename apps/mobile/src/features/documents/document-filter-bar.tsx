@@ -38,7 +38,7 @@ export function DocumentFilterBar({ filter, onChange }: DocumentFilterBarProps):
   return (
     <ChipBar>
       <FilterChip
-        label="Owner"
+        label="Belongs to"
         allLabel="Drivers and vehicles"
         options={OWNER_TYPE_OPTIONS}
         value={ownerType}

@@ -87,6 +87,11 @@ export function DocumentFormSheet({ draft, onSave, onClose, ...sheetProps }: Doc
           )}
         </form.Field>
       )}
+      <form.Field name="files">
+        {({ state, handleChange }) => (
+          <FileListField value={state.value} error={findFieldError(state.meta.errors)} onChange={handleChange} />
+        )}
+      </form.Field>
       {draft.action !== 'renew' && (
         <form.AppField name="type">{(field) => <field.SelectField label="Type" options={typeOptions} />}</form.AppField>
       )}
@@ -105,11 +110,6 @@ export function DocumentFormSheet({ draft, onSave, onClose, ...sheetProps }: Doc
           {(field) => <field.DateField label="Expiry date" initialPickerValue={today} />}
         </form.AppField>
       </FieldRow>
-      <form.Field name="files">
-        {({ state, handleChange }) => (
-          <FileListField value={state.value} error={findFieldError(state.meta.errors)} onChange={handleChange} />
-        )}
-      </form.Field>
     </FormSheet>
   );
 }

@@ -64,6 +64,7 @@ export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): Rea
         </>
       }
     >
+      <SectionHeader title="Belongs to" />
       <ListRow
         leading={ownerType === 'driver' ? <Avatar name={ownerName} /> : <IconTile icon={Truck} />}
         title={ownerName}

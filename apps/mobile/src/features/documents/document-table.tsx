@@ -15,7 +15,7 @@ const COLUMNS: TableColumn<FleetDocument>[] = [
   {
     id: 'document',
     header: 'Document',
-    flex: 1.3,
+    flex: 1.15,
     renderCell: ({ type, number }) => (
       <RowContent
         leading={<IconTile icon={DOCUMENT_TYPE_ICONS[type]} />}
@@ -29,12 +29,12 @@ const COLUMNS: TableColumn<FleetDocument>[] = [
   {
     id: 'issuedOn',
     header: 'Issued',
-    width: 104,
+    width: 132,
     minTableWidth: 900,
     renderCell: ({ issuedOn }) => formatFullDate(issuedOn),
   },
-  { id: 'expiresOn', header: 'Valid until', width: 104, renderCell: ({ expiresOn }) => formatFullDate(expiresOn) },
-  { id: 'state', header: 'Status', width: 104, renderCell: (document) => <DocumentBadge document={document} /> },
+  { id: 'expiresOn', header: 'Valid until', width: 116, renderCell: ({ expiresOn }) => formatFullDate(expiresOn) },
+  { id: 'state', header: 'Status', width: 100, renderCell: (document) => <DocumentBadge document={document} /> },
 ];
 
 function CompactRow({ document }: { document: FleetDocument }): ReactElement {

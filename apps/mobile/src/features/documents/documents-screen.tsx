@@ -6,10 +6,10 @@ import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button, type ButtonProps } from '../../ui/button';
-import { TableSkeleton } from '../../ui/data-table';
 import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { SearchField } from '../../ui/text-field';
 import { QueryErrorState } from '../query-errors/query-error';
 import type { DocumentDraft } from './document-draft';
@@ -53,7 +53,7 @@ export function DocumentsScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (documentsQuery.isPending) return <TableSkeleton />;
+    if (documentsQuery.isPending) return <TableSkeleton leading="icon" />;
     if (documentsQuery.isLoadingError) {
       return <QueryErrorState title="Couldn't load the documents" query={documentsQuery} />;
     }

@@ -17,7 +17,7 @@ interface OwnerOption extends DocumentOwner {
 function useOwnerOptions(): OwnerOption[] {
   const { data: drivers = [] } = useDriversQuery();
   const { data: vehicles = [] } = useVehiclesQuery();
-  const toOption = (owner: DocumentOwner, label: string, detail?: string): OwnerOption => ({
+  const createOption = (owner: DocumentOwner, label: string, detail?: string): OwnerOption => ({
     ...owner,
     value: owner.ownerId,
     label,
@@ -26,10 +26,10 @@ function useOwnerOptions(): OwnerOption[] {
   const options = [
     ...drivers
       .filter(({ active }) => active)
-      .map(({ id, name }) => toOption({ ownerType: 'driver', ownerId: id }, name)),
+      .map(({ id, name }) => createOption({ ownerType: 'driver', ownerId: id }, name)),
     ...vehicles
       .filter(({ status }) => status !== 'retired')
-      .map(({ id, plate, makeModel }) => toOption({ ownerType: 'vehicle', ownerId: id }, plate, makeModel)),
+      .map(({ id, plate, makeModel }) => createOption({ ownerType: 'vehicle', ownerId: id }, plate, makeModel)),
   ];
   return sortBy(options, ['ownerType', 'label']);
 }

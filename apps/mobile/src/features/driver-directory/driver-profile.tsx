@@ -9,7 +9,7 @@ import { DetailPanel } from '../../ui/detail-panel';
 import { useLayoutSize } from '../../ui/layout-size';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { OwnerDocuments } from '../documents/owner-documents';
-import { DRIVER_STATUS_TONES, formatVehicle } from '../drivers/driver-labels';
+import { formatVehicle, getDriverBadge } from '../drivers/driver-labels';
 import { DriverStatusBadge } from '../drivers/driver-status-badge';
 import { IssueBanner } from '../drivers/issue-banner';
 import { DAY_COUNT_BY_PERIOD, PERIOD_OPTIONS, type RecentPeriod } from '../reports/periods';
@@ -26,11 +26,12 @@ interface DriverProfileProps {
 
 export function DriverProfile({ driver, period, onPeriodChange, onClose }: DriverProfileProps): ReactElement {
   const isBesideTable = useLayoutSize() === 'expanded';
+  const hasSignedIn = !driver.isInvitationPending;
 
   return (
     <DetailPanel
       label="Driver profile"
-      leading={<Avatar name={driver.name} tone={DRIVER_STATUS_TONES[driver.status]} size={56} />}
+      leading={<Avatar name={driver.name} tone={getDriverBadge(driver).tone} size={56} />}
       title={driver.name}
       subtitle={formatVehicle(driver)}
       subtitleAccessory={<DriverStatusBadge driver={driver} />}
@@ -39,10 +40,12 @@ export function DriverProfile({ driver, period, onPeriodChange, onClose }: Drive
         <>
           <DriverActions driver={driver} />
           <DriverNotices driver={driver} />
-          {!isBesideTable && (
+          {hasSignedIn && !isBesideTable && (
             <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={period} onChange={onPeriodChange} />
           )}
-          <DriverPerformance key={period} driverId={driver.id} dayCount={DAY_COUNT_BY_PERIOD[period]} />
+          {hasSignedIn && (
+            <DriverPerformance key={period} driverId={driver.id} dayCount={DAY_COUNT_BY_PERIOD[period]} />
+          )}
         </>
       }
     >

@@ -6,14 +6,15 @@ import type { Formatter } from '../../format/formatter';
 import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Avatar } from '../../ui/avatar';
-import { DataTable, TableSkeleton } from '../../ui/data-table';
+import { DataTable } from '../../ui/data-table';
 import { useIsTextLarge } from '../../ui/font-scale';
 import { RowContent } from '../../ui/list-row';
 import { ScreenToolbar } from '../../ui/screen';
 import { Column } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { Text } from '../../ui/text';
-import { DRIVER_STATUS_ORDER, DRIVER_STATUS_TONES } from '../drivers/driver-labels';
+import { DRIVER_STATUS_ORDER, getDriverBadge } from '../drivers/driver-labels';
 import { DriverStatusBadge } from '../drivers/driver-status-badge';
 import { QueryErrorBanner } from '../query-errors/query-error';
 import {
@@ -32,18 +33,17 @@ interface DriverRow extends Performance {
 
 const NO_TRIPS_PERFORMANCE = getPerformance(sumTripTotals([]));
 
-function DriverIdentity({
-  driver,
-  detail,
-  trailing,
-}: {
+interface DriverIdentityProps {
   driver: Driver;
+  /** Follows the plate. */
   detail?: string | false;
   trailing?: ReactNode;
-}): ReactElement {
+}
+
+function DriverIdentity({ driver, detail, trailing }: DriverIdentityProps): ReactElement {
   return (
     <RowContent
-      leading={<Avatar name={driver.name} tone={DRIVER_STATUS_TONES[driver.status]} />}
+      leading={<Avatar name={driver.name} tone={getDriverBadge(driver).tone} />}
       title={driver.name}
       titleColor={driver.active ? 'text' : 'textMuted'}
       subtitle={joinDetails(driver.vehiclePlate ?? 'No vehicle', detail)}
@@ -79,6 +79,13 @@ function createColumns(rows: DriverRow[], format: Formatter, hasReport: boolean)
       getSortValue: ({ driver }) => driver.name,
     },
     {
+      id: 'phone',
+      header: 'Phone',
+      width: 160,
+      minTableWidth: 1000,
+      renderCell: ({ driver }) => driver.phone ?? NO_VALUE,
+    },
+    {
       id: 'status',
       header: 'Status',
       width: 92,
@@ -89,7 +96,7 @@ function createColumns(rows: DriverRow[], format: Formatter, hasReport: boolean)
   ];
 }
 
-/** A hook of its own is memoised on its own, so selecting a row does not sort the table again. */
+/** React Compiler memoises this hook apart from `selectedDriverId`, so a selection does not sort the rows again. */
 function useTableModel(
   drivers: Driver[],
   report: DriverReport | undefined,
@@ -132,7 +139,7 @@ export function DriverTable({
     return <DriverIdentity driver={driver} detail={hasReport && formatCount(tripCount, 'trip')} trailing={trailing} />;
   }
 
-  if (reportQuery.isPending) return <TableSkeleton />;
+  if (reportQuery.isPending) return <TableSkeleton leading="avatar" />;
   return (
     <>
       {reportQuery.isLoadingError && (

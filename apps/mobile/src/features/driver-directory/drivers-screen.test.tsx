@@ -80,6 +80,14 @@ describe('the profile', () => {
     expect(await screen.findByLabelText('On time: –')).toBeOnTheScreen();
   });
 
+  it('omits the figures of an invited driver', async () => {
+    await renderProfile({ isInvitationPending: true }, { api: { 'GET /documents': createPage([]) } });
+
+    await screen.findByText('No documents yet.');
+
+    expect(screen.queryByText('Earnings, last 7 days')).not.toBeOnTheScreen();
+  });
+
   it('calls the driver', async () => {
     const { device } = await renderProfile();
 

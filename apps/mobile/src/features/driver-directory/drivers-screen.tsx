@@ -8,11 +8,11 @@ import { matchesSearch } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Button, type ButtonProps } from '../../ui/button';
-import { TableSkeleton } from '../../ui/data-table';
 import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { SearchField } from '../../ui/text-field';
 import { useDriver, useDriversQuery } from '../drivers/driver-hooks';
 import { InviteSheet } from '../invitations/invite-sheet';
@@ -26,10 +26,10 @@ function selectDriver(id: string | undefined): void {
 }
 
 /** Filters at a low priority, so that typing stays responsive in a large fleet. */
-function useMatchingDrivers(drivers: Driver[] | undefined, query: string): Driver[] {
-  const deferredQuery = useDeferredValue(query);
+function useMatchingDrivers(drivers: Driver[] | undefined, searchText: string): Driver[] {
+  const deferredSearchText = useDeferredValue(searchText);
   return (drivers ?? []).filter(({ name, email, phone, vehiclePlate }) =>
-    matchesSearch(deferredQuery, [name, email, phone, vehiclePlate]),
+    matchesSearch(deferredSearchText, [name, email, phone, vehiclePlate]),
   );
 }
 
@@ -40,11 +40,11 @@ export function DriversScreen(): ReactElement {
   const driversQuery = useDriversQuery();
   const selectedDriver = useDriver(id);
   const [period, setPeriod] = useState<RecentPeriod>('week');
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [isInviting, setIsInviting] = useState(false);
-  const drivers = useMatchingDrivers(driversQuery.data, query);
+  const drivers = useMatchingDrivers(driversQuery.data, searchText);
 
-  const isFleetEmpty = driversQuery.data?.length === 0;
+  const hasNoDrivers = driversQuery.data?.length === 0;
   const inviteButton: ButtonProps = {
     label: 'Invite a driver',
     icon: UserPlus,
@@ -53,14 +53,14 @@ export function DriversScreen(): ReactElement {
   };
 
   function renderContent(): ReactElement {
-    if (driversQuery.isPending) return <TableSkeleton />;
+    if (driversQuery.isPending) return <TableSkeleton leading="avatar" />;
     if (driversQuery.isLoadingError) {
       return <QueryErrorState title="Couldn't load the drivers" query={driversQuery} />;
     }
-    if (isFleetEmpty) return <NoDriversState inviteButton={isAdmin ? inviteButton : undefined} />;
+    if (hasNoDrivers) return <NoDriversState inviteButton={isAdmin ? inviteButton : undefined} />;
 
     if (drivers.length === 0) {
-      return <NoResultsState message="Search by name, plate, phone or e-mail." onClear={() => setQuery('')} />;
+      return <NoResultsState message="Search by name, plate, phone or e-mail." onClear={() => setSearchText('')} />;
     }
     return (
       <DriverTable
@@ -85,10 +85,10 @@ export function DriversScreen(): ReactElement {
 
   return (
     <DetailLayout detail={profile} onCloseDetail={() => selectDriver(undefined)}>
-      <ScreenHeader title="Drivers" actions={isAdmin && !isFleetEmpty && <Button {...inviteButton} />} />
-      {!isFleetEmpty && (
+      <ScreenHeader title="Drivers" actions={isAdmin && !hasNoDrivers && <Button {...inviteButton} />} />
+      {!hasNoDrivers && (
         <ScreenToolbar>
-          <SearchField label="Search drivers" value={query} onChangeText={setQuery} style={styles.search} />
+          <SearchField label="Search drivers" value={searchText} onChangeText={setSearchText} style={styles.search} />
           <SegmentedControl
             label="Period"
             options={PERIOD_OPTIONS}
@@ -105,14 +105,15 @@ export function DriversScreen(): ReactElement {
 }
 
 function NoDriversState({ inviteButton }: { inviteButton: ButtonProps | undefined }): ReactElement {
-  if (!inviteButton)
+  if (!inviteButton) {
     return <EmptyState icon={Users} title="No drivers yet" message="Ask an admin to invite your drivers." />;
+  }
   return (
     <EmptyState
       icon={Users}
       tone="info"
       title="Invite your first driver"
-      message="They get a code by e-mail, sign in on their phone, and appear on your map when their shift starts."
+      message="They sign in with an e-mailed code, and appear on your map when their shift starts."
       action={inviteButton}
     />
   );

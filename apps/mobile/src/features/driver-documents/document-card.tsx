@@ -6,7 +6,7 @@ import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { RowContent } from '../../ui/list-row';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { Row } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { DocumentBadge } from '../documents/document-badge';
@@ -15,7 +15,7 @@ import { DOCUMENT_TYPE_ICONS } from '../documents/document-labels';
 
 export function DocumentCard({ document, onPress }: { document: FleetDocument; onPress: () => void }): ReactElement {
   return (
-    <Touchable onPress={() => onPress()}>
+    <Touchable onPress={onPress}>
       <Card style={{ gap: spacing.md }}>
         <RowContent
           leading={<IconTile icon={DOCUMENT_TYPE_ICONS[document.type]} size={44} />}
@@ -35,7 +35,11 @@ export function DocumentCardSkeleton(): ReactElement {
       <SkeletonGroup style={{ gap: spacing.md }}>
         <Row gap="md">
           <Skeleton width={44} height={44} radius={radii.control} />
-          <Skeleton width={140} />
+          <Column gap="sm" flex={1}>
+            <Skeleton width={120} />
+            <Skeleton width={48} height={10} />
+          </Column>
+          <Skeleton width={64} height={22} />
         </Row>
         <Skeleton height={100} radius={radii.control} />
       </SkeletonGroup>

@@ -16,6 +16,16 @@ function renderDocument(overrides: Partial<DocumentDetail> = {}) {
   return renderScreen(<DriverDocumentsScreen />, { role: 'driver', api });
 }
 
+async function renewOffline() {
+  const result = await renderDocument();
+  await pressButton(/^Your driver's license expires/);
+  await act(() => result.platform.setOnline(false));
+  await chooseDate('Expiry date', '2032-01-16');
+  await pressButton('Camera');
+  await pressButton('Send for approval');
+  return result;
+}
+
 it('warns of a license that is about to expire', async () => {
   await renderDocument();
 
@@ -36,14 +46,14 @@ it('stops asking for a renewal while one is in review', async () => {
   expect(await screen.findByText('Your renewal is waiting for approval.')).toBeOnTheScreen();
 });
 
-it('queues a renewal without a connection, and keeps its file', async () => {
-  const { platform, device } = await renderDocument();
-  await pressButton(/^Your driver's license expires/);
-  await act(() => platform.setOnline(false));
+it('stops asking for a renewal while one is queued', async () => {
+  await renewOffline();
 
-  await chooseDate('Expiry date', '2032-01-16');
-  await pressButton('Camera');
-  await pressButton('Send for approval');
+  expect(await screen.findByText('Your renewal is waiting to upload.')).toBeOnTheScreen();
+});
+
+it('queues a renewal without a connection, and keeps its file', async () => {
+  const { device } = await renewOffline();
 
   expect(await screen.findByRole('button', { name: /Saved, waiting to upload/ })).toBeOnTheScreen();
   expect(device.files.size).toBe(1);

@@ -31,7 +31,7 @@ export function QueuedDocuments({ documents }: { documents: QueuedDocument[] }):
           trailing={isRejected ? <Badge tone="danger" label="Not sent" /> : <Badge label="Waiting" />}
           hasDivider={index < documents.length - 1}
           onPress={() => router.push('/driver/outbox')}
-          style={{ paddingHorizontal: spacing.lg }}
+          style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.lg }}
         />
       ))}
     </Card>

@@ -9,7 +9,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { ExpiringDocumentBanner } from '../documents/expiring-document-banner';
+import { ExpiringDocumentBanner } from '../driver-documents/expiring-document-banner';
 import { RejectionBanner } from '../driver-outbox/rejection-banner';
 import { MapPanel } from '../driver-shell/map-panel';
 import type { ShiftActor } from '../driver-shift/use-shift-actor';

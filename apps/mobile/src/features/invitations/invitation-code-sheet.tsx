@@ -15,13 +15,12 @@ import { FIXED_SHAPE_MAX_FONT_SCALE, spacing } from '../../ui/tokens';
 
 const CODE_GROUP_LENGTH = ONE_TIME_CODE_LENGTH / 2;
 
-export function InvitationCodeSheet({
-  invitation,
-  onClose,
-}: {
+interface InvitationCodeSheetProps {
   invitation: Invitation;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function InvitationCodeSheet({ invitation, onClose }: InvitationCodeSheetProps): ReactElement {
   const { user, oneTimeCode, isEmailSent } = invitation;
   const { sharing } = usePlatform();
   const shareText = `Open the Fleet Dispatch app, choose “I have a code”, and enter ${user.email} with the code ${oneTimeCode}.`;

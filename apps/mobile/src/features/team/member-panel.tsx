@@ -2,6 +2,7 @@ import type { User } from '@fleet/contract/users';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
@@ -11,17 +12,17 @@ import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { Row } from '../../ui/stack';
+import { getAccountBadge } from '../users/account-badge';
 import { ContactSection } from '../users/contact-section';
 import { EditUserSheet } from '../users/edit-user-sheet';
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '../users/role-labels';
 import { useUserActions } from '../users/use-user-actions';
-import { getMemberStatus } from './member-status';
 
 export function MemberPanel({ member, onClose }: { member: User; onClose: () => void }): ReactElement {
   const isOnline = useIsOnline();
   const { actions, sheet } = useUserActions(member);
   const [isEditing, setIsEditing] = useState(false);
-  const status = getMemberStatus(member);
+  const badge = getAccountBadge(member);
   const { name, email, phone, role } = member;
 
   const buttons = (
@@ -32,7 +33,7 @@ export function MemberPanel({ member, onClose }: { member: User; onClose: () => 
         label="Edit"
         isDisabled={!isOnline}
         onPress={() => setIsEditing(true)}
-        style={{ flexGrow: 1 }}
+        style={styles.button}
       />
       {actions.map(({ label, icon, isDestructive, isDisabled, onPress }) => (
         <Button
@@ -42,7 +43,7 @@ export function MemberPanel({ member, onClose }: { member: User; onClose: () => 
           label={label}
           isDisabled={isDisabled}
           onPress={onPress}
-          style={{ flexGrow: 1 }}
+          style={styles.button}
         />
       ))}
     </Row>
@@ -51,9 +52,10 @@ export function MemberPanel({ member, onClose }: { member: User; onClose: () => 
   return (
     <DetailPanel
       label="Team member"
-      leading={<Avatar name={name} tone={status.tone} size={56} />}
+      leading={<Avatar name={name} tone={badge.tone} size={56} />}
       title={name}
-      subtitleAccessory={<Badge {...status} />}
+      subtitle={ROLE_LABELS[role]}
+      subtitleAccessory={<Badge {...badge} />}
       onClose={onClose}
       summary={buttons}
     >
@@ -70,3 +72,5 @@ export function MemberPanel({ member, onClose }: { member: User; onClose: () => 
     </DetailPanel>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 148 } });

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Button } from '../../ui/button';
-import { TableSkeleton } from '../../ui/data-table';
 import { DetailLayout } from '../../ui/detail-layout';
 import { ScreenHeader } from '../../ui/screen';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { InviteSheet } from '../invitations/invite-sheet';
 import { QueryErrorState } from '../query-errors/query-error';
 import { useTeamQuery } from '../users/user-hooks';
@@ -24,7 +24,7 @@ export function TeamScreen(): ReactElement {
   const closePanel = (): void => setSelectedId(undefined);
 
   function renderContent(): ReactElement {
-    if (teamQuery.isPending) return <TableSkeleton />;
+    if (teamQuery.isPending) return <TableSkeleton leading="avatar" />;
     if (teamQuery.isLoadingError) return <QueryErrorState title="Couldn't load the team" query={teamQuery} />;
     return (
       <TeamTable

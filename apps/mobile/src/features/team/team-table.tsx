@@ -8,19 +8,19 @@ import { DataTable } from '../../ui/data-table';
 import { RowContent } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
 import { NO_VALUE } from '../reports/report-format';
+import { getAccountBadge } from '../users/account-badge';
 import { ROLE_LABELS } from '../users/role-labels';
-import { getMemberStatus } from './member-status';
 
 function MemberSummary({ member, isCompact = false }: { member: User; isCompact?: boolean }): ReactElement {
   const isSignedInUser = useAccount().user.id === member.id;
-  const status = getMemberStatus(member);
+  const badge = getAccountBadge(member);
   return (
     <RowContent
       title={member.name}
       titleAccessory={isSignedInUser && <Badge label="You" tone="info" />}
       subtitle={isCompact ? ROLE_LABELS[member.role] : member.email}
-      leading={<Avatar name={member.name} tone={status.tone} />}
-      trailing={isCompact && <Badge {...status} />}
+      leading={<Avatar name={member.name} tone={badge.tone} />}
+      trailing={isCompact && <Badge {...badge} />}
     />
   );
 }
@@ -44,8 +44,8 @@ const COLUMNS: TableColumn<User>[] = [
     id: 'status',
     header: 'Status',
     width: 100,
-    renderCell: (member) => <Badge {...getMemberStatus(member)} />,
-    getSortValue: (member) => getMemberStatus(member).label,
+    renderCell: (member) => <Badge {...getAccountBadge(member)} />,
+    getSortValue: (member) => getAccountBadge(member).label,
   },
 ];
 

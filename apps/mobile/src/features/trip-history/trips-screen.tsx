@@ -9,11 +9,11 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
-import { TableSkeleton } from '../../ui/data-table';
 import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { useLayoutSize } from '../../ui/layout-size';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { SearchField } from '../../ui/text-field';
 import { QueryErrorState } from '../query-errors/query-error';
 import { TripDetailView } from '../trip-detail/trip-detail-view';
@@ -100,7 +100,7 @@ function SearchResults({ search, selectedTripId }: { search: TripSearch; selecte
   if (query.isLoadingError) return <QueryErrorState title="Couldn't load the trips" query={query} />;
   if (hasNoTrips) return <NoTripsState />;
   if (query.isPending || (query.isPlaceholderData && query.data.length === 0))
-    return <TableSkeleton hasAvatar={false} />;
+    return <TableSkeleton />;
   if (query.data.length === 0) {
     return (
       <NoResultsState message="Try another reference, customer or address, or remove a filter." onClear={clearSearch} />

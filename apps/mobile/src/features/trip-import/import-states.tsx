@@ -8,9 +8,9 @@ import { getErrorMessage } from '../../api/error-messages';
 import { formatCount } from '../../format/text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { TableSkeleton } from '../../ui/data-table';
 import { EmptyState, ErrorState } from '../../ui/empty-state';
 import { useScreenGutter } from '../../ui/screen';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { spacing } from '../../ui/tokens';
 import { ImportProgressBar } from './import-progress';
 import type { ImportDraft } from './use-import-draft';
@@ -22,7 +22,7 @@ export function PreviewProgress(): ReactElement {
       <Card style={{ marginHorizontal: gutter, marginBottom: spacing.md }}>
         <ImportProgressBar initialLabel="Sending the file" />
       </Card>
-      <TableSkeleton hasAvatar={false} />
+      <TableSkeleton />
     </>
   );
 }

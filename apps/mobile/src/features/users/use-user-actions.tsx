@@ -54,11 +54,11 @@ export function useUserActions(user: ManagedUser): UserActions {
       confirmLabel: 'Deactivate',
       isDestructive: true,
     });
-    if (isConfirmed)
-      deactivateUser.mutate(user.id, { onSuccess: () => showSuccessToast(`${user.name} is deactivated`) });
+    if (!isConfirmed) return;
+    deactivateUser.mutate(user.id, { onSuccess: () => showSuccessToast(`${user.name} is deactivated`) });
   }
 
-  function reactivate(): void {
+  function reactivateAccount(): void {
     reactivateUser.mutate(user.id, { onSuccess: () => showSuccessToast(`${user.name} can sign in again`) });
   }
 
@@ -76,7 +76,7 @@ export function useUserActions(user: ManagedUser): UserActions {
       ];
     }
     if (user.active) return [{ label: 'Deactivate', icon: UserX, isDestructive: true, onPress: confirmDeactivation }];
-    return [{ label: 'Reactivate', icon: UserCheck, onPress: reactivate }];
+    return [{ label: 'Reactivate', icon: UserCheck, onPress: reactivateAccount }];
   }
 
   return {

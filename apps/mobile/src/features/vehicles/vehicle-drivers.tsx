@@ -12,7 +12,7 @@ import { SectionHeader } from '../../ui/section-header';
 import { SelectSheet } from '../../ui/select-field';
 import { Text } from '../../ui/text';
 import { useDriversQuery } from '../drivers/driver-hooks';
-import { DRIVER_STATUS_LABELS, DRIVER_STATUS_TONES, formatVehicle } from '../drivers/driver-labels';
+import { formatVehicle, getDriverBadge } from '../drivers/driver-labels';
 import { useAssignVehicleMutation } from './vehicle-hooks';
 
 export function VehicleDrivers({ vehicle }: { vehicle: Vehicle }): ReactElement {
@@ -32,13 +32,14 @@ export function VehicleDrivers({ vehicle }: { vehicle: Vehicle }): ReactElement 
   };
 
   function renderDriver({ id, name }: Vehicle['drivers'][number]): ReactElement {
-    const status = allDrivers.find((driver) => driver.id === id)?.status;
+    const driver = allDrivers.find((candidate) => candidate.id === id);
+    const badge = driver && getDriverBadge(driver);
     return (
       <ListRow
         key={id}
         title={name}
-        subtitle={status && DRIVER_STATUS_LABELS[status]}
-        leading={<Avatar name={name} tone={status && DRIVER_STATUS_TONES[status]} />}
+        subtitle={badge?.label}
+        leading={<Avatar name={name} tone={badge?.tone} />}
         trailing={
           isAdmin && (
             <IconButton

@@ -1,4 +1,4 @@
-import { vehicleStatusSchema, type VehicleStatus } from '@fleet/contract/vehicles';
+import { vehicleStatusSchema, type Vehicle, type VehicleStatus } from '@fleet/contract/vehicles';
 import { formatNumber } from '../../format/text';
 import type { Tone } from '../../ui/tokens';
 
@@ -12,6 +12,10 @@ export const VEHICLE_STATUS_OPTIONS = vehicleStatusSchema.options.map((value) =>
   value,
   label: VEHICLE_STATUS_BADGES[value].label,
 }));
+
+export function formatDriverNames({ drivers }: Vehicle): string {
+  return drivers.map(({ name }) => name).join(', ');
+}
 
 export function formatCapacity(capacityKg: number): string {
   return `${formatNumber(capacityKg)} kg`;

@@ -13,11 +13,7 @@ import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
 import { ExpiryBadge } from '../documents/document-badge';
 import { DOCUMENT_STATE_BADGES } from '../documents/document-labels';
-import { formatCapacity, VEHICLE_STATUS_BADGES } from './vehicle-labels';
-
-function formatDriverNames({ drivers }: Vehicle): string {
-  return drivers.map(({ name }) => name).join(', ');
-}
+import { formatCapacity, formatDriverNames, VEHICLE_STATUS_BADGES } from './vehicle-labels';
 
 const COLUMNS: TableColumn<Vehicle>[] = [
   {
@@ -45,7 +41,7 @@ const COLUMNS: TableColumn<Vehicle>[] = [
   {
     id: 'documents',
     header: 'Documents',
-    width: 112,
+    width: 104,
     renderCell: ({ documentsExpireOn }) =>
       documentsExpireOn ? <ExpiryBadge expiresOn={documentsExpireOn} /> : <Text color="textMuted">None</Text>,
     getSortValue: ({ documentsExpireOn }) => documentsExpireOn,
@@ -55,7 +51,7 @@ const COLUMNS: TableColumn<Vehicle>[] = [
     header: 'Capacity',
     width: 96,
     align: 'right',
-    minTableWidth: 690,
+    minTableWidth: 760,
     renderCell: ({ capacityKg }) => formatCapacity(capacityKg),
     getSortValue: ({ capacityKg }) => capacityKg,
   },
@@ -70,7 +66,8 @@ function CompactVehicleRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
     <RowContent
       leading={<IconTile icon={Truck} />}
       title={vehicle.plate}
-      subtitle={joinDetails(vehicle.makeModel, formatDriverNames(vehicle))}
+      subtitle={joinDetails(formatDriverNames(vehicle), vehicle.makeModel)}
+      maxLineCount={1}
       trailing={<Badge {...VEHICLE_STATUS_BADGES[vehicle.status]} />}
     >
       {documentState !== 'valid' && (

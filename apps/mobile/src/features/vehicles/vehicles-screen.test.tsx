@@ -126,3 +126,21 @@ it('offers a driver only the active vehicles', async () => {
   expect(await screen.findByText('SCA 1937')).toBeOnTheScreen();
   expect(screen.queryByText('SBT 4821')).not.toBeOnTheScreen();
 });
+
+it('links to Vehicles when a driver has none to choose from', async () => {
+  const sheet = <AssignVehicleSheet driver={buildDriver({ vehicleId: null })} onClose={jest.fn()} />;
+  const { getPathname } = await renderScreen(sheet, { api: { 'GET /vehicles': createPage([]) } });
+
+  await pressButton('Open Vehicles');
+
+  expect(getPathname()).toBe('/vehicles');
+});
+
+it("labels a vehicle's invited driver as invited", async () => {
+  const driver = buildDriver({ status: 'offline', isInvitationPending: true });
+  const api = { 'GET /drivers': createPage([driver]) };
+
+  await renderVehicles([{ ...VEHICLE, drivers: [driver] }], { url: '/vehicles?id=vehicle-1', api });
+
+  expect(await screen.findByText('Invited')).toBeOnTheScreen();
+});

@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 import { useFormat } from '../../format/use-format';
 import { useAccount } from '../../session/session-hooks';
 import { Banner } from '../../ui/banner';
-import { useOwnerDocumentsQuery } from './document-hooks';
-import { DOCUMENT_STATE_BADGES, DOCUMENT_TYPE_ICONS } from './document-labels';
+import { useOwnerDocumentsQuery } from '../documents/document-hooks';
+import { DOCUMENT_STATE_BADGES, DOCUMENT_TYPE_ICONS } from '../documents/document-labels';
+import { useQueuedDocuments } from './queued-documents';
 
 interface ExpiringDocumentBannerProps {
   /** By default, a press opens the Documents tab. */
@@ -23,6 +24,7 @@ export function ExpiringDocumentBanner({
 }: ExpiringDocumentBannerProps): ReactElement | null {
   const { today } = useFormat();
   const { data: documents = [] } = useOwnerDocumentsQuery(useAccount().user.id);
+  const queuedDocuments = useQueuedDocuments();
   const document = documents.find(({ approvalStatus }) => approvalStatus === 'current');
   const state = document && getDocumentState(document.expiresOn, today);
   if (!state || state === 'valid') return null;
@@ -34,6 +36,9 @@ export function ExpiringDocumentBanner({
   const { tone } = DOCUMENT_STATE_BADGES[state];
   if (documents.some((renewal) => renewal.type === type && renewal.approvalStatus === 'pending')) {
     return <Banner tone={tone} icon={icon} title={title} message="Your renewal is waiting for approval." />;
+  }
+  if (queuedDocuments.some(({ fields, isRejected }) => fields.type === type && !isRejected)) {
+    return <Banner tone={tone} icon={icon} title={title} message="Your renewal is waiting to upload." />;
   }
 
   const isBlockingDispatch = state === 'expired' && type === 'driver_license';
