@@ -87,7 +87,7 @@ function SubmitButton(props: Omit<ButtonProps, 'onPress'>): ReactElement {
   return <Button isLoading={isSubmitting} onPress={() => void form.handleSubmit()} {...props} />;
 }
 
-/** `useForm` with the kit's fields, each bound to a string value. */
+/** `useForm` with the shared field components, each bound to a string value. */
 export const { useAppForm } = createFormHook({
   fieldContext,
   formContext,

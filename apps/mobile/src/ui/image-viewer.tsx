@@ -33,6 +33,7 @@ export function ImageViewer({ images, initialIndex = 0, onClose }: ImageViewerPr
   const [failedUrl, setFailedUrl] = useState<string>();
   const image = images[index];
   if (!image) return null;
+  const caption = failedUrl === image.url ? "Couldn't load the full image. Check your connection." : image.caption;
 
   return (
     <Modal
@@ -48,9 +49,11 @@ export function ImageViewer({ images, initialIndex = 0, onClose }: ImageViewerPr
             <Text role="heading" variant="subheading" color="onRail">
               {image.title}
             </Text>
-            <Text variant="secondary" color="onRailMuted">
-              {failedUrl === image.url ? "Couldn't load the full image. Check your connection." : image.caption}
-            </Text>
+            {caption ? (
+              <Text variant="secondary" color="onRailMuted">
+                {caption}
+              </Text>
+            ) : null}
           </View>
           <ViewerButton icon={X} label="Close" onPress={onClose} />
         </View>
@@ -86,15 +89,13 @@ export function ImageViewer({ images, initialIndex = 0, onClose }: ImageViewerPr
   );
 }
 
-function ViewerButton({
-  icon,
-  label,
-  onPress,
-}: {
+interface ViewerButtonProps {
   icon: IconComponent;
   label: string;
   onPress: () => void;
-}): ReactElement {
+}
+
+function ViewerButton({ icon, label, onPress }: ViewerButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon icon={icon} color="onRail" />

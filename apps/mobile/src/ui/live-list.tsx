@@ -18,15 +18,20 @@ function ListCell({ onLayout, ...props }: ComponentProps<typeof View>): ReactEle
   return <View {...props} onLayout={(event: LayoutChangeEvent) => onLayoutRef.current?.(event)} />;
 }
 
-/** A virtualised list whose rows change by themselves. They hold still while a finger is down, so a tap cannot miss. */
+/** A virtualised list of realtime rows. `data` is frozen during a touch, so a press cannot hit a row that has moved. */
 export function LiveList<Item>({ data, ...listProps }: FlashListProps<Item>): ReactElement {
-  const [heldData, setHeldData] = useState<typeof data>();
-  const release = (): void => setHeldData(undefined);
+  const [frozenData, setFrozenData] = useState<typeof data>();
+  const unfreezeData = (): void => setFrozenData(undefined);
 
   return (
-    <View style={styles.list} onTouchStart={() => setHeldData(data)} onTouchEnd={release} onTouchCancel={release}>
+    <View
+      style={styles.list}
+      onTouchStart={() => setFrozenData(data)}
+      onTouchEnd={unfreezeData}
+      onTouchCancel={unfreezeData}
+    >
       <FlashList
-        data={heldData ?? data}
+        data={frozenData ?? data}
         CellRendererComponent={ListCell}
         // A new row does not move the rows of a scrolled list, and appears at once at the top of an unscrolled one.
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xl }}

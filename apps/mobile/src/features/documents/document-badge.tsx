@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Badge } from '../../ui/badge';
-import { DOCUMENT_STATE_BADGES } from './document-labels';
+import { DOCUMENT_STATUS_BADGES } from './document-labels';
 
-/** Derives the state from today's date, so that cached rows stay right after midnight. */
+/** Derives the state from today's date, so that cached rows stay correct after midnight. */
 export function ExpiryBadge({ expiresOn }: { expiresOn: LocalDate }): ReactElement {
   const { today } = useFormat();
   const state = getDocumentState(expiresOn, today);
-  const badge = DOCUMENT_STATE_BADGES[state];
+  const badge = DOCUMENT_STATUS_BADGES[state];
   if (state !== 'expiring') return <Badge {...badge} />;
 
   const remainingDayCount = countDaysBetween(today, expiresOn);
@@ -20,12 +20,7 @@ export function ExpiryBadge({ expiresOn }: { expiresOn: LocalDate }): ReactEleme
 }
 
 export function DocumentBadge({ document }: { document: FleetDocument }): ReactElement {
-  switch (document.approvalStatus) {
-    case 'pending':
-      return <Badge tone="info" label="In review" />;
-    case 'replaced':
-      return <Badge label="Replaced" />;
-    case 'current':
-      return <ExpiryBadge expiresOn={document.expiresOn} />;
-  }
+  const { approvalStatus, expiresOn } = document;
+  if (approvalStatus === 'current') return <ExpiryBadge expiresOn={expiresOn} />;
+  return <Badge {...DOCUMENT_STATUS_BADGES[approvalStatus]} />;
 }

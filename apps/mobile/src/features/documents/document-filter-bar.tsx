@@ -3,22 +3,21 @@ import { DOCUMENT_STATES } from '@fleet/domain/document-expiry';
 import type { ReactElement } from 'react';
 import { ChipBar } from '../../ui/chip';
 import { FilterChip } from '../../ui/select-field';
-import { DOCUMENT_STATE_BADGES, DOCUMENT_TYPE_OPTIONS } from './document-labels';
+import { DOCUMENT_STATUS_BADGES, DOCUMENT_TYPE_OPTIONS, type DocumentStatus } from './document-labels';
 
 const OWNER_TYPE_OPTIONS = [
   { value: 'driver', label: 'Drivers' },
   { value: 'vehicle', label: 'Vehicles' },
 ] as const;
 
-/** One chip sets both `state` and `approvalStatus`, to match the single badge of a row. */
-const STATUS_OPTIONS: { value: Pick<DocumentFilter, 'state' | 'approvalStatus'>; label: string }[] = [
-  ...DOCUMENT_STATES.map((state) => ({
-    value: { state, approvalStatus: 'current' as const },
-    label: DOCUMENT_STATE_BADGES[state].label,
-  })),
-  { value: { approvalStatus: 'pending' }, label: 'In review' },
-  { value: { approvalStatus: 'replaced' }, label: 'Replaced' },
-];
+const STATUSES: DocumentStatus[] = [...DOCUMENT_STATES, 'pending', 'replaced'];
+const STATUS_OPTIONS = STATUSES.map((value) => ({ value, label: DOCUMENT_STATUS_BADGES[value].label }));
+
+function getStatusFilter(status: DocumentStatus | undefined): DocumentFilter {
+  if (status === undefined) return {};
+  if (status === 'pending' || status === 'replaced') return { approvalStatus: status };
+  return { state: status, approvalStatus: 'current' };
+}
 
 interface DocumentFilterBarProps {
   filter: DocumentFilter;
@@ -27,18 +26,10 @@ interface DocumentFilterBarProps {
 
 export function DocumentFilterBar({ filter, onChange }: DocumentFilterBarProps): ReactElement {
   const { ownerType, type, state, approvalStatus } = filter;
-  const statusOption = STATUS_OPTIONS.find(
-    ({ value }) => value.state === state && value.approvalStatus === approvalStatus,
-  );
-
-  function selectStatus(label: string | undefined): void {
-    onChange({ ownerType, type, ...STATUS_OPTIONS.find((option) => option.label === label)?.value });
-  }
-
   return (
     <ChipBar>
       <FilterChip
-        label="Belongs to"
+        label="Owner"
         allLabel="Drivers and vehicles"
         options={OWNER_TYPE_OPTIONS}
         value={ownerType}
@@ -54,9 +45,9 @@ export function DocumentFilterBar({ filter, onChange }: DocumentFilterBarProps):
       <FilterChip
         label="Status"
         allLabel="All except replaced"
-        options={STATUS_OPTIONS.map(({ label }) => ({ value: label, label }))}
-        value={statusOption?.label}
-        onChange={selectStatus}
+        options={STATUS_OPTIONS}
+        value={approvalStatus === 'current' ? state : approvalStatus}
+        onChange={(status) => onChange({ ownerType, type, ...getStatusFilter(status) })}
       />
     </ChipBar>
   );

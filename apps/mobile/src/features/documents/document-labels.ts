@@ -25,10 +25,15 @@ export const DOCUMENT_TYPE_OPTIONS = DOCUMENT_TYPES.map((value) => ({ value, lab
 
 export const OWNER_TYPE_LABELS: Record<DocumentOwnerType, string> = { driver: 'Driver', vehicle: 'Vehicle' };
 
-export const DOCUMENT_STATE_BADGES: Record<DocumentState, { label: string; tone: Tone }> = {
+/** The expiry state of a current document, or else its approval status. */
+export type DocumentStatus = DocumentState | 'pending' | 'replaced';
+
+export const DOCUMENT_STATUS_BADGES: Record<DocumentStatus, { label: string; tone: Tone }> = {
   valid: { label: 'Valid', tone: 'success' },
   expiring: { label: 'Expiring', tone: 'warning' },
   expired: { label: 'Expired', tone: 'danger' },
+  pending: { label: 'In review', tone: 'info' },
+  replaced: { label: 'Replaced', tone: 'neutral' },
 };
 
 /** `17 Jan 2027`, or a dash without a date. Documents last for years, so the year is always shown. */

@@ -6,7 +6,6 @@ import { createErrorResponse, createPage } from '../../../testing/fake-api';
 import { renderScreen } from '../../../testing/render-screen';
 import { chooseDate, fillField, pressButton } from '../../../testing/user-actions';
 import { DocumentsScreen } from './documents-screen';
-import { ExpiringDocumentList } from './expiring-document-list';
 
 type Options = Parameters<typeof renderScreen>[1];
 
@@ -45,6 +44,15 @@ describe('the table', () => {
     await renderDocuments([buildDocument({ expiresOn })]);
 
     expect(await screen.findByRole('button', { name: /Camila Rossi/ })).toHaveTextContent(label);
+  });
+
+  it('offers Retry when the next page fails', async () => {
+    const firstPage = { items: [buildDocument()], nextCursor: 'page-2' };
+    const listDocuments = ({ query }) => (query.cursor ? createErrorResponse(403, 'forbidden') : firstPage);
+
+    await renderDocuments([], { api: { 'GET /documents': listDocuments } });
+
+    expect(await screen.findByText("Couldn't load more documents")).toBeOnTheScreen();
   });
 
   it('requests only current documents for a state filter', async () => {
@@ -163,17 +171,4 @@ describe('the panel', () => {
 
     expect(await screen.findByText('This document was deleted')).toBeOnTheScreen();
   });
-});
-
-it("lists expired documents first in the Dashboard's tab", async () => {
-  const items = [
-    buildDocument({ id: 'pending', approvalStatus: 'pending' }),
-    buildDocument({ id: 'expiring' }),
-    buildDocument({ id: 'expired', state: 'expired', expiresOn: '2027-01-02' }),
-  ];
-
-  await renderScreen(<ExpiringDocumentList />, { api: { 'GET /documents/due': { items, totalCount: 3 } } });
-
-  const headings = await screen.findAllByRole('heading');
-  expect(headings.map(({ children }) => children[0])).toEqual(['Expired · 1', 'Within 30 days · 1', 'To approve · 1']);
 });

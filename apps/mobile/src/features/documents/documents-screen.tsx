@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useIsOnline } from '../../realtime/use-is-online';
+import { Banner } from '../../ui/banner';
 import { Button, type ButtonProps } from '../../ui/button';
 import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
@@ -19,7 +20,7 @@ import { DocumentPanel } from './document-panel';
 import { DocumentSheet } from './document-sheet';
 import { DocumentTable } from './document-table';
 
-const SEARCH_DELAY_MS = 200;
+const SEARCH_DEBOUNCE_MS = 200;
 
 function selectDocument(id: string | undefined): void {
   router.setParams({ id });
@@ -31,7 +32,7 @@ export function DocumentsScreen(): ReactElement {
   const [filter, setFilter] = useState<DocumentFilter>({});
   const [searchText, setSearchText] = useState('');
   const [draft, setDraft] = useState<DocumentDraft>();
-  const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DELAY_MS);
+  const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DEBOUNCE_MS);
   const documentsQuery = useDocumentsQuery({ ...filter, search });
 
   const isFiltered = [searchText, search, ...Object.values(filter)].some(Boolean);
@@ -66,6 +67,8 @@ export function DocumentsScreen(): ReactElement {
     }
     return (
       <DocumentTable
+        // Another filter restarts the list at its first row.
+        key={JSON.stringify([filter, search])}
         rows={documentsQuery.data}
         selectedRowId={id}
         onRowPress={(document) => selectDocument(document.id)}
@@ -92,6 +95,14 @@ export function DocumentsScreen(): ReactElement {
             style={{ flexGrow: 1, flexBasis: 240 }}
           />
           <DocumentFilterBar filter={filter} onChange={setFilter} />
+          {documentsQuery.isFetchNextPageError && (
+            <Banner
+              tone="warning"
+              title="Couldn't load more documents"
+              action={{ label: 'Retry', onPress: loadNextPage }}
+              style={{ width: '100%' }}
+            />
+          )}
         </ScreenToolbar>
       )}
       {renderContent()}

@@ -52,10 +52,17 @@ it('stops asking for a renewal while one is queued', async () => {
   expect(await screen.findByText('Your renewal is waiting to upload.')).toBeOnTheScreen();
 });
 
-it('queues a renewal without a connection, and keeps its file', async () => {
-  const { device } = await renewOffline();
+it('queues a renewal without a connection', async () => {
+  await renewOffline();
 
   expect(await screen.findByRole('button', { name: /Saved, waiting to upload/ })).toBeOnTheScreen();
+});
+
+it('keeps the file of a queued renewal', async () => {
+  const { device } = await renewOffline();
+
+  await screen.findByRole('button', { name: /Saved, waiting to upload/ });
+
   expect(device.files.size).toBe(1);
 });
 

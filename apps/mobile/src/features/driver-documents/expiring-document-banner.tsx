@@ -6,7 +6,7 @@ import { useFormat } from '../../format/use-format';
 import { useAccount } from '../../session/session-hooks';
 import { Banner } from '../../ui/banner';
 import { useOwnerDocumentsQuery } from '../documents/document-hooks';
-import { DOCUMENT_STATE_BADGES, DOCUMENT_TYPE_ICONS } from '../documents/document-labels';
+import { DOCUMENT_STATUS_BADGES, DOCUMENT_TYPE_ICONS } from '../documents/document-labels';
 import { useQueuedDocuments } from './queued-documents';
 
 interface ExpiringDocumentBannerProps {
@@ -33,7 +33,7 @@ export function ExpiringDocumentBanner({
   const name = type === 'other' ? `document ${document.number}` : DOCUMENT_TYPE_LABELS[type].toLowerCase();
   const title = `Your ${name} ${describeExpiry(expiresOn, today)}`;
   const icon = DOCUMENT_TYPE_ICONS[type];
-  const { tone } = DOCUMENT_STATE_BADGES[state];
+  const { tone } = DOCUMENT_STATUS_BADGES[state];
   if (documents.some((renewal) => renewal.type === type && renewal.approvalStatus === 'pending')) {
     return <Banner tone={tone} icon={icon} title={title} message="Your renewal is waiting for approval." />;
   }

@@ -12,7 +12,7 @@ import { RowContent } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
 import { ExpiryBadge } from '../documents/document-badge';
-import { DOCUMENT_STATE_BADGES } from '../documents/document-labels';
+import { DOCUMENT_STATUS_BADGES } from '../documents/document-labels';
 import { formatCapacity, formatDriverNames, VEHICLE_STATUS_BADGES } from './vehicle-labels';
 
 const COLUMNS: TableColumn<Vehicle>[] = [
@@ -61,7 +61,7 @@ function CompactVehicleRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { today } = useFormat();
   const { documentsExpireOn } = vehicle;
   const documentState = documentsExpireOn ? getDocumentState(documentsExpireOn, today) : 'valid';
-  const { label, tone } = DOCUMENT_STATE_BADGES[documentState];
+  const { label, tone } = DOCUMENT_STATUS_BADGES[documentState];
   return (
     <RowContent
       leading={<IconTile icon={Truck} />}

@@ -59,14 +59,23 @@ it('finds a plate that is typed without its space', async () => {
   expect(screen.queryByText('SBT 4821')).not.toBeOnTheScreen();
 });
 
-it('adds a vehicle and opens it', async () => {
-  const { api, getPathnameWithParams } = await renderVehicles([]);
+it('adds a vehicle', async () => {
+  const { api } = await renderVehicles([]);
+  await screen.findByText('Add your first vehicle');
+
+  await submitNewVehicle('650');
+
+  await screen.findByText('SCA 1937 added');
+  expect(api.listRequests('POST /vehicles')).toMatchObject([{ body: { plate: 'SCA 1937', capacityKg: 650 } }]);
+});
+
+it('opens the added vehicle', async () => {
+  const { getPathnameWithParams } = await renderVehicles([]);
   await screen.findByText('Add your first vehicle');
 
   await submitNewVehicle('650');
 
   await waitFor(() => expect(getPathnameWithParams()).toBe('/vehicles?id=vehicle-1'));
-  expect(api.listRequests('POST /vehicles')).toMatchObject([{ body: { plate: 'SCA 1937', capacityKg: 650 } }]);
 });
 
 it('refuses a capacity with a separator', async () => {
