@@ -57,11 +57,11 @@ async function listMatchingIds(
   words: string[],
   limit: number,
 ): Promise<string[]> {
-  const conditions = words.map((word) => sql`search_text like ${`% ${word}%`}`);
+  const patterns = words.map((word) => `% ${word}%`);
   // `offset 0` makes PostgreSQL plan the subquery on its own.
   const { rows } = await sql<{ id: string }>`
     select id from ${source.clearSelect().select(['id', 'windowStart', 'ref', 'searchText']).offset(0)} as source
-    where ${sql.join(conditions, sql` and `)}
+    where search_text like all(${patterns})
     order by window_start desc, ref desc
     limit ${limit}`.execute(database);
   return rows.map(({ id }) => id);
@@ -81,10 +81,13 @@ async function searchTripIds(database: Database, query: TripQuery, words: string
 
 /** Latest pickup window first. */
 export async function listTripRows(database: Database, orgId: string, filter: TripFilter): Promise<TripRow[]> {
-  const { search, limit } = filter;
+  const { search, endedAfter, limit } = filter;
   const query = selectFilteredTrips(database, orgId, filter);
-  if (search.words.length === 0) return selectLatest(query, limit).execute();
-  const ids = await searchTripIds(database, query, search.words, limit);
+  if (search.words.length === 0 && !endedAfter) return selectLatest(query, limit).execute();
+  // Recent trips are selected first and then sorted. In index order, their last page would scan the whole history.
+  const ids = endedAfter
+    ? await listMatchingIds(database, query, search.words, limit)
+    : await searchTripIds(database, query, search.words, limit);
   // Filters again, because a trip can change between the statements.
   return selectLatest(query.where(sql<boolean>`id = any(${ids})`), limit).execute();
 }
