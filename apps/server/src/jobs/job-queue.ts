@@ -1,3 +1,4 @@
+import { DAY_MS, SECOND_MS } from '@fleet/domain/time';
 import { fromKysely, PgBoss, type Clock as JobClock, type QueueOptions, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
@@ -9,6 +10,9 @@ export interface Queue<Payload extends object> {
   payloadSchema: z.ZodType<Payload>;
   options?: QueueOptions;
 }
+
+/** For a job whose duration grows with the history. By default, a job fails after 15 minutes. */
+export const LONG_JOB_OPTIONS: QueueOptions = { expireInSeconds: DAY_MS / SECOND_MS };
 
 export function createJobQueue(databaseUrl: string, logger: Logger, clock?: JobClock): PgBoss {
   const jobQueue = new PgBoss({

@@ -1,8 +1,10 @@
 import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { enqueueJob } from '../../jobs/job-queue.ts';
 import { confirmPassword } from '../auth/password-service.ts';
-import { deleteLocationHistory, updateDriverState } from '../drivers/driver-queries.ts';
+import { deleteDriverPosition, updateDriverState } from '../drivers/driver-queries.ts';
+import { DELETE_LOCATION_HISTORY_QUEUE } from '../pings/ping-deletion-service.ts';
 import { withDriverLock } from '../trips/driver-trip-service.ts';
 import { deleteDocumentUploads } from '../uploads/upload-cleanup-service.ts';
 import { deleteUser } from '../users/user-deletion-service.ts';
@@ -12,8 +14,9 @@ function deleteDriverAccount(dependencies: Dependencies, actor: Actor): Promise<
   const { orgId, userId } = actor;
   const driverKey = { orgId, driverId: userId };
   return withDriverLock(dependencies, driverKey, async (transaction, { openTrip }) => {
-    if (openTrip)
+    if (openTrip) {
       throw new ApplicationError('trip_in_progress', `cannot delete account: tripId=${openTrip.id} is open`);
+    }
 
     await deleteUser(transaction, actor, actor.role, dependencies.clock.now());
     await updateDriverState(transaction, driverKey, {
@@ -22,7 +25,8 @@ function deleteDriverAccount(dependencies: Dependencies, actor: Actor): Promise<
       issueReason: null,
       issueRaisedAt: null,
     });
-    await deleteLocationHistory(transaction, driverKey);
+    await deleteDriverPosition(transaction, driverKey);
+    await enqueueJob(dependencies.jobQueue, transaction, DELETE_LOCATION_HISTORY_QUEUE, driverKey);
     await deleteDocumentUploads(dependencies, transaction, orgId, userId);
   });
 }

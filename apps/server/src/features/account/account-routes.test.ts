@@ -4,7 +4,9 @@ import { createPhoto } from '@fleet/dev/testing/image-factories';
 import { startTestServer, TEST_START_TIME } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
 import { createAdmin, createDriver, TEST_PASSWORD, type TestUser } from '@fleet/dev/testing/user-factories';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { DELETION_BATCH_SIZE } from '../../database/delete-in-batches.ts';
 import { uploadDocumentFile } from '../uploads/document-upload-service.ts';
 
 const testServer = await startTestServer();
@@ -112,8 +114,25 @@ describe('POST /me/deletion', () => {
     expect(await pingQuery.execute()).toHaveLength(1);
 
     await sendDeletion(driver);
+    await runDueJobs();
 
     expect(await pingQuery.execute()).toEqual([]);
+  });
+
+  it("erases a location history of several batches, and no other driver's", async () => {
+    const { admin, driver } = await createFleet();
+    const otherDriver = await createDriver(testServer, admin.orgId);
+    await sql`
+      insert into location_pings (org_id, driver_id, recorded_at, lat, lng, accuracy_m)
+      select org_id, driver_id, to_timestamp(index), -34.9, -56.16, 5
+      from driver_states, generate_series(0, ${DELETION_BATCH_SIZE}) as index where org_id = ${admin.orgId}
+    `.execute(database);
+
+    await sendDeletion(driver);
+    await runDueJobs();
+
+    const pingQuery = database.selectFrom('locationPings').select('driverId').where('orgId', '=', admin.orgId);
+    expect(await pingQuery.distinct().execute()).toEqual([{ driverId: otherDriver.userId }]);
   });
 
   it('erases the documents with their files', async () => {

@@ -110,7 +110,6 @@ export async function updateDriverState(
     .execute();
 }
 
-export async function deleteLocationHistory(database: Database, { orgId, driverId }: DriverKey): Promise<void> {
-  await database.deleteFrom('locationPings').where('orgId', '=', orgId).where('driverId', '=', driverId).execute();
+export async function deleteDriverPosition(database: Database, { orgId, driverId }: DriverKey): Promise<void> {
   await database.deleteFrom('driverPositions').where('orgId', '=', orgId).where('driverId', '=', driverId).execute();
 }

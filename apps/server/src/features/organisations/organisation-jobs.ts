@@ -1,4 +1,12 @@
 import { defineJob, type Job } from '../../jobs/job.ts';
-import { FILE_REMOVAL_QUEUE, removeOrganisationFiles } from './file-removal-service.ts';
+import {
+  DELETE_RECORDS_QUEUE,
+  deleteOrganisationRecords,
+  REMOVE_FILES_QUEUE,
+  removeOrganisationFiles,
+} from './organisation-deletion-service.ts';
 
-export const ORGANISATION_JOBS: Job[] = [defineJob(FILE_REMOVAL_QUEUE, removeOrganisationFiles)];
+export const ORGANISATION_JOBS: Job[] = [
+  defineJob(DELETE_RECORDS_QUEUE, deleteOrganisationRecords),
+  defineJob(REMOVE_FILES_QUEUE, removeOrganisationFiles),
+];

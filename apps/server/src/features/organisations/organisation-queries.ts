@@ -53,8 +53,3 @@ export async function updateOrganisationRow(
 ): Promise<void> {
   await database.updateTable('organisations').set(changes).where('id', '=', orgId).execute();
 }
-
-/** Cascades to every row of the organisation. */
-export async function deleteOrganisationRow(database: Database, orgId: string): Promise<void> {
-  await database.deleteFrom('organisations').where('id', '=', orgId).execute();
-}

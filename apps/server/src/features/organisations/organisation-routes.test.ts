@@ -1,14 +1,16 @@
 import { DAY_MS } from '@fleet/domain/time';
 import { countStatusCodes, createEmail, sendConcurrently, sendLogin } from '@fleet/dev/testing/auth-requests';
-import { startTestServer } from '@fleet/dev/testing/test-server';
+import { createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { createProof } from '@fleet/dev/testing/proof-factories';
+import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
 import { createAdmin, createDriver, createUser, TEST_PASSWORD, type TestUser } from '@fleet/dev/testing/user-factories';
 import { describe, expect, it } from 'vitest';
+import { deleteOrganisation } from './organisation-deletion-service.ts';
 import { createFirstSetupCode, createSetupCode } from './setup-code-service.ts';
 
 const testServer = await startTestServer();
-const { clock, fileStorage, runDueJobs, sendRequest } = testServer;
+const { clock, database, fileStorage, runDueJobs, sendRequest } = testServer;
 
 function sendCreation(setupCode: string, email = createEmail(), fields = {}) {
   return sendRequest(null, 'POST', '/organisations', {
@@ -123,6 +125,37 @@ describe('POST /organisation/deletion', () => {
 
     expect(response.statusCode).toBe(204);
     expect(await sendLogin(testServer, driver.email)).toMatchObject({ statusCode: 401 });
+  });
+
+  it("ends its users' sessions without waiting for the job", async () => {
+    const admin = await createAdmin(testServer);
+    const driver = await createDriver(testServer, admin.orgId);
+    const dependencies = { ...testServer, jobQueue: { send: () => Promise.resolve(null) } };
+
+    await deleteOrganisation(dependencies, admin, { name: 'North Haul', password: TEST_PASSWORD });
+
+    expect(await sendRequest(driver, 'GET', '/me')).toMatchObject({ statusCode: 401 });
+  });
+
+  it('deletes its rows, including linked trips', async () => {
+    const { admin, trip } = await createFleetWithTrip(testServer, { state: 'failed' });
+    await createProof(testServer, trip);
+    await createTrip(testServer, admin, { previousTripId: trip.id });
+
+    await sendDeletion(admin);
+    await runDueJobs();
+
+    expect(await database.selectFrom('organisations').select('id').where('id', '=', admin.orgId).execute()).toEqual([]);
+  });
+
+  it("keeps another organisation's trips and proofs", async () => {
+    const { admin: otherAdmin, trip } = await createFleetWithTrip(testServer, { state: 'delivered' });
+    const proof = await createProof(testServer, trip);
+
+    await sendDeletion(await createAdmin(testServer));
+    await runDueJobs();
+
+    expect((await sendRequest(otherAdmin, 'GET', `/trips/${trip.id}`)).body).toMatchObject({ proofs: [proof] });
   });
 
   it('removes its files and keeps those of another organisation', async () => {

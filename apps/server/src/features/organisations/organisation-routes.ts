@@ -8,12 +8,8 @@ import {
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
-import {
-  createOrganisation,
-  deleteOrganisation,
-  getOwnOrganisationSettings,
-  updateOrganisationSettings,
-} from './organisation-service.ts';
+import { deleteOrganisation } from './organisation-deletion-service.ts';
+import { createOrganisation, getOwnOrganisationSettings, updateOrganisationSettings } from './organisation-service.ts';
 
 export function registerOrganisationRoutes(server: Server, dependencies: Dependencies): void {
   server.post(

@@ -1,4 +1,7 @@
-import { defineScheduledJob, type Job } from '../../jobs/job.ts';
-import { deleteExpiredPings } from './ping-service.ts';
+import { defineJob, defineScheduledJob, type Job } from '../../jobs/job.ts';
+import { DELETE_LOCATION_HISTORY_QUEUE, deleteExpiredPings, deleteLocationHistory } from './ping-deletion-service.ts';
 
-export const PING_JOBS: Job[] = [defineScheduledJob('delete-expired-pings', '20 * * * *', deleteExpiredPings)];
+export const PING_JOBS: Job[] = [
+  defineJob(DELETE_LOCATION_HISTORY_QUEUE, deleteLocationHistory),
+  defineScheduledJob('delete-expired-pings', '20 * * * *', deleteExpiredPings),
+];

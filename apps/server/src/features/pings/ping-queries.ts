@@ -2,6 +2,8 @@ import type { Telemetry } from '@fleet/domain/ping-filter';
 import type { PathPoint } from '@fleet/domain/trip-path';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { deleteInBatches } from '../../database/delete-in-batches.ts';
+import type { DriverKey } from '../drivers/driver-queries.ts';
 
 export interface PingRow extends PathPoint, Telemetry {
   orgId: string;
@@ -59,20 +61,6 @@ export async function insertPings(database: Database, pings: PingRow[]): Promise
   return (rows[0]?.indexes ?? []).flatMap((index) => pings[index] ?? []);
 }
 
-/** Resolves to `undefined` when the organisation has no such trip. */
-export function findTripDriver(
-  database: Database,
-  orgId: string,
-  tripId: string,
-): Promise<{ driverId: string | null } | undefined> {
-  return database
-    .selectFrom('trips')
-    .select('driverId')
-    .where('orgId', '=', orgId)
-    .where('id', '=', tripId)
-    .executeTakeFirst();
-}
-
 export function listTripPoints(
   database: Database,
   orgId: string,
@@ -100,4 +88,9 @@ export async function deletePingsBefore(database: Database, driverIds: string[],
     .where('driverId', 'in', driverIds)
     .where('recordedAt', '<', cutoff.toISOString())
     .execute();
+}
+
+export function deleteDriverPings(database: Database, { orgId, driverId }: DriverKey): Promise<void> {
+  const pings = database.selectFrom('locationPings').where('orgId', '=', orgId).where('driverId', '=', driverId);
+  return deleteInBatches(database, 'locationPings', pings.orderBy('recordedAt', 'desc'));
 }

@@ -3,7 +3,8 @@ import { startTestServer, TEST_START_TIME } from '@fleet/dev/testing/test-server
 import { createAdmin, createDriver, type TestUser } from '@fleet/dev/testing/user-factories';
 import { addMilliseconds, DAY_MS, SECOND_MS } from '@fleet/domain/time';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { deleteExpiredPings, recordPings } from './ping-service.ts';
+import { deleteExpiredPings } from './ping-deletion-service.ts';
+import { recordPings } from './ping-service.ts';
 import { createPingWriter, MAX_QUEUED_PING_COUNT } from './ping-writer.ts';
 
 const testServer = await startTestServer({ PING_RETENTION_DAYS: '7' });

@@ -1,14 +1,9 @@
 import type { Ping, PingBatchResult } from '@fleet/contract/pings';
 import { findPingErrorCode, normalizeTelemetry } from '@fleet/domain/ping-filter';
-import { addMilliseconds, DAY_MS } from '@fleet/domain/time';
-import { chunk } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { deletePingsBefore, listAllDriverIds, type PingRow } from './ping-queries.ts';
+import type { PingRow } from './ping-queries.ts';
 import type { PingWriter } from './ping-writer.ts';
-
-// Keeps each delete short and on the primary key, which starts with the driver.
-const RETENTION_BATCH_DRIVER_COUNT = 20;
 
 function toPingRow({ orgId, userId }: Actor, ping: Ping, now: Date): PingRow {
   const { lat, lng, accuracyM, tripId = null } = ping;
@@ -27,7 +22,7 @@ function toPingRow({ orgId, userId }: Actor, ping: Ping, now: Date): PingRow {
   };
 }
 
-/** Judges each ping on its own and resolves after the accepted ones are committed. A null ping is malformed. */
+/** Validates each ping on its own and resolves after the accepted ones are committed. A null ping is malformed. */
 export async function recordPings(
   { clock }: Dependencies,
   pingWriter: PingWriter,
@@ -44,13 +39,4 @@ export async function recordPings(
   }
   if (rows.length > 0) await pingWriter.write(rows);
   return { acceptedCount: rows.length, rejected };
-}
-
-/** Does nothing unless `PING_RETENTION_DAYS` is set. */
-export async function deleteExpiredPings({ config, database, clock }: Dependencies): Promise<void> {
-  if (config.PING_RETENTION_DAYS === undefined) return;
-  const cutoff = addMilliseconds(clock.now(), -config.PING_RETENTION_DAYS * DAY_MS);
-  for (const driverIds of chunk(await listAllDriverIds(database), RETENTION_BATCH_DRIVER_COUNT)) {
-    await deletePingsBefore(database, driverIds, cutoff);
-  }
 }
