@@ -12,7 +12,7 @@ test.describe('with the demo fleet', () => {
   test('report, dates and export', async ({ openApp }) => {
     const page = await openApp({ user: DEMO_ADMIN, path: '/reports' });
     await expect(page.getByText('Lucía Ferreira')).toBeVisible();
-    await captureState(page, 'reports/filled', MANAGER_DEVICES);
+    await captureState(page, 'reports/filled', [...MANAGER_DEVICES, 'phone-landscape']);
 
     await page.getByRole('radio', { name: 'Today' }).click();
     await expect(page.getByText('Lucía Ferreira')).toBeVisible();
@@ -50,7 +50,7 @@ test('long text and a loss, offline', async ({ backend, openApp }) => {
 test('empty', async ({ backend, openApp }) => {
   const page = await openApp({ user: await createAdmin(backend), path: '/reports' });
   await expect(page.getByText('No deliveries in this period')).toBeVisible();
-  await captureState(page, 'reports/empty', MANAGER_DEVICES);
+  await captureState(page, 'reports/empty', [...MANAGER_DEVICES, 'phone-landscape']);
 });
 
 captureRequestStates({ name: 'reports', role: 'admin', path: '/reports', apiPath: '/reports/summary' });

@@ -43,7 +43,7 @@ export function AlertList({ rowLayout = 'compact' }: { rowLayout?: LayoutSize })
   }
 
   function renderPlaceholder(): ReactElement {
-    if (alertsQuery.isPending) return <AlertSkeleton hasHeader rowCount={6} />;
+    if (alertsQuery.isPending) return <AlertSkeleton hasHeader rowCount={10} />;
     if (alertsQuery.isLoadingError) return <QueryErrorState title="Couldn't load the alerts" query={alertsQuery} />;
     if (filter === 'all') {
       const message = 'Deliveries, late trips, driver problems and expiring documents appear here.';

@@ -46,7 +46,7 @@ export function AlertRow({ alert, layout }: AlertRowProps): ReactElement {
     <View style={styles.row}>
       <Touchable
         feedback="highlight"
-        aria-label={joinDetails(isUnread && 'Unread', alert.title, detail, isWide && time)}
+        aria-label={joinDetails(isUnread && 'Unread', alert.title, detail, isWide && joinDetails(label, time))}
         onPress={openRecord}
         style={[styles.content, (isUnread || isWide) && styles.contentBesideDot]}
       >

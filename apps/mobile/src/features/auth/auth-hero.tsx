@@ -5,7 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { FIXED_SHAPE_MAX_FONT_SCALE, lightColors, radii, spacing } from '../../ui/tokens';
+import { darkColors, FIXED_SHAPE_MAX_FONT_SCALE, lightColors, radii, spacing } from '../../ui/tokens';
 import { CITY_COLORS, CityIllustration } from './city-illustration';
 
 /** Darkens the illustration behind the text. */
@@ -62,7 +62,13 @@ export function AuthHero({ isCompact = false, style }: AuthHeroProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  hero: { overflow: 'hidden', borderRadius: radii.sheet, backgroundColor: CITY_COLORS.street },
+  hero: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: darkColors.border,
+    borderRadius: radii.sheet,
+    backgroundColor: CITY_COLORS.street,
+  },
   logo: { padding: 9, borderRadius: radii.control, backgroundColor: lightColors.brand },
   headline: { maxWidth: 480, paddingBottom: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { hasErrorCode } from '../../api/api-error';
 import { getErrorMessage } from '../../api/error-messages';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { FormScrollView } from '../../ui/form-scroll-view';
 import { useContentInsets } from '../../ui/insets';
 import { useLayoutSize } from '../../ui/layout-size';
@@ -34,8 +35,9 @@ export function AuthPage({ title, subtitle, error, onBack, children }: AuthPageP
   const insets = useContentInsets();
   const layoutSize = useLayoutSize();
   const isSmallPhone = useWindowDimensions().height < SMALL_PHONE_MAX_HEIGHT;
-  // `AuthLayout` renders the hero of the expanded layout. A small phone shows it on the first page only.
-  const hasHero = layoutSize !== 'expanded' && !(isSmallPhone && onBack);
+  const isHeightLimited = useIsTextLarge() || isSmallPhone;
+  // `AuthLayout` renders the hero of the expanded layout. With limited height, only the first page has one.
+  const hasHero = layoutSize !== 'expanded' && !(isHeightLimited && onBack);
 
   return (
     <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}>
@@ -71,7 +73,7 @@ const styles = StyleSheet.create({
   // The illustration takes the height that the form leaves.
   hero: { flexGrow: 1 },
   form: { alignSelf: 'center', width: '100%', maxWidth: 420 },
-  compact: { paddingTop: spacing.xs },
+  compact: { paddingTop: spacing.sm },
   medium: { paddingVertical: spacing.xxxl },
   expanded: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   title: { flex: 1 },

@@ -1,6 +1,5 @@
 import { createOrganisationSchema } from '@fleet/contract/organisations';
 import { revalidateLogic } from '@tanstack/react-form';
-import Building from 'lucide-react-native/icons/building';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -43,13 +42,18 @@ export function CreateOrganisationScreen(): ReactElement {
 
   if (step === 'organisation') {
     return (
-      <AuthPage key={step} title="Create organisation" subtitle="Start with your company." onBack={returnToSignIn}>
+      <AuthPage
+        key={step}
+        title="Create organisation"
+        subtitle="Your company first, then your own account."
+        onBack={returnToSignIn}
+      >
         <StepProgress stepNumber={1} stepCount={2} />
         <organisationForm.AppField name="name">
           {(field) => (
             <field.TextField
               {...NAME_INPUT_PROPS}
-              icon={Building}
+
               label="Organisation name"
               autoComplete="organization"
             />

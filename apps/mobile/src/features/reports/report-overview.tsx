@@ -12,8 +12,8 @@ import { Touchable } from '../../ui/touchable';
 import { MetricChart, MetricChartSkeleton } from './metric-chart';
 import { METRICS, type Metric } from './report-metrics';
 
-// The tiles wrap in groups, so that the last one is not alone on its line.
-const METRIC_GROUPS = chunk<Metric>(Object.values(METRICS), 3);
+const TILE_METRICS: Metric[] = Object.values(METRICS);
+const TILES_PER_GROUP = 3;
 
 interface ReportOverviewProps {
   report: SummaryReport;
@@ -87,9 +87,11 @@ export function ReportOverviewSkeleton(): ReactElement {
 function MetricGrid({ renderTile }: { renderTile: (metric: Metric) => ReactElement }): ReactElement {
   const styles = useStyles();
   const isExpanded = useLayoutSize() === 'expanded';
+  // Narrow layouts wrap the tiles in groups, so that the last one is not alone on its line.
+  const groups = isExpanded ? [TILE_METRICS] : chunk(TILE_METRICS, TILES_PER_GROUP);
   return (
     <View style={styles.line}>
-      {METRIC_GROUPS.map((metrics, index) => (
+      {groups.map((metrics, index) => (
         <View key={index} style={[styles.line, styles.group, { flexGrow: metrics.length }]}>
           {metrics.map((metric) => (
             <View key={metric.label} style={[styles.cell, isExpanded && styles.expandedCell]}>

@@ -1,7 +1,7 @@
 import type { DateRange } from '@fleet/domain/calendar';
 import { useState, type ReactElement } from 'react';
 import { useFormat } from '../../format/use-format';
-import { useLayoutSize } from '../../ui/layout-size';
+import { useIsWindowShort, useLayoutSize } from '../../ui/layout-size';
 import { Screen, ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { DateRangeSheet } from './date-range-sheet';
@@ -14,7 +14,8 @@ const OPTIONS = [...PERIOD_OPTIONS, { value: 'custom', label: 'Custom' }] as con
 
 export function ReportsScreen(): ReactElement {
   const { formatDateRange } = useFormat();
-  const isCompact = useLayoutSize() === 'compact';
+  const isWindowShort = useIsWindowShort();
+  const hasToolbar = useLayoutSize() === 'compact' && !isWindowShort;
   const [recentPeriod, setRecentPeriod] = useState<RecentPeriod>('month');
   const [customRange, setCustomRange] = useState<DateRange>();
   const [isChoosingDates, setIsChoosingDates] = useState(false);
@@ -36,7 +37,7 @@ export function ReportsScreen(): ReactElement {
       options={OPTIONS}
       value={customRange ? 'custom' : recentPeriod}
       onChange={selectPeriod}
-      style={isCompact && { flex: 1 }}
+      style={hasToolbar && { flex: 1 }}
     />
   );
 
@@ -47,12 +48,12 @@ export function ReportsScreen(): ReactElement {
         subtitle={formatDateRange(range)}
         actions={
           <>
-            {!isCompact && periodControl}
+            {!hasToolbar && periodControl}
             <ExportButton range={range} />
           </>
         }
       />
-      {isCompact && <ScreenToolbar>{periodControl}</ScreenToolbar>}
+      {hasToolbar && <ScreenToolbar>{periodControl}</ScreenToolbar>}
       <ReportContent range={range} onChooseDates={() => setIsChoosingDates(true)} />
       {isChoosingDates && (
         <DateRangeSheet initialRange={range} onChange={setCustomRange} onClose={() => setIsChoosingDates(false)} />
