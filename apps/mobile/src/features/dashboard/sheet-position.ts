@@ -10,7 +10,7 @@ const SHEET_POSITIONS: readonly SheetPosition[] = ['collapsed', 'half', 'full'];
 /** Shows the handle and a panel's header. */
 const COLLAPSED_HEIGHTS = { defaultText: 92, largeText: 106 };
 
-const PHONE_HEIGHT_FRACTIONS = { half: 0.58, full: 1 };
+const PHONE_HEIGHT_FRACTIONS = { half: 0.6, full: 1 };
 /** A tablet has the height to keep some of the map visible above a form. */
 const TABLET_HEIGHT_FRACTIONS = { half: 0.48, full: 0.7 };
 

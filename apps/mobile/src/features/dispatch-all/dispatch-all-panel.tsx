@@ -5,8 +5,6 @@ import { formatCount } from '../../format/text';
 import { usePlatform } from '../../platform/platform-context';
 import { ErrorState } from '../../ui/empty-state';
 import { PanelHeader } from '../../ui/panel-header';
-import { SectionHeader } from '../../ui/section-header';
-import { ListSkeleton } from '../../ui/skeleton';
 import { Column } from '../../ui/stack';
 import { showSuccessToast } from '../../ui/toast';
 import { closePanel } from '../trips/panel-navigation';
@@ -14,15 +12,7 @@ import { BatchFailures } from './batch-failures';
 import { useDispatchBatchMutation, useDispatchPlanQuery } from './dispatch-plan-hooks';
 import { EmptyPlan } from './empty-plan';
 import { PlanReview } from './plan-review';
-
-function PlanSkeleton(): ReactElement {
-  return (
-    <>
-      <SectionHeader title="Matching trips to drivers" />
-      <ListSkeleton />
-    </>
-  );
-}
+import { PlanSkeleton } from './plan-skeleton';
 
 function PlanContent(): ReactElement {
   const { haptics } = usePlatform();

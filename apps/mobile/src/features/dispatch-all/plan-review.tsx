@@ -10,17 +10,19 @@ import { StyleSheet } from 'react-native';
 import { formatCount, joinDetails } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Avatar } from '../../ui/avatar';
+import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { Column, Row } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
-import { TravelEstimate } from '../dispatch/candidate-rows';
 import { DispatchLayout } from '../dispatch/dispatch-layout';
+import { TravelEstimate } from '../dispatch/travel-estimate';
 import { useMapScene } from '../map/use-map-scene';
 import { usePanelLayout } from '../trips/panel-layout';
 import { getPlanScene } from './plan-scene';
-import { PlanStats, PlanStatsHeader, WaitingTripsBanner } from './plan-summary';
+import { PlanStats, PlanStatsHeader } from './plan-stats';
 
 interface PairRowProps {
   pair: PlannedAssignment;
@@ -30,6 +32,7 @@ interface PairRowProps {
 }
 
 function PairRow({ pair, isRemoved, isDisabled, onToggle }: PairRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const { driverName, tripRef, customerName, distanceKm } = pair;
   return (
     <ListRow
@@ -38,7 +41,7 @@ function PairRow({ pair, isRemoved, isDisabled, onToggle }: PairRowProps): React
       titleColor={isRemoved ? 'textMuted' : 'text'}
       subtitle={joinDetails(isRemoved ? 'Stays unassigned' : driverName, tripRef)}
       trailing={
-        <Row gap="xs">
+        <Row gap="xs" style={isTextLarge && styles.fill}>
           {!isRemoved && <TravelEstimate distanceKm={distanceKm} etaMinutes={getEtaMinutes(distanceKm * 1000)} />}
           <IconButton
             variant="plain"
@@ -67,13 +70,13 @@ export function PlanReview({ plan, isDispatching, onConfirm }: PlanReviewProps):
   useMapScene(getPlanScene(keptPairs));
 
   const waitingCount = plan.unassignedTripIds.length;
-  const waitingBanner = waitingCount > 0 && <WaitingTripsBanner tripCount={waitingCount} />;
+  const warning = waitingCount > 0 && `No free driver for ${formatCount(waitingCount, 'more trip')}`;
   // A phone's sheet has the height for three rows, so the figures take one line and the warning follows the rows.
   const isSheet = usePanelLayout() === 'sheet';
   const summary = (
     <Column gap="sm" style={styles.summary}>
       <PlanStats pairs={keptPairs} />
-      {waitingBanner}
+      {warning && <Banner tone="warning" title={warning} message="Dispatch again once a driver is free." />}
     </Column>
   );
 
@@ -88,7 +91,7 @@ export function PlanReview({ plan, isDispatching, onConfirm }: PlanReviewProps):
           isDisabled={!isOnline || keptPairs.length === 0}
           isLoading={isDispatching}
           onPress={() => onConfirm(keptPairs)}
-          style={styles.confirmButton}
+          style={styles.fill}
         />
       }
       renderList={(header) => (
@@ -101,7 +104,9 @@ export function PlanReview({ plan, isDispatching, onConfirm }: PlanReviewProps):
               {isSheet ? <PlanStatsHeader pairs={keptPairs} /> : <SectionHeader title="Earliest deadline first" />}
             </>
           }
-          ListFooterComponent={isSheet && waitingBanner ? <Column style={styles.footer}>{waitingBanner}</Column> : null}
+          ListFooterComponent={
+            isSheet && warning ? <Banner tone="warning" title={warning} style={styles.footer} /> : null
+          }
           renderItem={({ item }) => (
             <PairRow
               pair={item}
@@ -118,7 +123,7 @@ export function PlanReview({ plan, isDispatching, onConfirm }: PlanReviewProps):
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.xl },
-  footer: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  footer: { paddingHorizontal: spacing.xl, borderRadius: 0 },
   row: { paddingRight: spacing.sm },
-  confirmButton: { flex: 1 },
+  fill: { flex: 1 },
 });

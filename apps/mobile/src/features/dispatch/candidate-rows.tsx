@@ -1,18 +1,17 @@
 import type { EligibleCandidate, IneligibleCandidate } from '@fleet/contract/dispatch';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { formatMinutes } from '../../format/durations';
 import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { useNow } from '../../session/use-now';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
 import { ListRow } from '../../ui/list-row';
-import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { useDriver } from '../drivers/driver-hooks';
 import { describeIneligibility } from './ineligibility';
+import { TravelEstimate } from './travel-estimate';
 
 const WARNING_LABELS = {
   declined: 'Declined this trip',
@@ -20,20 +19,6 @@ const WARNING_LABELS = {
   license_missing: 'No license on file',
   insurance_expired: 'Insurance expired',
 } as const;
-
-export function TravelEstimate({ etaMinutes, distanceKm }: { etaMinutes: number; distanceKm: number }): ReactElement {
-  const { formatDistance } = useFormat();
-  return (
-    <Column align="flex-end">
-      <Text weight="semibold" isTabular>
-        {formatMinutes(etaMinutes)}
-      </Text>
-      <Text variant="secondary" color="textMuted" isTabular>
-        {formatDistance(distanceKm * 1000)}
-      </Text>
-    </Column>
-  );
-}
 
 interface EligibleRowProps {
   candidate: EligibleCandidate;

@@ -42,7 +42,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
         <Banner
           tone={hasGoods ? 'warning' : 'info'}
           title={`${trip.driverName} has ${hasGoods ? 'the goods' : 'this trip'}`}
-          message="Both drivers are told when you reassign the trip."
+          message="Both drivers are told when you reassign."
           style={styles.section}
         />
       )}

@@ -1,10 +1,9 @@
 import type { PlannedAssignment } from '@fleet/contract/dispatch-plans';
 import { compact, sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { formatCount, formatNumber } from '../../format/text';
+import { formatNumber } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Badge } from '../../ui/badge';
-import { Banner } from '../../ui/banner';
 import { SectionHeader } from '../../ui/section-header';
 import { StatGroup } from '../../ui/stat-group';
 
@@ -36,16 +35,6 @@ export function PlanStatsHeader({ pairs }: { pairs: PlannedAssignment[] }): Reac
     <SectionHeader
       title={`${formatDistance(totalM)} to pickups`}
       trailing={savedM > 0 && <Badge tone="success" label={`Saves ${formatDistance(savedM)}`} />}
-    />
-  );
-}
-
-export function WaitingTripsBanner({ tripCount }: { tripCount: number }): ReactElement {
-  return (
-    <Banner
-      tone="warning"
-      title={`No free driver for ${formatCount(tripCount, 'more trip')}`}
-      message="Dispatch again once a driver is free."
     />
   );
 }
