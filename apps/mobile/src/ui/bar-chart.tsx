@@ -58,7 +58,7 @@ export function BarChart({
         </View>
       )}
       <Column flex={1}>
-        <View style={[styles.bars, { height }, !isDense && styles.gap]}>
+        <View style={[styles.bars, { height }]}>
           <View style={styles.grid}>
             {ticks.map((tick) => (
               <View key={tick} style={styles.gridLine} />
@@ -86,7 +86,7 @@ export function BarChart({
             </Touchable>
           ))}
         </View>
-        <View aria-hidden style={[styles.labels, styles.gap]}>
+        <View aria-hidden style={styles.labels}>
           {labelledBars.map((bar) => (
             <AxisLabel key={bar.key} text={bar.label} style={!isDense && styles.label} />
           ))}
@@ -122,9 +122,8 @@ const useStyles = createStyles(({ colors }) => ({
   grid: { ...StyleSheet.absoluteFill, flexDirection: 'column-reverse', justifyContent: 'space-between' },
   gridLine: { height: 1, backgroundColor: colors.track },
   bars: { flexDirection: 'row' },
-  gap: { gap: 10 },
   target: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  bar: { width: '100%', maxWidth: MAX_BAR_WIDTH, borderRadius: radii.pill, backgroundColor: colors.chartBar },
+  bar: { width: '80%', maxWidth: MAX_BAR_WIDTH, borderRadius: radii.pill, backgroundColor: colors.chartBar },
   denseBar: { width: '72%', borderRadius: 3 },
   highlightedBar: { backgroundColor: colors.info },
   negativeBar: { backgroundColor: colors.danger, opacity: 0.35 },

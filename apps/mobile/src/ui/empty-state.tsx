@@ -6,6 +6,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { useIsTextLarge } from './font-scale';
 import { IconTile, type IconComponent } from './icon';
+import { useIsWindowShort } from './layout-size';
 import { Text } from './text';
 import { spacing, type Tone } from './tokens';
 
@@ -29,12 +30,13 @@ export function EmptyState({
   children,
   style,
 }: EmptyStateProps): ReactElement {
-  // The state does not scroll, so large text takes the space of the icon and the padding.
-  const isTextLarge = useIsTextLarge();
+  // The state does not scroll, so large text or a short window takes the space of the icon and the padding.
+  const isWindowShort = useIsWindowShort();
+  const isCondensed = useIsTextLarge() || isWindowShort;
   return (
-    <View style={[styles.state, isTextLarge && styles.largeTextState, style]}>
-      {!isTextLarge && <IconTile icon={icon} size={56} tone={tone} />}
-      <View style={[styles.texts, isTextLarge && styles.largeTexts]}>
+    <View style={[styles.state, isCondensed && styles.condensedState, style]}>
+      {!isCondensed && <IconTile icon={icon} size={56} tone={tone} />}
+      <View style={[styles.texts, isCondensed && styles.condensedTexts]}>
         <Text role="heading" variant="subheading" align="center">
           {title}
         </Text>
@@ -93,6 +95,6 @@ export function ErrorState({ title = "Couldn't load this", message, onRetry }: E
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxxl },
   texts: { gap: spacing.xs, maxWidth: 320 },
-  largeTextState: { padding: spacing.md },
-  largeTexts: { maxWidth: 560 },
+  condensedState: { padding: spacing.md },
+  condensedTexts: { maxWidth: 560 },
 });

@@ -10,7 +10,7 @@ import { IconButton } from '../../ui/button';
 import { useIsTextLarge } from '../../ui/font-scale';
 import { FormScrollView } from '../../ui/form-scroll-view';
 import { useContentInsets } from '../../ui/insets';
-import { useLayoutSize } from '../../ui/layout-size';
+import { useIsWindowShort, useLayoutSize } from '../../ui/layout-size';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -35,9 +35,11 @@ export function AuthPage({ title, subtitle, error, onBack, children }: AuthPageP
   const insets = useContentInsets();
   const layoutSize = useLayoutSize();
   const isSmallPhone = useWindowDimensions().height < SMALL_PHONE_MAX_HEIGHT;
+  const isWindowShort = useIsWindowShort();
   const isHeightLimited = useIsTextLarge() || isSmallPhone;
-  // `AuthLayout` renders the hero of the expanded layout. With limited height, only the first page has one.
-  const hasHero = layoutSize !== 'expanded' && !(isHeightLimited && onBack);
+  const isFirstPage = onBack === undefined;
+  // `AuthLayout` renders the hero of the expanded layout.
+  const hasHero = layoutSize !== 'expanded' && !isWindowShort && (isFirstPage || !isHeightLimited);
 
   return (
     <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}>

@@ -2,7 +2,7 @@ import { MAX_IMPORT_ROW_COUNT } from '@fleet/contract/trip-imports';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Upload from 'lucide-react-native/icons/upload';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { formatNumber } from '../../format/text';
@@ -60,7 +60,7 @@ export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): Reac
           </Text>
         </Column>
         <Row isWrapping gap="sm" justify="center">
-          <Button icon={Upload} label="Choose a file" isDisabled={!isOnline} onPress={onChooseFile} />
+          <Button icon={FolderOpen} label="Choose a file" isDisabled={!isOnline} onPress={onChooseFile} />
           <Button
             variant="secondary"
             label="Get the template"

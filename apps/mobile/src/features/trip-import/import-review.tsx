@@ -1,6 +1,4 @@
 import type { ImportPreview } from '@fleet/contract/trip-imports';
-import Columns3 from 'lucide-react-native/icons/columns-3';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '../../api/error-messages';
 import { formatNumber } from '../../format/text';
@@ -66,8 +64,8 @@ export function ImportReview({
             onPress={() => setIsFilterOn(!isFiltered)}
           />
         )}
-        <Chip hasMenu icon={Columns3} label="Columns" onPress={() => onSelect('columns')} />
-        <Chip hasMenu icon={ListChecks} label="For all rows" onPress={() => onSelect('defaults')} />
+        <Chip hasMenu label="Columns" onPress={() => onSelect('columns')} />
+        <Chip hasMenu label="For all rows" onPress={() => onSelect('defaults')} />
       </ChipBar>
     </Column>
   );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Upload from 'lucide-react-native/icons/upload';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 import { formatCount, joinDetails, shortenText } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
@@ -109,7 +109,7 @@ export function TripImportScreen(): ReactElement {
           draft.preview && (
             <HeaderButton
               variant="outline"
-              icon={Upload}
+              icon={FolderOpen}
               label="Change file"
               isDisabled={!isOnline || importMutation.isPending}
               onPress={() => void changeFile()}
