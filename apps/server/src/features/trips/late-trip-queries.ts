@@ -8,7 +8,7 @@ type LateTrip = Pick<TripRow, 'orgId' | 'id' | 'ref' | 'customerName'> & { dedup
 // Contains the deadline, so that a trip whose window was extended can become late again.
 const DEDUPLICATION_KEY = sql<string>`'late-trip:' || trips.id || ':' || extract(epoch from trips.window_end)`;
 
-/** The trips of every organisation that missed their pickup deadline and have no alert for it. */
+/** The trips of every organisation that missed their pickup deadline and have had no alert since. */
 function selectUnreportedLateTrips(database: Database, now: Date): SelectQueryBuilder<DB, 'trips', LateTrip> {
   return database
     .selectFrom('trips')
@@ -22,7 +22,9 @@ function selectUnreportedLateTrips(database: Database, now: Date): SelectQueryBu
           selectFrom('alerts')
             .select('alerts.id')
             .whereRef('alerts.orgId', '=', 'trips.orgId')
-            .where('alerts.deduplicationKey', '=', DEDUPLICATION_KEY),
+            .whereRef('alerts.refId', '=', 'trips.id')
+            .where('alerts.kind', '=', 'late_trip')
+            .whereRef('alerts.createdAt', '>', 'trips.windowEnd'),
         ),
       ),
     );

@@ -42,3 +42,13 @@ it('raises another alert when an extended window is missed too', async () => {
 
   expect(await listAlerts(admin)).toHaveLength(2);
 });
+
+it('raises no second alert when the deadline of a late trip is moved earlier', async () => {
+  const { admin, trip } = await createFleetWithTrip(testServer, PAST_WINDOW);
+  await raiseLateTripAlerts(testServer);
+  await sendRequest(admin, 'PUT', `/trips/${trip.id}`, buildTripFields({ windowEnd: '2027-01-11T12:45:00Z' }));
+
+  await raiseLateTripAlerts(testServer);
+
+  expect(await listAlerts(admin)).toHaveLength(1);
+});
