@@ -1,14 +1,14 @@
 import { constants } from 'node:fs';
 import { access, mkdir } from 'node:fs/promises';
-import closeWithGrace from 'close-with-grace';
 import { SECOND_MS } from '@fleet/domain/time';
+import closeWithGrace from 'close-with-grace';
 import { startApplication } from './application.ts';
 import { ConfigError, parseConfig } from './config.ts';
+import type { Dependencies } from './dependencies.ts';
 import { exitWithError } from './exit-with-error.ts';
 import { checkHealth } from './features/health/health-service.ts';
 import { createFirstSetupCode } from './features/organisations/setup-code-service.ts';
 import { createProductionDependencies } from './production-dependencies.ts';
-import type { Dependencies } from './dependencies.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
 

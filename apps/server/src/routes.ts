@@ -1,7 +1,6 @@
 import multipart from '@fastify/multipart';
 import { MAX_UPLOAD_BYTES } from '@fleet/contract/uploads';
 import type { Dependencies } from './dependencies.ts';
-import { registerHealthRoutes } from './features/health/health-routes.ts';
 import { registerAccountRoutes } from './features/account/account-routes.ts';
 import { registerAlertRoutes } from './features/alerts/alert-routes.ts';
 import { registerAuthRoutes } from './features/auth/auth-routes.ts';
@@ -10,6 +9,7 @@ import { registerDispatchPlanRoutes } from './features/dispatch-plans/dispatch-p
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerDriverRoutes } from './features/drivers/driver-routes.ts';
 import { registerGeocodingRoutes } from './features/geocoding/geocoding-routes.ts';
+import { registerHealthRoutes } from './features/health/health-routes.ts';
 import { registerInvitationRoutes } from './features/invitations/invitation-routes.ts';
 import { registerOrganisationRoutes } from './features/organisations/organisation-routes.ts';
 import { registerPingRoutes } from './features/pings/ping-routes.ts';
@@ -24,11 +24,10 @@ import { registerTripRoutes } from './features/trips/trip-routes.ts';
 import { registerUploadRoutes } from './features/uploads/upload-routes.ts';
 import { registerUserRoutes } from './features/users/user-routes.ts';
 import { registerVehicleRoutes } from './features/vehicles/vehicle-routes.ts';
-import { registerSocketRoutes } from './realtime/socket-routes.ts';
 import type { Server } from './http/server.ts';
+import { registerSocketRoutes } from './realtime/socket-routes.ts';
 
 export function registerRoutes(server: Server, dependencies: Dependencies): void {
-  registerHealthRoutes(server, dependencies);
   registerAccountRoutes(server, dependencies);
   registerAlertRoutes(server, dependencies);
   registerAuthRoutes(server, dependencies);
@@ -37,6 +36,7 @@ export function registerRoutes(server: Server, dependencies: Dependencies): void
   registerDocumentRoutes(server, dependencies);
   registerDriverRoutes(server, dependencies);
   registerGeocodingRoutes(server, dependencies);
+  registerHealthRoutes(server, dependencies);
   registerInvitationRoutes(server, dependencies);
   registerOrganisationRoutes(server, dependencies);
   registerPingRoutes(server, dependencies);

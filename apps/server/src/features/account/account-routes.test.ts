@@ -3,6 +3,7 @@ import { getStatusWithToken, invite, logIn, sendConcurrently, sendLogin } from '
 import { createPhoto } from '@fleet/dev/testing/image-factories';
 import { startTestServer, TEST_START_TIME } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { sendTripEvent } from '@fleet/dev/testing/trip-requests';
 import { createAdmin, createDriver, TEST_PASSWORD, type TestUser } from '@fleet/dev/testing/user-factories';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
@@ -169,7 +170,7 @@ describe('POST /me/deletion', () => {
   it('keeps the alerts of their trips under "Deleted user"', async () => {
     const { admin, driver } = await createFleet();
     const trip = await createTrip(testServer, admin, { driver, state: 'assigned' });
-    await sendRequest(driver, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type: 'declined' });
+    await sendTripEvent(testServer, driver, trip, 'declined');
     await sendRequest(driver, 'PATCH', '/me', { name: 'Camila Duarte' });
 
     await sendDeletion(driver);

@@ -12,13 +12,8 @@ import { createNotFoundError } from '../../application-error.ts';
 import { parseCursor, toPage } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
-import {
-  addAlertReader,
-  countUnreadAlerts,
-  getAlertPrefs,
-  listAlertRows,
-  upsertAlertReadMark,
-} from './alert-queries.ts';
+import { getUser } from '../users/user-queries.ts';
+import { addAlertReader, countUnreadAlerts, listAlertRows, upsertAlertReadMark } from './alert-queries.ts';
 
 const sortKeySchema = z.object({
   createdAt: timestampSchema.transform((text) => new Date(text).toISOString()),
@@ -36,7 +31,7 @@ export async function listAlerts(
 }
 
 export async function getUnreadCount({ database }: Dependencies, actor: Actor): Promise<UnreadCount> {
-  const alertPrefs = await getAlertPrefs(database, actor);
+  const { alertPrefs } = await getUser(database, actor);
   const kinds = alertKindSchema.options.filter((kind) => alertPrefs[ALERT_PREF_BY_KIND[kind]]);
   return { unreadCount: await countUnreadAlerts(database, actor, kinds) };
 }

@@ -1,5 +1,4 @@
 import { MAX_UNREAD_COUNT, type Alert, type AlertKind, type AlertListQuery } from '@fleet/contract/alerts';
-import type { AlertPrefs } from '@fleet/contract/users';
 import { sql, type Insertable } from 'kysely';
 import type { Actor } from '../../actor.ts';
 import type { Database } from '../../database/database.ts';
@@ -108,13 +107,4 @@ export async function replaceAlertDriverName(
     .where('orgId', '=', orgId)
     .where('driverId', '=', driverId)
     .execute();
-}
-
-export function getAlertPrefs(database: Database, { orgId, userId }: Actor): Promise<AlertPrefs> {
-  return database
-    .selectFrom('users')
-    .select(['alertsTripEvents as tripEvents', 'alertsDriverIssues as driverIssues', 'alertsDocuments as documents'])
-    .where('orgId', '=', orgId)
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
 }

@@ -1,9 +1,11 @@
 import { sessionSchema } from '@fleet/contract/auth';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@fleet/domain/time';
+import { createPushToken } from '@fleet/dev/testing/alert-factories';
 import { getStatusWithToken, logIn } from '@fleet/dev/testing/auth-requests';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createAdmin } from '@fleet/dev/testing/user-factories';
 import { describe, expect, it } from 'vitest';
+import { listPushTokens } from '../push/push-queries.ts';
 import { signAccessToken } from './access-token.ts';
 import { createAuthenticator } from './authenticator.ts';
 import { deleteSession } from './session-queries.ts';
@@ -22,7 +24,7 @@ function sendRefresh(refreshToken: string) {
   return sendRequest(null, 'POST', '/auth/refresh', { refreshToken });
 }
 
-async function refresh(refreshToken: string) {
+async function refreshTokens(refreshToken: string) {
   return sessionSchema.parse((await sendRefresh(refreshToken)).body);
 }
 
@@ -64,33 +66,33 @@ describe('refresh token', () => {
     const { refreshToken } = await createSession();
     await clock.advance(DAY_MS);
 
-    const { accessToken } = await refresh(refreshToken);
+    const { accessToken } = await refreshTokens(refreshToken);
 
     expect(await getStatusWithToken(testServer, accessToken)).toBe(200);
   });
 
   it('stays valid while its successor is unused', async () => {
     const first = await createSession();
-    await refresh(first.refreshToken);
+    await refreshTokens(first.refreshToken);
 
-    const retried = await refresh(first.refreshToken);
+    const retried = await refreshTokens(first.refreshToken);
 
     expect(await sendRefresh(retried.refreshToken)).toMatchObject({ statusCode: 200 });
   });
 
   it('voids its unused successor when it is retried', async () => {
     const first = await createSession();
-    const lost = await refresh(first.refreshToken);
+    const lost = await refreshTokens(first.refreshToken);
 
-    await refresh(first.refreshToken);
+    await refreshTokens(first.refreshToken);
 
     expect(await sendRefresh(lost.refreshToken)).toMatchObject(REJECTED_REFRESH);
   });
 
   it('revokes the token family when it is reused after its successor', async () => {
     const first = await createSession();
-    const second = await refresh(first.refreshToken);
-    const third = await refresh(second.refreshToken);
+    const second = await refreshTokens(first.refreshToken);
+    const third = await refreshTokens(second.refreshToken);
 
     await sendRefresh(first.refreshToken);
 
@@ -123,6 +125,15 @@ describe('POST /auth/logout', () => {
     expect(await sendRefresh(refreshToken)).toMatchObject(REJECTED_REFRESH);
   });
 
+  it("removes the device's push token", async () => {
+    const { accessToken, refreshToken, user } = await createSession();
+    await createPushToken(testServer, await createAuthenticator(testServer).authenticate(accessToken));
+
+    await sendRequest(null, 'POST', '/auth/logout', { refreshToken });
+
+    expect(await listPushTokens(database, user.orgId, [user.id])).toEqual([]);
+  });
+
   it("leaves the user's other sessions working", async () => {
     const admin = await createAdmin(testServer);
     const { refreshToken } = await logIn(testServer, admin.email);
@@ -138,7 +149,7 @@ describe('deleteExpiredCredentials', () => {
     const admin = await createAdmin(testServer);
     const { refreshToken } = await logIn(testServer, admin.email);
     await clock.advance(59 * DAY_MS);
-    const refreshed = await refresh(refreshToken);
+    const refreshed = await refreshTokens(refreshToken);
     await clock.advance(2 * DAY_MS);
 
     await deleteExpiredCredentials(testServer);

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { sendTripEvent } from '@fleet/dev/testing/trip-requests';
 import { createAdmin, createDriver, type TestUser } from '@fleet/dev/testing/user-factories';
 import { describe, expect, it } from 'vitest';
 
@@ -83,7 +83,7 @@ describe('POST /dispatch/plan', () => {
     const admin = await createAdmin(testServer);
     const [nearDriver, farDriver] = [await createDriverAt(admin, 1), await createDriverAt(admin, 8)];
     const trip = await createTripAt(admin, 0, { state: 'assigned', driver: nearDriver });
-    await sendRequest(nearDriver, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type: 'declined' });
+    await sendTripEvent(testServer, nearDriver, trip, 'declined');
 
     const response = await sendRequest(admin, 'POST', '/dispatch/plan', {});
 

@@ -10,8 +10,8 @@ import { difference, limitAsync } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
 import { ApplicationError, createNotFoundError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { listDriverEligibility } from '../dispatch/candidate-service.ts';
 import { dispatchTrip } from '../dispatch/dispatch-service.ts';
+import { listEligibleDrivers } from '../dispatch/eligibility-service.ts';
 import { listPlanTrips, type PlanTripRow } from './dispatch-plan-queries.ts';
 import type { MatchingPool } from './matching-pool.ts';
 
@@ -42,7 +42,7 @@ export async function planDispatch(
   { tripIds }: DispatchPlanInput,
 ): Promise<DispatchPlan> {
   const coveredTrips = await listCoveredTrips(dependencies, orgId, tripIds);
-  const { eligible: drivers } = await listDriverEligibility(dependencies, dependencies.database, orgId);
+  const drivers = await listEligibleDrivers(dependencies.database, orgId, dependencies.clock.now());
   const trips = coveredTrips.filter(({ state }) => state === 'unassigned').slice(0, drivers.length);
   const unassignedTripIds = difference(coveredTrips, trips).map(({ id }) => id);
   if (trips.length === 0) return { assignments: [], unassignedTripIds };

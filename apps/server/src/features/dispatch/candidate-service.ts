@@ -1,16 +1,13 @@
-import type { Candidates, EligibleCandidate, IneligibleCandidate } from '@fleet/contract/dispatch';
-import { getLocalDate } from '@fleet/domain/calendar';
+import type { Candidates, EligibleCandidate } from '@fleet/contract/dispatch';
 import { getDistanceM, getEtaMinutes, type Coordinates } from '@fleet/domain/geo';
 import { compareCandidates } from '@fleet/domain/ranking';
 import { hasGoodsOnBoard } from '@fleet/domain/trip-state';
 import { getStopCoordinates } from '@fleet/domain/trip-stops';
 import { compact, uniq } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getDriver, type DriverKey } from '../drivers/driver-queries.ts';
-import { getOrganisation } from '../organisations/organisation-queries.ts';
+import { getDriver } from '../drivers/driver-queries.ts';
 import { getTrip, type TripRow } from '../trips/trip-queries.ts';
 import {
   listCandidateRows,
@@ -18,36 +15,13 @@ import {
   type CandidateRow,
   type CandidateSearch,
 } from './candidate-queries.ts';
-import { listEligibilityRows, type EligibilityContext, type EligibilityRow } from './eligibility-queries.ts';
+import type { EligibilityContext } from './eligibility-queries.ts';
+import { getEligibilityContext, isEligible, isIneligible } from './eligibility-service.ts';
 
 const CANDIDATE_LIMIT = 50;
 // A search first evaluates this many of the nearest drivers for each candidate that it returns.
 const DRIVERS_PER_CANDIDATE = 6;
 const NEARBY_DRIVER_COUNT = CANDIDATE_LIMIT * DRIVERS_PER_CANDIDATE;
-
-interface DriverEligibility {
-  eligible: (EligibilityRow & Coordinates)[];
-  ineligible: IneligibleCandidate[];
-}
-
-async function getEligibilityContext(
-  { clock }: Dependencies,
-  database: Database,
-  orgId: string,
-): Promise<EligibilityContext> {
-  const { timeZone } = await getOrganisation(database, orgId);
-  const now = clock.now();
-  return { orgId, now, timeZone, today: getLocalDate(now, timeZone) };
-}
-
-/** An eligible driver has a recent fix, and therefore coordinates. */
-function isEligible<Row extends EligibilityRow>(row: Row): row is Row & Coordinates {
-  return row.reason === null;
-}
-
-function isIneligible<Row extends EligibilityRow>(row: Row): row is Row & IneligibleCandidate {
-  return row.reason !== null;
-}
 
 function rankCandidates(rows: (CandidateRow & Coordinates)[], pickup: Coordinates): EligibleCandidate[] {
   return rows
@@ -94,41 +68,16 @@ export async function getGoodsPosition(database: Database, trip: TripRow): Promi
 
 /** Up to `limit` eligible drivers, best first, and as many ineligible ones: expired licenses first, then the nearest. */
 export async function listCandidates(
-  dependencies: Dependencies,
+  { database, clock }: Dependencies,
   { orgId }: Actor,
   tripId: string,
   limit = CANDIDATE_LIMIT,
 ): Promise<Candidates> {
-  const { database } = dependencies;
   const pickup = await getGoodsPosition(database, await getTrip(database, { orgId, id: tripId }));
-  const context = await getEligibilityContext(dependencies, database, orgId);
+  const context = await getEligibilityContext(database, orgId, clock.now());
   const rows = await searchCandidates(database, context, { tripId, pickup, limit });
   return {
     eligible: rankCandidates(rows.filter(isEligible), pickup).slice(0, limit),
     ineligible: rows.filter(isIneligible),
   };
-}
-
-export async function listDriverEligibility(
-  dependencies: Dependencies,
-  database: Database,
-  orgId: string,
-): Promise<DriverEligibility> {
-  const rows = await listEligibilityRows(database, await getEligibilityContext(dependencies, database, orgId));
-  return { eligible: rows.filter(isEligible), ineligible: rows.filter(isIneligible) };
-}
-
-/** The result stays true while the caller holds the driver's lock. */
-export async function checkEligibility(
-  dependencies: Dependencies,
-  transaction: Database,
-  driverKey: DriverKey,
-): Promise<void> {
-  const { orgId, driverId } = driverKey;
-  const [row] = await listEligibilityRows(transaction, await getEligibilityContext(dependencies, transaction, orgId), [
-    driverId,
-  ]);
-  if (row && isEligible(row)) return;
-  const { status } = await getDriver(transaction, driverKey);
-  throw new ApplicationError('driver_not_eligible', `driverId=${driverId} is not eligible: ${row?.reason ?? status}`);
 }

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { KNOWN_ADDRESSES } from '@fleet/dev/fakes/fake-geocoder';
 import { createDocument } from '@fleet/dev/testing/document-factories';
 import { createAvailableDriver, createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { sendTripEvent } from '@fleet/dev/testing/trip-requests';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
+import { createVehicle } from '@fleet/dev/testing/vehicle-factories';
 import { MINUTE_MS } from '@fleet/domain/time';
 import { expect, it } from 'vitest';
 
@@ -74,7 +75,7 @@ it('finds an eligible driver behind 300 nearer ineligible ones', async () => {
 it('ranks a driver who declined the trip last', async () => {
   const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'assigned' });
   await createAvailableDriver(testServer, admin.orgId, { position: KNOWN_ADDRESSES.farDriver });
-  await sendRequest(driver, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type: 'declined' });
+  await sendTripEvent(testServer, driver, trip, 'declined');
 
   expect((await getCandidates(admin, trip)).eligible).toMatchObject([
     { previousOfferOutcome: null },
@@ -133,6 +134,18 @@ it('warns of a missing license and expired insurance', async () => {
   expect((await getCandidates(admin, trip)).eligible).toMatchObject([
     { warnings: ['license_missing', 'insurance_expired'] },
   ]);
+});
+
+it("warns of the vehicle's expired insurance", async () => {
+  const admin = await createAdmin(testServer);
+  const { id: vehicleId } = await createVehicle(testServer, admin);
+  await createAvailableDriver(testServer, admin.orgId, { vehicleId });
+  const insurance = { ownerType: 'vehicle', ownerId: vehicleId, type: 'insurance', expiresOn: '2027-01-10' };
+  await createDocument(testServer, admin, insurance);
+
+  const { eligible } = await getCandidates(admin, await createTrip(testServer, admin));
+
+  expect(eligible[0].warnings).toContain('insurance_expired');
 });
 
 it("omits off-shift drivers and other organisations' drivers", async () => {

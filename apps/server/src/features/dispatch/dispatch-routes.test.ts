@@ -1,6 +1,7 @@
 import { KNOWN_ADDRESSES } from '@fleet/dev/fakes/fake-geocoder';
 import { createPushToken } from '@fleet/dev/testing/alert-factories';
 import { countStatusCodes } from '@fleet/dev/testing/auth-requests';
+import { createDocument } from '@fleet/dev/testing/document-factories';
 import { createAvailableDriver, createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
@@ -59,6 +60,13 @@ describe('POST /dispatch', () => {
     const response = await dispatchTrip(admin, trip, await createDriver(testServer, admin.orgId));
 
     expect(response).toMatchObject({ statusCode: 409, body: { errorCode: 'driver_not_eligible' } });
+  });
+
+  it('rejects a driver whose license has expired', async () => {
+    const { admin, driver, trip } = await createFleetWithTrip(testServer);
+    await createDocument(testServer, admin, { ownerId: driver.userId, expiresOn: '2027-01-10' });
+
+    expect((await dispatchTrip(admin, trip, driver)).body.errorCode).toBe('driver_not_eligible');
   });
 
   it("is a 404 for another organisation's driver", async () => {
@@ -121,6 +129,17 @@ describe('the offer timeout', () => {
     expect((await sendRequest(admin, 'GET', '/alerts')).body.items).toMatchObject([
       { kind: 'driver_issue', refId: trip.id },
     ]);
+  });
+
+  it('makes Auto move on to the next driver', async () => {
+    const { admin, trip } = await createFleetWithTrip(testServer);
+    const farDriver = await createAvailableDriver(testServer, admin.orgId, { position: KNOWN_ADDRESSES.farDriver });
+    await dispatchTrip(admin, trip);
+
+    await clock.advance(3 * MINUTE_MS);
+    await runDueJobs();
+
+    expect((await dispatchTrip(admin, trip)).body.driverId).toBe(farDriver.userId);
   });
 
   it('leaves a later offer to the same driver pending', async () => {

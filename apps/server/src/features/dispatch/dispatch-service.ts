@@ -4,13 +4,13 @@ import { hasGoodsOnBoard, isOpenState, type TripState } from '@fleet/domain/trip
 import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { lockDriverRow } from '../drivers/driver-queries.ts';
 import { loadTripDetail } from '../trips/trip-detail-service.ts';
 import { notifyTripDriver } from '../trips/trip-notification-service.ts';
 import { getTrip, lockTrip, type TripRow } from '../trips/trip-queries.ts';
-import { checkEligibility, listCandidates } from './candidate-service.ts';
+import { listCandidates } from './candidate-service.ts';
+import { lockEligibleDriver } from './eligibility-service.ts';
 import { createHandoverTrip } from './handover-service.ts';
-import { offerTrip, type Assignment } from './offer-service.ts';
+import { offerTrip } from './offer-service.ts';
 
 // Only concurrent dispatches need more than the first candidate.
 const AUTO_CANDIDATE_LIMIT = 10;
@@ -28,21 +28,28 @@ function assignDriver(
   dependencies: Dependencies,
   actor: Actor,
   request: AssignmentRequest,
-  assignment: Assignment,
+  driverId: string,
 ): Promise<TripDetail> {
-  const { orgId } = actor;
-  const { driverId } = assignment;
+  const { orgId, userId } = actor;
   return dependencies.database.transaction().execute(async (transaction) => {
-    let trip = await lockTrip(transaction, { orgId, id: request.tripId });
+    const trip = await lockTrip(transaction, { orgId, id: request.tripId });
     checkState(trip, request);
-    await lockDriverRow(transaction, { orgId, driverId });
-    await checkEligibility(dependencies, transaction, { orgId, driverId });
+    await lockEligibleDriver(transaction, { orgId, driverId }, dependencies.clock.now());
 
-    if (hasGoodsOnBoard(trip.state)) trip = await createHandoverTrip(dependencies, transaction, actor, trip);
-    const message = { title: `${trip.ref} was reassigned`, body: 'Another driver takes this trip.' };
-    await notifyTripDriver(dependencies, transaction, trip, message);
-    await offerTrip(dependencies, transaction, trip, assignment);
-    return loadTripDetail(dependencies, transaction, actor, trip.id);
+    const needsHandover = hasGoodsOnBoard(trip.state);
+    const offeredTrip = needsHandover ? await createHandoverTrip(dependencies, transaction, actor, trip) : trip;
+    await notifyTripDriver(dependencies, transaction, trip, {
+      title: `${trip.ref} was reassigned`,
+      body: needsHandover
+        ? 'Stay where you are. Another driver is coming for the goods.'
+        : 'Another driver takes this trip.',
+    });
+    await offerTrip(dependencies, transaction, offeredTrip, {
+      actorId: userId,
+      driverId,
+      isAutoDispatch: !request.driverId,
+    });
+    return loadTripDetail(dependencies, transaction, actor, offeredTrip.id);
   });
 }
 
@@ -55,16 +62,13 @@ async function assignBestDriver(
   const { tripId } = request;
   checkState(await getTrip(dependencies.database, { orgId: actor.orgId, id: tripId }), request);
   const { eligible } = await listCandidates(dependencies, actor, tripId, AUTO_CANDIDATE_LIMIT);
-  if (eligible.length === 0)
+  if (eligible.length === 0) {
     throw new ApplicationError('no_driver_available', `tripId=${tripId} has no eligible driver`);
+  }
 
   for (const { driverId } of eligible) {
     try {
-      return await assignDriver(dependencies, actor, request, {
-        actorId: actor.userId,
-        driverId,
-        isAutoDispatch: true,
-      });
+      return await assignDriver(dependencies, actor, request, driverId);
     } catch (error) {
       if (!(error instanceof ApplicationError && error.errorCode === 'driver_not_eligible')) throw error;
     }
@@ -76,7 +80,7 @@ async function assignBestDriver(
 function assignTrip(dependencies: Dependencies, actor: Actor, request: AssignmentRequest): Promise<TripDetail> {
   const { driverId } = request;
   if (!driverId) return assignBestDriver(dependencies, actor, request);
-  return assignDriver(dependencies, actor, request, { actorId: actor.userId, driverId, isAutoDispatch: false });
+  return assignDriver(dependencies, actor, request, driverId);
 }
 
 export function dispatchTrip(dependencies: Dependencies, actor: Actor, input: DispatchInput): Promise<TripDetail> {

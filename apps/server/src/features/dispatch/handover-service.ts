@@ -7,7 +7,6 @@ import type { Actor } from '../../actor.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { moveTrackingLink } from '../tracking/tracking-queries.ts';
-import { notifyTripDriver } from '../trips/trip-notification-service.ts';
 import { getTrip, type TripRow } from '../trips/trip-queries.ts';
 import { insertUnassignedTrips } from '../trips/trip-service.ts';
 import { applyTransition } from '../trips/trip-transition-service.ts';
@@ -43,9 +42,5 @@ export async function createHandoverTrip(
 
   const note = 'Reassigned after pickup';
   await applyTransition(transaction, trip, { type: 'cancelled', actorId: actor.userId, note, at: now.toISOString() });
-  await notifyTripDriver(dependencies, transaction, trip, {
-    title: `${trip.ref} was reassigned`,
-    body: 'Stay where you are. Another driver is coming for the goods.',
-  });
   return getTrip(transaction, { orgId: trip.orgId, id });
 }

@@ -11,7 +11,7 @@ import { getTrip, lockTripRow, type TripRow } from '../trips/trip-queries.ts';
 import { applyTransition } from '../trips/trip-transition-service.ts';
 import { insertOffer, isOfferPending } from './offer-queries.ts';
 
-export interface Assignment {
+interface Assignment {
   actorId: string;
   driverId: string;
   isAutoDispatch: boolean;

@@ -93,8 +93,9 @@ export function listDocumentRows(
   if (type) query = query.where('documents.type', '=', type);
   if (state) query = query.where(getStateConditions(today)[state]);
   if (search) query = query.where(buildSearchCondition(orgId, search));
-  if (after)
+  if (after) {
     query = query.where(sql<boolean>`(documents.expires_on, documents.id) > (${after.expiresOn}, ${after.id})`);
+  }
   return query.limit(limit).execute();
 }
 

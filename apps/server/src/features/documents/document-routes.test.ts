@@ -168,6 +168,16 @@ describe('approval', () => {
     expect(testServer.pushSender.listMessages(token)).toMatchObject([{ title: "Driver's license approved" }]);
   });
 
+  it('tells the driver when a manager rejects the upload', async () => {
+    const token = await createPushToken(testServer, driver);
+    const upload = await createDocument(testServer, driver, { ownerId });
+
+    await sendRequest(admin, 'DELETE', `/documents/${upload.id}`);
+    await testServer.runDueJobs();
+
+    expect(testServer.pushSender.listMessages(token)).toMatchObject([{ title: "Driver's license not approved" }]);
+  });
+
   it('refuses a driver who approves their own upload', async () => {
     const upload = await createDocument(testServer, driver, { ownerId });
 

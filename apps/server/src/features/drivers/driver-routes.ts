@@ -8,7 +8,7 @@ import {
 import { MANAGER_ROLES } from '@fleet/domain/roles';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
-import { assignVehicle, clearDriverIssue, flagDriverIssue, listDrivers, getDriverDetail } from './driver-service.ts';
+import { assignVehicle, clearDriverIssue, flagDriverIssue, getDriverDetail, listDrivers } from './driver-service.ts';
 
 export function registerDriverRoutes(server: Server, dependencies: Dependencies): void {
   const config = { roles: MANAGER_ROLES };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startTestServer, TEST_START_TIME } from '@fleet/dev/testing/test-server';
 import { subscribeSocket } from '@fleet/dev/testing/test-socket';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { sendTripEvent } from '@fleet/dev/testing/trip-requests';
 import { createAdmin, createDriver, type TestUser } from '@fleet/dev/testing/user-factories';
 import { MINUTE_MS } from '@fleet/domain/time';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -73,7 +74,7 @@ describe('end', () => {
 
     const responses = await Promise.all([
       sendRequest(driver, 'POST', '/shift/end'),
-      sendRequest(driver, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type: 'accepted' }),
+      sendTripEvent(testServer, driver, trip, 'accepted'),
     ]);
 
     expect(responses.filter(({ statusCode }) => statusCode < 300)).toHaveLength(1);

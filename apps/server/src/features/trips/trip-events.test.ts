@@ -22,6 +22,7 @@ describe('transitions', () => {
     ['accepted', 'at_pickup', 'at_pickup', 'on_trip'],
     ['at_pickup', 'picked_up', 'picked_up', 'on_trip'],
     ['picked_up', 'at_dropoff', 'at_dropoff', 'on_trip'],
+    ['assigned', 'failed', 'failed', 'available'],
     ['picked_up', 'failed', 'failed', 'available'],
   ])('from %s, %s leaves the trip %s and the driver %s', async (state, type, expectedState, expectedStatus) => {
     const { admin, driver, trip } = await createFleetWithTrip(testServer, { state });
@@ -41,6 +42,12 @@ describe('transitions', () => {
     expect(response).toMatchObject({ statusCode: 409, body: { errorCode: 'invalid_transition' } });
     expect(await getBody(admin, `/trips/${trip.id}`)).toEqual(tripBefore);
     expect(await getBody(admin, '/alerts')).toMatchObject({ items: [] });
+  });
+
+  it.each(['delivered', 'failed', 'cancelled'])('rejects the cancellation of a trip that is %s', async (state) => {
+    const { admin, trip } = await createFleetWithTrip(testServer, { state });
+
+    expect((await sendTripEvent(testServer, admin, trip, 'cancelled')).body.errorCode).toBe('invalid_transition');
   });
 
   it('changes nothing when an id is repeated', async () => {
@@ -106,6 +113,13 @@ describe('transitions', () => {
     const response = await sendTripEvent(testServer, admin, trip, 'issue', { note: 'Flat tyre' });
 
     expect(response.body.state).toBe('picked_up');
+  });
+
+  it('lets the trip continue while the driver has an open issue', async () => {
+    const { driver, trip } = await createFleetWithTrip(testServer, { state: 'picked_up' });
+    await sendTripEvent(testServer, driver, trip, 'issue', { note: 'Flat tyre' });
+
+    expect((await sendTripEvent(testServer, driver, trip, 'at_dropoff')).body.state).toBe('at_dropoff');
   });
 
   it('flags the driver for an issue', async () => {

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { createAvailableDriver } from '@fleet/dev/testing/fleet-factories';
 import { createProofForm } from '@fleet/dev/testing/proof-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { sendTripEvent } from '@fleet/dev/testing/trip-requests';
 import { createAdmin } from '@fleet/dev/testing/user-factories';
 import { MINUTE_MS } from '@fleet/domain/time';
 import { findNextState, isFinalState, isInProgress, isOpenState } from '@fleet/domain/trip-state';
@@ -20,7 +20,7 @@ const NEXT_STEP_BY_STATE = {
 };
 
 function sendEvent(user, trip, type) {
-  return sendRequest(user, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type, note: 'Reason' });
+  return sendTripEvent(testServer, user, trip, type, { note: 'Reason' });
 }
 
 /** Each receives the admin, one driver and one trip. */

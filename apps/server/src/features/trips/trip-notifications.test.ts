@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { createPushToken } from '@fleet/dev/testing/alert-factories';
 import { createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { buildTripFields } from '@fleet/dev/testing/trip-factories';
+import { sendTripEvent } from '@fleet/dev/testing/trip-requests';
 import { expect, it } from 'vitest';
 
 const testServer = await startTestServer();
@@ -22,7 +22,7 @@ it('tells the driver what to do with the goods of a cancelled trip', async () =>
   const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'picked_up' });
   const token = await createPushToken(testServer, driver);
 
-  await sendRequest(admin, 'POST', `/trips/${trip.id}/events`, { id: randomUUID(), type: 'cancelled' });
+  await sendTripEvent(testServer, admin, trip, 'cancelled');
   await runDueJobs();
 
   expect(pushSender.listMessages(token)).toMatchObject([{ body: 'Ask your manager where to take the goods.' }]);
@@ -31,11 +31,7 @@ it('tells the driver what to do with the goods of a cancelled trip', async () =>
 it('raises an alert that needs attention for a failed trip', async () => {
   const { admin, driver, trip } = await createFleetWithTrip(testServer, { state: 'at_dropoff' });
 
-  await sendRequest(driver, 'POST', `/trips/${trip.id}/events`, {
-    id: randomUUID(),
-    type: 'failed',
-    note: 'Shop closed',
-  });
+  await sendTripEvent(testServer, driver, trip, 'failed', { note: 'Shop closed' });
 
   expect((await sendRequest(admin, 'GET', '/alerts')).body.items).toMatchObject([
     { kind: 'trip_event', body: 'Shop closed', needsAttention: true },

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { ApplicationError } from '../../application-error.ts';
+import { ApplicationError, createNotFoundError } from '../../application-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { CONTENT_TYPE_BY_EXTENSION, getExtension } from './file-keys.ts';
 import { isLinkValid, type LinkQuery } from './file-links.ts';
@@ -14,6 +14,6 @@ export async function openLinkedFile(
     throw new ApplicationError('invalid_link', 'the link is unsigned, altered or expired');
   }
   const stream = await dependencies.fileStorage.openReadStream(fileKey);
-  if (!stream) throw new ApplicationError('not_found', `fileKey=${fileKey} does not exist`);
+  if (!stream) throw createNotFoundError('fileKey', fileKey);
   return { contentType, stream };
 }

@@ -40,8 +40,9 @@ function createThumbnail(image: Buffer): Promise<Buffer> {
 export async function inspectFile(content: Buffer): Promise<InspectedFile> {
   const extension = (await fileTypeFromBuffer(content))?.ext ?? 'unknown';
   const contentType = CONTENT_TYPE_BY_EXTENSION[extension];
-  if (!contentType)
+  if (!contentType) {
     throw new ApplicationError('unsupported_media_type', `file type=${extension} is not JPEG, PNG or PDF`);
+  }
 
   if (extension === 'pdf') {
     if (!content.includes('%%EOF')) throw new ApplicationError('invalid_file', 'the PDF has no end-of-file marker');

@@ -21,15 +21,17 @@ async function readParts(request: FastifyRequest): Promise<Partial<MultipartForm
 
 /** Accepts the parts in any order. */
 export async function readMultipartForm(request: FastifyRequest): Promise<MultipartForm> {
-  if (!request.isMultipart())
+  if (!request.isMultipart()) {
     throw new ApplicationError('unsupported_media_type', 'the body is not multipart/form-data');
+  }
   const { fields = {}, content } = await readParts(request).catch((error: unknown) => {
     // An exceeded limit carries its own status. A parser error has none, and would be reported as a server fault.
     if (error instanceof Error && 'statusCode' in error) throw error;
     throw new ApplicationError('invalid_request', 'the multipart body is malformed or incomplete', { cause: error });
   });
-  if (!content)
+  if (!content) {
     throw new ApplicationError('invalid_request', 'part=file is missing', { fields: { file: 'Choose a file' } });
+  }
   return { fields, content };
 }
 

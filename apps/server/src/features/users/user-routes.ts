@@ -3,7 +3,7 @@ import { updateUserSchema, userSchema } from '@fleet/contract/users';
 import { MANAGER_ROLES } from '@fleet/domain/roles';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
-import { deactivateUser, updateUser, listTeam, reactivateUser } from './user-service.ts';
+import { deactivateUser, listTeam, reactivateUser, updateUser } from './user-service.ts';
 
 export function registerUserRoutes(server: Server, dependencies: Dependencies): void {
   server.get(

@@ -1,7 +1,7 @@
 import type { Vehicle, VehicleFields, VehicleStatus } from '@fleet/contract/vehicles';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { createNotFoundError } from '../../application-error.ts';
-import type { Database, Transaction } from '../../database/database.ts';
+import { ApplicationError, createNotFoundError } from '../../application-error.ts';
+import { isUniqueViolation, type Database, type Transaction } from '../../database/database.ts';
 
 export interface VehicleKey {
   orgId: string;
@@ -62,11 +62,22 @@ export function lockVehicle(
     .executeTakeFirstOrThrow(() => createNotFoundError('vehicleId', vehicleId));
 }
 
+function rethrowPlateConflict(error: unknown, plate: string): never {
+  if (!isUniqueViolation(error, 'vehicles_plate_key')) throw error;
+  const fields = { plate: 'Another vehicle has this plate' };
+  throw new ApplicationError('plate_in_use', `plate=${plate} belongs to another vehicle`, { fields });
+}
+
 export async function insertVehicle(
   database: Database,
   vehicle: VehicleFields & { orgId: string; createdAt: string },
 ): Promise<string> {
-  const { id } = await database.insertInto('vehicles').values(vehicle).returning('id').executeTakeFirstOrThrow();
+  const { id } = await database
+    .insertInto('vehicles')
+    .values(vehicle)
+    .returning('id')
+    .executeTakeFirstOrThrow()
+    .catch((error: unknown) => rethrowPlateConflict(error, vehicle.plate));
   return id;
 }
 
@@ -75,7 +86,13 @@ export async function updateVehicleRow(
   { orgId, vehicleId }: VehicleKey,
   fields: VehicleFields,
 ): Promise<void> {
-  await database.updateTable('vehicles').set(fields).where('orgId', '=', orgId).where('id', '=', vehicleId).execute();
+  await database
+    .updateTable('vehicles')
+    .set(fields)
+    .where('orgId', '=', orgId)
+    .where('id', '=', vehicleId)
+    .execute()
+    .catch((error: unknown) => rethrowPlateConflict(error, fields.plate));
 }
 
 /** Includes deactivated drivers. */

@@ -3,7 +3,7 @@ import { vehicleFieldsSchema, vehicleSchema } from '@fleet/contract/vehicles';
 import { MANAGER_ROLES } from '@fleet/domain/roles';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
-import { createVehicle, listVehicles, getVehicleDetail, updateVehicle } from './vehicle-service.ts';
+import { createVehicle, getVehicleDetail, listVehicles, updateVehicle } from './vehicle-service.ts';
 
 export function registerVehicleRoutes(server: Server, dependencies: Dependencies): void {
   const response = { 200: vehicleSchema };

@@ -1,8 +1,6 @@
 import { idParamsSchema, type Page } from '@fleet/contract/common';
 import type { Vehicle, VehicleFields } from '@fleet/contract/vehicles';
 import type { Actor } from '../../actor.ts';
-import { ApplicationError } from '../../application-error.ts';
-import { isUniqueViolation } from '../../database/database.ts';
 import { parseCursor, toPage } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
@@ -16,12 +14,6 @@ import {
   unassignVehicle,
   updateVehicleRow,
 } from './vehicle-queries.ts';
-
-function rethrowPlateConflict(error: unknown, plate: string): never {
-  if (!isUniqueViolation(error, 'vehicles_plate_key')) throw error;
-  const fields = { plate: 'Another vehicle has this plate' };
-  throw new ApplicationError('plate_in_use', `plate=${plate} belongs to another vehicle`, { fields });
-}
 
 export async function listVehicles(
   { database }: Dependencies,
@@ -42,14 +34,11 @@ export function createVehicle(
   { orgId }: Actor,
   fields: VehicleFields,
 ): Promise<Vehicle> {
-  return database
-    .transaction()
-    .execute(async (transaction) => {
-      const vehicleId = await insertVehicle(transaction, { ...fields, orgId, createdAt: clock.now().toISOString() });
-      await publishChange(transaction, { orgId, resource: 'vehicle', ids: [vehicleId] });
-      return getVehicle(transaction, { orgId, vehicleId });
-    })
-    .catch((error: unknown) => rethrowPlateConflict(error, fields.plate));
+  return database.transaction().execute(async (transaction) => {
+    const vehicleId = await insertVehicle(transaction, { ...fields, orgId, createdAt: clock.now().toISOString() });
+    await publishChange(transaction, { orgId, resource: 'vehicle', ids: [vehicleId] });
+    return getVehicle(transaction, { orgId, vehicleId });
+  });
 }
 
 /** Retiring a vehicle takes it from its drivers. A vehicle in maintenance stays assigned. */
@@ -60,19 +49,16 @@ export function updateVehicle(
   fields: VehicleFields,
 ): Promise<Vehicle> {
   const vehicleKey = { orgId, vehicleId };
-  return database
-    .transaction()
-    .execute(async (transaction) => {
-      await lockVehicle(transaction, vehicleKey);
-      await updateVehicleRow(transaction, vehicleKey, fields);
-      for (const driverId of await listVehicleDriverIds(transaction, vehicleKey)) {
-        if (fields.status === 'retired') await unassignVehicle(transaction, vehicleKey, driverId);
-        await publishDriverChange(transaction, { orgId, driverId });
-      }
-      await publishChange(transaction, { orgId, resource: 'vehicle', ids: [vehicleId] });
-      // Documents show the plate, and a retired vehicle's documents are no longer due.
-      await publishChange(transaction, { orgId, resource: 'document', ids: [] });
-      return getVehicle(transaction, vehicleKey);
-    })
-    .catch((error: unknown) => rethrowPlateConflict(error, fields.plate));
+  return database.transaction().execute(async (transaction) => {
+    await lockVehicle(transaction, vehicleKey);
+    await updateVehicleRow(transaction, vehicleKey, fields);
+    for (const driverId of await listVehicleDriverIds(transaction, vehicleKey)) {
+      if (fields.status === 'retired') await unassignVehicle(transaction, vehicleKey, driverId);
+      await publishDriverChange(transaction, { orgId, driverId });
+    }
+    await publishChange(transaction, { orgId, resource: 'vehicle', ids: [vehicleId] });
+    // Documents show the plate, and a retired vehicle's documents are no longer due.
+    await publishChange(transaction, { orgId, resource: 'document', ids: [] });
+    return getVehicle(transaction, vehicleKey);
+  });
 }
