@@ -1,5 +1,5 @@
-import type { ComponentProps, ComponentType, ReactNode } from 'react';
-import type { ScrollViewProps, TextInput, TextProps, ViewProps } from 'react-native';
+import type { ComponentProps, ComponentRef, ComponentType, ReactNode, RefCallback } from 'react';
+import type { ScrollView, ScrollViewProps, TextInput, TextProps, ViewProps } from 'react-native';
 
 /** Text that follows the system text size. */
 export interface TextComponents {
@@ -8,10 +8,12 @@ export interface TextComponents {
   getFontScale: () => number;
 }
 
+export type ScrollViewHandle = Pick<ComponentRef<typeof ScrollView>, 'scrollTo' | 'scrollToEnd'>;
+
 export interface KeyboardComponents {
   Provider: ComponentType<{ children: ReactNode }>;
   /** Scrolls the focused field to `bottomOffset` points above the keyboard. */
-  AwareScrollView: ComponentType<ScrollViewProps & { bottomOffset?: number }>;
+  AwareScrollView: ComponentType<ScrollViewProps & { bottomOffset?: number; ref?: RefCallback<ScrollViewHandle> }>;
   /** Pads its bottom edge by the height that the keyboard covers. */
   AvoidingView: ComponentType<ViewProps>;
 }

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, RefCallback } from 'react';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ScrollViewHandle } from '../platform/components';
 import { usePlatform } from '../platform/platform-context';
 import { FocusOrder } from './focus-order';
 import { spacing } from './tokens';
@@ -7,8 +8,12 @@ import { spacing } from './tokens';
 /** Leaves room for the field's error between the field and the keyboard. */
 const KEYBOARD_CLEARANCE = 48;
 
+interface FormScrollViewProps extends ScrollViewProps {
+  ref?: RefCallback<ScrollViewHandle>;
+}
+
 /** A padded column of fields that keeps the focused one above the keyboard. */
-export function FormScrollView({ contentContainerStyle, children, ...props }: ScrollViewProps): ReactElement {
+export function FormScrollView({ contentContainerStyle, children, ...props }: FormScrollViewProps): ReactElement {
   const { keyboard } = usePlatform();
   return (
     <keyboard.AwareScrollView

@@ -8,9 +8,11 @@ import type { ProofDraft } from '../../driver/proof-drafts';
 import { saveOrShowError } from '../../driver/save-or-show-error';
 import type { ImageSource, LocalFile } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
+import { Button } from '../../ui/button';
 import { useIsTextLarge } from '../../ui/font-scale';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { ImageViewer } from '../../ui/image-viewer';
+import { useLayoutSize, type LayoutSize } from '../../ui/layout-size';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
@@ -19,9 +21,13 @@ import { Touchable } from '../../ui/touchable';
 import { PickFailureBanner, type PickFailure } from '../file-picking/pick-failure-banner';
 import { PhotoTile } from './photo-tile';
 
+const SOURCES = [
+  { source: 'camera', icon: Camera, label: 'Take photo' },
+  { source: 'gallery', icon: Images, label: 'From gallery' },
+] as const;
 const MAX_PHOTO_COUNT = 4;
 const MIN_TILE_HEIGHT = 112;
-const MAX_TILE_HEIGHT = 176;
+const MAX_TILE_HEIGHTS: Record<LayoutSize, number> = { compact: 176, medium: 400, expanded: 176 };
 /** The rest of the proof screen. The tiles get the remaining window height, so that the signature pad stays in view. */
 const RESERVED_HEIGHT = 560;
 
@@ -33,8 +39,10 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
   const [viewedIndex, setViewedIndex] = useState<number>();
   const isTextLarge = useIsTextLarge();
   const windowHeight = useWindowDimensions().height;
-  const tileSize = { minHeight: clamp(windowHeight - RESERVED_HEIGHT, MIN_TILE_HEIGHT, MAX_TILE_HEIGHT) };
+  const maxTileHeight = MAX_TILE_HEIGHTS[useLayoutSize()];
+  const tileSize = { minHeight: clamp(windowHeight - RESERVED_HEIGHT, MIN_TILE_HEIGHT, maxTileHeight) };
   const { trip, photos } = draft;
+  const canAddPhoto = photos.length < MAX_PHOTO_COUNT;
   const images = photos.map(({ file }, index) => ({ file, url: files.getUri(file.path), title: `Photo ${index + 1}` }));
 
   async function pickPhoto(source: ImageSource): Promise<void> {
@@ -63,23 +71,25 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
             style={[styles.photo, photos.length === 2 && styles.narrowPhoto, tileSize]}
           />
         ))}
-        {photos.length < MAX_PHOTO_COUNT && (
-          <View style={[photos.length === 0 || isTextLarge ? styles.sourceRow : styles.sourceColumn, tileSize]}>
-            <SourceTile
-              icon={Camera}
-              label="Take photo"
-              isInvalid={isInvalid}
-              onPress={() => void pickPhoto('camera')}
-            />
-            <SourceTile
-              icon={Images}
-              label="From gallery"
-              isInvalid={isInvalid}
-              onPress={() => void pickPhoto('gallery')}
-            />
+        {canAddPhoto && !isTextLarge && (
+          <View style={[photos.length === 0 ? styles.sourceRow : styles.sourceColumn, tileSize]}>
+            {SOURCES.map(({ source, icon, label }) => (
+              <SourceTile
+                key={source}
+                icon={icon}
+                label={label}
+                isInvalid={isInvalid}
+                onPress={() => void pickPhoto(source)}
+              />
+            ))}
           </View>
         )}
       </Row>
+      {canAddPhoto &&
+        isTextLarge &&
+        SOURCES.map(({ source, label }) => (
+          <Button key={source} variant="secondary" label={label} onPress={() => void pickPhoto(source)} />
+        ))}
       {failure && <PickFailureBanner failure={failure} />}
       {viewedIndex !== undefined && (
         <ImageViewer images={images} initialIndex={viewedIndex} onClose={() => setViewedIndex(undefined)} />
@@ -111,7 +121,7 @@ const useStyles = createStyles(({ colors }) => ({
   photo: { flexGrow: 1, flexBasis: '40%' },
   // Two photos share their row with the source tiles, which would otherwise wrap alone.
   narrowPhoto: { flexBasis: '25%' },
-  sourceRow: { width: '100%', flexDirection: 'row', gap: spacing.sm },
+  sourceRow: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   sourceColumn: { width: 112, gap: spacing.sm },
   sourceTile: {
     flex: 1,

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { useDriverServices } from '../../driver/driver-hooks';
 import { listMissingKinds, selectDraft, type ProofDraft } from '../../driver/proof-drafts';
 import { saveOrShowError } from '../../driver/save-or-show-error';
+import type { ScrollViewHandle } from '../../platform/components';
 import { usePlatform } from '../../platform/platform-context';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
@@ -40,6 +41,7 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
   const [submittedDraft, setSubmittedDraft] = useState<ProofDraft>();
   const draft = submittedDraft ?? selectDraft(drafts, trip);
   const [isValidated, setIsValidated] = useState(false);
+  const [scrollView, setScrollView] = useState<ScrollViewHandle | null>(null);
   const missingKinds = listMissingKinds(draft, trip.proofRequired);
   const hasPhotoError = isValidated && missingKinds.includes('photo');
   const hasSignatureError = isValidated && missingKinds.includes('signature');
@@ -54,9 +56,15 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
     },
   });
 
+  function showMissingProof(): void {
+    haptics.play('error');
+    if (missingKinds.includes('photo')) scrollView?.scrollTo({ y: 0 });
+    else scrollView?.scrollToEnd();
+  }
+
   function submitDelivery(): void {
     setIsValidated(missingKinds.length > 0);
-    if (missingKinds.length > 0) return haptics.play('error');
+    if (missingKinds.length > 0) return showMissingProof();
     setSubmittedDraft(draft);
     delivery.mutate();
   }
@@ -84,7 +92,7 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
         onBack={() => router.back()}
         style={styles.header}
       />
-      <FormScrollView contentContainerStyle={styles.content}>
+      <FormScrollView ref={setScrollView} contentContainerStyle={styles.content}>
         <ProofSection
           kind="photo"
           requirement={trip.proofRequired}

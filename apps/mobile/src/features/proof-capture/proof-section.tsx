@@ -2,6 +2,7 @@ import { listRequiredProofKinds, type ProofKind, type ProofRequirement } from '@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { getErrorCodeMessage } from '../../api/error-messages';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -17,15 +18,19 @@ interface ProofSectionProps {
 }
 
 export function ProofSection({ kind, requirement, hasError, trailing, children }: ProofSectionProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const isRequired = listRequiredProofKinds(requirement).includes(kind);
   return (
     <Column>
       <Row gap="sm" style={styles.header}>
-        <Text variant="secondary" weight="semibold" style={styles.label}>
-          {isRequired ? PROOF_KIND_LABELS[kind] : `${PROOF_KIND_LABELS[kind]} (optional)`}
-        </Text>
+        {/* With large text only one of the two fits, and the error includes the label. */}
+        {!(hasError && isTextLarge) && (
+          <Text variant="secondary" weight="semibold" style={styles.label}>
+            {isRequired ? PROOF_KIND_LABELS[kind] : `${PROOF_KIND_LABELS[kind]} (optional)`}
+          </Text>
+        )}
         {hasError && (
-          <Text role="alert" variant="secondary" weight="semibold" color="danger">
+          <Text role="alert" variant="secondary" weight="semibold" color="danger" style={styles.error}>
             {getErrorCodeMessage(`${kind}_required`)}
           </Text>
         )}
@@ -36,4 +41,8 @@ export function ProofSection({ kind, requirement, hasError, trailing, children }
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 36 }, label: { flex: 1, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { minHeight: 36 },
+  label: { flex: 1, paddingVertical: spacing.sm },
+  error: { paddingVertical: spacing.sm },
+});

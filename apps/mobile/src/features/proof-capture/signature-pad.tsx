@@ -11,6 +11,9 @@ import { getStrokeLength, toPathData, type Point } from './signature-path';
 
 /** The drawing's coordinate system, which is independent of the pad's size on screen. */
 const CANVAS = { width: 350, height: 180 };
+const ASPECT_RATIO = CANVAS.width / CANVAS.height;
+/** Keeps the whole pad in view on a phone in landscape. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.45;
 /** A shorter first stroke is an accidental touch, not the start of a signature. */
 const MIN_FIRST_STROKE_LENGTH = 20;
 
@@ -24,8 +27,7 @@ interface SignaturePadProps {
 export function SignaturePad({ drawing, isInvalid, onChange }: SignaturePadProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  // In landscape, a pad of full width would be taller than the scroll view.
-  const maxWidth = useWindowDimensions().height;
+  const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION * ASPECT_RATIO;
   const [padWidth, setPadWidth] = useState(CANVAS.width);
   const [strokePathData, setStrokePathData] = useState('');
   const strokePointsRef = useRef<Point[]>([]);
@@ -94,7 +96,7 @@ export function SignaturePad({ drawing, isInvalid, onChange }: SignaturePadProps
 const useStyles = createStyles(({ colors }) => ({
   pad: {
     width: '100%',
-    aspectRatio: CANVAS.width / CANVAS.height,
+    aspectRatio: ASPECT_RATIO,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
     userSelect: 'none',
