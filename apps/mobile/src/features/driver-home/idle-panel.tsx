@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { ExpiringDocumentBanner } from '../driver-documents/expiring-document-banner';
@@ -39,6 +40,7 @@ function getHeadline(shift: Shift, isOnline: boolean): { title: string; message:
 
 export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): ReactElement {
   const isOnline = useIsOnline();
+  const isTextLarge = useIsTextLarge();
   const isBusy = useSelector(shiftActor, (snapshot) => snapshot.hasTag('busy'));
   const [isIssueSheetOpen, setIsIssueSheetOpen] = useState(false);
   const isOnShift = shift.shiftStartedAt !== null;
@@ -53,6 +55,16 @@ export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): Rea
       onPress={() => shiftActor.send({ type: 'start' })}
     />
   );
+  const problemButton = isOnShift && !shift.issueReason && (
+    <Button
+      variant="secondary"
+      size={isTextLarge ? 'medium' : 'small'}
+      icon={TriangleAlert}
+      label="Problem"
+      accessibilityLabel="Report a problem"
+      onPress={() => setIsIssueSheetOpen(true)}
+    />
+  );
 
   return (
     <MapPanel actions={isOnShift ? undefined : startButton}>
@@ -61,19 +73,11 @@ export function IdlePanel({ shift, shiftActor, endedTrip }: IdlePanelProps): Rea
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
-          {isOnShift && !shift.issueReason && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon={TriangleAlert}
-              label="Problem"
-              accessibilityLabel="Report a problem"
-              onPress={() => setIsIssueSheetOpen(true)}
-            />
-          )}
+          {!isTextLarge && problemButton}
         </Row>
         <Text color="textMuted">{message}</Text>
       </Column>
+      {isTextLarge && problemButton}
       <WithdrawnTripBanner />
       {endedTrip && <EndedTripBanner trip={endedTrip} />}
       <RejectionBanner />

@@ -36,25 +36,25 @@ export function RejectedSection({ rejectionCode, items }: RejectedSectionProps):
   };
 
   return (
-    <>
+    <Card isFlush>
+      <SectionHeader
+        title="Not accepted"
+        action={dismissibleItems.length > 0 ? dismissAction : undefined}
+        style={styles.header}
+      />
+
       <Banner
         tone="danger"
         title={getErrorCodeMessage(rejectionCode)}
         message={isTripWithdrawn ? 'Dispatch still gets any proof you added.' : undefined}
+        style={styles.cause}
       />
-      <Card isFlush>
-        <SectionHeader
-          title="Not accepted"
-          action={dismissibleItems.length > 0 ? dismissAction : undefined}
-          style={styles.header}
-        />
-        {items.map((item) => (
-          <OutboxRow key={item.id} item={item} hasDivider={item !== items.at(-1)}>
-            {hasFiles(item) && <FileActions item={item} />}
-          </OutboxRow>
-        ))}
-      </Card>
-    </>
+      {items.map((item) => (
+        <OutboxRow key={item.id} item={item} hasDivider={item !== items.at(-1)}>
+          {hasFiles(item) && <FileActions item={item} />}
+        </OutboxRow>
+      ))}
+    </Card>
   );
 }
 
@@ -92,4 +92,8 @@ function FileActions({ item }: { item: OutboxItem }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.lg }, actions: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg },
+  cause: { paddingHorizontal: spacing.lg, borderRadius: 0 },
+  actions: { marginTop: spacing.sm },
+});

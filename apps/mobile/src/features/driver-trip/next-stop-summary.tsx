@@ -3,22 +3,21 @@ import { getDistanceM } from '@fleet/domain/geo';
 import { getNextStopKind, getStopCoordinates } from '@fleet/domain/trip-stops';
 import { getTripTiming } from '@fleet/domain/trip-timing';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOwnFix } from '../../driver/driver-hooks';
 import { joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { useNow } from '../../session/use-now';
 import { useIsTextLarge } from '../../ui/font-scale';
-import { Column } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
 import { TRIP_STATE_LABELS } from '../trips/trip-labels';
 import { TripProgressBar } from '../trips/trip-progress-bar';
 
 const MAX_TITLE_ADDRESS_LENGTH = 40;
 
-/** Where the driver goes next, how far it is and by when. */
-export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
+/** The next stop's address, distance and deadline. */
+export function NextStopSummary({ trip, hasReference = true }: { trip: Trip; hasReference?: boolean }): ReactElement {
   const { formatDistance, formatDateTime } = useFormat();
   const fix = useOwnFix();
   const isTextLarge = useIsTextLarge();
@@ -30,12 +29,12 @@ export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
 
   return (
     <Column gap="xs">
-      <View style={isTextLarge ? styles.statusColumn : styles.statusRow}>
+      <Row gap="md" justify="space-between">
         <Text
           variant="secondary"
           weight="semibold"
           color={isLate ? 'danger' : 'textMuted'}
-          style={!isTextLarge && styles.status}
+          style={isTextLarge ? styles.largeStatus : styles.status}
         >
           {joinDetails(
             TRIP_STATE_LABELS[trip.state],
@@ -43,19 +42,18 @@ export function NextStopSummary({ trip }: { trip: Trip }): ReactElement {
             deadline && `${isLate ? 'late, due' : 'by'} ${formatDateTime(deadline)}`,
           )}
         </Text>
-        <TripProgressBar state={trip.state} />
-      </View>
+        {!isTextLarge && <TripProgressBar state={trip.state} />}
+      </Row>
       <Text role="heading" variant={isTextLarge || address.length > MAX_TITLE_ADDRESS_LENGTH ? 'heading' : 'title'}>
         {address}
       </Text>
-      <Text color="textMuted">{joinDetails(trip.customerName, trip.ref)}</Text>
+      <Text color="textMuted">{joinDetails(trip.customerName, hasReference && trip.ref)}</Text>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  statusRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
-  statusColumn: { flexDirection: 'column-reverse', gap: spacing.sm },
   // The progress bar shrinks before the status wraps.
-  status: { maxWidth: '80%', flexShrink: 0 },
+  status: { maxWidth: '80%' },
+  largeStatus: { flex: 1 },
 });
