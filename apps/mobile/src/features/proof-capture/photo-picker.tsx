@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDriverServices } from '../../driver/driver-hooks';
 import type { ProofDraft } from '../../driver/proof-drafts';
 import { saveOrShowError } from '../../driver/save-or-show-error';
@@ -10,15 +10,12 @@ import type { ImageSource, LocalFile } from '../../platform/files';
 import { usePlatform } from '../../platform/platform-context';
 import { Button } from '../../ui/button';
 import { useIsTextLarge } from '../../ui/font-scale';
-import { Icon, type IconComponent } from '../../ui/icon';
 import { ImageViewer } from '../../ui/image-viewer';
 import { useLayoutSize, type LayoutSize } from '../../ui/layout-size';
 import { Column, Row } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { createStyles } from '../../ui/theme';
-import { radii, spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { spacing } from '../../ui/tokens';
 import { PickFailureBanner, type PickFailure } from '../file-picking/pick-failure-banner';
+import { SourceTile } from '../file-picking/source-tile';
 import { PhotoTile } from './photo-tile';
 
 const SOURCES = [
@@ -32,7 +29,6 @@ const MAX_TILE_HEIGHTS: Record<LayoutSize, number> = { compact: 176, medium: 400
 const RESERVED_HEIGHT = 560;
 
 export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid: boolean }): ReactElement {
-  const styles = useStyles();
   const { imagePicker, files } = usePlatform();
   const { proofDrafts, tripActions } = useDriverServices();
   const [failure, setFailure] = useState<PickFailure>();
@@ -98,41 +94,10 @@ export function PhotoPicker({ draft, isInvalid }: { draft: ProofDraft; isInvalid
   );
 }
 
-interface SourceTileProps {
-  icon: IconComponent;
-  label: string;
-  isInvalid: boolean;
-  onPress: () => void;
-}
-
-function SourceTile({ icon, label, isInvalid, onPress }: SourceTileProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.sourceTile, isInvalid && styles.invalid]}>
-      <Icon icon={icon} color="textMuted" />
-      <Text variant="secondary" weight="semibold" color="textMuted" align="center">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   photo: { flexGrow: 1, flexBasis: '40%' },
   // Two photos share their row with the source tiles, which would otherwise wrap alone.
   narrowPhoto: { flexBasis: '25%' },
   sourceRow: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   sourceColumn: { width: 112, gap: spacing.sm },
-  sourceTile: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    padding: spacing.xs,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.inputBorder,
-  },
-  invalid: { borderColor: colors.danger },
-}));
+});

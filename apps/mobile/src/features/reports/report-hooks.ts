@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { unwrap } from '../../api/unwrap';
 import { useFormat } from '../../format/use-format';
-import { useAccount, useApi } from '../../session/session-hooks';
+import { useApi } from '../../session/session-hooks';
 import { useShareDownload } from '../../session/use-share-download';
 
 /** The last `dayCount` local dates, including today. It moves on at midnight. */
