@@ -2,7 +2,6 @@
 import { parseArgs, styleText } from 'node:util';
 import { prepareDatabase, startApplication } from '@fleet/server/application';
 import type { Dependencies } from '@fleet/server/dependencies';
-import { hasOrganisations } from '@fleet/server/features/organisations/organisation-queries';
 import { createSetupCode } from '@fleet/server/features/organisations/setup-code-service';
 import { createProductionDependencies } from '@fleet/server/production-dependencies';
 import closeWithGrace from 'close-with-grace';
@@ -10,8 +9,9 @@ import getPort from 'get-port';
 import { allowPreviewOrigin } from './allow-preview-origin.ts';
 import { DatabaseUnreachableError } from './database-admin.ts';
 import { DEMO_ADMIN, DEMO_DRIVER } from './demo/demo-fleet.ts';
-import { loadRoadNetwork } from './demo/road-network.ts';
+import { loadRoadNetwork, type RoadNetwork } from './demo/road-network.ts';
 import { seedDemo } from './demo/seed-demo.ts';
+import { startRouteServer } from './demo/simulator/route-server.ts';
 import { startSimulator } from './demo/simulator/simulator.ts';
 import { createDevDatabaseIfAbsent, deleteDevData, getDevConfig } from './dev-environment.ts';
 import { createFakeEmailSender } from './fakes/fake-email-sender.ts';
@@ -39,12 +39,32 @@ function printSummary(addresses: { previewUrl: string; apiUrl: string; metroPort
 `);
 }
 
+/** A person can change the demo's accounts, or delete its organisation. The server is still useful then. */
+function warnAboutDemo(error: unknown): void {
+  console.warn(`The demo fleet is not running (${String(error)}). npm run dev -- --reset restores it.`);
+}
+
+async function startServer(dependencies: Dependencies, roadNetwork: RoadNetwork, apiUrl: string): Promise<void> {
+  await prepareDatabase(dependencies);
+  await seedDemo(dependencies, roadNetwork).catch(warnAboutDemo);
+
+  const application = await startApplication(dependencies, allowPreviewOrigin);
+  closeWithGrace(async ({ err }) => {
+    if (err) console.error(err);
+    shutdown.abort();
+    await application.stop();
+  });
+  await application.server.listen({ host: dependencies.config.HOST, port: dependencies.config.PORT });
+  await startSimulator(apiUrl, roadNetwork, shutdown.signal).catch(warnAboutDemo);
+}
+
 async function startDev(): Promise<void> {
   if (options.reset) await deleteDevData();
   await createDevDatabaseIfAbsent();
   const config = await getDevConfig(options.lan ?? false);
   const apiUrl = `http://localhost:${config.PORT}`;
   const expoApi = await startFakeExpoApi();
+  const roadNetwork = await loadRoadNetwork();
   const dependencies: Dependencies = {
     ...createProductionDependencies(config),
     pushSender: expoApi.pushSender,
@@ -53,41 +73,19 @@ async function startDev(): Promise<void> {
     ),
   };
 
-  console.log('Building the preview. The first build takes a minute or two.');
+  console.log('Building the preview and seeding the demo fleet. The first start takes a minute or two.');
   const [metroPort, previewPort] = [await getPort({ port: METRO_PORT }), await getPort({ port: PREVIEW_PORT })];
   const previewUrl = `http://localhost:${previewPort}`;
-  const previewEnvironment = { EXPO_PUBLIC_API_URL: apiUrl, EXPO_PUBLIC_PUSH_URL: expoApi.url };
-  startMetro(
-    'apps/mobile',
-    ['--dev-client', '--port', String(metroPort)],
-    { EXPO_PUBLIC_API_URL: apiUrl },
-    shutdown.signal,
-  );
+  const appEnvironment = { EXPO_PUBLIC_API_URL: apiUrl };
+  const previewEnvironment = {
+    ...appEnvironment,
+    EXPO_PUBLIC_PUSH_URL: expoApi.url,
+    EXPO_PUBLIC_ROUTE_URL: await startRouteServer(roadNetwork),
+  };
+  startMetro('apps/mobile', ['--dev-client', '--port', String(metroPort)], appEnvironment, shutdown.signal);
   startMetro('dev/preview', ['--web', '--port', String(previewPort)], previewEnvironment, shutdown.signal);
 
-  const roadNetwork = await loadRoadNetwork();
-  async function seedIfEmpty(): Promise<void> {
-    await prepareDatabase(dependencies);
-    if (await hasOrganisations(dependencies.database)) return;
-    console.log('Seeding the demo fleet with 30 days of trips.');
-    await seedDemo(dependencies, roadNetwork);
-  }
-
-  async function startServer(): Promise<void> {
-    await seedIfEmpty();
-    const application = await startApplication(dependencies, allowPreviewOrigin);
-    closeWithGrace(async ({ err }) => {
-      if (err) console.error(err);
-      shutdown.abort();
-      await application.stop();
-    });
-    await application.server.listen({ host: config.HOST, port: config.PORT });
-    await startSimulator(apiUrl, roadNetwork, shutdown.signal).catch((error: unknown) => {
-      console.warn(`The simulator did not start (${String(error)}). npm run dev -- --reset restores the demo.`);
-    });
-  }
-
-  await Promise.all([startServer(), buildPreviewBundle(previewUrl)]);
+  await Promise.all([startServer(dependencies, roadNetwork, apiUrl), buildPreviewBundle(previewUrl)]);
   printSummary({ previewUrl, apiUrl, metroPort }, await createSetupCode(dependencies));
 }
 

@@ -21,6 +21,7 @@ export interface DemoDriver extends DemoUser {
   home: Coordinates;
   plate?: string;
   licenseDaysLeft: number;
+  hasPendingRenewal?: boolean;
   issueReason?: string;
 }
 
@@ -61,7 +62,11 @@ export const DEMO_DRIVERS: DemoDriver[] = [
   }),
   defineDriver('Pablo Ibarra', [-34.8795, -56.1685], { activity: 'parked', plate: 'SBM 8146', licenseDaysLeft: -4 }),
   defineDriver('Nicolás Britos', [-34.8665, -56.2015], { activity: 'silent', plate: 'SCL 2759', licenseDaysLeft: 88 }),
-  defineDriver('Emilia Gómez', [-34.8635, -56.1645], { activity: 'off_shift', licenseDaysLeft: 17 }),
+  defineDriver('Emilia Gómez', [-34.8635, -56.1645], {
+    activity: 'off_shift',
+    licenseDaysLeft: 17,
+    hasPendingRenewal: true,
+  }),
 ];
 
 export const DEMO_VEHICLES: (VehicleFields & { insuranceDaysLeft: number })[] = [

@@ -19,8 +19,8 @@ type RoadProperties = { class: string; oneway?: number; private?: number };
 type RoadGraph = Graph<Coordinates, { cost: number }>;
 
 export interface RoadNetwork {
-  /** The street route between two points, including both. */
-  findRoute(from: Coordinates, to: Coordinates): Coordinates[];
+  /** The street route between two points, including both. A straight line where no street connects them. */
+  getRoute(from: Coordinates, to: Coordinates): Coordinates[];
 }
 
 function addRoad(graph: RoadGraph, geometry: LineString, properties: RoadProperties): void {
@@ -68,7 +68,7 @@ export async function loadRoadNetwork(): Promise<RoadNetwork> {
   }
 
   return {
-    findRoute(from, to) {
+    getRoute(from, to) {
       for (const endNode of listNearestNodes(to)) {
         for (const startNode of listNearestNodes(from)) {
           // The path finder lists the nodes from end to start.

@@ -1,7 +1,8 @@
 import { getDistanceM, type Coordinates } from '@fleet/domain/geo';
 
 export interface RouteFix extends Coordinates {
-  heading: number;
+  /** Null while the vehicle is stationary. */
+  heading: number | null;
   speedKmh: number;
 }
 
@@ -11,14 +12,18 @@ function getHeading(from: Coordinates, to: Coordinates): number {
   return ((Math.atan2(eastOffset, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
 }
 
-/** The fixes of a vehicle that follows `route` at constant speed, one per `intervalMs`. */
+export function createStationaryFix({ lat, lng }: Coordinates): RouteFix {
+  return { lat, lng, heading: null, speedKmh: 0 };
+}
+
+/** The fixes of a vehicle that follows `route` at constant speed, one per `intervalMs`, and stops at its end. */
 export function traceRoute(route: Coordinates[], speedKmh: number, intervalMs: number): RouteFix[] {
   const stepM = (speedKmh / 3600) * intervalMs;
   const fixes: RouteFix[] = [];
   let offsetM = stepM;
   for (const [index, from] of route.entries()) {
     const to = route[index + 1];
-    if (!to) return [...fixes, { lat: from.lat, lng: from.lng, heading: 0, speedKmh: 0 }];
+    if (!to) return [...fixes, createStationaryFix(from)];
 
     const lengthM = getDistanceM(from, to);
     for (; offsetM < lengthM; offsetM += stepM) {

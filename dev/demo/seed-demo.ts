@@ -1,77 +1,72 @@
-import { en, Faker } from '@faker-js/faker';
-import {
-  addDays,
-  countDaysBetween,
-  formatLocalDate,
-  getLocalDate,
-  toInstant,
-  type LocalDate,
-} from '@fleet/domain/calendar';
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@fleet/domain/time';
+import { addDays, getLocalDate, toInstant } from '@fleet/domain/calendar';
+import { addMilliseconds, getElapsedMs, MINUTE_MS, SECOND_MS } from '@fleet/domain/time';
 import type { Dependencies } from '@fleet/server/dependencies';
 import { markAllAlertsRead } from '@fleet/server/features/alerts/alert-inbox-service';
+import { hasOrganisations } from '@fleet/server/features/organisations/organisation-queries';
 import { createPingWriter } from '@fleet/server/features/pings/ping-writer';
-import { clamp } from 'es-toolkit';
+import { DiscardingJobQueue } from '../fakes/discarding-job-queue.ts';
 import { createFakeEmailSender } from '../fakes/fake-email-sender.ts';
-import { DEMO_ORGANISATION } from './demo-fleet.ts';
-import { drawProofImages } from './demo-images.ts';
+import { createRandom } from './demo-content.ts';
+import { DEMO_ADMIN, DEMO_MANAGER, DEMO_ORGANISATION } from './demo-fleet.ts';
+import { finishPreviousRun } from './finish-previous-run.ts';
 import type { RoadNetwork } from './road-network.ts';
-import { withTime } from './seed-clock.ts';
-import { seedDay, type WorkDay } from './seed-day.ts';
-import { seedDocuments } from './seed-documents.ts';
-import { seedFleet, type SeededDriver } from './seed-fleet.ts';
-import { seedPresent } from './seed-present.ts';
+import { withTime, type SeedContext } from './seed-context.ts';
+import { seedFleet } from './seed-fleet.ts';
+import { seedHistory } from './seed-history.ts';
+import { seedDriverIssues, seedPresent } from './seed-present.ts';
+import { MAX_TRIP_DURATION_MS } from './seed-trip.ts';
+import { findLastTripEventTime, getDemoActor, listStoredDrivers } from './stored-fleet.ts';
+import type { DrivingProfile } from './trip-plan.ts';
 
-const HISTORY_DAY_COUNT = 30;
-const RANDOM_SEED = 7;
 const { timeZone } = DEMO_ORGANISATION;
+const DOCUMENT_AGE_MS = 25 * MINUTE_MS;
+// The previous run's last trips must end before the present ones start. After a shorter gap the simulator continues.
+const MIN_GAP_MS = 2 * MAX_TRIP_DURATION_MS;
+const DRIVING_PROFILE: DrivingProfile = {
+  fixIntervalMs: 15 * SECOND_MS,
+  speedKmh: { min: 26, max: 38 },
+  stopSeconds: { min: 60, max: 270 },
+};
 
-function planPastDay(date: LocalDate, today: LocalDate, drivers: SeededDriver[]): WorkDay {
-  const hours = { start: toInstant(date, '08:00', timeZone), end: toInstant(date, '18:00', timeZone) };
-  const isWeekend = ['Sat', 'Sun'].includes(formatLocalDate(date, 'ddd'));
-  const isRecent = countDaysBetween(date, today) < 7;
-  if (isWeekend) return { hours, drivers, tripCount: { min: 0, max: 2 } };
-  return { hours, drivers, tripCount: isRecent ? { min: 2, max: 4 } : { min: 1, max: 2 } };
+async function seedActivity(context: SeedContext, historyStart: Date): Promise<void> {
+  const { dependencies, manager } = context;
+  const lastEventTime = await findLastTripEventTime(dependencies.database, manager.orgId);
+  if (lastEventTime && getElapsedMs(lastEventTime, dependencies.clock.now()) < MIN_GAP_MS) return;
+  if (lastEventTime) await finishPreviousRun(context, lastEventTime);
+
+  const gapStart = lastEventTime && addMilliseconds(lastEventTime, MAX_TRIP_DURATION_MS);
+  const drivers = await listStoredDrivers(dependencies, manager);
+  const freeDrivers = drivers.filter(({ record }) => record.openTripId === null && record.issueReason === null);
+  await seedHistory(context, freeDrivers, gapStart && gapStart > historyStart ? gapStart : historyStart);
+  await seedPresent(context, freeDrivers);
+
+  await markAllAlertsRead(dependencies, manager);
+  await markAllAlertsRead(dependencies, await getDemoActor(dependencies.database, DEMO_ADMIN));
+  await seedDriverIssues(context, freeDrivers);
 }
 
-/** Starts at 08:00, or up to five hours before `now` when that is earlier, so that the day has deliveries. */
-function planToday(now: Date, drivers: SeededDriver[]): WorkDay {
-  const today = getLocalDate(now, timeZone);
-  const [midnight, morning] = [toInstant(today, '00:00', timeZone), toInstant(today, '08:00', timeZone)];
-  const start = new Date(clamp(now.getTime() - 5 * HOUR_MS, midnight.getTime(), morning.getTime()));
-  const hours = { start, end: addMilliseconds(now, -30 * MINUTE_MS) };
-  return { hours, drivers: drivers.filter((driver) => driver.licenseDaysLeft >= 0), tripCount: { min: 2, max: 4 } };
-}
+/**
+ * Brings the demo in a prepared database up to the clock's time, through the real services. An empty database gets
+ * the fleet and `historyDayCount` days of trips. A later call adds the trips since the last one.
+ */
+export async function seedDemo(
+  serverDependencies: Dependencies,
+  roadNetwork: RoadNetwork,
+  historyDayCount = 30,
+): Promise<void> {
+  const { clock, config, database } = serverDependencies;
+  const now = clock.now();
+  // The e-mails, push messages and offer timeouts of the past have nothing left to do.
+  const fakes = { emailSender: createFakeEmailSender(), jobQueue: new DiscardingJobQueue(config.DATABASE_URL) };
+  const dependencies = withTime({ ...serverDependencies, ...fakes }, now);
+  const historyStart = toInstant(addDays(getLocalDate(now, timeZone), -historyDayCount), '07:00', timeZone);
 
-/** Fills an empty, prepared database through the real services. Job workers must not be running. */
-export async function seedDemo(liveDependencies: Dependencies, roadNetwork: RoadNetwork): Promise<void> {
-  const now = liveDependencies.clock.now();
-  const dependencies = withTime({ ...liveDependencies, emailSender: createFakeEmailSender() }, now);
-  const random = new Faker({ locale: en, seed: RANDOM_SEED });
-  const today = getLocalDate(now, timeZone);
-  const firstDate = addDays(today, -HISTORY_DAY_COUNT);
-
-  const fleet = await seedFleet(withTime(dependencies, toInstant(firstDate, '07:00', timeZone)), random);
-  const pingWriter = createPingWriter(dependencies);
-  const context = {
-    dependencies,
-    pingWriter,
-    roadNetwork,
-    proofImages: await drawProofImages(),
-    manager: fleet.manager,
-  };
-
-  for (let date = firstDate; date < today; date = addDays(date, 1)) {
-    const licensedDrivers = fleet.drivers.filter((driver) => addDays(today, driver.licenseDaysLeft) >= date);
-    await seedDay(context, random, planPastDay(date, today, licensedDrivers));
+  if (!(await hasOrganisations(database))) {
+    await seedFleet(withTime(dependencies, addMilliseconds(now, -DOCUMENT_AGE_MS)), historyStart);
   }
-  await seedDay(context, random, planToday(now, fleet.drivers));
-  await seedDocuments(withTime(dependencies, addMilliseconds(now, -25 * MINUTE_MS)), random, fleet);
-  await markAllAlertsRead(dependencies, fleet.admin);
-  await markAllAlertsRead(dependencies, fleet.manager);
-  await seedPresent(context, random, fleet.drivers);
-
-  await pingWriter.close();
-  // The offer timeouts, e-mails and push messages of the past have nothing left to do.
-  await dependencies.jobQueue.deleteAllJobs();
+  const manager = await getDemoActor(database, DEMO_MANAGER);
+  const random = createRandom(now.toISOString());
+  const pingWriter = createPingWriter(dependencies);
+  const context = { dependencies, pingWriter, roadNetwork, profile: DRIVING_PROFILE, random, manager };
+  await seedActivity(context, historyStart).finally(() => pingWriter.close());
 }

@@ -1,61 +1,48 @@
-import type { Faker } from '@faker-js/faker';
-import type { Session } from '@fleet/contract/auth';
 import type { Actor } from '@fleet/server/actor';
 import type { Dependencies } from '@fleet/server/dependencies';
-import { createAuthenticator } from '@fleet/server/features/auth/authenticator';
 import { redeemCode } from '@fleet/server/features/auth/one-time-code-service';
 import { assignVehicle } from '@fleet/server/features/drivers/driver-service';
 import { inviteUser } from '@fleet/server/features/invitations/invitation-service';
 import { createOrganisation } from '@fleet/server/features/organisations/organisation-service';
 import { createSetupCode } from '@fleet/server/features/organisations/setup-code-service';
 import { createVehicle } from '@fleet/server/features/vehicles/vehicle-service';
-import { pickPhoneNumber } from './demo-content.ts';
+import { createRandom, pickPhoneNumber } from './demo-content.ts';
 import {
   DEMO_ADMIN,
   DEMO_DRIVERS,
   DEMO_MANAGER,
   DEMO_ORGANISATION,
   DEMO_VEHICLES,
-  type DemoDriver,
   type DemoUser,
 } from './demo-fleet.ts';
+import { withTime } from './seed-context.ts';
+import { seedDriverDocuments, seedVehicleDocuments } from './seed-documents.ts';
+import { getDemoActor } from './stored-fleet.ts';
 
-export interface SeededDriver extends DemoDriver {
-  actor: Actor;
+async function seedUser(dependencies: Dependencies, admin: Actor, user: DemoUser): Promise<Actor> {
+  const { name, email, password, role } = user;
+  const phone = pickPhoneNumber(createRandom(name));
+  const { oneTimeCode } = await inviteUser(dependencies, admin, { name, email, role, phone });
+  await redeemCode(dependencies, { email, oneTimeCode, password });
+  return getDemoActor(dependencies.database, user);
 }
 
-export interface SeededFleet {
-  admin: Actor;
-  manager: Actor;
-  drivers: SeededDriver[];
-  vehicles: ((typeof DEMO_VEHICLES)[number] & { id: string })[];
-}
+/** Creates the organisation, its users and its vehicles at `createdAt`, and their documents at the clock's time. */
+export async function seedFleet(dependencies: Dependencies, createdAt: Date): Promise<void> {
+  const pastDependencies = withTime(dependencies, createdAt);
+  const setupCode = await createSetupCode(pastDependencies);
+  await createOrganisation(pastDependencies, { ...DEMO_ORGANISATION, setupCode, admin: DEMO_ADMIN });
+  const admin = await getDemoActor(dependencies.database, DEMO_ADMIN);
+  await seedUser(pastDependencies, admin, DEMO_MANAGER);
+  const drivers = await Promise.all(
+    DEMO_DRIVERS.map(async (driver) => ({ ...driver, actor: await seedUser(pastDependencies, admin, driver) })),
+  );
 
-async function getActor(dependencies: Dependencies, session: Session): Promise<Actor> {
-  const actor = await createAuthenticator(dependencies).authenticate(session.accessToken);
-  if (!actor) throw new Error(`the new session of email=${session.user.email} is not valid`);
-  return actor;
-}
-
-export async function seedFleet(dependencies: Dependencies, random: Faker): Promise<SeededFleet> {
-  const setupCode = await createSetupCode(dependencies);
-  const adminSession = await createOrganisation(dependencies, { ...DEMO_ORGANISATION, setupCode, admin: DEMO_ADMIN });
-  const admin = await getActor(dependencies, adminSession);
-
-  async function addUser({ name, email, password, role }: DemoUser): Promise<Actor> {
-    const phone = pickPhoneNumber(random);
-    const { oneTimeCode } = await inviteUser(dependencies, admin, { name, email, role, phone });
-    return getActor(dependencies, await redeemCode(dependencies, { email, oneTimeCode, password }));
-  }
-
-  const manager = await addUser(DEMO_MANAGER);
-  const drivers = await Promise.all(DEMO_DRIVERS.map(async (driver) => ({ ...driver, actor: await addUser(driver) })));
-  const vehicles: SeededFleet['vehicles'] = [];
+  for (const driver of drivers) await seedDriverDocuments(dependencies, admin, driver);
   for (const { insuranceDaysLeft, ...fields } of DEMO_VEHICLES) {
-    const { id } = await createVehicle(dependencies, admin, fields);
-    vehicles.push({ ...fields, insuranceDaysLeft, id });
-    const driver = drivers.find(({ plate }) => plate === fields.plate);
-    if (driver) await assignVehicle(dependencies, admin, driver.actor.userId, id);
+    const vehicle = await createVehicle(pastDependencies, admin, fields);
+    const driver = drivers.find(({ plate }) => plate === vehicle.plate);
+    if (driver) await assignVehicle(pastDependencies, admin, driver.actor.userId, vehicle.id);
+    await seedVehicleDocuments(dependencies, admin, vehicle, insuranceDaysLeft);
   }
-  return { admin, manager, drivers, vehicles };
 }

@@ -1,45 +1,88 @@
-import type { Faker } from '@faker-js/faker';
 import { addMilliseconds, MINUTE_MS } from '@fleet/domain/time';
 import { flagDriverIssue } from '@fleet/server/features/drivers/driver-service';
 import { recordPings } from '@fleet/server/features/pings/ping-service';
 import { startShift } from '@fleet/server/features/shifts/shift-service';
 import { createTrip } from '@fleet/server/features/trips/trip-service';
+import { sumBy } from 'es-toolkit';
 import { DEMO_CUSTOMERS } from './demo-addresses.ts';
-import { pickTripFields } from './demo-content.ts';
-import { withTime } from './seed-clock.ts';
-import type { SeededDriver } from './seed-fleet.ts';
-import { seedTripRun, type SeedContext } from './seed-trip.ts';
+import { pickBatteryPercent, pickTripFields, pickTripStops } from './demo-content.ts';
+import { createStationaryFix } from './route-trace.ts';
+import { withTime, type SeedContext } from './seed-context.ts';
+import { seedTripRun } from './seed-trip.ts';
+import type { StoredDriver } from './stored-fleet.ts';
+import { planTripSteps, type PlannedStep } from './trip-plan.ts';
 
-const ACTIVE_TRIP_AGES_MINUTES = [15, 12, 8, 3];
-const WAITING_TRIP_WINDOW_STARTS_MINUTES = [-15, 40, 70];
+interface LatestTrip {
+  state: PlannedStep['type'];
+  customerIndex: number;
+}
+
+/** One for each driver with the activity `driving`. */
+const LATEST_TRIPS: LatestTrip[] = [
+  { state: 'picked_up', customerIndex: 6 },
+  { state: 'picked_up', customerIndex: 5 },
+  { state: 'at_pickup', customerIndex: 4 },
+  { state: 'accepted', customerIndex: 3 },
+  { state: 'delivered', customerIndex: 8 },
+  { state: 'delivered', customerIndex: 7 },
+  { state: 'delivered', customerIndex: 8 },
+];
+const DELIVERY_AGE_MS = 5 * MINUTE_MS;
+const SHIFT_AGE_MINUTES = { min: 290, max: 320 };
 const FIX_AGE_MINUTES = { driving: 0, parked: 0, silent: 7, off_shift: 20 };
+const ISSUE_AGE_MINUTES = 9;
+const UNASSIGNED_WINDOW_OFFSETS_MINUTES = [-15, 40, 70];
+
+function getTimeFromNow({ dependencies }: SeedContext, minutes: number): Date {
+  return addMilliseconds(dependencies.clock.now(), minutes * MINUTE_MS);
+}
+
+/** The time since dispatch at which a trip is halfway from `state` to its next step. */
+function getTripAgeMs({ profile }: SeedContext, steps: PlannedStep[], state: LatestTrip['state']): number {
+  const getDurationMs = ({ fixes }: PlannedStep): number => fixes.length * profile.fixIntervalMs;
+  const completedSteps = steps.slice(0, steps.findIndex(({ type }) => type === state) + 1);
+  const nextStep = steps[completedSteps.length];
+  return sumBy(completedSteps, getDurationMs) + (nextStep ? getDurationMs(nextStep) / 2 : DELIVERY_AGE_MS);
+}
+
+async function seedLatestTrip(context: SeedContext, driver: StoredDriver, latestTrip: LatestTrip): Promise<void> {
+  const { dependencies, random, manager } = context;
+  const stops = pickTripStops(random, DEMO_CUSTOMERS[latestTrip.customerIndex]);
+  const steps = planTripSteps(context, { ...stops, state: 'unassigned' }, driver.home);
+  const start = addMilliseconds(dependencies.clock.now(), -getTripAgeMs(context, steps, latestTrip.state));
+  const trip = await createTrip(withTime(dependencies, start), manager, pickTripFields(random, start, stops));
+  await seedTripRun(context, { trip, driver: driver.actor, origin: driver.home, start, steps });
+}
+
+async function seedHomeFix(context: SeedContext, { actor, activity, home }: StoredDriver): Promise<void> {
+  const { dependencies, pingWriter, random } = context;
+  const recordedAt = getTimeFromNow(context, -FIX_AGE_MINUTES[activity]).toISOString();
+  const ping = { ...createStationaryFix(home), accuracyM: 8, battery: pickBatteryPercent(random), recordedAt };
+  await recordPings(dependencies, pingWriter, actor, [ping]);
+}
 
 /** Seeds what the Dashboard shows at first: drivers on shift, trips in progress and trips that wait for dispatch. */
-export async function seedPresent(context: SeedContext, random: Faker, drivers: SeededDriver[]): Promise<void> {
-  const { dependencies, pingWriter, manager } = context;
-  const getTimeFromNow = (minutes: number): Date => addMilliseconds(dependencies.clock.now(), minutes * MINUTE_MS);
-  const activeTripAges = [...ACTIVE_TRIP_AGES_MINUTES];
+export async function seedPresent(context: SeedContext, drivers: StoredDriver[]): Promise<void> {
+  const { dependencies, random, manager } = context;
+  const drivingDrivers = drivers.filter(({ activity }) => activity === 'driving');
 
-  for (const { actor, activity, home, issueReason } of drivers) {
-    if (activity !== 'off_shift') await startShift(withTime(dependencies, getTimeFromNow(-30)), actor);
-
-    const tripAgeMinutes = activity === 'driving' ? activeTripAges.shift() : undefined;
-    if (tripAgeMinutes === undefined) {
-      const recordedAt = getTimeFromNow(-FIX_AGE_MINUTES[activity]).toISOString();
-      await recordPings(dependencies, pingWriter, actor, [{ ...home, accuracyM: 8, battery: 76, recordedAt }]);
-    } else {
-      const start = getTimeFromNow(-tripAgeMinutes);
-      const fields = pickTripFields(random, start, DEMO_CUSTOMERS[3 + activeTripAges.length]);
-      const trip = await createTrip(withTime(dependencies, start), manager, fields);
-      await seedTripRun(context, { trip, driver: actor, origin: home, random });
-    }
-
-    if (issueReason) {
-      await flagDriverIssue(withTime(dependencies, getTimeFromNow(-9)), actor, actor.userId, { reason: issueReason });
-    }
+  for (const driver of drivers) {
+    const shiftStart = getTimeFromNow(context, -random.number.int(SHIFT_AGE_MINUTES));
+    const latestTrip = LATEST_TRIPS[drivingDrivers.indexOf(driver)];
+    if (driver.activity !== 'off_shift') await startShift(withTime(dependencies, shiftStart), driver.actor);
+    if (latestTrip) await seedLatestTrip(context, driver, latestTrip);
+    if (!latestTrip || latestTrip.state === 'delivered') await seedHomeFix(context, driver);
   }
 
-  for (const [index, minutes] of WAITING_TRIP_WINDOW_STARTS_MINUTES.entries()) {
-    await createTrip(dependencies, manager, pickTripFields(random, getTimeFromNow(minutes), DEMO_CUSTOMERS[index]));
+  for (const [index, minutes] of UNASSIGNED_WINDOW_OFFSETS_MINUTES.entries()) {
+    const stops = pickTripStops(random, DEMO_CUSTOMERS[index]);
+    await createTrip(dependencies, manager, pickTripFields(random, getTimeFromNow(context, minutes), stops));
+  }
+}
+
+export async function seedDriverIssues(context: SeedContext, drivers: StoredDriver[]): Promise<void> {
+  const dependencies = withTime(context.dependencies, getTimeFromNow(context, -ISSUE_AGE_MINUTES));
+  for (const { actor, issueReason } of drivers) {
+    if (issueReason) await flagDriverIssue(dependencies, actor, actor.userId, { reason: issueReason });
   }
 }

@@ -14,6 +14,8 @@ export interface PreviewOptions {
   apiUrl?: string;
   /** Origin of the fake Expo push API. Defaults to `EXPO_PUBLIC_PUSH_URL`. */
   pushUrl?: string;
+  /** The server of street routes. Defaults to `EXPO_PUBLIC_ROUTE_URL`. Empty makes the device drive straight. */
+  routeUrl?: string;
   /** Signs this session in when the tab first loads. */
   initialSession?: Session;
   /** Parks the device at this position. Without it, the device drives toward the driver's next stop. */

@@ -21,7 +21,7 @@ export interface DemoTemplate extends DatabaseTemplate {
 
 /** The demo fleet and the bundled gazetteer. */
 export async function getDemoTemplate(): Promise<DemoTemplate> {
-  const name = `fleet_template_demo_${await hashTemplateSources(path.join(import.meta.dirname, '../demo/*.ts'))}`;
+  const name = `fleet_template_demo_${await hashTemplateSources(path.join(import.meta.dirname, '../demo/!(*.test).ts'))}`;
   const storageDirectory = path.join(tmpdir(), name);
   if (!existsSync(storageDirectory)) await withAdminClient((client) => dropDatabase(client, name));
 

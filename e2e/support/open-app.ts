@@ -28,7 +28,7 @@ export async function openApp(browser: Browser, backend: Backend, options: AppOp
     (previewOptions) => {
       window.previewOptions = previewOptions;
     },
-    { apiUrl: backend.apiUrl, initialSession: session, ...preview },
+    { apiUrl: backend.apiUrl, routeUrl: '', initialSession: session, ...preview },
   );
   // A development server would otherwise reload the page whenever a source file is saved.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);

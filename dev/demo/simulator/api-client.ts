@@ -1,21 +1,19 @@
 import type { paths } from '@fleet/contract/api-paths';
 import type { Session } from '@fleet/contract/auth';
-import type { ProofUploadFields } from '@fleet/contract/uploads';
 import { MINUTE_MS } from '@fleet/domain/time';
 import createClient, { type Client } from 'openapi-fetch';
 import type { DemoUser } from '../demo-fleet.ts';
+import type { DemoProof } from '../demo-proofs.ts';
 
 const TOKEN_REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
-
-type ProofFields = Omit<ProofUploadFields, 'isLocationMocked'>;
 
 export interface SignedInClient {
   api: Client<paths>;
   userId: string;
 }
 
-/** Returns the response body, or throws the server's error. */
-export async function unwrap<Data>(
+/** Throws the server's error when the request failed. */
+export async function getResponseBody<Data>(
   request: Promise<{ data?: Data; error?: unknown; response: Response }>,
 ): Promise<Data> {
   const { data, error, response } = await request;
@@ -26,14 +24,16 @@ export async function unwrap<Data>(
 /** Signs in through the public API and refreshes the tokens as the app does. */
 export async function signIn(baseUrl: string, { email, password }: DemoUser): Promise<SignedInClient> {
   const anonymousApi = createClient<paths>({ baseUrl });
-  let session: Session = await unwrap(anonymousApi.POST('/auth/login', { body: { email, password } }));
+  let session: Session = await getResponseBody(anonymousApi.POST('/auth/login', { body: { email, password } }));
   let refreshedAtMs = Date.now();
 
   const api = createClient<paths>({ baseUrl });
   api.use({
     async onRequest({ request }) {
       if (Date.now() - refreshedAtMs > TOKEN_REFRESH_INTERVAL_MS) {
-        session = await unwrap(anonymousApi.POST('/auth/refresh', { body: { refreshToken: session.refreshToken } }));
+        session = await getResponseBody(
+          anonymousApi.POST('/auth/refresh', { body: { refreshToken: session.refreshToken } }),
+        );
         refreshedAtMs = Date.now();
       }
       request.headers.set('authorization', `Bearer ${session.accessToken}`);
@@ -42,10 +42,10 @@ export async function signIn(baseUrl: string, { email, password }: DemoUser): Pr
   return { api, userId: session.user.id };
 }
 
-export async function uploadProofFile(api: Client<paths>, fields: ProofFields, file: Buffer): Promise<void> {
+export async function uploadProof(api: Client<paths>, { fields, content }: DemoProof): Promise<void> {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
-  form.append('file', new Blob([new Uint8Array(file)]), 'proof');
+  form.append('file', new Blob([new Uint8Array(content)]), 'proof');
   // The OpenAPI types describe a file part as a string, so the serializer supplies the real body.
-  await unwrap(api.POST('/uploads', { body: { ...fields, file: '' }, bodySerializer: () => form }));
+  await getResponseBody(api.POST('/uploads', { body: { ...fields, file: '' }, bodySerializer: () => form }));
 }

@@ -1,11 +1,11 @@
-import { getDistanceM } from '@fleet/domain/geo';
 import type { Coordinates } from '@fleet/domain/geo';
 import type { LocationFix, LocationFixHandler, LocationService } from '@fleet/mobile/platform/location';
 import { z } from 'zod';
+import { createStationaryFix, type RouteFix } from '../../demo/route-trace';
 import type { PreviewControls, PreviewOptions } from '../preview-globals';
+import { createVehicle, FIX_INTERVAL_MS } from './vehicle';
 
-const FIX_INTERVAL_MS = 5000;
-const SPEED_MPS = 25;
+const KMH_PER_MPS = 3.6;
 const STATE_KEY = 'location';
 /** Plaza de Cagancha, Montevideo. */
 const START_POSITION = { lat: -34.90589, lng: -56.19128 };
@@ -32,6 +32,7 @@ interface FakeLocation {
 
 /** As on a phone, the permission and the tracking registration outlive a restart of the app. */
 export function createLocation(options: PreviewOptions): FakeLocation {
+  const vehicle = createVehicle(options.routeUrl ?? process.env.EXPO_PUBLIC_ROUTE_URL);
   let state = loadState(options);
   let findDestination: DestinationSource | undefined;
   let fixHandler: LocationFixHandler | undefined;
@@ -45,28 +46,27 @@ export function createLocation(options: PreviewOptions): FakeLocation {
     return state.permission === 'precise' || state.permission === 'approximate';
   }
 
-  function createFix(previousPosition: Coordinates): LocationFix {
-    const distanceM = getDistanceM(previousPosition, state.position);
+  function toLocationFix({ lat, lng, heading, speedKmh }: RouteFix): LocationFix {
     return {
-      ...state.position,
+      lat,
+      lng,
       accuracyM: state.permission === 'precise' ? 8 : 3000,
-      // iOS reports -1 for the heading and speed of a stationary device.
-      heading: distanceM > 0 ? getBearing(previousPosition, state.position) : -1,
-      speedMps: distanceM > 0 ? distanceM / (FIX_INTERVAL_MS / 1000) : -1,
+      // iOS reports -1 for the heading and speed of a stationary device, and a fractional timestamp.
+      heading: heading ?? -1,
+      speedMps: speedKmh > 0 ? speedKmh / KMH_PER_MPS : -1,
       timestampMs: Date.now() + 0.25,
       isMocked: false,
     };
   }
 
-  function emitFix(): void {
+  async function emitFix(): Promise<void> {
     if (!state.isTracking || !state.areServicesEnabled || !hasPermission()) return;
-    const previousPosition = state.position;
-    const destination = findDestination?.();
-    if (destination && !state.isParked) updateState({ position: moveToward(previousPosition, destination) });
-    void fixHandler?.([createFix(previousPosition)]);
+    const fix = await vehicle.drive(state.position, state.isParked ? undefined : findDestination?.());
+    updateState({ position: { lat: fix.lat, lng: fix.lng } });
+    await fixHandler?.([toLocationFix(fix)]);
   }
 
-  setInterval(emitFix, FIX_INTERVAL_MS);
+  setInterval(() => void emitFix(), FIX_INTERVAL_MS);
 
   return {
     service: {
@@ -80,7 +80,7 @@ export function createLocation(options: PreviewOptions): FakeLocation {
         if (!hasPermission() || !state.areServicesEnabled) {
           throw new Error(`no fix: permission=${state.permission} areServicesEnabled=${state.areServicesEnabled}`);
         }
-        return createFix(state.position);
+        return toLocationFix(createStationaryFix(state.position));
       },
       setFixHandler(handler) {
         fixHandler = handler;
@@ -98,7 +98,7 @@ export function createLocation(options: PreviewOptions): FakeLocation {
     controls: {
       setPosition(position) {
         updateState({ position, isParked: true });
-        emitFix();
+        void emitFix();
       },
       setLocationPermission: (permission) => updateState({ permission }),
       setLocationServicesEnabled: (areServicesEnabled) => updateState({ areServicesEnabled }),
@@ -117,14 +117,4 @@ function loadState(options: PreviewOptions): LocationState {
     areServicesEnabled: options.areLocationServicesEnabled ?? true,
     permission: 'undetermined',
   };
-}
-
-function moveToward(from: Coordinates, to: Coordinates): Coordinates {
-  const fraction = Math.min(1, (SPEED_MPS * FIX_INTERVAL_MS) / 1000 / getDistanceM(from, to));
-  return { lat: from.lat + (to.lat - from.lat) * fraction, lng: from.lng + (to.lng - from.lng) * fraction };
-}
-
-function getBearing(from: Coordinates, to: Coordinates): number {
-  const eastward = (to.lng - from.lng) * Math.cos((from.lat * Math.PI) / 180);
-  return ((Math.atan2(eastward, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
 }
