@@ -17,34 +17,34 @@ const PLATFORM_LIBRARIES = [
   'react-native-maps',
 ];
 
-function forbid(name, from, to) {
+function forbidImport(name, from, to) {
   return { name, severity: 'error', from, to };
 }
 
 /** @type {import('dependency-cruiser').IConfiguration} */
 module.exports = {
   forbidden: [
-    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
-    forbid(
+    forbidImport('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbidImport(
       'domain-is-pure',
       { path: '^packages/domain/', pathNot: TEST_CODE },
       { pathNot: '^packages/domain/|^node_modules/(moment-timezone|currency-codes|es-toolkit)/' },
     ),
-    forbid(
+    forbidImport(
       'contract-imports-domain-and-zod',
       { path: '^packages/contract/', pathNot: TEST_CODE },
       { pathNot: '^packages/|^node_modules/zod/' },
     ),
-    forbid('server-does-not-import-mobile', { path: '^apps/server/' }, { path: '^apps/mobile/' }),
-    forbid('mobile-does-not-import-server', { path: '^apps/mobile/' }, { path: '^apps/server/' }),
-    forbid(
+    forbidImport('server-does-not-import-mobile', { path: '^apps/server/' }, { path: '^apps/mobile/' }),
+    forbidImport('mobile-does-not-import-server', { path: '^apps/mobile/' }, { path: '^apps/server/' }),
+    forbidImport(
       'production-does-not-import-tooling',
       { path: '^(apps|packages)/', pathNot: TEST_CODE },
       { path: `^(dev|e2e|benchmarks)/|${TEST_CODE}` },
     ),
-    forbid('routes-and-jobs-call-services', { path: '-(routes|jobs)\\.ts$' }, { path: '-queries\\.ts$' }),
-    forbid('queries-do-not-call-services', { path: '^apps/server/.*-queries\\.ts$' }, { path: '-service\\.ts$' }),
-    forbid(
+    forbidImport('routes-and-jobs-call-services', { path: '-(routes|jobs)\\.ts$' }, { path: '-queries\\.ts$' }),
+    forbidImport('queries-do-not-call-services', { path: '^apps/server/.*-queries\\.ts$' }, { path: '-service\\.ts$' }),
+    forbidImport(
       'only-queries-hold-sql',
       {
         path: '^apps/server/src/',
@@ -52,17 +52,17 @@ module.exports = {
       },
       { path: '^node_modules/kysely/', dependencyTypesNot: ['type-only'] },
     ),
-    forbid(
+    forbidImport(
       'only-the-entry-imports-native-adapters',
       { pathNot: `^apps/mobile/(index\\.tsx$|src/platform/native/)|${TEST_CODE}` },
       { path: '^apps/mobile/src/platform/native/' },
     ),
-    forbid(
+    forbidImport(
       'only-native-adapters-import-platform-libraries',
       { pathNot: `^apps/mobile/src/platform/native/|${TEST_CODE}` },
       { path: `node_modules/(${PLATFORM_LIBRARIES.join('|')})/` },
     ),
-    forbid(
+    forbidImport(
       'ui-imports-neither-features-nor-api',
       { path: '^apps/mobile/src/ui/', pathNot: TEST_CODE },
       { path: '^apps/mobile/src/(features|api)/' },

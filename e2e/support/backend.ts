@@ -32,7 +32,7 @@ export async function startBackend({ hasDemoData, createAdapters }: BackendOptio
     await cp(template.storageDirectory, config.STORAGE_DIRECTORY, { recursive: true });
     dependencies.geocoder = createGazetteerGeocoder(database, config.DATABASE_URL);
   }
-  // Building a template takes a while.
+  // The clock kept running while the template was built or cloned.
   await clock.setTime(DEMO_TIME);
   Object.assign(dependencies, createAdapters?.(dependencies));
 

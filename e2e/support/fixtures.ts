@@ -12,7 +12,7 @@ interface Fixtures {
   openApp: (options?: AppOptions) => Promise<Page>;
 }
 
-function isProblem(message: ConsoleMessage): boolean {
+function isAppErrorOrWarning(message: ConsoleMessage): boolean {
   return ['error', 'warning'].includes(message.type()) && !BROWSER_MESSAGE_PATTERN.test(message.text());
 }
 
@@ -27,15 +27,15 @@ export const test = baseTest.extend<Fixtures>({
 
   openApp: async ({ browser, backend }, use, testInfo) => {
     const pages: Page[] = [];
-    const problems = new Set<string>();
+    const loggedErrors = new Set<string>();
 
     await use((options = {}) =>
       openApp(browser, backend, {
         ...options,
         async beforeLoad(page) {
           pages.push(page);
-          page.on('pageerror', (error) => problems.add(error.stack ?? error.message));
-          page.on('console', (message) => isProblem(message) && problems.add(message.text()));
+          page.on('pageerror', (error) => loggedErrors.add(error.stack ?? error.message));
+          page.on('console', (message) => isAppErrorOrWarning(message) && loggedErrors.add(message.text()));
           await options.beforeLoad?.(page);
         },
       }),
@@ -46,7 +46,7 @@ export const test = baseTest.extend<Fixtures>({
       if (hasFailed && !page.isClosed()) await page.screenshot({ path: testInfo.outputPath(`page-${index}.png`) });
       await page.context().close();
     }
-    expect([...problems], 'console errors and warnings').toEqual([]);
+    expect([...loggedErrors], 'console errors and warnings').toEqual([]);
   },
 });
 

@@ -1,6 +1,5 @@
 import type { DateTimePickerProps } from '@fleet/mobile/platform/components';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
 export function DateTimePicker({ mode, title, value, onConfirm, onCancel }: DateTimePickerProps): ReactElement {

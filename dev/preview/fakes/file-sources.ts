@@ -1,5 +1,4 @@
-import { SIGNATURE_STROKE_WIDTH } from '@fleet/mobile/platform/files';
-import type { PickResult } from '@fleet/mobile/platform/files';
+import { SIGNATURE_STROKE_WIDTH, type PickResult } from '@fleet/mobile/platform/files';
 import type { Platform } from '@fleet/mobile/platform/platform';
 import type { PreviewOptions } from '../preview-globals';
 import type { FileStore } from './file-store';

@@ -16,13 +16,13 @@ export function createNetwork(): FakeNetwork {
     return navigator.onLine && sessionStorage.getItem(AIRPLANE_MODE_KEY) !== 'true';
   }
 
-  function handleChange(): void {
+  function handleConnectivityChange(): void {
     if (!isOnline()) sockets.forEach((socket) => socket.close());
     listeners.forEach((listener) => listener(isOnline()));
   }
 
-  addEventListener('online', handleChange);
-  addEventListener('offline', handleChange);
+  addEventListener('online', handleConnectivityChange);
+  addEventListener('offline', handleConnectivityChange);
 
   return {
     async fetch(request) {
@@ -44,7 +44,7 @@ export function createNetwork(): FakeNetwork {
     },
     setAirplaneMode(isEnabled) {
       sessionStorage.setItem(AIRPLANE_MODE_KEY, String(isEnabled));
-      handleChange();
+      handleConnectivityChange();
     },
   };
 }

@@ -17,7 +17,7 @@ const SHAPES: [color: string, pathData: string][] = [
   ['#333333', 'M482 705L565 712V718L482 711ZM482 724L540 729V735L482 730Z'],
 ];
 
-/** Draws what the fake camera sees: a parcel on a doorstep. */
+/** Draws the fake camera's photo: a parcel on a doorstep. */
 export function drawParcelPhoto(context: OffscreenCanvasRenderingContext2D): void {
   for (const [color, pathData] of SHAPES) {
     context.fillStyle = color;
