@@ -13,6 +13,8 @@ import { listJobStates, makeJobsDue, waitForJobs } from './support/job-table.ts'
 import { startTcpProxy } from './support/tcp-proxy.ts';
 import { waitUntil } from './support/wait-until.ts';
 
+const NETWORK_FAULTS = ['refuseConnections', 'dropTraffic'] as const;
+
 const recipients: string[] = [];
 const smtpServer = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
@@ -40,19 +42,16 @@ function waitForFailedAttempt(queueName: string) {
 }
 
 describe('while SMTP is down', () => {
-  it.each(['refuseConnections', 'silenceConnections'] as const)(
-    'an invitation returns its code (%s)',
-    async (fault) => {
-      const admin = await createAdmin(deployment);
-      const invitee = { name: 'Luis Vega', email: `${randomUUID()}@northhaul.example`, role: 'driver' };
-      await smtpProxy.restore();
-      smtpProxy[fault]();
+  it.each(NETWORK_FAULTS)('an invitation returns its code (%s)', async (fault) => {
+    const admin = await createAdmin(deployment);
+    const invitee = { name: 'Luis Vega', email: `${randomUUID()}@northhaul.example`, role: 'driver' };
+    await smtpProxy.restoreForwarding();
+    smtpProxy[fault]();
 
-      const response = await sendRequest(admin, 'POST', '/invite', invitee);
+    const response = await sendRequest(admin, 'POST', '/invite', invitee);
 
-      expect(response.body).toMatchObject({ oneTimeCode: expect.stringMatching(/^\d{8}$/), isEmailSent: false });
-    },
-  );
+    expect(response.body).toMatchObject({ oneTimeCode: expect.stringMatching(/^\d{8}$/), isEmailSent: false });
+  });
 
   it('a reset code is sent once SMTP is back', async () => {
     const { email } = await createAdmin(deployment);
@@ -60,7 +59,7 @@ describe('while SMTP is down', () => {
     await sendRequest(null, 'POST', '/auth/forgot-password', { email });
     await waitForFailedAttempt(RESET_EMAIL_QUEUE.name);
 
-    await smtpProxy.restore();
+    await smtpProxy.restoreForwarding();
     await waitForJobs(database, RESET_EMAIL_QUEUE.name);
 
     expect(recipients).toEqual([email]);

@@ -24,12 +24,12 @@ const KILLED_PROCESS: Fault = {
 
 const REFUSED_DATABASE: Fault = {
   start: ({ databaseProxy }) => databaseProxy.refuseConnections(),
-  end: ({ databaseProxy }) => databaseProxy.restore(),
+  end: ({ databaseProxy }) => databaseProxy.restoreForwarding(),
 };
 
-const SILENT_DATABASE: Fault = {
-  start: ({ databaseProxy }) => databaseProxy.silenceConnections(),
-  end: ({ databaseProxy }) => databaseProxy.restore(),
+const UNRESPONSIVE_DATABASE: Fault = {
+  start: ({ databaseProxy }) => databaseProxy.dropTraffic(),
+  end: ({ databaseProxy }) => databaseProxy.restoreForwarding(),
 };
 
 /** The fault starts while drivers deliver, and an offer's deadline passes before it ends. */
@@ -69,7 +69,7 @@ function prepareOutage(fault: Fault): () => Outage {
   return () => outage;
 }
 
-function testRecovery(getOutage: () => Outage): void {
+function declareRecoveryTests(getOutage: () => Outage): void {
   it('has stored every acknowledged ping', async () => {
     const { database, acknowledged } = getOutage();
 
@@ -127,23 +127,23 @@ function testRecovery(getOutage: () => Outage): void {
 describe('after kill -9 under load, the server', () => {
   const getOutage = prepareOutage(KILLED_PROCESS);
 
-  testRecovery(getOutage);
+  declareRecoveryTests(getOutage);
 
   it('has refused no repeated request', () => {
-    expect(getOutage().refusals).toEqual([]);
+    expect(getOutage().errorResponses).toEqual([]);
   });
 });
 
 describe.each([
   ['refuses connections', REFUSED_DATABASE],
-  ['goes silent', SILENT_DATABASE],
+  ['stops responding', UNRESPONSIVE_DATABASE],
 ])('after the database %s under load, the server', (_, fault) => {
   const getOutage = prepareOutage(fault);
 
-  testRecovery(getOutage);
+  declareRecoveryTests(getOutage);
 
   it('has answered each failed request with 503 and Retry-After', () => {
-    const responses = getOutage().refusals.map(({ statusCode, retryAfter }) => `${statusCode} ${retryAfter}`);
+    const responses = getOutage().errorResponses.map(({ statusCode, retryAfter }) => `${statusCode} ${retryAfter}`);
 
     expect(new Set(responses)).toEqual(new Set(['503 5']));
   });

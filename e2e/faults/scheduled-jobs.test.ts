@@ -17,10 +17,13 @@ const deployment = await createDeployment();
 afterAll(() => deployment.stop());
 const { database, config } = deployment;
 
-/** Creates a driver on shift. `past` acts on the deployment as a server did `ageMs` ago. */
+/** Creates a driver on shift. `pastDependencies` has the clock set back by `ageMs`. */
 async function createPastDriver(ageMs: number) {
-  const past = { ...deployment, clock: createFakeClock(addMilliseconds(new Date(), -ageMs)) };
-  return { past, driver: await createAvailableDriver(past, (await createAdmin(past)).orgId) };
+  const pastDependencies = { ...deployment, clock: createFakeClock(addMilliseconds(new Date(), -ageMs)) };
+  return {
+    pastDependencies,
+    driver: await createAvailableDriver(pastDependencies, (await createAdmin(pastDependencies)).orgId),
+  };
 }
 
 async function runJob(queueName: string) {
@@ -30,7 +33,7 @@ async function runJob(queueName: string) {
 
 // The last scan and the last fix precede an outage of 10 minutes, which ends when the process starts.
 const beforeOutage = await createPastDriver(10 * MINUTE_MS);
-await raiseStaleLocationAlerts(beforeOutage.past);
+await raiseStaleLocationAlerts(beforeOutage.pastDependencies);
 await deployment.startInstance({ PING_RETENTION_DAYS: '7' });
 
 it('raises no stale alert on starting after an outage', async () => {
@@ -40,11 +43,11 @@ it('raises no stale alert on starting after an outage', async () => {
 });
 
 it('deletes the pings older than PING_RETENTION_DAYS', async () => {
-  const { past, driver } = await createPastDriver(8 * DAY_MS);
+  const { pastDependencies, driver } = await createPastDriver(8 * DAY_MS);
   const { lat, lng } = KNOWN_ADDRESSES.pickup;
   const ping = { orgId: driver.orgId, driverId: driver.userId, lat, lng, accuracyM: 10 };
   const recentPing = { ...ping, recordedAt: new Date().toISOString() };
-  const oldPing = { ...ping, recordedAt: past.clock.now().toISOString() };
+  const oldPing = { ...ping, recordedAt: pastDependencies.clock.now().toISOString() };
   await database.insertInto('locationPings').values([oldPing, recentPing]).execute();
 
   await runJob('delete-expired-pings');
@@ -53,9 +56,9 @@ it('deletes the pings older than PING_RETENTION_DAYS', async () => {
 });
 
 it('deletes a file that no document has used for 7 days', async () => {
-  const { past, driver } = await createPastDriver(8 * DAY_MS);
+  const { pastDependencies, driver } = await createPastDriver(8 * DAY_MS);
   const fields = { id: randomUUID(), ownerType: 'driver', ownerId: driver.userId } as const;
-  const { fileKey } = await uploadDocumentFile(past, driver, fields, await createPhoto());
+  const { fileKey } = await uploadDocumentFile(pastDependencies, driver, fields, await createPhoto());
 
   await runJob('delete-orphan-uploads');
 

@@ -22,18 +22,32 @@ function countChanges({ messages }: SocketClient) {
   return messages.filter(({ type }) => type === 'changed').length;
 }
 
-it('tells clients to refetch and resumes events after PostgreSQL ends the LISTEN connection', async () => {
-  const { admin, trip } = await createFleetWithTrip(deployment);
-  const client = await connectSocket(deployment, instance, admin);
+describe('after PostgreSQL terminates the LISTEN connection, the server', () => {
+  async function terminateListenConnection() {
+    await sql`
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and application_name = ${LISTENER_APPLICATION_NAME}
+    `.execute(database);
+  }
 
-  await sql`
-    select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and application_name = ${LISTENER_APPLICATION_NAME}
-  `.execute(database);
-  await client.waitForMessage({ type: 'ready' });
-  await instance.sendRequest(admin, 'POST', '/dispatch', { tripId: trip.id });
+  it('tells clients to refetch', async () => {
+    const client = await connectSocket(deployment, instance, await createAdmin(deployment));
 
-  expect(await client.waitForMessage({ type: 'changed', resource: 'trip' })).toMatchObject({ ids: [trip.id] });
+    await terminateListenConnection();
+
+    expect(await client.waitForMessage({ type: 'ready' })).toEqual({ type: 'ready' });
+  });
+
+  it('sends changes again', async () => {
+    const { admin, trip } = await createFleetWithTrip(deployment);
+    const client = await connectSocket(deployment, instance, admin);
+    await terminateListenConnection();
+    await client.waitForMessage({ type: 'ready' });
+
+    await instance.sendRequest(admin, 'POST', '/dispatch', { tripId: trip.id });
+
+    expect(await client.waitForMessage({ type: 'changed', resource: 'trip' })).toMatchObject({ ids: [trip.id] });
+  });
 });
 
 describe('when a client stops reading', () => {

@@ -14,17 +14,17 @@ const deployment = await createDeployment();
 afterAll(() => deployment.stop());
 const { sendRequest } = await deployment.startInstance();
 
-/** Puts a regular file where the storage directory was, which fails for root too. Resolves to the repair. */
-async function breakStorage() {
+/** Replaces the storage directory with a regular file, which fails for root too. Resolves to the undo function. */
+async function makeStorageUnavailable() {
   const storageDirectory = deployment.config.STORAGE_DIRECTORY;
   await rename(storageDirectory, `${storageDirectory}-moved`);
   await writeFile(storageDirectory, '');
-  const repairStorage = once(async () => {
+  const restoreStorage = once(async () => {
     await rm(storageDirectory);
     await rename(`${storageDirectory}-moved`, storageDirectory);
   });
-  onTestFinished(repairStorage);
-  return repairStorage;
+  onTestFinished(restoreStorage);
+  return restoreStorage;
 }
 
 async function listProofUrls(admin: Actor, tripId: string) {
@@ -34,7 +34,7 @@ async function listProofUrls(admin: Actor, tripId: string) {
 
 it('answers an upload with 503 and Retry-After', async () => {
   const { driver, trip } = await createFleetWithTrip(deployment, { state: 'at_dropoff' });
-  await breakStorage();
+  await makeStorageUnavailable();
 
   const response = await sendRequest(driver, 'POST', '/uploads', await createProofForm(trip.id));
 
@@ -43,7 +43,7 @@ it('answers an upload with 503 and Retry-After', async () => {
 
 it('does not complete a delivery whose proof was refused', async () => {
   const { driver, trip } = await createFleetWithTrip(deployment, { state: 'at_dropoff' });
-  await breakStorage();
+  await makeStorageUnavailable();
   await sendRequest(driver, 'POST', '/uploads', await createProofForm(trip.id));
 
   const response = await sendRequest(driver, 'POST', `/trips/${trip.id}/events`, {
@@ -54,12 +54,12 @@ it('does not complete a delivery whose proof was refused', async () => {
   expect(response.body).toMatchObject({ errorCode: 'photo_required' });
 });
 
-it('stores the repeated upload once after the repair', async () => {
+it('stores the repeated upload once after the storage is restored', async () => {
   const { admin, driver, trip } = await createFleetWithTrip(deployment, { state: 'at_dropoff' });
   const form = await createProofForm(trip.id);
-  const repairStorage = await breakStorage();
+  const restoreStorage = await makeStorageUnavailable();
   await sendRequest(driver, 'POST', '/uploads', form);
-  await repairStorage();
+  await restoreStorage();
 
   await sendRequest(driver, 'POST', '/uploads', form);
 
@@ -71,14 +71,14 @@ it('answers a download with 503 and Retry-After', async () => {
   const { admin, trip } = await createFleetWithTrip(deployment, { state: 'at_dropoff' });
   await createProof(deployment, trip);
   const [proofUrl] = await listProofUrls(admin, trip.id);
-  await breakStorage();
+  await makeStorageUnavailable();
 
   expect(await sendRequest(null, 'GET', proofUrl)).toMatchObject(UNAVAILABLE);
 });
 
 it('still dispatches trips', async () => {
   const { admin, trip } = await createFleetWithTrip(deployment);
-  await breakStorage();
+  await makeStorageUnavailable();
 
   const response = await sendRequest(admin, 'POST', '/dispatch', { tripId: trip.id });
 

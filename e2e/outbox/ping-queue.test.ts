@@ -16,7 +16,7 @@ async function createPhoneOnShift() {
   return { phone, driverKey: { orgId, driverId: driver.userId } };
 }
 
-it('yields a live pin from a phone whose clock is 10 minutes fast', async () => {
+it('corrects the fix time of a phone whose clock is 10 minutes ahead', async () => {
   vi.useFakeTimers({ toFake: ['Date'], now: addMilliseconds(TEST_START_TIME, 10 * MINUTE_MS) });
   const { phone, driverKey } = await createPhoneOnShift();
   await phone.restart();

@@ -33,7 +33,7 @@ export interface TestPhone {
   sendQueued: () => Promise<boolean>;
 }
 
-function toUploadRequest({ url, headers, fields }: UploadRequest): Request {
+function buildMultipartRequest({ url, headers, fields }: UploadRequest): Request {
   const body = new FormData();
   for (const [name, value] of Object.entries(fields)) body.append(name, value);
   body.append('file', new File([IMAGE_BYTES], 'image.png'));
@@ -68,7 +68,7 @@ export async function createTestPhone(testServer: TestServer, user: TestUser): P
       files,
       apiUrl: 'http://localhost',
       fetch: connection.fetch,
-      uploader: { upload: (request) => connection.fetch(toUploadRequest(request)) },
+      uploader: { upload: (request) => connection.fetch(buildMultipartRequest(request)) },
       createId: randomUUID,
       signatureEncoder: { encode: () => Promise.resolve(createFile()) },
       location: createFakeLocation(createDeviceState({ areLocationServicesEnabled: false })),

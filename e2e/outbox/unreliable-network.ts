@@ -26,7 +26,7 @@ export interface NetworkState {
 /** The network as one run of the app sees it. After a kill, none of its requests ever completes. */
 export interface Connection {
   fetch: (request: Request) => Promise<Response>;
-  /** Resolves after a kill, once the server has handled the requests that were on their way. */
+  /** Resolves after a kill, once the server has handled the requests that were in flight. */
   killed: Promise<void>;
   isKilled: () => boolean;
   kill: () => void;
@@ -48,15 +48,15 @@ async function injectRequest({ server }: TestServer, request: Request): Promise<
 
 export function createConnection(testServer: TestServer, network: NetworkState): Connection {
   const killed = Promise.withResolvers<undefined>();
-  const exchanges: Promise<unknown>[] = [];
+  const responses: Promise<unknown>[] = [];
   let isKilled = false;
 
   function kill(): void {
     isKilled = true;
-    void Promise.allSettled(exchanges).then(() => killed.resolve(undefined));
+    void Promise.allSettled(responses).then(() => killed.resolve(undefined));
   }
 
-  async function exchange(request: Request, fault: Fault): Promise<Response> {
+  async function sendWithFault(request: Request, fault: Fault): Promise<Response> {
     if (fault === 'lost_request' || fault === 'kill_before_request') throw new TypeError('the request was lost');
     if (fault === 'captive_portal') return new Response('<html>Sign in to Wi-Fi</html>');
     if (fault === 'expired_token') await testServer.clock.advance(TOKEN_EXPIRY_MS);
@@ -79,10 +79,10 @@ export function createConnection(testServer: TestServer, network: NetworkState):
       if (isKilled) await suspendIfKilled();
       if (!network.isOnline) throw new TypeError('the device is offline');
       const fault = network.faults.shift() ?? 'none';
-      const result = exchange(request, fault);
-      exchanges.push(result);
+      const response = sendWithFault(request, fault);
+      responses.push(response);
       if (fault.startsWith('kill')) kill();
-      return result.finally(suspendIfKilled);
+      return response.finally(suspendIfKilled);
     },
   };
 }

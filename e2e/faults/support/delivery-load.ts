@@ -15,8 +15,7 @@ const RETRY_DELAY_MS = 100;
 /** Drivers who deliver one trip after another. Like the app, they repeat a request until it is acknowledged. */
 export interface DeliveryLoad {
   acknowledged: { pingKeys: string[]; eventIds: string[]; proofIds: string[]; deliveredTripIds: string[] };
-  /** Every response that was not a success. */
-  refusals: HttpResponse[];
+  errorResponses: HttpResponse[];
   /** Resolves once every driver has delivered another trip. */
   waitForDeliveries(): Promise<void>;
   /** Resolves once another request of every driver has failed. */
@@ -36,7 +35,7 @@ export async function startDeliveryLoad(
 ): Promise<DeliveryLoad> {
   const drivers = await Promise.all(range(DRIVER_COUNT).map(() => createAvailableDriver(deployment, admin.orgId)));
   const acknowledged: DeliveryLoad['acknowledged'] = { pingKeys: [], eventIds: [], proofIds: [], deliveredTripIds: [] };
-  const refusals: HttpResponse[] = [];
+  const errorResponses: HttpResponse[] = [];
   const deliveredDrivers = new Set<Actor>();
   const failedDrivers = new Set<Actor>();
   let isStopping = false;
@@ -45,7 +44,7 @@ export async function startDeliveryLoad(
     for (;;) {
       const response = await instance.sendRequest(driver, 'POST', path, body).catch(() => undefined);
       if (response && response.statusCode < 300) return;
-      if (response) refusals.push(response);
+      if (response) errorResponses.push(response);
       failedDrivers.add(driver);
       await delay(RETRY_DELAY_MS);
     }
@@ -86,15 +85,15 @@ export async function startDeliveryLoad(
     await waitUntil(() => collectedDrivers.size === DRIVER_COUNT);
   }
 
-  const stopped = Promise.all(drivers.map(deliverTrips));
+  const driverLoops = Promise.all(drivers.map(deliverTrips));
   return {
     acknowledged,
-    refusals,
+    errorResponses,
     waitForDeliveries: () => waitForEveryDriver(deliveredDrivers),
     waitForFailures: () => waitForEveryDriver(failedDrivers),
     async stop() {
       isStopping = true;
-      await stopped;
+      await driverLoops;
     },
   };
 }

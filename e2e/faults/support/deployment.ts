@@ -36,8 +36,8 @@ export interface Deployment extends TestDependencies {
 
 /** Without it, each new server would load the bundled addresses while a test runs. */
 async function fillGazetteer(databaseUrl: string): Promise<void> {
-  const database = createDatabase(databaseUrl, createLogger('error'));
-  await loadBundledGazetteer(database).finally(() => database.destroy());
+  await using database = createDatabase(databaseUrl, createLogger('error'));
+  await loadBundledGazetteer(database);
 }
 
 async function fetchResponse(url: URL, method: string, accessToken?: string, body?: object): Promise<HttpResponse> {

@@ -9,42 +9,42 @@ export interface TcpProxy {
   /** Resets every connection and refuses new ones, like a stopped server. */
   refuseConnections(): void;
   /** Discards the bytes of every connection and tells neither side, like a network partition. */
-  silenceConnections(): void;
-  /** Forwards new connections again. A silenced connection stays silent. */
-  restore(): Promise<void>;
+  dropTraffic(): void;
+  /** Forwards new connections again. A connection whose traffic was dropped stays unresponsive. */
+  restoreForwarding(): Promise<void>;
 }
 
 export async function startTcpProxy(targetUrl: string, defaultPort?: number): Promise<TcpProxy> {
   const target = new URL(targetUrl);
   const port = await getFixedPort();
   const sockets = new Set<Socket>();
-  let isSilent = false;
+  let isDroppingTraffic = false;
 
   function trackSocket(socket: Socket): Socket {
     sockets.add(socket);
     return socket.on('error', () => socket.destroy()).on('close', () => sockets.delete(socket));
   }
 
-  function forward(source: Socket, destination: Socket): void {
+  function forwardBytes(source: Socket, destination: Socket): void {
     source.pipe(destination);
     source.on('error', () => source.readableFlowing && destination.destroy());
   }
 
   const server = createServer({ noDelay: true, allowHalfOpen: true }, (client) => {
     trackSocket(client);
-    if (isSilent) return;
+    if (isDroppingTraffic) return;
     const address = { host: target.hostname, port: Number(target.port || defaultPort) };
     const upstream = trackSocket(connect({ ...address, noDelay: true, allowHalfOpen: true }));
-    forward(client, upstream);
-    forward(upstream, client);
+    forwardBytes(client, upstream);
+    forwardBytes(upstream, client);
   });
 
-  async function restore(): Promise<void> {
-    isSilent = false;
+  async function restoreForwarding(): Promise<void> {
+    isDroppingTraffic = false;
     if (!server.listening) await once(server.listen(port, '127.0.0.1'), 'listening');
   }
 
-  await restore();
+  await restoreForwarding();
   const url = new URL(target);
   url.host = `127.0.0.1:${port}`;
   return {
@@ -53,10 +53,10 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number): Pr
       server.close();
       for (const socket of sockets) socket.destroy();
     },
-    silenceConnections() {
-      isSilent = true;
+    dropTraffic() {
+      isDroppingTraffic = true;
       for (const socket of sockets) socket.unpipe().pause();
     },
-    restore,
+    restoreForwarding,
   };
 }
