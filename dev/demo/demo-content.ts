@@ -9,6 +9,8 @@ import { DEMO_CUSTOMERS, DEMO_DROPOFFS } from './demo-addresses.ts';
 const NOTES = ['Ring 3B. Keep the box upright.', 'Leave with the concierge.', 'Fragile. Call on arrival.'];
 const FIRST_NAMES = ['Ana', 'Bruno', 'Carla', 'Hugo', 'Inés', 'Joaquín', 'Paula', 'Rodrigo', 'Silvia', 'Gastón'];
 const LAST_NAMES = ['Méndez', 'Sosa', 'Píriz', 'Rivero', 'Barrios', 'Techera', 'Bentos', 'Delgado', 'Lemos', 'Viera'];
+const FAILURE_REASONS = ['Nobody at the address', 'The recipient refused the parcel', 'Wrong address'];
+const FAILURE_PROBABILITY = 0.025;
 const MIN_TRIP_DISTANCE_M = 1500;
 const WINDOW_STEP_MS = 5 * MINUTE_MS;
 const WINDOW_DURATION_MS = 30 * MINUTE_MS;
@@ -27,6 +29,11 @@ export function pickRecipientName(random: Faker): string {
 /** A phone number in the range that is reserved for fiction. */
 export function pickPhoneNumber(random: Faker): string {
   return `+1 202 555 01${random.string.numeric(2)}`;
+}
+
+/** `undefined` for a trip that is delivered. */
+export function pickFailureReason(random: Faker): string | undefined {
+  return random.helpers.maybe(() => random.helpers.arrayElement(FAILURE_REASONS), { probability: FAILURE_PROBABILITY });
 }
 
 export function pickBatteryPercent(random: Faker): number {

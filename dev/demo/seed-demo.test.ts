@@ -57,6 +57,12 @@ describe('the first start, just after midnight', async () => {
     expect(items.filter(({ deliveredAt, deliverBy }) => deliveredAt > deliverBy)).not.toEqual([]);
   });
 
+  it('has two flagged proofs to review', async () => {
+    const { items } = await getAsAdmin(testServer, '/review-queue');
+
+    expect(items.filter(({ hasFlaggedProof }) => hasFlaggedProof)).toHaveLength(2);
+  });
+
   it("leaves only the driver's issue unread", async () => {
     expect(await getAsAdmin(testServer, '/alerts/unread-count')).toEqual({ unreadCount: 1 });
   });

@@ -13,7 +13,7 @@ import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@fleet/domain/time';
 import { endShift, startShift } from '@fleet/server/features/shifts/shift-service';
 import { createTrip } from '@fleet/server/features/trips/trip-service';
 import { range, sortBy } from 'es-toolkit';
-import { createRandom, pickTripFields } from './demo-content.ts';
+import { createRandom, pickFailureReason, pickTripFields } from './demo-content.ts';
 import { DEMO_ORGANISATION } from './demo-fleet.ts';
 import { withTime, type SeedContext } from './seed-context.ts';
 import { MAX_TRIP_DURATION_MS, seedTripRun } from './seed-trip.ts';
@@ -90,7 +90,8 @@ async function seedDriverTrips(context: SeedContext, driver: StoredDriver, dayTr
     // One generator per trip keeps the result independent of the order in which concurrent drivers run.
     const tripContext = { ...context, random: createRandom(trip.ref) };
     const steps = planTripSteps(tripContext, trip, origin);
-    await seedTripRun(tripContext, { trip, driver: driver.actor, origin, start, steps });
+    const failureReason = pickFailureReason(tripContext.random);
+    await seedTripRun(tripContext, { trip, driver: driver.actor, origin, start, steps, failureReason });
     origin = { lat: trip.dropoffLat, lng: trip.dropoffLng };
   }
 }

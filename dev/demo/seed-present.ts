@@ -8,13 +8,14 @@ import { DEMO_CUSTOMERS } from './demo-addresses.ts';
 import { pickBatteryPercent, pickTripFields, pickTripStops } from './demo-content.ts';
 import { createStationaryFix } from './route-trace.ts';
 import { withTime, type SeedContext } from './seed-context.ts';
-import { seedTripRun } from './seed-trip.ts';
+import { seedTripRun, type TripRun } from './seed-trip.ts';
 import type { StoredDriver } from './stored-fleet.ts';
 import { planTripSteps, type PlannedStep } from './trip-plan.ts';
 
-interface LatestTrip {
+interface LatestTrip extends Pick<TripRun, 'proofFault'> {
   state: PlannedStep['type'];
   customerIndex: number;
+  deliveryAgeMinutes?: number;
 }
 
 /** One for each driver with the activity `driving`. */
@@ -23,11 +24,10 @@ const LATEST_TRIPS: LatestTrip[] = [
   { state: 'picked_up', customerIndex: 5 },
   { state: 'at_pickup', customerIndex: 4 },
   { state: 'accepted', customerIndex: 3 },
-  { state: 'delivered', customerIndex: 8 },
-  { state: 'delivered', customerIndex: 7 },
-  { state: 'delivered', customerIndex: 8 },
+  { state: 'delivered', customerIndex: 8, deliveryAgeMinutes: 19, proofFault: 'far_from_dropoff' },
+  { state: 'delivered', customerIndex: 7, deliveryAgeMinutes: 3 },
+  { state: 'delivered', customerIndex: 1, deliveryAgeMinutes: 11, proofFault: 'from_gallery' },
 ];
-const DELIVERY_AGE_MS = 5 * MINUTE_MS;
 const SHIFT_AGE_MINUTES = { min: 290, max: 320 };
 const FIX_AGE_MINUTES = { driving: 0, parked: 0, silent: 7, off_shift: 20 };
 const ISSUE_AGE_MINUTES = 9;
@@ -37,21 +37,26 @@ function getTimeFromNow({ dependencies }: SeedContext, minutes: number): Date {
   return addMilliseconds(dependencies.clock.now(), minutes * MINUTE_MS);
 }
 
-/** The time since dispatch at which a trip is halfway from `state` to its next step. */
-function getTripAgeMs({ profile }: SeedContext, steps: PlannedStep[], state: LatestTrip['state']): number {
+/** The time since dispatch. A trip in progress is halfway from its state to the next. */
+function getTripAgeMs({ profile }: SeedContext, steps: PlannedStep[], latestTrip: LatestTrip): number {
+  const { state, deliveryAgeMinutes = 0 } = latestTrip;
   const getDurationMs = ({ fixes }: PlannedStep): number => fixes.length * profile.fixIntervalMs;
   const completedSteps = steps.slice(0, steps.findIndex(({ type }) => type === state) + 1);
   const nextStep = steps[completedSteps.length];
-  return sumBy(completedSteps, getDurationMs) + (nextStep ? getDurationMs(nextStep) / 2 : DELIVERY_AGE_MS);
+  return (
+    sumBy(completedSteps, getDurationMs) + (nextStep ? getDurationMs(nextStep) / 2 : deliveryAgeMinutes * MINUTE_MS)
+  );
 }
 
 async function seedLatestTrip(context: SeedContext, driver: StoredDriver, latestTrip: LatestTrip): Promise<void> {
   const { dependencies, random, manager } = context;
-  const stops = pickTripStops(random, DEMO_CUSTOMERS[latestTrip.customerIndex]);
+  const { customerIndex, proofFault } = latestTrip;
+  const stops = pickTripStops(random, DEMO_CUSTOMERS[customerIndex]);
   const steps = planTripSteps(context, { ...stops, state: 'unassigned' }, driver.home);
-  const start = addMilliseconds(dependencies.clock.now(), -getTripAgeMs(context, steps, latestTrip.state));
-  const trip = await createTrip(withTime(dependencies, start), manager, pickTripFields(random, start, stops));
-  await seedTripRun(context, { trip, driver: driver.actor, origin: driver.home, start, steps });
+  const start = addMilliseconds(dependencies.clock.now(), -getTripAgeMs(context, steps, latestTrip));
+  const fields = pickTripFields(random, start, stops);
+  const trip = await createTrip(withTime(dependencies, start), manager, { ...fields, proofRequired: 'both' });
+  await seedTripRun(context, { trip, driver: driver.actor, origin: driver.home, start, steps, proofFault });
 }
 
 async function seedHomeFix(context: SeedContext, { actor, activity, home }: StoredDriver): Promise<void> {

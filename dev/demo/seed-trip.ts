@@ -17,10 +17,7 @@ import type { PlannedStep } from './trip-plan.ts';
 /** No seeded trip takes longer from its dispatch to its end. */
 export const MAX_TRIP_DURATION_MS = HOUR_MS;
 
-const FAILURE_PROBABILITY = 0.025;
-const FAILURE_REASONS = ['Nobody at the address', 'The recipient refused the parcel', 'Wrong address'];
 const REVIEW_DELAY_MS = 2 * HOUR_MS;
-const FLAGGED_PROOF_INTERVAL = 8;
 const FAR_PROOF_OFFSET_DEGREES = 0.0055;
 
 export interface TripRun {
@@ -30,6 +27,10 @@ export interface TripRun {
   /** The time at which the driver is at `origin`. */
   start: Date;
   steps: PlannedStep[];
+  /** Ends the trip as failed instead of delivered. */
+  failureReason?: string;
+  /** Makes the server flag the proof. */
+  proofFault?: 'far_from_dropoff' | 'from_gallery';
 }
 
 async function seedDispatch({ dependencies, pingWriter, manager }: SeedContext, run: TripRun): Promise<void> {
@@ -40,38 +41,36 @@ async function seedDispatch({ dependencies, pingWriter, manager }: SeedContext, 
   await dispatchTrip(withTime(dependencies, start), manager, { tripId: trip.id, driverId: driver.userId });
 }
 
-/** Of every `FLAGGED_PROOF_INTERVAL` trips, one has proofs far from the drop-off and one has a gallery photo. */
-function getFlaggedFields(trip: Trip, { kind }: Pick<ProofUploadFields, 'kind'>): Partial<ProofUploadFields> {
-  const remainder = Number(trip.ref.replace('T-', '')) % FLAGGED_PROOF_INTERVAL;
-  if (remainder === 0) return { lat: trip.dropoffLat + FAR_PROOF_OFFSET_DEGREES };
-  return remainder === 3 && kind === 'photo' ? { source: 'gallery' } : {};
+function applyProofFault({ trip, proofFault }: TripRun, fields: ProofUploadFields): ProofUploadFields {
+  if (proofFault === 'far_from_dropoff') return { ...fields, lat: trip.dropoffLat + FAR_PROOF_OFFSET_DEGREES };
+  if (proofFault === 'from_gallery' && fields.kind === 'photo') return { ...fields, source: 'gallery' };
+  return fields;
 }
 
-/** A delivery older than `REVIEW_DELAY_MS` is reviewed. Only the others can have a flagged proof. */
+/** A delivery older than `REVIEW_DELAY_MS` is reviewed. */
 async function seedDelivery(context: SeedContext, run: TripRun, event: TripEventInput, time: Date): Promise<void> {
   const { dependencies, random, manager } = context;
   const { trip, driver } = run;
-  const reviewTime = addMilliseconds(time, REVIEW_DELAY_MS);
-  const isReviewed = reviewTime < dependencies.clock.now();
-
   const proofs = await captureProofs(random, trip, time);
   for (const { fields, content } of proofs) {
-    const overrides = isReviewed ? {} : getFlaggedFields(trip, fields);
-    await uploadProof(withTime(dependencies, time), driver, { ...fields, ...overrides }, content);
+    await uploadProof(withTime(dependencies, time), driver, applyProofFault(run, fields), content);
   }
   await recordTripEvent(withTime(dependencies, time), driver, trip.id, event);
 
+  const reviewTime = addMilliseconds(time, REVIEW_DELAY_MS);
+  if (reviewTime > dependencies.clock.now()) return;
   const proofIds = proofs.map(({ fields }) => fields.id);
-  if (isReviewed) await reviewProofs(withTime(dependencies, reviewTime), manager, trip.id, proofIds);
+  await reviewProofs(withTime(dependencies, reviewTime), manager, trip.id, proofIds);
 }
 
 async function seedStep(context: SeedContext, run: TripRun, step: PlannedStep, time: Date): Promise<void> {
   const { dependencies, random } = context;
-  const event: TripEventInput = { id: randomUUID(), type: step.type, ...pickNearbyPoint(random, step.position) };
-  if (event.type === 'delivered' && random.datatype.boolean(FAILURE_PROBABILITY)) {
-    event.type = 'failed';
-    event.note = random.helpers.arrayElement(FAILURE_REASONS);
-  }
+  const isFailure = step.type === 'delivered' && run.failureReason !== undefined;
+  const event: TripEventInput = {
+    id: randomUUID(),
+    ...(isFailure ? { type: 'failed', note: run.failureReason } : { type: step.type }),
+    ...pickNearbyPoint(random, step.position),
+  };
   if (event.type === 'delivered') await seedDelivery(context, run, event, time);
   else await recordTripEvent(withTime(dependencies, time), run.driver, run.trip.id, event);
 }
