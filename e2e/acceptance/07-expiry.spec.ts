@@ -1,16 +1,13 @@
-import { createTrip } from '@fleet/dev/testing/trip-factories';
+import { createDocument } from '@fleet/dev/testing/document-factories';
+import { createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
 import { chooseDate, fillDocumentForm } from '../support/document-actions.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { pressButton } from '../support/form-actions.ts';
 
-test('a license that expires in 5 days raises an alert, and blocks dispatch once expired', async ({
-  backend,
-  openApp,
-}) => {
+test('a license that expires in 5 days raises an alert that opens it', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
-  await createDriver(backend, admin.orgId, { isOnShift: true, position: { lat: -34.91, lng: -56.16 } });
-  const trip = await createTrip(backend, admin);
+  await createDriver(backend, admin.orgId);
   const page = await openApp({ user: admin, path: '/documents' });
   const documentPanel = page.getByRole('region', { name: 'Document' });
 
@@ -27,6 +24,16 @@ test('a license that expires in 5 days raises an alert, and blocks dispatch once
     .getByRole('tab', { name: /Alerts/ })
     .click();
   await pressButton(page, /^Unread · Camila Rossi: Driver's license expires in 5 days/);
+
+  await expect(documentPanel.getByRole('button', { name: 'Edit' })).toBeVisible();
+});
+
+test('a license that is edited to a past date blocks dispatch', async ({ backend, openApp }) => {
+  const { admin, driver, trip } = await createFleetWithTrip(backend);
+  const license = await createDocument(backend, admin, { ownerId: driver.userId, expiresOn: '2027-01-17' });
+  const page = await openApp({ user: admin, path: '/documents' });
+  const documentPanel = page.getByRole('region', { name: 'Document' });
+  await page.getByText(license.number).click();
 
   await documentPanel.getByRole('button', { name: 'Edit' }).click();
   await chooseDate(page, 'Expiry date', '2027-01-11');

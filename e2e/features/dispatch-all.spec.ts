@@ -1,5 +1,6 @@
+import { createAvailableDriver } from '@fleet/dev/testing/fleet-factories';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
-import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
+import { createAdmin } from '@fleet/dev/testing/user-factories';
 import { expect, test } from '../support/fixtures.ts';
 
 const LNG = -56.17;
@@ -10,16 +11,8 @@ function getLat(northKm: number): number {
 
 test('Dispatch all sends each driver to the pickup that minimises the total', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
-  await createDriver(backend, admin.orgId, {
-    name: 'Sofía Cabrera',
-    isOnShift: true,
-    position: { lat: getLat(0), lng: LNG },
-  });
-  await createDriver(backend, admin.orgId, {
-    name: 'Mateo Silva',
-    isOnShift: true,
-    position: { lat: getLat(3), lng: LNG },
-  });
+  await createAvailableDriver(backend, admin.orgId, { name: 'Sofía Cabrera', position: { lat: getLat(0), lng: LNG } });
+  await createAvailableDriver(backend, admin.orgId, { name: 'Mateo Silva', position: { lat: getLat(3), lng: LNG } });
   await createTrip(backend, admin, { customerName: 'Librería Puerto', pickupLat: getLat(2), pickupLng: LNG });
   await createTrip(backend, admin, { customerName: 'Óptica Prado', pickupLat: getLat(5), pickupLng: LNG });
   const page = await openApp({ user: admin });

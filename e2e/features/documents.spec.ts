@@ -1,6 +1,7 @@
 import { createDocument } from '@fleet/dev/testing/document-factories';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
 import { fillDocumentForm } from '../support/document-actions.ts';
+import { setAirplaneMode } from '../support/driver-app.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { pressButton } from '../support/form-actions.ts';
 
@@ -11,20 +12,20 @@ test('a driver renews an expired license offline, and it counts once a manager a
   const admin = await createAdmin(backend);
   const driver = await createDriver(backend, admin.orgId);
   await createDocument(backend, admin, { ownerId: driver.userId, expiresOn: '2027-01-05' });
-  const phone = await openApp({ user: driver, path: '/driver/documents' });
-  const tablet = await openApp({ user: admin, path: '/documents' });
+  const driverPage = await openApp({ user: driver, path: '/driver/documents' });
+  const managerPage = await openApp({ user: admin, path: '/documents' });
 
-  await pressButton(phone, /^Your driver's license has expired/);
-  await phone.evaluate(() => window.previewControls.setAirplaneMode(true));
-  await fillDocumentForm(phone, 'LC-2032', '2032-01-05');
-  await pressButton(phone, 'Send for approval');
-  await expect(phone.getByText('Waiting', { exact: true })).toBeVisible();
-  await phone.evaluate(() => window.previewControls.setAirplaneMode(false));
-  await expect(phone.getByText('In review')).toBeVisible();
+  await pressButton(driverPage, /^Your driver's license has expired/);
+  await setAirplaneMode(driverPage, true);
+  await fillDocumentForm(driverPage, 'LC-2032', '2032-01-05');
+  await pressButton(driverPage, 'Send for approval');
+  await expect(driverPage.getByText('Waiting', { exact: true })).toBeVisible();
+  await setAirplaneMode(driverPage, false);
+  await expect(driverPage.getByText('In review')).toBeVisible();
 
-  await tablet.getByText('LC-2032').click();
-  await pressButton(tablet, 'Approve');
+  await managerPage.getByText('LC-2032').click();
+  await pressButton(managerPage, 'Approve');
 
-  await expect(phone.getByText('Valid', { exact: true })).toBeVisible();
-  await expect(phone.getByText("Your driver's license has expired")).toHaveCount(0);
+  await expect(driverPage.getByText('Valid', { exact: true })).toBeVisible();
+  await expect(driverPage.getByText("Your driver's license has expired")).toHaveCount(0);
 });

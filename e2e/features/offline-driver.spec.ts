@@ -18,18 +18,29 @@ async function captureProofOffline(page: Page): Promise<void> {
   await drawSignature(page);
 }
 
-test('a delivery without signal survives restarts and keeps its true time', async ({ backend, openApp }) => {
-  const { admin, driver, trip } = await createDriverOnTrip(backend, { state: 'picked_up', proofRequired: 'both' });
+test('a proof draft survives a restart without signal', async ({ backend, openApp }) => {
+  const { driver } = await createDriverOnTrip(backend, { state: 'picked_up', proofRequired: 'both' });
   const page = await openApp({ user: driver });
   await captureProofOffline(page);
 
   await page.goto('/');
+
   await expect(page.getByLabel('Received by')).toHaveValue('Ana Méndez');
+  await pressButton(page, 'Delivered');
+  await expect(page.getByText('Saved, waiting to upload')).toBeVisible();
+});
+
+test('a delivery that is uploaded an hour and two restarts later keeps its time', async ({ backend, openApp }) => {
+  const { admin, driver, trip } = await createDriverOnTrip(backend, { state: 'picked_up', proofRequired: 'both' });
+  const page = await openApp({ user: driver });
+  await captureProofOffline(page);
+  await page.goto('/');
   await pressButton(page, 'Delivered');
   const pressedAt = backend.clock.now();
   await expect(page.getByText('Saved, waiting to upload')).toBeVisible();
   await page.goto('/');
   await expect(page.getByText('Saved, waiting to upload')).toBeVisible();
+
   await backend.clock.advance(HOUR_MS);
   await setAirplaneMode(page, false);
 
