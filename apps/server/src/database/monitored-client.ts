@@ -30,7 +30,7 @@ async function isBackendExecuting({ connectionString }: pg.ClientConfig, process
 
 /**
  * Fails its query when the connection goes silent, as it does in a network partition or a failover.
- * A query timeout cannot tell that from a slow statement, such as a migration or the deletion of an organisation.
+ * A query timeout cannot tell that from a slow statement, such as a migration.
  */
 export class MonitoredClient extends pg.Client {
   /** The backend's process id, which pg sets on connecting. */
