@@ -41,8 +41,10 @@ test('review queue', async ({ backend, openApp }) => {
 
   await page.getByRole('button', { name: 'Skip' }).click();
   await expect(page.getByText('Taken at the address')).toBeVisible();
+  await captureState(page, 'review/long-text', MANAGER_DEVICES);
+
   await page.context().setOffline(true);
-  await captureState(page, 'review/offline-long-text', MANAGER_DEVICES);
+  await captureState(page, 'review/offline', MANAGER_DEVICES);
 });
 
 test('offline with long text', async ({ backend, openApp }) => {

@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useEffectEvent, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
 import { TextField, type TextInputHandle } from '../../ui/text-field';
 import { sizes, spacing } from '../../ui/tokens';
@@ -33,6 +34,7 @@ function findOnlyExactResult(results: GeocodeResult[] = []): GeocodeResult | und
 }
 
 export function AddressField({ ref, kind, editor, error, onChoose }: AddressFieldProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const stop = editor.stops[kind];
   const pin = findPin(stop);
   const hasText = stop.address.trim() !== '';
@@ -65,7 +67,7 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
         ref={ref}
         label={STOP_LABELS[kind]}
         placeholder="Search an address"
-        icon={STOP_ICONS[kind]}
+        icon={isTextLarge ? undefined : STOP_ICONS[kind]}
         value={stop.address}
         error={error}
         maxLength={MAX_ADDRESS_LENGTH}

@@ -17,6 +17,37 @@ import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { PROOF_REQUIREMENT_LABELS } from '../trips/trip-labels';
 
+const BACKDROP_BLUR_RADIUS = 32;
+
+interface ProofImageProps {
+  proof: Proof;
+  url: string;
+  isLarge: boolean;
+  onError: () => void;
+}
+
+/** A large photo is never cropped, so a blurred copy fills the rest of its tile. */
+function ProofImage({ proof, url, isLarge, onError }: ProofImageProps): ReactElement {
+  const styles = useStyles();
+  const isSignature = proof.kind === 'signature';
+  // The signed link changes with every response, but the file never does.
+  const source = { uri: url, cacheKey: `${proof.fileKey}:thumbnail` };
+  return (
+    <>
+      {isLarge && !isSignature && (
+        <Image source={source} accessibilityLabel="" blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
+      )}
+      <Image
+        source={source}
+        accessibilityLabel={PROOF_REQUIREMENT_LABELS[proof.kind]}
+        contentFit={isSignature || isLarge ? 'contain' : 'cover'}
+        onError={onError}
+        style={[StyleSheet.absoluteFill, isSignature && styles.signature]}
+      />
+    </>
+  );
+}
+
 interface ProofTileProps {
   proof: Proof;
   isLarge: boolean;
@@ -41,22 +72,15 @@ function ProofTile({ proof, isLarge, onPress }: ProofTileProps): ReactElement {
         isLarge && isSignature && styles.largeSignatureTile,
       ]}
     >
-      {!hasImage ? (
+      {hasImage ? (
+        <ProofImage proof={proof} url={thumbnailUrl} isLarge={isLarge} onError={() => setFailedUrl(thumbnailUrl)} />
+      ) : (
         <>
           <Icon icon={isPdf ? FileText : ImageOff} color="textMuted" />
           <Text variant="caption" color="textMuted">
             {isPdf ? 'Open PDF' : `Couldn't load the ${kind}`}
           </Text>
         </>
-      ) : (
-        <Image
-          // The signed link changes with every response, but the file never does.
-          source={{ uri: thumbnailUrl, cacheKey: `${proof.fileKey}:thumbnail` }}
-          accessibilityLabel={PROOF_REQUIREMENT_LABELS[kind]}
-          contentFit={isSignature || isLarge ? 'contain' : 'cover'}
-          onError={() => setFailedUrl(thumbnailUrl)}
-          style={[StyleSheet.absoluteFill, isSignature && styles.paper]}
-        />
       )}
     </Touchable>
   );
@@ -127,5 +151,7 @@ const useStyles = createStyles(({ colors }) => ({
   smallTile: { aspectRatio: 1.6 },
   largeTile: { flexGrow: 4, minHeight: 268, borderRadius: radii.card },
   largeSignatureTile: { flexGrow: 1, minHeight: 88 },
-  paper: { backgroundColor: colors.white },
+  // Extends past the tile, because a blur fades the image's edges.
+  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS },
+  signature: { backgroundColor: colors.white },
 }));

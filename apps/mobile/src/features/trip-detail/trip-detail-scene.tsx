@@ -5,7 +5,7 @@ import { useMapScene } from '../map/use-map-scene';
 import { ReplayBar } from '../trip-replay/replay-bar';
 import { useReplay } from '../trip-replay/use-replay';
 import { useTripPathQuery } from '../trips/trip-hooks';
-import { listTripLines, listTripStops } from '../trips/trip-scene';
+import { findCurrentStopKind, listTripLines, listTripStops } from '../trips/trip-scene';
 import { TripStats } from './trip-stats';
 
 /** Shows the trip on the Dashboard's map. A component of its own, so that a replay frame does not render the panel. */
@@ -28,7 +28,10 @@ export function TripDetailScene({ trip, hasStats }: { trip: TripDetail; hasStats
     cameraPoints: replay && [...stops.map((stop) => stop.coordinates), ...pathPoints],
     stops,
     lines: listTripLines(trip, pathPoints),
-    drivers: isLive && trip.driverId ? [{ driverId: trip.driverId, isSelected: true }] : [],
+    drivers:
+      isLive && trip.driverId
+        ? [{ driverId: trip.driverId, isSelected: true, stopKind: findCurrentStopKind(trip) }]
+        : [],
     pins: replay?.position ? [{ ...replayPin, coordinates: replay.position }] : [],
     topOverlay: hasStats && <TripStats trip={trip} isFloating />,
     bottomOverlay: replay && <ReplayBar replay={replay} />,

@@ -7,6 +7,7 @@ import { formatCount, formatNumber, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Avatar } from '../../ui/avatar';
 import { DataTable } from '../../ui/data-table';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { RowContent } from '../../ui/list-row';
 import { Column, Row } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
@@ -82,6 +83,7 @@ interface TripTableProps {
 
 export function TripTable({ trips, tripsQuery, selectedTripId, onSelect }: TripTableProps): ReactElement {
   const format = useFormat();
+  const isTextLarge = useIsTextLarge();
 
   function loadNextPage(): void {
     if (tripsQuery.hasNextPage && !tripsQuery.isFetchingNextPage) void tripsQuery.fetchNextPage();
@@ -98,7 +100,7 @@ export function TripTable({ trips, tripsQuery, selectedTripId, onSelect }: TripT
           title={trip.customerName}
           subtitle={joinDetails(trip.ref, format.formatDateTime(trip.windowStart))}
           maxLineCount={1}
-          trailing={<StatusCell trip={trip} align="flex-end" />}
+          trailing={<StatusCell trip={trip} align={isTextLarge ? 'flex-start' : 'flex-end'} />}
         >
           <Text variant="secondary" color="textMuted" maxLineCount={1}>
             {trip.dropoffAddress}
