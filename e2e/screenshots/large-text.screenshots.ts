@@ -92,6 +92,11 @@ test.describe('with the demo fleet', () => {
     await captureWithText(page, 'trip-detail', 'Driven so far', MANAGER_DEVICES);
   });
 
+  test('proof review', async ({ openApp }) => {
+    const page = await openApp({ user: DEMO_ADMIN, path: '/trips/review', ...LARGE_TEXT });
+    await captureWithText(page, 'review', 'Recipient', MANAGER_DEVICES);
+  });
+
   test('tables', async ({ openApp }) => {
     const page = await openApp({ user: DEMO_ADMIN, path: '/trips', ...LARGE_TEXT });
     await captureWithText(page, 'trips', /T-\d+/, MANAGER_DEVICES);
