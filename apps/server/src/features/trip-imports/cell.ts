@@ -1,3 +1,7 @@
+/** The cell of a formula whose result the workbook does not store. */
+export const UNCALCULATED_FORMULA = '#UNCALCULATED';
+const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|VALUE|SPILL|CALC|ERROR)!)$/;
+
 /** Only a workbook has numbers. Unlike a number written as text, they are never ambiguous. */
 export type Cell = string | number;
 
@@ -22,8 +26,13 @@ export function cleanText(text: string): string {
     .replace(/^'(?=[\d+=@-])/, '');
 }
 
+export function isErrorCell(cell: Cell): boolean {
+  return cell === UNCALCULATED_FORMULA || FORMULA_ERROR_PATTERN.test(String(cell));
+}
+
+/** Formulas that are filled down below the last trip leave rows with nothing but errors. */
 export function isEmptyRow({ cells }: SheetRow): boolean {
-  return cells.every((cell) => cell === '');
+  return cells.every((cell) => cell === '' || isErrorCell(cell));
 }
 
 /** A cell's text for use in a message. */

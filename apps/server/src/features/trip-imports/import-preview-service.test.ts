@@ -62,6 +62,17 @@ describe('values', () => {
     expect((await previewRow({ ...ROW, ...cells })).errors).toMatchObject([{ field, isMissing: false }]);
   });
 
+  it.each([
+    ['customerName', { Customer: '#N/A' }],
+    ['feeMinor', { Fee: '#N/A' }],
+    ['windowStart', { Date: '#N/A' }],
+    ['dropoffAddress', { Lat: '#N/A', Lng: '#N/A' }],
+  ])('reports a formula error as an error of %s', async (field, cells) => {
+    const { errors } = await previewRow({ ...ROW, ...cells });
+
+    expect(errors).toEqual([{ field, message: 'The formula shows the error #N/A', isMissing: false }]);
+  });
+
   it('reports a row with more cells than columns', async () => {
     const { rows } = await getPreview(testServer, await createAdmin(testServer), 'Address,Fee\nRúa 1, 2A,30');
 

@@ -21,6 +21,10 @@ it.each(['-5', '(5)', '€5', '1,2,3', '0.999', '1e3', 'free', '$', '9'.repeat(1
   expect(parseAmount(cell, 'USD')).toEqual({ problem: expect.stringContaining("isn't an amount in USD") });
 });
 
+it('rejects a number with more decimals than the currency has', () => {
+  expect(parseAmount(11.994, 'USD')).toEqual({ problem: '“11.994” has too many decimals for USD' });
+});
+
 it.each(['1,500', '1.500'])('does not guess %s', (cell) => {
   expect(parseAmount(cell, 'USD')).toEqual({ problem: expect.stringContaining('two amounts') });
 });

@@ -25,6 +25,13 @@ function parseWithSeparator(text: string, separator: DecimalSeparator, currency:
   return parseMoney(`${whole.replace(/\D/g, '') || '0'}.${fraction.replace(/0+$/, '')}`, currency);
 }
 
+function toMinorUnits(cell: Cell, currency: string, separator: DecimalSeparator | undefined): number | undefined {
+  const text = stripCurrency(String(cell), currency);
+  if (typeof cell === 'number') return parseWithSeparator(text, '.', currency);
+  if (separator) return parseWithSeparator(text, separator, currency);
+  return parseWithSeparator(text, '.', currency) ?? parseWithSeparator(text, ',', currency);
+}
+
 /** The digits of an amount such as "1,500", whose separator can mark thousands or decimals. */
 export function findAmbiguousAmount(cell: Cell, currency: string): string | undefined {
   if (typeof cell === 'number') return undefined;
@@ -33,14 +40,13 @@ export function findAmbiguousAmount(cell: Cell, currency: string): string | unde
 
 /** In minor units. `decimalSeparator` decides an ambiguous amount only. */
 export function parseAmount(cell: Cell, currency: string, decimalSeparator?: DecimalSeparator): ParseResult<number> {
-  const text = stripCurrency(String(cell), currency);
-  let separators: DecimalSeparator[] = typeof cell === 'number' ? ['.'] : ['.', ','];
-  if (findAmbiguousAmount(cell, currency)) {
-    if (!decimalSeparator) return { problem: `${quoteCell(cell)} can mean two amounts` };
-    separators = [decimalSeparator];
-  }
-  const value = separators
-    .map((separator) => parseWithSeparator(text, separator, currency))
-    .find((amountMinor) => amountMinor !== undefined && amountMinor <= MAX_AMOUNT_MINOR);
-  return value === undefined ? { problem: `${quoteCell(cell)} isn't an amount in ${currency}` } : { value };
+  const isAmbiguous = findAmbiguousAmount(cell, currency) !== undefined;
+  if (isAmbiguous && !decimalSeparator) return { problem: `${quoteCell(cell)} can mean two amounts` };
+
+  const value = toMinorUnits(cell, currency, isAmbiguous ? decimalSeparator : undefined);
+  if (value !== undefined && value <= MAX_AMOUNT_MINOR) return { value };
+  // The spreadsheet can display such a number rounded, so the message names the cause.
+  const hasExtraDecimals = value === undefined && typeof cell === 'number' && cell % 1 > 0;
+  const reason = hasExtraDecimals ? 'has too many decimals for' : "isn't an amount in";
+  return { problem: `${quoteCell(cell)} ${reason} ${currency}` };
 }

@@ -34,10 +34,10 @@ function parseTimeCells(
     if (cells[field] === undefined) continue;
     const result = context.parseDateTime(String(cells[field]));
     if ('value' in result) partsByField[field] = result.value;
-    else invalidParts.push(createInvalidPart(field === 'date' ? 'windowStart' : field, result.problem));
+    else invalidParts.push(createInvalidPart(field, result.problem));
   }
   if (partsByField.date && !partsByField.date.date) {
-    invalidParts.push(createInvalidPart('windowStart', 'The date column has no date'));
+    invalidParts.push(createInvalidPart('date', 'The date column has no date'));
   }
   return { partsByField, invalidParts };
 }

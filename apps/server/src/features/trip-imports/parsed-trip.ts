@@ -1,4 +1,4 @@
-import type { ImportError, ImportRow } from '@fleet/contract/trip-imports';
+import type { ImportError, ImportField, ImportRow } from '@fleet/contract/trip-imports';
 import { tripFieldsSchema } from '@fleet/contract/trips';
 import { uniqBy } from 'es-toolkit';
 
@@ -11,8 +11,16 @@ export interface ParsedTrip extends Pick<ImportRow, 'errors' | 'suggestions'> {
 /** What one parser contributes to a trip. */
 export type TripPart = Partial<ParsedTrip>;
 
-export function createInvalidPart(field: ImportError['field'], message: string): TripPart {
-  return { errors: [{ field, message, isMissing: false }] };
+/** The field that the manager edits to correct a cell of `field`. */
+function getEditableField(field: ImportField | 'row'): ImportError['field'] {
+  if (field === 'date') return 'windowStart';
+  if (field === 'pickupLat' || field === 'pickupLng') return 'pickupAddress';
+  if (field === 'dropoffLat' || field === 'dropoffLng') return 'dropoffAddress';
+  return field;
+}
+
+export function createInvalidPart(field: ImportField | 'row', message: string): TripPart {
+  return { errors: [{ field: getEditableField(field), message, isMissing: false }] };
 }
 
 /** For an error that a default value would resolve. */

@@ -1,8 +1,10 @@
 import { unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
+import { UNCALCULATED_FORMULA } from './cell.ts';
 import { readTable } from './read-table.ts';
 
+const WORKBOOK_PATH = 'xl/workbook.xml';
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 function readContent(content: string | Uint8Array) {
@@ -13,9 +15,25 @@ function createWorkbook(rows: unknown[][]): Promise<Buffer> {
   return writeXlsxFile(rows).toBuffer();
 }
 
+function createTwoSheetWorkbook(firstSheetRows: unknown[][]): Promise<Buffer> {
+  const sheets = [
+    { sheet: 'First', data: firstSheetRows },
+    { sheet: 'Trips', data: [['Address'], ['Rúa 1']] },
+  ];
+  return writeXlsxFile(sheets).toBuffer();
+}
+
+function editXml(workbook: Uint8Array, xmlPath: string, edit: (xml: string) => string) {
+  const files = unzipSync(workbook);
+  return zipSync({ ...files, [xmlPath]: Buffer.from(edit(Buffer.from(files[xmlPath]).toString())) });
+}
+
 async function editSheet(edit: (xml: string) => string) {
-  const files = unzipSync(await createWorkbook([['Address'], ['Rúa 1']]));
-  return zipSync({ ...files, [SHEET_PATH]: Buffer.from(edit(Buffer.from(files[SHEET_PATH]).toString())) });
+  return editXml(await createWorkbook([['Address'], ['Rúa 1']]), SHEET_PATH, edit);
+}
+
+function createWorkbookWithCell(cellXml: string) {
+  return editSheet((xml) => xml.replace('</row></sheetData>', `${cellXml}</row></sheetData>`));
 }
 
 describe('CSV', () => {
@@ -26,6 +44,7 @@ describe('CSV', () => {
     ['a byte order mark and CRLF', '\uFEFFAddress;Fee\r\nRúa 1, 2A;1,5\r\n'],
     ['a title and empty rows', 'Orders, north, Monday\n\nAddress;Fee\n;\nRúa 1, 2A;1,5\n\n'],
     ['a repeated header', 'Address;Fee\nRúa 1, 2A;1,5\nAddress;Fee\n'],
+    ['a row of formula errors', 'Address;Fee\nRúa 1, 2A;1,5\n;#N/A\n'],
     ['padded cells', 'Address , Fee\n "Rúa 1, 2A", "1,5"\n'],
   ])('reads a file with %s', async (_, content) => {
     expect(await readContent(content)).toMatchObject({
@@ -97,6 +116,87 @@ describe('XLSX', () => {
     const workbook = await editSheet((xml) => xml.replace('</sheetData>', `${row}</sheetData>`));
 
     expect((await readContent(workbook)).rows[1].cells).toEqual(['2027-01-13T09:20:00', '14:30:00']);
+  });
+
+  it.each(['1', 'true'])('reads a date in a workbook with date1904="%s"', async (flag) => {
+    const workbook = editXml(
+      await createWorkbook([['Address'], [{ value: 44_938, format: 'dd/mm/yyyy' }]]),
+      WORKBOOK_PATH,
+      (xml) => xml.replace('<workbookPr', `<workbookPr date1904="${flag}"`),
+    );
+
+    expect((await readContent(workbook)).rows[0].cells).toEqual(['2027-01-13']);
+  });
+
+  it.each([
+    ['000000000', 99_123_456, '099123456'],
+    ['0##" "###" "###', 99_123_456, '099 123 456'],
+    ['+0', 59_899_123_456, '+59899123456'],
+    ['00000', 2134, '02134'],
+  ])('keeps the prefix that the number format %s adds', async (format, value, expectedCell) => {
+    const workbook = await createWorkbook([['Address'], [{ value, format }]]);
+
+    expect((await readContent(workbook)).rows[0].cells).toEqual([expectedCell]);
+  });
+
+  it.each([
+    ['#,##0', 1500],
+    ['0.00', 0.123_45],
+  ])('ignores the number format %s', async (format, value) => {
+    const workbook = await createWorkbook([['Fee'], [{ value, format }]]);
+
+    expect((await readContent(workbook)).rows[0].cells).toEqual([value]);
+  });
+
+  it.each([
+    ['a number', '<c r="B2"><f>30*0.6</f><v>18</v></c>', 18],
+    ['zero', '<c r="B2"><f>30*0</f><v>0</v></c>', 0],
+    ['empty text', '<c r="B2" t="str"><f>""</f><v></v></c>', ''],
+    ['an error', '<c r="B2" t="e"><f>1/0</f><v>#DIV/0!</v></c>', '#DIV/0!'],
+    ['nothing', '<c r="B2"><f>30*0.6</f><v></v></c>', UNCALCULATED_FORMULA],
+  ])('reads a formula that stores %s as its result', async (_, cellXml, expectedCell) => {
+    const workbook = await createWorkbookWithCell(cellXml);
+
+    expect((await readContent(workbook)).rows[0].cells[1] ?? '').toBe(expectedCell);
+  });
+
+  it('does not read the placeholder 0 of a formula that is to be calculated on load', async () => {
+    const workbook = editXml(
+      await createWorkbookWithCell('<c r="B2"><f>30*0.6</f><v>0</v></c>'),
+      WORKBOOK_PATH,
+      (xml) => xml.replace('<calcPr', '<calcPr fullCalcOnLoad="1"'),
+    );
+
+    expect((await readContent(workbook)).rows[0].cells[1]).toBe(UNCALCULATED_FORMULA);
+  });
+
+  it.each([
+    ['no values', [[]]],
+    ['instructions', [['Read me'], ['Enter one trip per row']]],
+  ])('skips a first sheet with %s', async (_, firstSheetRows) => {
+    const workbook = await createTwoSheetWorkbook(firstSheetRows);
+
+    expect((await readContent(workbook)).rows).toMatchObject([{ cells: ['Rúa 1'] }]);
+  });
+
+  it('reads a first sheet whose column names are unknown', async () => {
+    const workbook = await createTwoSheetWorkbook([
+      ['Kunde', 'Straße', 'Ort'],
+      ['Acme', 'Ring 1', 'Ulm'],
+    ]);
+
+    expect((await readContent(workbook)).columnNames).toEqual(['Kunde', 'Straße', 'Ort']);
+  });
+
+  it.each([
+    ['hidden', WORKBOOK_PATH, '<sheet ', '<sheet state="hidden" '],
+    ['a chart', 'xl/_rels/workbook.xml.rels', '/worksheet"', '/chartsheet"'],
+  ])('skips a first sheet that is %s', async (_, xmlPath, text, replacement) => {
+    const workbook = editXml(await createTwoSheetWorkbook([['Address'], ['Rúa 2']]), xmlPath, (xml) =>
+      xml.replace(text, replacement),
+    );
+
+    expect((await readContent(workbook)).rows).toMatchObject([{ cells: ['Rúa 1'] }]);
   });
 
   it('rejects a truncated workbook', async () => {
