@@ -27,7 +27,7 @@ export async function logIn(testServer: TestServer, email: string): Promise<Sess
   return sessionSchema.parse((await sendLogin(testServer, email)).body);
 }
 
-export async function invite(
+export async function createInvitation(
   { sendRequest }: TestServer,
   admin: Actor,
   input: Partial<InviteInput> = {},

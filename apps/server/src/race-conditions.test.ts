@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { invite, sendLogin } from '@fleet/dev/testing/auth-requests';
+import { createInvitation, sendLogin } from '@fleet/dev/testing/auth-requests';
 import { createDocument, createDocumentInput } from '@fleet/dev/testing/document-factories';
 import { createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { interleaveOperations } from '@fleet/dev/testing/interleave';
@@ -128,7 +128,7 @@ describe('an upload that was unused for 8 days', () => {
 describe("an invitee's new document", () => {
   async function createInvitee() {
     const admin = await createAdmin(testServer);
-    const { user } = await invite(testServer, admin);
+    const { user } = await createInvitation(testServer, admin);
     return { admin, user, input: await createDocumentInput(testServer, admin, { ownerId: user.id }) };
   }
 

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { getStatusWithToken, invite, logIn, sendConcurrently, sendLogin } from '@fleet/dev/testing/auth-requests';
+import {
+  createInvitation,
+  getStatusWithToken,
+  logIn,
+  sendConcurrently,
+  sendLogin,
+} from '@fleet/dev/testing/auth-requests';
 import { createPhoto } from '@fleet/dev/testing/image-factories';
 import { startTestServer, TEST_START_TIME } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
@@ -104,7 +110,7 @@ describe('POST /me/deletion', () => {
 
     await sendDeletion(driver);
 
-    expect((await invite(testServer, admin, { email: driver.email })).user.id).not.toBe(driver.userId);
+    expect((await createInvitation(testServer, admin, { email: driver.email })).user.id).not.toBe(driver.userId);
   });
 
   it('erases the location history', async () => {

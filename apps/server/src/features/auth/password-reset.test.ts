@@ -1,5 +1,11 @@
 import { HOUR_MS } from '@fleet/domain/time';
-import { createEmail, invite, sendConcurrently, sendLogin, sendRedeemCode } from '@fleet/dev/testing/auth-requests';
+import {
+  createEmail,
+  createInvitation,
+  sendConcurrently,
+  sendLogin,
+  sendRedeemCode,
+} from '@fleet/dev/testing/auth-requests';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createAdmin } from '@fleet/dev/testing/user-factories';
 import { expect, it } from 'vitest';
@@ -86,7 +92,7 @@ it('sends nothing to an unknown address', async () => {
 });
 
 it('does not replace the code of an unredeemed invitation', async () => {
-  const { user, oneTimeCode } = await invite(testServer, await createAdmin(testServer));
+  const { user, oneTimeCode } = await createInvitation(testServer, await createAdmin(testServer));
 
   await requestReset(user.email);
 

@@ -3,7 +3,7 @@ import { DAY_MS } from '@fleet/domain/time';
 import {
   countStatusCodes,
   createEmail,
-  invite,
+  createInvitation,
   sendConcurrently,
   sendLogin,
   sendRedeemCode,
@@ -19,9 +19,9 @@ const { clock, database, emailSender, sendRequest } = testServer;
 
 const INVALID_CODE = { statusCode: 400, body: { errorCode: 'invalid_code' } };
 
-async function createInvitation() {
+async function createInvitee() {
   const admin = await createAdmin(testServer);
-  return { admin, ...(await invite(testServer, admin)) };
+  return { admin, ...(await createInvitation(testServer, admin)) };
 }
 
 function getWrongCode(oneTimeCode: string) {
@@ -30,14 +30,14 @@ function getWrongCode(oneTimeCode: string) {
 
 describe('POST /invite', () => {
   it('e-mails the 8-digit code that it returns', async () => {
-    const { user, oneTimeCode } = await createInvitation();
+    const { user, oneTimeCode } = await createInvitee();
 
     expect(oneTimeCode).toMatch(/^\d{8}$/);
     expect(emailSender.listEmails(user.email)).toMatchObject([{ text: expect.stringContaining(oneTimeCode) }]);
   });
 
   it('stores the code as an argon2id hash', async () => {
-    const { user } = await createInvitation();
+    const { user } = await createInvitee();
 
     const rows = await database.selectFrom('oneTimeCodes').selectAll().where('userId', '=', user.id).execute();
 
@@ -45,7 +45,7 @@ describe('POST /invite', () => {
   });
 
   it('adds an invited driver to the fleet', async () => {
-    const { admin, user } = await createInvitation();
+    const { admin, user } = await createInvitee();
 
     const response = await sendRequest(admin, 'GET', `/drivers/${user.id}`);
 
@@ -84,20 +84,20 @@ describe('POST /invite', () => {
   });
 
   it('gives the address of an expired invitation to another organisation', async () => {
-    const { user } = await createInvitation();
+    const { user } = await createInvitee();
     const otherAdmin = await createAdmin(testServer);
     await clock.advance(DAY_MS);
 
-    const invitation = await invite(testServer, otherAdmin, { email: user.email });
+    const invitation = await createInvitation(testServer, otherAdmin, { email: user.email });
 
     expect(invitation.user).toMatchObject({ orgId: otherAdmin.orgId, email: user.email });
   });
 
   it('keeps the user when the same organisation repeats an expired invitation', async () => {
-    const { admin, user } = await createInvitation();
+    const { admin, user } = await createInvitee();
     await clock.advance(DAY_MS);
 
-    const invitation = await invite(testServer, admin, { email: user.email });
+    const invitation = await createInvitation(testServer, admin, { email: user.email });
 
     expect(invitation.user.id).toBe(user.id);
   });
@@ -105,7 +105,7 @@ describe('POST /invite', () => {
 
 describe('POST /auth/redeem-code', () => {
   it('signs the user in', async () => {
-    const { user, oneTimeCode } = await createInvitation();
+    const { user, oneTimeCode } = await createInvitee();
 
     const response = await sendRedeemCode(testServer, user.email, oneTimeCode);
 
@@ -113,7 +113,7 @@ describe('POST /auth/redeem-code', () => {
   });
 
   it('sets a password that matches however its accents are composed', async () => {
-    const { user, oneTimeCode } = await createInvitation();
+    const { user, oneTimeCode } = await createInvitee();
 
     await sendRedeemCode(testServer, user.email, oneTimeCode, 'contraseña larga'.normalize('NFD'));
 
@@ -121,7 +121,7 @@ describe('POST /auth/redeem-code', () => {
   });
 
   it('accepts the code with a space between its halves', async () => {
-    const { user, oneTimeCode } = await createInvitation();
+    const { user, oneTimeCode } = await createInvitee();
 
     const response = await sendRedeemCode(testServer, user.email, `${oneTimeCode.slice(0, 4)} ${oneTimeCode.slice(4)}`);
 
@@ -129,7 +129,7 @@ describe('POST /auth/redeem-code', () => {
   });
 
   it('accepts one of 5 concurrent uses of the code', async () => {
-    const { user, oneTimeCode } = await createInvitation();
+    const { user, oneTimeCode } = await createInvitee();
 
     const responses = await sendConcurrently(5, () => sendRedeemCode(testServer, user.email, oneTimeCode));
 
@@ -137,14 +137,14 @@ describe('POST /auth/redeem-code', () => {
   });
 
   it("refuses the code with another invitee's address", async () => {
-    const { admin, oneTimeCode } = await createInvitation();
-    const other = await invite(testServer, admin);
+    const { admin, oneTimeCode } = await createInvitee();
+    const other = await createInvitation(testServer, admin);
 
     expect(await sendRedeemCode(testServer, other.user.email, oneTimeCode)).toMatchObject(INVALID_CODE);
   });
 
   it('refuses the code after 24 hours', async () => {
-    const { user, oneTimeCode } = await createInvitation();
+    const { user, oneTimeCode } = await createInvitee();
 
     await clock.advance(DAY_MS);
 
@@ -155,7 +155,7 @@ describe('POST /auth/redeem-code', () => {
     [4, 200],
     [5, 400],
   ])('after %i wrong attempts, answers the correct code with %i', async (attemptCount, expectedStatus) => {
-    const { user, oneTimeCode } = await createInvitation();
+    const { user, oneTimeCode } = await createInvitee();
     await sendConcurrently(attemptCount, () => sendRedeemCode(testServer, user.email, getWrongCode(oneTimeCode)));
 
     const response = await sendRedeemCode(testServer, user.email, oneTimeCode);
@@ -164,7 +164,7 @@ describe('POST /auth/redeem-code', () => {
   });
 
   it('compares only 5 of 20 concurrent guesses with the code', async () => {
-    const { user, oneTimeCode } = await createInvitation();
+    const { user, oneTimeCode } = await createInvitee();
 
     await sendConcurrently(20, () => sendRedeemCode(testServer, user.email, getWrongCode(oneTimeCode)));
 
@@ -173,7 +173,7 @@ describe('POST /auth/redeem-code', () => {
   });
 
   it('refuses a password of 9 characters', async () => {
-    const { user, oneTimeCode } = await createInvitation();
+    const { user, oneTimeCode } = await createInvitee();
 
     const response = await sendRedeemCode(testServer, user.email, oneTimeCode, '123456789');
 
@@ -181,7 +181,7 @@ describe('POST /auth/redeem-code', () => {
   });
 
   it('refuses the code of a deactivated invitee', async () => {
-    const { admin, user, oneTimeCode } = await createInvitation();
+    const { admin, user, oneTimeCode } = await createInvitee();
 
     await sendRequest(admin, 'POST', `/users/${user.id}/deactivate`);
 
@@ -191,7 +191,7 @@ describe('POST /auth/redeem-code', () => {
 
 describe('/users/:id/invitation', () => {
   it('replaces the code on resending', async () => {
-    const { admin, user, oneTimeCode } = await createInvitation();
+    const { admin, user, oneTimeCode } = await createInvitee();
 
     const resent = invitationSchema.parse((await sendRequest(admin, 'POST', `/users/${user.id}/invitation`)).body);
 
@@ -200,7 +200,7 @@ describe('/users/:id/invitation', () => {
   });
 
   it('voids the code on cancelling', async () => {
-    const { admin, user, oneTimeCode } = await createInvitation();
+    const { admin, user, oneTimeCode } = await createInvitee();
 
     await sendRequest(admin, 'DELETE', `/users/${user.id}/invitation`);
 
@@ -208,7 +208,7 @@ describe('/users/:id/invitation', () => {
   });
 
   it("deletes the invitee's documents on cancelling", async () => {
-    const { admin, user } = await createInvitation();
+    const { admin, user } = await createInvitee();
     await createDocument(testServer, admin, { ownerId: user.id });
 
     await sendRequest(admin, 'DELETE', `/users/${user.id}/invitation`);
@@ -217,11 +217,11 @@ describe('/users/:id/invitation', () => {
   });
 
   it('releases the address on cancelling', async () => {
-    const { admin, user } = await createInvitation();
+    const { admin, user } = await createInvitee();
 
     await sendRequest(admin, 'DELETE', `/users/${user.id}/invitation`);
 
-    expect((await invite(testServer, admin, { email: user.email })).user.email).toBe(user.email);
+    expect((await createInvitation(testServer, admin, { email: user.email })).user.email).toBe(user.email);
   });
 
   it.each(['POST', 'DELETE'] as const)('refuses %s for a user who has a password', async (method) => {
@@ -234,7 +234,7 @@ describe('/users/:id/invitation', () => {
   });
 
   it.each(['POST', 'DELETE'] as const)('answers %s from another organisation with 404', async (method) => {
-    const { user } = await createInvitation();
+    const { user } = await createInvitee();
 
     const response = await sendRequest(await createAdmin(testServer), method, `/users/${user.id}/invitation`);
 

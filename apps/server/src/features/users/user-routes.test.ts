@@ -1,4 +1,4 @@
-import { invite, sendLogin } from '@fleet/dev/testing/auth-requests';
+import { createInvitation, sendLogin } from '@fleet/dev/testing/auth-requests';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
 import { createAdmin, createDriver, createUser, type TestUser } from '@fleet/dev/testing/user-factories';
@@ -115,7 +115,7 @@ describe('POST /users/:id/deactivate', () => {
 
   it('refuses the last admin, even when another admin is invited', async () => {
     const admin = await createAdmin(testServer);
-    await invite(testServer, admin, { role: 'admin' });
+    await createInvitation(testServer, admin, { role: 'admin' });
 
     expect(await sendDeactivation(admin, admin)).toMatchObject(LAST_ADMIN);
   });
