@@ -5,7 +5,9 @@ import { getDistanceM, type Coordinates } from '@fleet/domain/geo';
 import { addMilliseconds, MINUTE_MS } from '@fleet/domain/time';
 import { getStopCoordinates, type TripStops } from '@fleet/domain/trip-stops';
 import { DEMO_CUSTOMERS, DEMO_DROPOFFS } from './demo-addresses.ts';
+import { DEMO_DRIVERS, DEMO_MANAGER } from './demo-fleet.ts';
 
+const PHONE_OWNERS = [DEMO_MANAGER, ...DEMO_DRIVERS, ...DEMO_CUSTOMERS];
 const NOTES = ['Ring 3B. Keep the box upright.', 'Leave with the concierge.', 'Fragile. Call on arrival.'];
 const FIRST_NAMES = ['Ana', 'Bruno', 'Carla', 'Hugo', 'Inés', 'Joaquín', 'Paula', 'Rodrigo', 'Silvia', 'Gastón'];
 const LAST_NAMES = ['Méndez', 'Sosa', 'Píriz', 'Rivero', 'Barrios', 'Techera', 'Bentos', 'Delgado', 'Lemos', 'Viera'];
@@ -26,9 +28,9 @@ export function pickRecipientName(random: Faker): string {
   return `${random.helpers.arrayElement(FIRST_NAMES)} ${random.helpers.arrayElement(LAST_NAMES)}`;
 }
 
-/** A phone number in the range that is reserved for fiction. */
-export function pickPhoneNumber(random: Faker): string {
-  return `+1 202 555 01${random.string.numeric(2)}`;
+/** A distinct number for each of `PHONE_OWNERS`, in the range 555 0100 to 555 0199 that is reserved for fiction. */
+export function getPhoneNumber(ownerName: string): string {
+  return `+1 202 555 0${111 + 3 * PHONE_OWNERS.findIndex(({ name }) => name === ownerName)}`;
 }
 
 /** `undefined` for a trip that is delivered. */
@@ -72,7 +74,7 @@ export function pickTripFields(random: Faker, start: Date, stops = pickTripStops
     windowStart: windowStart.toISOString(),
     windowEnd: addMilliseconds(windowStart, WINDOW_DURATION_MS).toISOString(),
     deliverBy: addMilliseconds(windowStart, deliveryMinutes * MINUTE_MS).toISOString(),
-    customerPhone: pickPhoneNumber(createRandom(stops.customerName)),
+    customerPhone: getPhoneNumber(stops.customerName),
     notes: random.helpers.maybe(() => random.helpers.arrayElement(NOTES)),
     proofRequired: random.helpers.arrayElement(['photo', 'signature', 'both', 'both']),
     feeMinor: 27_000 + distanceKm * 5000,

@@ -63,6 +63,12 @@ describe('the first start, just after midnight', async () => {
     expect(items.filter(({ hasFlaggedProof }) => hasFlaggedProof)).toHaveLength(2);
   });
 
+  it('gives each driver a different phone number', async () => {
+    const { items } = await getAsAdmin(testServer, '/drivers');
+
+    expect(new Set(items.map(({ phone }) => phone)).size).toBe(12);
+  });
+
   it("leaves only the driver's issue unread", async () => {
     expect(await getAsAdmin(testServer, '/alerts/unread-count')).toEqual({ unreadCount: 1 });
   });

@@ -6,7 +6,7 @@ import { inviteUser } from '@fleet/server/features/invitations/invitation-servic
 import { createOrganisation } from '@fleet/server/features/organisations/organisation-service';
 import { createSetupCode } from '@fleet/server/features/organisations/setup-code-service';
 import { createVehicle } from '@fleet/server/features/vehicles/vehicle-service';
-import { createRandom, pickPhoneNumber } from './demo-content.ts';
+import { getPhoneNumber } from './demo-content.ts';
 import {
   DEMO_ADMIN,
   DEMO_DRIVERS,
@@ -21,7 +21,7 @@ import { getDemoActor } from './stored-fleet.ts';
 
 async function seedUser(dependencies: Dependencies, admin: Actor, user: DemoUser): Promise<Actor> {
   const { name, email, password, role } = user;
-  const phone = pickPhoneNumber(createRandom(name));
+  const phone = getPhoneNumber(name);
   const { oneTimeCode } = await inviteUser(dependencies, admin, { name, email, role, phone });
   await redeemCode(dependencies, { email, oneTimeCode, password });
   return getDemoActor(dependencies.database, user);
