@@ -24,5 +24,5 @@ export function useResumeOnLaunch(): void {
     } else if (documentDrafts.findDraft()) {
       router.navigate('/driver/documents');
     }
-  }, [shift, proofDrafts, documentDrafts, isFocused]);
+  }, [shift, proofDrafts, documentDrafts, router, isFocused]);
 }
