@@ -14,27 +14,27 @@ interface DetailPanelProps extends ComponentProps<typeof PanelHeader> {
   children: ReactNode;
 }
 
-/** The scrolling content of a `DetailLayout`'s panel. */
+/** The content of a `DetailLayout`'s panel. The header does not scroll, so Close is always visible. */
 export function DetailPanel({ label, summary, children, ...headerProps }: DetailPanelProps): ReactElement {
   const insets = useContentInsets();
   return (
-    <ScrollView
-      role="region"
-      aria-label={label}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
-    >
+    <Column flex={1} role="region" aria-label={label}>
       <PanelHeader {...headerProps} />
-      <Column gap="lg" style={styles.summary}>
-        {summary}
-      </Column>
-      <Divider />
-      {children}
-    </ScrollView>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+      >
+        <Column gap="lg" style={styles.summary}>
+          {summary}
+        </Column>
+        <Divider />
+        {children}
+      </ScrollView>
+    </Column>
   );
 }
 
-/** A section's text or banner in the place of its rows. */
+/** A section's text or banner that replaces its rows. */
 export function SectionNotice({ children }: { children: ReactNode }): ReactElement {
   return (
     <>

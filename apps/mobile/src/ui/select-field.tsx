@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchesSearch } from '../format/text';
 import { Chip } from './chip';
@@ -20,6 +20,7 @@ export interface SelectOption<Value> {
   value: Value;
   label: string;
   description?: string;
+  leading?: ReactNode;
 }
 
 interface SelectProps<Value> {
@@ -49,6 +50,7 @@ export function SelectSheet<Value>({
     return (
       <ListRow
         key={String(option.value)}
+        leading={option.leading}
         title={option.label}
         subtitle={option.description}
         isSelected={isSelected}

@@ -3,6 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
+import { FixedBar } from './fixed-bar';
 import { useFontScale } from './font-scale';
 import { Icon } from './icon';
 import { SelectSheet } from './select-field';
@@ -26,7 +27,9 @@ function describeSort(header: string, sort: TableSort | undefined): string {
 /** The top edge of a table. */
 export function HeaderRow({ isCompact, children }: { isCompact?: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.row, isCompact && styles.compactRow]}>{children}</View>;
+  if (isCompact) return <FixedBar style={[styles.row, styles.compactRow]}>{children}</FixedBar>;
+  // Not a FixedBar: the column widths must scale as the cells' do.
+  return <View style={styles.row}>{children}</View>;
 }
 
 export function ColumnHeaders<Row>({ columns, sort, onSortChange }: TableHeaderProps<Row>): ReactElement {
@@ -131,6 +134,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   compactRow: { paddingHorizontal: spacing.lg },
   compactTitle: { flex: 1 },
-  cell: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  cell: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.sm },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

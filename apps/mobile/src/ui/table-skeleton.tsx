@@ -1,15 +1,16 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { useLayoutSize } from './layout-size';
 import { useScreenGutter } from './screen';
 import { Skeleton, SkeletonGroup } from './skeleton';
 import { Column, Row } from './stack';
 import { HeaderRow } from './table-header';
 import { TableRow } from './table-row';
+import { createStyles } from './theme';
 import { radii } from './tokens';
 
-const ROW_COUNT = 8;
+const ROW_COUNT = 6;
 const FIRST_COLUMN_FLEX = 2.5;
 const MIDDLE_COLUMN_COUNT = 3;
 const LEADING_RADII = { avatar: radii.full, icon: 10 };
@@ -18,26 +19,29 @@ type LeadingShape = keyof typeof LEADING_RADII;
 
 /** A loading `DataTable`. `leading` is the shape at the start of each row. */
 export function TableSkeleton({ leading }: { leading?: LeadingShape }): ReactElement {
+  const styles = useStyles();
   const isCompact = useLayoutSize() === 'compact';
   return (
-    <SkeletonGroup style={[styles.table, { paddingHorizontal: useScreenGutter() }]}>
-      <HeaderRow isCompact={isCompact}>
-        <Column flex={FIRST_COLUMN_FLEX}>
-          <Skeleton width={72} height={10} />
-        </Column>
-        {!isCompact && <MiddleCells width={48} height={10} />}
-        <Skeleton width={64} height={10} />
-      </HeaderRow>
-      {range(ROW_COUNT).map((index) => (
-        <SkeletonRow
-          key={index}
-          index={index}
-          leading={leading}
-          isCompact={isCompact}
-          isLast={index === ROW_COUNT - 1}
-        />
-      ))}
-    </SkeletonGroup>
+    <View style={[styles.table, { marginHorizontal: useScreenGutter() }]}>
+      <SkeletonGroup>
+        <HeaderRow isCompact={isCompact}>
+          <Column flex={FIRST_COLUMN_FLEX}>
+            <Skeleton width={72} height={10} />
+          </Column>
+          {!isCompact && <MiddleCells width={48} height={10} />}
+          <Skeleton width={64} height={10} />
+        </HeaderRow>
+        {range(ROW_COUNT).map((index) => (
+          <SkeletonRow
+            key={index}
+            index={index}
+            leading={leading}
+            isCompact={isCompact}
+            isLast={index === ROW_COUNT - 1}
+          />
+        ))}
+      </SkeletonGroup>
+    </View>
   );
 }
 
@@ -83,4 +87,6 @@ function MiddleCells(size: { width: number; height: number }): ReactElement[] {
   ));
 }
 
-const styles = StyleSheet.create({ table: { flexShrink: 1, overflow: 'hidden' } });
+const useStyles = createStyles(({ colors }) => ({
+  table: { flexShrink: 1, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
+}));

@@ -74,7 +74,7 @@ describe('the form', () => {
     await pressButton('Add a document');
     await screen.findByRole('button', { name: /^Belongs to:/, disabled: false });
     await pressButton(/^Belongs to:/);
-    await pressButton(/^Camila Rossi/);
+    await pressButton(/Camila Rossi/);
     await fillField('Number', 'LC-1');
     await chooseDate('Expiry date', '2032-01-16');
     await pressButton('PDF');

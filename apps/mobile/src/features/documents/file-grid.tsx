@@ -14,7 +14,7 @@ import { FIXED_SHAPE_MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '../.
 import { Touchable } from '../../ui/touchable';
 import { isLocalFile, type DraftFile } from './document-draft';
 
-export const THUMBNAIL_SIZE = 80;
+export const THUMBNAIL_SIZE = { width: 96, height: 64 };
 /** The proportions of an identity card. */
 const TILE_ASPECT_RATIO = 1.586;
 
@@ -59,7 +59,7 @@ export function FileGrid({ files, onRemove, children }: FileGridProps): ReactEle
   return (
     <Row gap="sm" align="flex-start" isWrapping>
       {tiles.map((tile) => (
-        <View key={tile.key} style={[styles.tile, sizeStyle]}>
+        <View key={tile.key} style={sizeStyle}>
           <FilePreview tile={tile} onPress={() => openTile(tile)} />
           {onRemove && <RemoveButton label={`Remove ${tile.title}`} onPress={() => onRemove(tile.file)} />}
         </View>
@@ -103,7 +103,7 @@ function FilePreview({ tile, onPress }: { tile: FileTile; onPress: () => void })
   );
 }
 
-/** A small circle in the corner of a full-size touch target, so that it hides little of the thumbnail. */
+/** The circle is smaller than its touch target, so that it hides little of the thumbnail. */
 function RemoveButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const styles = useStyles();
   return (
@@ -116,7 +116,12 @@ function RemoveButton({ label, onPress }: { label: string; onPress: () => void }
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tile: {
+  preview: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
     overflow: 'hidden',
     borderRadius: radii.control,
     borderWidth: 1,
@@ -125,16 +130,17 @@ const useStyles = createStyles(({ colors }) => ({
   },
   fullWidth: { width: '100%', aspectRatio: TILE_ASPECT_RATIO },
   halfWidth: { width: '48.6%' },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
-  preview: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
+  thumbnail: THUMBNAIL_SIZE,
+  // Overhangs the corner, so that a press on the thumbnail's centre opens the file.
   removeTarget: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: -spacing.md,
+    right: -spacing.md,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'flex-end',
-    padding: spacing.xs,
+    paddingTop: spacing.lg,
+    paddingRight: spacing.lg,
   },
   removeCircle: {
     padding: spacing.xs,

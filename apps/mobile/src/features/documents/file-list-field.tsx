@@ -14,7 +14,7 @@ import { SourceTile } from '../file-picking/source-tile';
 import { isLocalFile, type DraftFile } from './document-draft';
 import { FileGrid, THUMBNAIL_SIZE } from './file-grid';
 
-const MIN_SOURCE_ROW_WIDTH = 216;
+const MIN_SOURCE_ROW_WIDTH = 208;
 
 interface FileListFieldProps {
   value: DraftFile[];
@@ -29,7 +29,7 @@ export function FileListField({ value, error, onChange }: FileListFieldProps): R
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: MIN_SOURCE_ROW_WIDTH * useFontScale(),
-    minHeight: THUMBNAIL_SIZE,
+    minHeight: THUMBNAIL_SIZE.height,
   };
 
   const sources = [

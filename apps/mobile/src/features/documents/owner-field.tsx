@@ -1,37 +1,41 @@
 import type { DocumentOwner } from '@fleet/contract/documents';
 import { sortBy } from 'es-toolkit';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { joinDetails } from '../../format/text';
-import { SelectField } from '../../ui/select-field';
+import { Avatar } from '../../ui/avatar';
+import { IconTile } from '../../ui/icon';
+import { SelectField, type SelectOption } from '../../ui/select-field';
 import { useDriversQuery } from '../drivers/driver-hooks';
 import { useVehiclesQuery } from '../vehicles/vehicle-hooks';
 import { OWNER_TYPE_LABELS } from './document-labels';
 
-interface OwnerOption extends DocumentOwner {
-  value: string;
-  label: string;
-  description: string;
-}
+/** `value` is the owner's id. */
+type OwnerOption = SelectOption<string> & Pick<DocumentOwner, 'ownerType'>;
 
 /** Active drivers by name, then vehicles that are not retired by plate. */
 function useOwnerOptions(): OwnerOption[] {
   const { data: drivers = [] } = useDriversQuery();
   const { data: vehicles = [] } = useVehiclesQuery();
-  const createOption = (owner: DocumentOwner, label: string, detail?: string): OwnerOption => ({
-    ...owner,
-    value: owner.ownerId,
-    label,
-    description: joinDetails(OWNER_TYPE_LABELS[owner.ownerType], detail),
-  });
-  const options = [
-    ...drivers
-      .filter(({ active }) => active)
-      .map(({ id, name }) => createOption({ ownerType: 'driver', ownerId: id }, name)),
-    ...vehicles
-      .filter(({ status }) => status !== 'retired')
-      .map(({ id, plate, makeModel }) => createOption({ ownerType: 'vehicle', ownerId: id }, plate, makeModel)),
-  ];
-  return sortBy(options, ['ownerType', 'label']);
+  const driverOptions = drivers
+    .filter(({ active }) => active)
+    .map(({ id, name }): OwnerOption => ({
+      ownerType: 'driver',
+      value: id,
+      label: name,
+      description: OWNER_TYPE_LABELS.driver,
+      leading: <Avatar name={name} />,
+    }));
+  const vehicleOptions = vehicles
+    .filter(({ status }) => status !== 'retired')
+    .map(({ id, plate, makeModel }): OwnerOption => ({
+      ownerType: 'vehicle',
+      value: id,
+      label: plate,
+      description: joinDetails(OWNER_TYPE_LABELS.vehicle, makeModel),
+      leading: <IconTile icon={Truck} />,
+    }));
+  return sortBy([...driverOptions, ...vehicleOptions], ['ownerType', 'label']);
 }
 
 interface OwnerFieldProps {
@@ -46,7 +50,7 @@ export function OwnerField({ ownerId, error, onChange }: OwnerFieldProps): React
 
   function selectOwner(selectedId: string): void {
     const option = options.find(({ value }) => value === selectedId);
-    if (option) onChange(option);
+    if (option) onChange({ ownerType: option.ownerType, ownerId: selectedId });
   }
 
   return (

@@ -61,7 +61,12 @@ function DriverNotices({ driver }: { driver: Driver }): ReactElement {
     <>
       {driver.issueReason !== null && <IssueBanner driverId={driver.id} reason={driver.issueReason} />}
       {driver.isInvitationPending && (
-        <Banner tone="warning" icon={Mail} title="Hasn't used their invitation code yet" />
+        <Banner
+          tone="warning"
+          icon={Mail}
+          title="Hasn't used their invitation code yet"
+          message="It works for 24 hours. An admin can resend it."
+        />
       )}
       {openTripId !== null && (
         <Banner

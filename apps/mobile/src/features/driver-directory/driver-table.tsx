@@ -2,6 +2,7 @@ import type { Driver } from '@fleet/contract/drivers';
 import type { DriverReport } from '@fleet/contract/reports';
 import { getPerformance, sumTripTotals, type Performance } from '@fleet/domain/performance';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Formatter } from '../../format/formatter';
 import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
@@ -10,10 +11,10 @@ import { DataTable } from '../../ui/data-table';
 import { useIsTextLarge } from '../../ui/font-scale';
 import { RowContent } from '../../ui/list-row';
 import { ScreenToolbar } from '../../ui/screen';
-import { Column } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
 import { TableSkeleton } from '../../ui/table-skeleton';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { DRIVER_STATUS_ORDER, getDriverBadge } from '../drivers/driver-labels';
 import { DriverStatusBadge } from '../drivers/driver-status-badge';
 import { QueryErrorBanner } from '../query-errors/query-error';
@@ -129,12 +130,12 @@ export function DriverTable({
 
   function renderCompactRow({ driver, tripCount, earningsMinor }: DriverRow): ReactElement {
     const trailing = (
-      <Column align={isTextLarge ? 'flex-start' : 'flex-end'} gap="xs">
+      <View style={isTextLarge ? styles.trailingLine : styles.trailingColumn}>
         <DriverStatusBadge driver={driver} />
         <Text variant="secondary" weight="medium" isTabular>
           {hasReport ? format.formatMoney(earningsMinor) : NO_VALUE}
         </Text>
-      </Column>
+      </View>
     );
     return <DriverIdentity driver={driver} detail={hasReport && formatCount(tripCount, 'trip')} trailing={trailing} />;
   }
@@ -161,3 +162,8 @@ export function DriverTable({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  trailingColumn: { alignItems: 'flex-end', gap: spacing.xs },
+  trailingLine: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+});

@@ -5,6 +5,9 @@ import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
+/** Keeps a label unbroken in a third of a small phone's width. */
+const MAX_LABEL_FONT_SCALE = 1.6;
+
 interface SourceTileProps {
   icon: IconComponent;
   label: string;
@@ -18,7 +21,13 @@ export function SourceTile({ icon, label, isInvalid, onPress }: SourceTileProps)
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.tile, isInvalid && styles.invalid]}>
       <Icon icon={icon} color="textMuted" />
-      <Text variant="secondary" weight="semibold" color="textMuted" align="center">
+      <Text
+        variant="secondary"
+        weight="semibold"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

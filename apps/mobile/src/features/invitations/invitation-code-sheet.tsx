@@ -73,5 +73,5 @@ export function InvitationCodeSheet({ invitation, onClose }: InvitationCodeSheet
 const styles = StyleSheet.create({
   codeCard: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
   code: { letterSpacing: 2 },
-  button: { flex: 1 },
+  button: { flexGrow: 1, minWidth: 148 },
 });

@@ -5,6 +5,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { joinDetails } from '../../format/text';
 import { EmptyState } from '../../ui/empty-state';
+import { IconTile } from '../../ui/icon';
 import { SelectSheet } from '../../ui/select-field';
 import { Sheet } from '../../ui/sheet';
 import { ListSkeleton } from '../../ui/skeleton';
@@ -46,6 +47,7 @@ export function AssignVehicleSheet({ driver, onClose }: { driver: Driver; onClos
     value: vehicle.id,
     label: vehicle.plate,
     description: joinDetails(vehicle.makeModel, formatDriverNames(vehicle)),
+    leading: <IconTile icon={Truck} />,
   }));
 
   return (

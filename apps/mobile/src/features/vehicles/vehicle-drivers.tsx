@@ -67,10 +67,11 @@ export function VehicleDrivers({ vehicle }: { vehicle: Vehicle }): ReactElement 
       {isAssigning && (
         <SelectSheet
           title="Assign a driver"
-          options={sortBy(otherDrivers, ['name']).map((driver) => ({
+          options={sortBy(otherDrivers, [({ vehicleId }) => vehicleId !== null, 'name']).map((driver) => ({
             value: driver.id,
             label: driver.name,
             description: formatVehicle(driver),
+            leading: <Avatar name={driver.name} tone={getDriverBadge(driver).tone} />,
           }))}
           value={undefined}
           onChange={(driverId) => assignVehicle.mutate({ driverId, vehicleId: vehicle.id })}
