@@ -25,6 +25,8 @@ interface TripSectionsProps {
 export function TripSections({ trip, layout, summary }: TripSectionsProps): ReactElement {
   const styles = useStyles();
   const isWide = layout === 'wide';
+  // After the pickup, the timeline alone fills the second column.
+  const hasContactsInFirstColumn = isWide && trip.pickedUpAt !== null;
   const isProofFirst = layout === 'short' && trip.proofs.length > 0;
 
   // The keys keep an open proof and a running replay mounted when the two sections swap.
@@ -44,13 +46,13 @@ export function TripSections({ trip, layout, summary }: TripSectionsProps): Reac
     <ScrollView tabIndex={0} contentContainerStyle={isWide && styles.columns}>
       <View style={isWide && styles.firstColumn}>
         {isProofFirst ? [proofSection, stopsSection] : [stopsSection, proofSection]}
-        {isWide && <TripContacts trip={trip} />}
+        {hasContactsInFirstColumn && <TripContacts trip={trip} />}
       </View>
       <View style={isWide && styles.secondColumn}>
         <DetailSection title="Timeline">
           <TripTimeline trip={trip} />
         </DetailSection>
-        {!isWide && <TripContacts trip={trip} />}
+        {!hasContactsInFirstColumn && <TripContacts trip={trip} />}
       </View>
     </ScrollView>
   );
