@@ -1,5 +1,5 @@
 import { isInProgress } from '@fleet/domain/trip-state';
-import { router, Stack } from 'expo-router';
+import { Stack, useRouter } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useLocalTrip } from '../../driver/driver-hooks';
 import { useDriverSync } from '../../driver/use-driver-sync';
@@ -12,6 +12,8 @@ const MAX_SCREEN_WIDTH = 600;
 
 export function DriverLayout(): ReactElement {
   const { haptics, keepAwake } = usePlatform();
+  // Unlike the imported `router`, this one accepts a navigation in the app's first render.
+  const router = useRouter();
   const trip = useLocalTrip();
   const offeredTripId = trip?.state === 'assigned' ? trip.id : undefined;
   const hasActiveTrip = trip !== undefined && isInProgress(trip.state);
@@ -23,7 +25,7 @@ export function DriverLayout(): ReactElement {
     if (!offeredTripId) return;
     haptics.play('warning');
     router.dismissTo('/driver');
-  }, [offeredTripId, haptics]);
+  }, [offeredTripId, haptics, router]);
 
   return (
     <RealtimeProvider>

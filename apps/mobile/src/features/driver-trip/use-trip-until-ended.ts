@@ -1,6 +1,6 @@
 import type { Trip } from '@fleet/contract/trips';
 import { isInProgress } from '@fleet/domain/trip-state';
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useLocalTrip, useShift } from '../../driver/driver-hooks';
 
@@ -9,6 +9,7 @@ import { useLocalTrip, useShift } from '../../driver/driver-hooks';
  * `undefined` when the screen was opened without one.
  */
 export function useTripUntilEnded(): Trip | undefined {
+  const router = useRouter();
   const isFocused = useIsFocused();
   const isShiftLoaded = useShift() !== null;
   const localTrip = useLocalTrip();
@@ -19,7 +20,7 @@ export function useTripUntilEnded(): Trip | undefined {
   const shouldLeave = isFocused && isShiftLoaded && !activeTrip;
   useEffect(() => {
     if (shouldLeave) router.dismissTo('/driver');
-  }, [shouldLeave]);
+  }, [shouldLeave, router]);
 
   return activeTrip ?? lastTrip;
 }
