@@ -5,6 +5,7 @@ import { formatNumber, joinDetails } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import { Button, IconButton } from '../../ui/button';
+import { FixedBar } from '../../ui/fixed-bar';
 import { useIsTextLarge } from '../../ui/font-scale';
 import { PanelHeader } from '../../ui/panel-header';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -79,7 +80,7 @@ export function DashboardPanel(): ReactElement {
           </>
         }
       />
-      {isWide ? <Divider /> : tabs}
+      {isWide ? <Divider /> : <FixedBar>{tabs}</FixedBar>}
       {tab === 'trips' && <TripsTab selectedDriverId={selection?.driverId} />}
       {tab === 'alerts' && <AlertList />}
       {tab === 'expiring' && <ExpiringDocumentList />}

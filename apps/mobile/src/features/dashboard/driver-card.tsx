@@ -15,6 +15,7 @@ import { useNow } from '../../session/use-now';
 import { Avatar } from '../../ui/avatar';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { useFontScale } from '../../ui/font-scale';
 import { RowContent } from '../../ui/list-row';
 import { Row } from '../../ui/stack';
 import { StatGroup, type Stat } from '../../ui/stat-group';
@@ -28,6 +29,8 @@ import { openTripDetail } from '../trips/panel-navigation';
 import { TRIP_STATE_LABELS } from '../trips/trip-labels';
 import { findCurrentStopKind } from '../trips/trip-scene';
 import { formatArrival, getLiveTiming, PUNCTUALITY_COLORS } from '../trips/trip-urgency';
+
+const MAX_CARD_WIDTH = 380;
 
 interface DriverCardProps {
   driver: Driver;
@@ -64,12 +67,13 @@ function LiveStats({ driver, trip }: Omit<DriverCardProps, 'onClose'>): ReactEle
 }
 
 export function DriverCard({ driver, trip, onClose }: DriverCardProps): ReactElement {
+  const maxWidth = MAX_CARD_WIDTH * Math.max(1, useFontScale());
   const callPhone = useCallPhone();
   const { phone } = driver;
   const openProfile = (): void => router.navigate({ pathname: '/drivers', params: { id: driver.id } });
 
   return (
-    <Card variant="floating" role="region" aria-label="Driver card" style={styles.card}>
+    <Card variant="floating" role="region" aria-label="Driver card" style={[styles.card, { maxWidth }]}>
       <RowContent
         leading={<Avatar name={driver.name} tone={DRIVER_STATUS_TONES[driver.status]} size={44} />}
         title={driver.name}
@@ -103,7 +107,7 @@ export function DriverCard({ driver, trip, onClose }: DriverCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { maxWidth: 380, gap: spacing.md },
+  card: { gap: spacing.md },
   close: { marginRight: -spacing.sm },
   mainAction: { flex: 1 },
 });

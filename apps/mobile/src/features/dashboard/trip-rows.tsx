@@ -16,6 +16,7 @@ import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { usePanelLayout } from '../trips/panel-layout';
 import { openTripDetail, openTripDispatch } from '../trips/panel-navigation';
 import { TRIP_STATE_LABELS } from '../trips/trip-labels';
 import { TripProgressBar } from '../trips/trip-progress-bar';
@@ -30,7 +31,8 @@ interface TimedRowProps extends TripWithTiming {
 export function UnassignedTripRow({ trip, timing, now, isFirst }: TimedRowProps & { isFirst: boolean }): ReactElement {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const isStacked = useIsTextLarge();
+  const isTextLarge = useIsTextLarge();
+  const isStacked = usePanelLayout() !== 'bottom' && isTextLarge;
   const { formatTimeRange } = useFormat();
   const badge = findUrgencyBadge({ trip, timing }, now) ?? {
     label: `Pick up ${formatTimeRange(trip.windowStart, trip.windowEnd)}`,

@@ -20,7 +20,7 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 1 };
 
 /** The space that a fit keeps free, in addition to the surface's own margin. */
 const TOP_OVERLAY_HEIGHT = 64;
-const CONTROLS_WIDTH = 48;
+const CONTROLS_WIDTH = 60;
 const WIDE_MAP_MARGIN = 24;
 
 interface SceneMapProps {
