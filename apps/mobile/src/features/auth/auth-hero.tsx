@@ -34,7 +34,7 @@ interface AuthHeroProps {
 export function AuthHero({ isCompact = false, style }: AuthHeroProps): ReactElement {
   const hasHeadline = !isCompact;
   return (
-    <View style={[styles.hero, { minHeight: isCompact ? 132 : 440 }, style]}>
+    <View style={[styles.hero, isCompact ? styles.compact : styles.regular, style]}>
       <CityIllustration isCompact={isCompact} />
       <EdgeFade hasHeadline={hasHeadline} />
       <Column flex={1} justify="space-between" padding={isCompact ? 'lg' : 'xxxl'}>
@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: CITY_COLORS.street,
   },
+  compact: { minHeight: 132, maxHeight: 280 },
+  regular: { minHeight: 440 },
   logo: { padding: 9, borderRadius: radii.control, backgroundColor: lightColors.brand },
   headline: { maxWidth: 480, paddingBottom: spacing.sm },
 });

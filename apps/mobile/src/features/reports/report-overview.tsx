@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../format/use-format';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { useLayoutSize } from '../../ui/layout-size';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
@@ -87,8 +88,9 @@ export function ReportOverviewSkeleton(): ReactElement {
 function MetricGrid({ renderTile }: { renderTile: (metric: Metric) => ReactElement }): ReactElement {
   const styles = useStyles();
   const isExpanded = useLayoutSize() === 'expanded';
-  // Narrow layouts wrap the tiles in groups, so that the last one is not alone on its line.
-  const groups = isExpanded ? [TILE_METRICS] : chunk(TILE_METRICS, TILES_PER_GROUP);
+  const isTextLarge = useIsTextLarge();
+  // Tiles that need several lines wrap in groups, so that the last one is not alone on its line.
+  const groups = isExpanded && !isTextLarge ? [TILE_METRICS] : chunk(TILE_METRICS, TILES_PER_GROUP);
   return (
     <View style={styles.line}>
       {groups.map((metrics, index) => (

@@ -17,7 +17,7 @@ interface SettingsSectionProps {
 
 export function SettingsSection({ title, action, children }: SettingsSectionProps): ReactElement {
   return (
-    <Card isFlush>
+    <Card isFlush style={styles.card}>
       <SectionHeader title={title} action={action} hasDivider={false} style={styles.header} />
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
@@ -54,6 +54,7 @@ export function SettingsRow({ icon, isDestructive = false, ...rowProps }: Settin
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   header: { paddingTop: 0, paddingHorizontal: spacing.lg },
   row: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
