@@ -52,7 +52,7 @@ export const DEMO_DRIVERS: DemoDriver[] = [
   defineDriver('Andrés Vidal', [-34.8705, -56.1835], { plate: 'SCP 9052', licenseDaysLeft: 410 }),
   defineDriver('Diego Pereyra', [-34.9195, -56.1555], { plate: 'SBF 2264', licenseDaysLeft: 1290 }),
   defineDriver('Tomás Olivera', [-34.9015, -56.1805], { plate: 'SCH 5127', licenseDaysLeft: 24 }),
-  defineDriver('Mateo Silva', [-34.9105, -56.1655], { plate: 'SDK 7710', licenseDaysLeft: 955 }),
+  defineDriver('Mateo Silva', [-34.9105, -56.1795], { plate: 'SDK 7710', licenseDaysLeft: 955 }),
   defineDriver('Sofía Cabrera', [-34.8875, -56.1255], { plate: 'SDD 6405', licenseDaysLeft: 230 }),
   defineDriver('Valentina Núñez', [-34.9035, -56.1925], { plate: 'SCE 3380', licenseDaysLeft: 1520 }),
   defineDriver('Julián Mora', [-34.8735, -56.1445], {
