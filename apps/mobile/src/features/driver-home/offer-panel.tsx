@@ -55,7 +55,7 @@ export function OfferPanel({ trip }: { trip: Trip }): ReactElement {
         </Column>
         <OfferCountdown remainingMs={remainingMs} />
       </Row>
-      {isExpired && <Banner tone="neutral" title="Time ran out. This trip goes back to dispatch." />}
+      {isExpired && <Banner tone="neutral" title="Time ran out" message="This trip goes back to dispatch." />}
       {!isExpired && !isOnline && (
         <Banner tone="warning" icon={CloudOff} title="You need signal to accept or decline." />
       )}

@@ -2,6 +2,7 @@ import type { Trip } from '@fleet/contract/trips';
 import { getDistanceM } from '@fleet/domain/geo';
 import { getNextStopKind, getStopCoordinates } from '@fleet/domain/trip-stops';
 import { getTripTiming } from '@fleet/domain/trip-timing';
+import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOwnFix } from '../../driver/driver-hooks';
@@ -26,6 +27,11 @@ export function NextStopSummary({ trip, hasReference = true }: { trip: Trip; has
   const [address, deadline] =
     stopKind === 'pickup' ? [trip.pickupAddress, trip.windowEnd] : [trip.dropoffAddress, trip.deliverBy];
   const isDriving = trip.state === 'accepted' || trip.state === 'picked_up';
+  const statusText = joinDetails(
+    TRIP_STATE_LABELS[trip.state],
+    isDriving && fix && formatDistance(getDistanceM(fix, getStopCoordinates(trip, stopKind))),
+  );
+  const deadlineText = deadline && `${isLate ? 'late, due' : 'by'} ${formatDateTime(deadline)}`;
 
   return (
     <Column gap="xs">
@@ -36,11 +42,9 @@ export function NextStopSummary({ trip, hasReference = true }: { trip: Trip; has
           color={isLate ? 'danger' : 'textMuted'}
           style={isTextLarge ? styles.largeStatus : styles.status}
         >
-          {joinDetails(
-            TRIP_STATE_LABELS[trip.state],
-            isDriving && fix && formatDistance(getDistanceM(fix, getStopCoordinates(trip, stopKind))),
-            deadline && `${isLate ? 'late, due' : 'by'} ${formatDateTime(deadline)}`,
-          )}
+          {isTextLarge && deadlineText
+            ? `${statusText}\n${upperFirst(deadlineText)}`
+            : joinDetails(statusText, deadlineText)}
         </Text>
         {!isTextLarge && <TripProgressBar state={trip.state} />}
       </Row>
