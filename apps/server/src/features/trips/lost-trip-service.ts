@@ -1,13 +1,14 @@
 // A trip is lost to a driver when it is cancelled or reassigned. A driver who is offline keeps working on it.
 
 import type { TripEventType } from '@fleet/domain/trip-state';
+import type { Actor } from '../../actor.ts';
 import { ApplicationError, createNotFoundError } from '../../application-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { raiseAlert } from '../alerts/alert-service.ts';
 import { listDriverOfferOutcomes } from '../dispatch/offer-queries.ts';
 import { getDriver, lockDriverRow } from '../drivers/driver-queries.ts';
-import type { TripRow } from './trip-queries.ts';
+import { lockTrip, type TripRow } from './trip-queries.ts';
 
 /** The proofs and the step of one delivery share a `stage`, and so raise one alert. */
 const CONTENT_BY_ACTION = {
@@ -24,8 +25,20 @@ const CONTENT_BY_ACTION = {
   },
 };
 
+export class LostTripError extends ApplicationError {}
+
 export function hasLostTrip(trip: TripRow, driverId: string): boolean {
   return trip.state === 'cancelled' || trip.driverId !== driverId;
+}
+
+/** Throws a `LostTripError` with the reason. To a driver who never had an offer, the trip does not exist. */
+export async function checkTripNotLost(transaction: Transaction, trip: TripRow, driverId: string): Promise<void> {
+  if (!hasLostTrip(trip, driverId)) return;
+  const lastOutcome = (await listDriverOfferOutcomes(transaction, trip, driverId)).at(-1);
+  if (lastOutcome === undefined) throw createNotFoundError('tripId', trip.id);
+  if (trip.driverId === driverId) throw new LostTripError('trip_cancelled', `tripId=${trip.id} is cancelled`);
+  const errorCode = lastOutcome === 'expired' ? 'offer_expired' : 'trip_reassigned';
+  throw new LostTripError(errorCode, `driverId=${driverId} no longer holds tripId=${trip.id}`);
 }
 
 /** Tells the managers that the goods of a lost trip have moved. */
@@ -52,25 +65,20 @@ export async function raiseLostTripAlert(
   });
 }
 
-/**
- * Alerts the managers to a refused pickup or delivery, and returns the error that tells the driver why.
- * To a driver who never had an offer, the trip does not exist.
- */
-export async function refuseLostTripEvent(
+/** Only a pickup or a delivery, by a driver who had accepted the trip, raises an alert. */
+export async function raiseRefusedEventAlert(
   dependencies: Dependencies,
-  transaction: Transaction,
-  trip: TripRow,
-  driverId: string,
+  { orgId, userId: driverId }: Actor,
+  tripId: string,
   type: TripEventType,
-): Promise<ApplicationError> {
-  const lastOutcome = (await listDriverOfferOutcomes(transaction, trip, driverId)).at(-1);
-  if (lastOutcome === undefined) return createNotFoundError('tripId', trip.id);
-  if (lastOutcome === 'accepted' && (type === 'picked_up' || type === 'delivered')) {
+): Promise<void> {
+  if (type !== 'picked_up' && type !== 'delivered') return;
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const trip = await lockTrip(transaction, { orgId, id: tripId });
+    const offerOutcomes = await listDriverOfferOutcomes(transaction, trip, driverId);
+    if (offerOutcomes.at(-1) !== 'accepted') return;
     // Account deletion takes the same lock, so the alert cannot keep a deleted driver's name.
-    await lockDriverRow(transaction, { orgId: trip.orgId, driverId });
+    await lockDriverRow(transaction, { orgId, driverId });
     await raiseLostTripAlert(dependencies, transaction, trip, driverId, type);
-  }
-  if (trip.driverId === driverId) return new ApplicationError('trip_cancelled', `tripId=${trip.id} is cancelled`);
-  const errorCode = lastOutcome === 'expired' ? 'offer_expired' : 'trip_reassigned';
-  return new ApplicationError(errorCode, `driverId=${driverId} no longer holds tripId=${trip.id}`);
+  });
 }

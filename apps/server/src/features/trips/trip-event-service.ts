@@ -10,7 +10,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { getDriver, lockDriver, updateDriverState } from '../drivers/driver-queries.ts';
 import { publishDriverChange } from '../drivers/publish-driver-change.ts';
 import { listProofRows } from '../proofs/proof-queries.ts';
-import { hasLostTrip, refuseLostTripEvent } from './lost-trip-service.ts';
+import { checkTripNotLost, LostTripError, raiseRefusedEventAlert } from './lost-trip-service.ts';
 import { publishTripChange } from './publish-trip-change.ts';
 import { loadTripDetail } from './trip-detail-service.ts';
 import { findTripEvent, getLastTransitionTime, insertTripEvents } from './trip-event-queries.ts';
@@ -23,11 +23,10 @@ type ActorEvent = TripEventInput & { actorId: string; at: string };
 /** The types that a driver can record without a connection, and so with an earlier time. */
 const OFFLINE_EVENT_TYPES = new Set(['at_pickup', 'picked_up', 'at_dropoff', 'delivered', 'failed', 'issue']);
 
+/** A manager cancels, a driver records every other transition, and both report issues. */
 function checkRole({ role }: Actor, type: TripEventInput['type']): void {
-  const isDriverType = type !== 'cancelled';
-  if (type !== 'issue' && isDriverType !== (role === 'driver')) {
-    throw new ApplicationError('forbidden', `role=${role} cannot record type=${type}`);
-  }
+  const isAllowed = role === 'driver' ? type !== 'cancelled' : type === 'cancelled' || type === 'issue';
+  if (!isAllowed) throw new ApplicationError('forbidden', `role=${role} cannot record type=${type}`);
 }
 
 async function checkRequiredProofs(transaction: Transaction, trip: TripRow): Promise<void> {
@@ -95,6 +94,31 @@ async function cancelTrip(
   await notifyTripDriver(dependencies, transaction, trip, { title: `${trip.ref} was cancelled`, body });
 }
 
+function applyTripEvent(
+  dependencies: Dependencies,
+  actor: Actor,
+  tripId: string,
+  input: TripEventInput,
+): Promise<TripDetail> {
+  return dependencies.database.transaction().execute(async (transaction) => {
+    const trip = await lockTrip(transaction, { orgId: actor.orgId, id: tripId });
+    const earlierEvent = await findTripEvent(transaction, trip, input.id);
+    if (earlierEvent?.actorId === actor.userId) return loadTripDetail(dependencies, transaction, actor, tripId);
+
+    const isOwnIssue = input.type === 'issue' && trip.driverId === actor.userId;
+    if (actor.role === 'driver' && !isOwnIssue) await checkTripNotLost(transaction, trip, actor.userId);
+
+    const at = await getEventTime(transaction, trip, input, dependencies.clock.now());
+    const event = { ...input, note: input.note || null, actorId: actor.userId, at };
+    if (event.type === 'issue') await recordIssue(transaction, actor, trip, event);
+    else if (event.type === 'cancelled') await cancelTrip(dependencies, transaction, trip, event);
+    else await recordDriverStep(transaction, trip, event);
+
+    await raiseTripEventAlert(dependencies, transaction, trip, event);
+    return loadTripDetail(dependencies, transaction, actor, tripId);
+  });
+}
+
 /** Repeating `input.id` changes nothing and returns the trip as it is now. */
 export async function recordTripEvent(
   dependencies: Dependencies,
@@ -103,26 +127,10 @@ export async function recordTripEvent(
   input: TripEventInput,
 ): Promise<TripDetail> {
   checkRole(actor, input.type);
-  const result = await dependencies.database.transaction().execute(async (transaction) => {
-    const trip = await lockTrip(transaction, { orgId: actor.orgId, id: tripId });
-    const earlierEvent = await findTripEvent(transaction, trip, input.id);
-    if (earlierEvent?.actorId === actor.userId) return loadTripDetail(dependencies, transaction, actor, tripId);
-
-    const at = await getEventTime(transaction, trip, input, dependencies.clock.now());
-    const event = { ...input, note: input.note || null, actorId: actor.userId, at };
-    const isOwnIssue = event.type === 'issue' && trip.driverId === actor.userId;
-    if (actor.role === 'driver' && hasLostTrip(trip, actor.userId) && !isOwnIssue) {
-      return refuseLostTripEvent(dependencies, transaction, trip, actor.userId, event.type);
-    }
-
-    if (event.type === 'issue') await recordIssue(transaction, actor, trip, event);
-    else if (event.type === 'cancelled') await cancelTrip(dependencies, transaction, trip, event);
-    else await recordDriverStep(transaction, trip, event);
-
-    await raiseTripEventAlert(dependencies, transaction, trip, event);
-    return loadTripDetail(dependencies, transaction, actor, tripId);
-  });
-  // Thrown outside the transaction, so that the alert about a refused step commits.
-  if (result instanceof ApplicationError) throw result;
-  return result;
+  try {
+    return await applyTripEvent(dependencies, actor, tripId, input);
+  } catch (error) {
+    if (error instanceof LostTripError) await raiseRefusedEventAlert(dependencies, actor, tripId, input.type);
+    throw error;
+  }
 }
