@@ -16,18 +16,7 @@ function selectUnreportedLateTrips(database: Database, now: Date): SelectQueryBu
     .where('endedAt', 'is', null)
     .where('pickedUpAt', 'is', null)
     .where('windowEnd', '<', now.toISOString())
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('alerts')
-            .select('alerts.id')
-            .whereRef('alerts.orgId', '=', 'trips.orgId')
-            .whereRef('alerts.refId', '=', 'trips.id')
-            .where('alerts.kind', '=', 'late_trip')
-            .whereRef('alerts.createdAt', '>', 'trips.windowEnd'),
-        ),
-      ),
-    );
+    .where('isReportedLate', '=', false);
 }
 
 export function listUnreportedLateTrips(database: Database, now: Date): Promise<LateTrip[]> {
@@ -40,4 +29,13 @@ export function findUnreportedLateTrip(
   now: Date,
 ): Promise<LateTrip | undefined> {
   return selectUnreportedLateTrips(database, now).where('orgId', '=', orgId).where('id', '=', id).executeTakeFirst();
+}
+
+export async function markTripReportedLate(database: Database, { orgId, id }: TripKey): Promise<void> {
+  await database
+    .updateTable('trips')
+    .set({ isReportedLate: true })
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .execute();
 }

@@ -2,10 +2,11 @@ import { createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { buildTripFields } from '@fleet/dev/testing/trip-factories';
 import { expect, it } from 'vitest';
+import { raiseAlert } from '../alerts/alert-service.ts';
 import { raiseLateTripAlerts } from './late-trip-service.ts';
 
 const testServer = await startTestServer();
-const { sendRequest, clock } = testServer;
+const { clock, database, sendRequest } = testServer;
 const PAST_WINDOW = { windowEnd: '2027-01-11T12:59:00Z' };
 
 async function listAlerts(admin) {
@@ -47,6 +48,33 @@ it('raises no second alert when the deadline of a late trip is moved earlier', a
   const { admin, trip } = await createFleetWithTrip(testServer, PAST_WINDOW);
   await raiseLateTripAlerts(testServer);
   await sendRequest(admin, 'PUT', `/trips/${trip.id}`, buildTripFields({ windowEnd: '2027-01-11T12:45:00Z' }));
+
+  await raiseLateTripAlerts(testServer);
+
+  expect(await listAlerts(admin)).toHaveLength(1);
+});
+
+it('raises no second alert when the deadline of a late trip is moved later, but still into the past', async () => {
+  const { admin, trip } = await createFleetWithTrip(testServer, PAST_WINDOW);
+  await raiseLateTripAlerts(testServer);
+  await clock.setTime('2027-01-11T13:40:00Z');
+  await sendRequest(admin, 'PUT', `/trips/${trip.id}`, buildTripFields({ windowEnd: '2027-01-11T13:35:00Z' }));
+
+  await raiseLateTripAlerts(testServer);
+
+  expect(await listAlerts(admin)).toHaveLength(1);
+});
+
+it('raises no second alert for a trip that was reported before is_reported_late existed', async () => {
+  const { admin, trip } = await createFleetWithTrip(testServer, PAST_WINDOW);
+  await raiseAlert(testServer, database, {
+    orgId: trip.orgId,
+    kind: 'late_trip',
+    refType: 'trip',
+    refId: trip.id,
+    title: `${trip.ref} is late for pickup`,
+    deduplicationKey: `late-trip:${trip.id}:1799672340.000000`,
+  });
 
   await raiseLateTripAlerts(testServer);
 

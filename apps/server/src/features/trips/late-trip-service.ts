@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { raiseAlert } from '../alerts/alert-service.ts';
-import { findUnreportedLateTrip, listUnreportedLateTrips } from './late-trip-queries.ts';
+import { findUnreportedLateTrip, listUnreportedLateTrips, markTripReportedLate } from './late-trip-queries.ts';
 import { lockTripRow, type TripKey } from './trip-queries.ts';
 
 function raiseLateTripAlert(dependencies: Dependencies, tripKey: TripKey, now: Date): Promise<void> {
@@ -10,6 +10,7 @@ function raiseLateTripAlert(dependencies: Dependencies, tripKey: TripKey, now: D
     const trip = await findUnreportedLateTrip(transaction, tripKey, now);
     if (!trip) return;
 
+    await markTripReportedLate(transaction, trip);
     await raiseAlert(dependencies, transaction, {
       orgId: trip.orgId,
       kind: 'late_trip',

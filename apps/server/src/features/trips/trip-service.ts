@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateTripInput, TripDetail, TripFields } from '@fleet/contract/trips';
+import { getElapsedMs } from '@fleet/domain/time';
 import { isFinalState } from '@fleet/domain/trip-state';
 import { compact } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
@@ -108,7 +109,13 @@ export function updateTrip(
       const now = dependencies.clock.now();
       const searchText = buildSearchText({ ...columns, ref: trip.ref });
       const proofSummary = summariseProofs(columns, await listProofRows(transaction, trip));
-      await updateTripRow(transaction, trip, { ...columns, ...proofSummary, searchText });
+      const isDeadlineInFuture = getElapsedMs(columns.windowEnd, now) < 0;
+      await updateTripRow(transaction, trip, {
+        ...columns,
+        ...proofSummary,
+        ...(isDeadlineInFuture && { isReportedLate: false }),
+        searchText,
+      });
       await insertTripEvents(transaction, [
         { orgId, tripId, type: 'edited', actorId: actor.userId, note, at: now.toISOString() },
       ]);
