@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../ui/banner';
 import { formatFullDate } from './document-labels';
 
-/** Tells a manager what the document's status means for dispatch. Renders nothing when it has no effect. */
+/** Explains the document's status to a manager, where the badge alone does not. */
 export function DocumentNotice({ document }: { document: FleetDocument }): ReactElement | null {
   const { approvalStatus, state, type, expiresOn } = document;
   if (approvalStatus === 'pending') {
@@ -11,10 +11,13 @@ export function DocumentNotice({ document }: { document: FleetDocument }): React
     return <Banner title="Uploaded by the driver" message={message} />;
   }
   if (approvalStatus === 'replaced') return <Banner tone="neutral" title="A newer document replaced this one" />;
-  if (type !== 'driver_license' || state === 'valid') return null;
-  if (state === 'expired') {
+  const isLicense = type === 'driver_license';
+  if (state === 'expired' && isLicense) {
     return <Banner tone="danger" title="This driver can't be dispatched until the license is renewed" />;
   }
-  const title = `Without a renewal, this driver can't be dispatched after ${formatFullDate(expiresOn)}`;
-  return <Banner tone="warning" title={title} />;
+  if (state !== 'expiring') return null;
+  const message = isLicense
+    ? `Without a renewal, this driver can't be dispatched after ${formatFullDate(expiresOn)}.`
+    : `Renew it by ${formatFullDate(expiresOn)}.`;
+  return <Banner tone="warning" title="Expiring" message={message} />;
 }

@@ -166,6 +166,12 @@ describe('the panel', () => {
     expect(device.openedUrls).toEqual([url]);
   });
 
+  it('names the state of an expiring document', async () => {
+    await renderPanel();
+
+    expect(await screen.findByText('Expiring')).toBeOnTheScreen();
+  });
+
   it('says when the document was deleted', async () => {
     await renderPanel({}, { api: { 'GET /documents/{id}': createErrorResponse(404, 'not_found') } });
 
