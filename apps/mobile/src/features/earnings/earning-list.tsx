@@ -84,6 +84,7 @@ export function EarningList({ range, days, header, onRefresh }: EarningListProps
 
   return (
     <FlashList
+      tabIndex={0}
       data={earnings}
       keyExtractor={(earning) => earning.tripId}
       renderItem={renderEarning}
