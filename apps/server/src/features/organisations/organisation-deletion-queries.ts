@@ -1,17 +1,18 @@
-import type { Database } from '../../database/database.ts';
+import type { Database, Transaction } from '../../database/database.ts';
 import { deleteInBatches } from '../../database/delete-in-batches.ts';
 import { deleteDriverPings } from '../pings/ping-queries.ts';
 
-/** Ends the access of every user and releases their e-mail addresses. */
-export async function closeOrganisationAccounts(database: Database, orgId: string, now: Date): Promise<void> {
-  await database
+/** Ends the tracking links and the access of every user, and releases the users' e-mail addresses. */
+export async function markOrganisationDeleted(transaction: Transaction, orgId: string, now: Date): Promise<void> {
+  const deletedAt = now.toISOString();
+  await transaction.updateTable('organisations').set({ deletedAt }).where('id', '=', orgId).execute();
+  await transaction
     .updateTable('users')
-    .set({ active: false, email: null, deletedAt: now.toISOString() })
+    .set({ active: false, email: null, deletedAt })
     .where('orgId', '=', orgId)
     .execute();
 }
 
-/** Latest first, so that the tracking links of current trips end with the first batch. */
 async function deleteTrips(database: Database, orgId: string): Promise<void> {
   // A trip could otherwise be deleted in an earlier batch than the trip that refers to it.
   await database

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob, LONG_JOB_OPTIONS, type Queue } from '../../jobs/job-queue.ts';
 import { confirmPassword } from '../auth/password-service.ts';
 import { lockActiveAdminIds } from '../users/user-queries.ts';
-import { closeOrganisationAccounts, deleteOrganisationRows } from './organisation-deletion-queries.ts';
+import { deleteOrganisationRows, markOrganisationDeleted } from './organisation-deletion-queries.ts';
 import { getOrganisation } from './organisation-queries.ts';
 
 const organisationKeySchema = z.object({ orgId: z.uuid() });
@@ -24,7 +24,7 @@ export const REMOVE_FILES_QUEUE: Queue<OrganisationKey> = {
 };
 
 /**
- * Only the last active admin may delete the organisation. Its users lose their access at once.
+ * Only the last active admin may delete the organisation. Its sessions and tracking links end at once.
  * Jobs then delete the rows and the files, which takes minutes for a long history.
  */
 export async function deleteOrganisation(
@@ -45,8 +45,9 @@ export async function deleteOrganisation(
     if (adminIds.some((adminId) => adminId !== actor.userId)) {
       throw new ApplicationError('forbidden', `orgId=${orgId} has other active admins`);
     }
-    await closeOrganisationAccounts(transaction, orgId, clock.now());
+    await markOrganisationDeleted(transaction, orgId, clock.now());
     await enqueueJob(jobQueue, transaction, DELETE_RECORDS_QUEUE, { orgId });
+    await enqueueJob(jobQueue, transaction, REMOVE_FILES_QUEUE, { orgId });
   });
 }
 
@@ -55,6 +56,7 @@ export async function deleteOrganisationRecords(
   { orgId }: OrganisationKey,
 ): Promise<void> {
   await deleteOrganisationRows(database, orgId);
+  // An upload that was in progress during the deletion can write its file after the first removal.
   await enqueueJob(jobQueue, database, REMOVE_FILES_QUEUE, { orgId });
 }
 

@@ -6,11 +6,11 @@ import { startTestServer } from '@fleet/dev/testing/test-server';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
 import { createAdmin, createDriver, createUser, TEST_PASSWORD, type TestUser } from '@fleet/dev/testing/user-factories';
 import { describe, expect, it } from 'vitest';
-import { deleteOrganisation } from './organisation-deletion-service.ts';
+import { DELETE_RECORDS_QUEUE, deleteOrganisation } from './organisation-deletion-service.ts';
 import { createFirstSetupCode, createSetupCode } from './setup-code-service.ts';
 
 const testServer = await startTestServer();
-const { clock, database, fileStorage, runDueJobs, sendRequest } = testServer;
+const { clock, database, fileStorage, jobQueue, runDueJobs, sendRequest } = testServer;
 
 function sendCreation(setupCode: string, email = createEmail(), fields = {}) {
   return sendRequest(null, 'POST', '/organisations', {
@@ -127,14 +127,43 @@ describe('POST /organisation/deletion', () => {
     expect(await sendLogin(testServer, driver.email)).toMatchObject({ statusCode: 401 });
   });
 
-  it("ends its users' sessions without waiting for the job", async () => {
-    const admin = await createAdmin(testServer);
-    const driver = await createDriver(testServer, admin.orgId);
-    const dependencies = { ...testServer, jobQueue: { send: () => Promise.resolve(null) } };
+  describe('before its rows are deleted', () => {
+    function deleteWithoutRecordsJob(admin: TestUser) {
+      const send = (name, ...rest) => (name === DELETE_RECORDS_QUEUE.name ? null : jobQueue.send(name, ...rest));
+      return deleteOrganisation({ ...testServer, jobQueue: { send } }, admin, {
+        name: 'North Haul',
+        password: TEST_PASSWORD,
+      });
+    }
 
-    await deleteOrganisation(dependencies, admin, { name: 'North Haul', password: TEST_PASSWORD });
+    it("ends its users' sessions", async () => {
+      const admin = await createAdmin(testServer);
+      const driver = await createDriver(testServer, admin.orgId);
 
-    expect(await sendRequest(driver, 'GET', '/me')).toMatchObject({ statusCode: 401 });
+      await deleteWithoutRecordsJob(admin);
+
+      expect(await sendRequest(driver, 'GET', '/me')).toMatchObject({ statusCode: 401 });
+    });
+
+    it('ends its tracking links', async () => {
+      const { admin, trip } = await createFleetWithTrip(testServer);
+      const { trackingUrl } = (await sendRequest(admin, 'POST', `/trips/${trip.id}/tracking-link`)).body;
+
+      await deleteWithoutRecordsJob(admin);
+
+      expect((await sendRequest(null, 'GET', trackingUrl)).statusCode).toBe(404);
+    });
+
+    it('ends its file links', async () => {
+      const { admin, trip } = await createFleetWithTrip(testServer, { state: 'delivered' });
+      await createProof(testServer, trip);
+      const [proof] = (await sendRequest(admin, 'GET', `/trips/${trip.id}`)).body.proofs;
+
+      await deleteWithoutRecordsJob(admin);
+      await runDueJobs();
+
+      expect((await sendRequest(null, 'GET', proof.url)).statusCode).toBe(404);
+    });
   });
 
   it('deletes its rows, including linked trips', async () => {

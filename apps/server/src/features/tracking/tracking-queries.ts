@@ -14,8 +14,10 @@ export async function findTrackingToken(database: Database, { orgId, id }: TripK
 export function findTrackedTripKey(database: Database, token: string): Promise<TripKey | undefined> {
   return database
     .selectFrom('trackingLinks')
+    .innerJoin('organisations', 'organisations.id', 'trackingLinks.orgId')
     .select(['orgId', 'tripId as id'])
     .where('token', '=', token)
+    .where('organisations.deletedAt', 'is', null)
     .executeTakeFirst();
 }
 
