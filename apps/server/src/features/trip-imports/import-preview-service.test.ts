@@ -65,6 +65,7 @@ describe('values', () => {
   it.each([
     ['customerName', { Customer: '#N/A' }],
     ['feeMinor', { Fee: '#N/A' }],
+    ['notes', { Notes: 'Ring twice', Comments: '#N/A' }],
     ['windowStart', { Date: '#N/A' }],
     ['dropoffAddress', { Lat: '#N/A', Lng: '#N/A' }],
   ])('reports a formula error as an error of %s', async (field, cells) => {

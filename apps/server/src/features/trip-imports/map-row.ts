@@ -1,5 +1,5 @@
 import type { ImportField } from '@fleet/contract/trip-imports';
-import type { Cell, SheetRow } from './cell.ts';
+import { isErrorCell, type Cell, type SheetRow } from './cell.ts';
 import type { ColumnFields } from './column-mapping.ts';
 
 /** The non-empty cells of a row. */
@@ -14,12 +14,18 @@ export interface MappedRow {
   hasExtraCells: boolean;
 }
 
+/** A formula error replaces the other cell, so that the row reports it. */
+function joinCells(first: Cell | undefined, second: Cell): Cell {
+  if (first === undefined) return second;
+  return [first, second].find(isErrorCell) ?? `${first}, ${second}`;
+}
+
 /** Joins the cells of columns that share a field. */
 function groupCellsByField(cells: Cell[], fields: ColumnFields): CellByField {
   const cellByField: CellByField = {};
   for (const [index, field] of fields.entries()) {
     const cell = cells[index] ?? '';
-    if (field && cell !== '') cellByField[field] = field in cellByField ? `${cellByField[field]}, ${cell}` : cell;
+    if (field && cell !== '') cellByField[field] = joinCells(cellByField[field], cell);
   }
   return cellByField;
 }
