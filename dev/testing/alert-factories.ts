@@ -9,15 +9,17 @@ export async function createAlert(
   orgId: string,
   overrides: Partial<NewAlert> = {},
 ): Promise<void> {
-  await raiseAlert(dependencies, dependencies.database, {
-    orgId,
-    kind: 'late_trip',
-    refType: 'trip',
-    refId: randomUUID(),
-    title: 'T-000001 is late for pickup',
-    deduplicationKey: randomUUID(),
-    ...overrides,
-  });
+  await dependencies.database.transaction().execute((transaction) =>
+    raiseAlert(dependencies, transaction, {
+      orgId,
+      kind: 'late_trip',
+      refType: 'trip',
+      refId: randomUUID(),
+      title: 'T-000001 is late for pickup',
+      deduplicationKey: randomUUID(),
+      ...overrides,
+    }),
+  );
 }
 
 /** Registers a new push token for the user's session and returns it. */

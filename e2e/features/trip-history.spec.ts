@@ -1,13 +1,16 @@
 import { buildTripFields } from '@fleet/dev/testing/trip-factories';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
-import { insertTrips } from '@fleet/server/features/trips/trip-service';
+import { insertUnassignedTrips } from '@fleet/server/features/trips/trip-service';
 import { createDeliveredTrip } from '../support/delivered-trip.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('a search finds a trip beyond the first page', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
   const oldestTrip = buildTripFields({ customerName: 'Panadería Núñez' });
-  await insertTrips(backend, backend.database, admin, [oldestTrip, ...Array(60).fill(buildTripFields())]);
+  const trips = [oldestTrip, ...Array(60).fill(buildTripFields())];
+  await backend.database
+    .transaction()
+    .execute((transaction) => insertUnassignedTrips(backend, transaction, admin, trips));
   const page = await openApp({ user: admin, path: '/trips' });
 
   await page.getByRole('searchbox').fill('nunez');

@@ -1,3 +1,4 @@
+import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const environmentSchema = z.object({
@@ -22,7 +23,7 @@ export class ConfigError extends Error {}
 
 /** An empty variable counts as unset. The error names each invalid variable and omits its value. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const variables = omitBy(environment, (value) => value === '');
   const result = environmentSchema.safeParse(variables);
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);

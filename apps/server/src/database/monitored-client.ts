@@ -29,7 +29,7 @@ async function isBackendExecuting({ connectionString }: pg.ClientConfig, process
 }
 
 /**
- * Fails its query when the connection goes silent, as it does in a network partition or a failover.
+ * Fails its query when the connection stops responding, as it does in a network partition or a failover.
  * A query timeout cannot tell that from a slow statement, such as a migration.
  */
 export class MonitoredClient extends pg.Client {

@@ -4,7 +4,7 @@ const CONNECTING_SYSTEM_CALLS = ['connect', 'getaddrinfo'];
 const SOCKET_ERROR_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH)$/;
 
 // A connection exception, insufficient resources (disk, memory, connections), a server that is stopping or starting,
-// a read-only standby during a failover, a transaction that was idle for too long, and a deadlock's victim.
+// a read-only standby during a failover, a transaction that was idle for too long, and a deadlock.
 const SQLSTATE_PATTERN = /^(08\w{3}|53\w{3}|57P0[1-3]|25006|25P03|40P01)$/;
 
 // pg gives these errors no code.

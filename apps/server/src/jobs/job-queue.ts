@@ -26,13 +26,13 @@ export function createJobQueue(databaseUrl: string, logger: Logger, clock?: JobC
   return jobQueue;
 }
 
-/** The job commits or rolls back with `transaction`. */
+/** When `database` is a transaction, the job commits or rolls back with it. */
 export async function enqueueJob<Payload extends object>(
   jobQueue: PgBoss,
-  transaction: Database,
+  database: Database,
   queue: Queue<Payload>,
   payload: Payload,
   options: Pick<SendOptions, 'startAfter' | 'priority'> = {},
 ): Promise<void> {
-  await jobQueue.send(queue.name, payload, { ...options, db: fromKysely(transaction.withoutPlugins()) });
+  await jobQueue.send(queue.name, payload, { ...options, db: fromKysely(database.withoutPlugins()) });
 }

@@ -1,6 +1,6 @@
 import type { Resource } from '@fleet/contract/realtime';
 import { sql } from 'kysely';
-import type { Database } from '../database/database.ts';
+import type { Transaction } from '../database/database.ts';
 
 export const CHANGE_CHANNEL = 'record_changed';
 
@@ -16,7 +16,7 @@ export interface Change {
 }
 
 /** Reaches the sockets of every server process when `transaction` commits. */
-export async function publishChange(transaction: Database, change: Change): Promise<void> {
+export async function publishChange(transaction: Transaction, change: Change): Promise<void> {
   const payload: Change = { ...change, ids: change.ids.length > MAX_ID_COUNT ? [] : change.ids };
   await sql`select pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(payload)})`.execute(transaction);
 }

@@ -10,7 +10,7 @@ const POLICY_VIOLATION_CLOSE_CODE = 1008;
 const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 const MAX_MESSAGES_PER_HEARTBEAT = 10;
 
-async function authenticate(
+async function authenticateMessage(
   dependencies: Dependencies,
   data: RawData,
 ): Promise<Omit<Subscription, 'socket'> | undefined> {
@@ -30,7 +30,7 @@ export function handleConnection(dependencies: Dependencies, hub: SocketHub, soc
   async function handleMessage(data: RawData): Promise<void> {
     messageCount += 1;
     if (messageCount > MAX_MESSAGES_PER_HEARTBEAT) return socket.close(POLICY_VIOLATION_CLOSE_CODE);
-    const credentials = await authenticate(dependencies, data);
+    const credentials = await authenticateMessage(dependencies, data);
     if (!credentials) return socket.close(UNAUTHENTICATED_CLOSE_CODE);
     if (socket.readyState !== socket.OPEN) return;
 
@@ -40,7 +40,7 @@ export function handleConnection(dependencies: Dependencies, hub: SocketHub, soc
     if (!isTokenRenewal) sendMessage([socket], { type: 'ready' });
   }
 
-  /** The ping lets the server detect a dead client. The message does the same for the client, which cannot see pings. */
+  /** The ping lets the server detect a lost connection. The message does so for the client, which cannot see pings. */
   function sendHeartbeat(): void {
     if (isAwaitingPong) return socket.terminate();
     isAwaitingPong = true;

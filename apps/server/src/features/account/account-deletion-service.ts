@@ -13,7 +13,7 @@ import { checkNotLastAdmin } from '../users/user-service.ts';
 function deleteDriverAccount(dependencies: Dependencies, actor: Actor): Promise<void> {
   const { orgId, userId } = actor;
   const driverKey = { orgId, driverId: userId };
-  return withDriverLock(dependencies, driverKey, async (transaction, { openTrip }) => {
+  return withDriverLock(dependencies, driverKey, async (transaction, openTrip) => {
     if (openTrip) {
       throw new ApplicationError('trip_in_progress', `cannot delete account: tripId=${openTrip.id} is open`);
     }

@@ -1,5 +1,5 @@
 import type { AlertKind, RecordReference } from '@fleet/contract/alerts';
-import type { Database } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
 import { enqueueManagerPush } from '../push/push-service.ts';
@@ -34,7 +34,11 @@ const PUSH_TITLE_BY_KIND: Record<AlertKind, string> = {
  * Stores the alert and enqueues its push message; both commit with `transaction`.
  * Resolves to false, and does nothing, when `deduplicationKey` was used before.
  */
-export async function raiseAlert(dependencies: Dependencies, transaction: Database, alert: NewAlert): Promise<boolean> {
+export async function raiseAlert(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  alert: NewAlert,
+): Promise<boolean> {
   const { orgId, kind, refType, refId, title, needsAttention = kind !== 'trip_event' } = alert;
   const createdAt = dependencies.clock.now().toISOString();
   const alertId = await insertAlert(transaction, { ...alert, needsAttention, createdAt });
@@ -47,7 +51,7 @@ export async function raiseAlert(dependencies: Dependencies, transaction: Databa
 }
 
 /** For records that are deleted, so that no alert opens a missing record. */
-export async function deleteRecordAlerts(transaction: Database, orgId: string, refIds: string[]): Promise<void> {
+export async function deleteRecordAlerts(transaction: Transaction, orgId: string, refIds: string[]): Promise<void> {
   await deleteAlertRows(transaction, orgId, refIds);
   await publishChange(transaction, { orgId, resource: 'alert', ids: [] });
 }

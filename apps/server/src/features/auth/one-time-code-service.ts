@@ -21,16 +21,16 @@ import { startSession } from './session-service.ts';
 const CODE_LIFETIME_MS = DAY_MS;
 const MAX_CODE_ATTEMPT_COUNT = 5;
 
-/** Voids the user's earlier code and resolves to the new one. When `deliver` rejects, the earlier code stays valid. */
+/** Voids the user's earlier code and resolves to the new one. When `sendCode` rejects, the earlier code stays valid. */
 export async function issueOneTimeCode(
   database: Database,
   userId: string,
   now: Date,
-  deliver?: (oneTimeCode: string) => Promise<void>,
+  sendCode?: (oneTimeCode: string) => Promise<void>,
 ): Promise<string> {
   const oneTimeCode = String(randomInt(10 ** ONE_TIME_CODE_LENGTH)).padStart(ONE_TIME_CODE_LENGTH, '0');
   const codeHash = await hashSecret(oneTimeCode);
-  await deliver?.(oneTimeCode);
+  await sendCode?.(oneTimeCode);
   await upsertOneTimeCode(database, userId, codeHash, addMilliseconds(now, CODE_LIFETIME_MS));
   return oneTimeCode;
 }

@@ -31,11 +31,11 @@ export function requestPasswordReset({ database, clock, jobQueue }: Dependencies
 export async function createResetCode(
   { database, clock }: Dependencies,
   email: string,
-  deliver?: (oneTimeCode: string) => Promise<void>,
+  sendCode?: (oneTimeCode: string) => Promise<void>,
 ): Promise<string | undefined> {
   const user = await findCredentials(database, email);
   if (!user?.active || !user.passwordHash) return undefined;
-  return issueOneTimeCode(database, user.userId, clock.now(), deliver);
+  return issueOneTimeCode(database, user.userId, clock.now(), sendCode);
 }
 
 function composeResetEmail(email: string, oneTimeCode: string): Email {

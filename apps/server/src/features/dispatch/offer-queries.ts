@@ -3,12 +3,12 @@ import type { Database } from '../../database/database.ts';
 import type { OfferOutcome, TripOffers } from '../../database/generated/tables.d.ts';
 import type { TripKey } from '../trips/trip-queries.ts';
 
-export async function insertOffer(transaction: Database, offer: Insertable<TripOffers>): Promise<void> {
-  await transaction.insertInto('tripOffers').values(offer).execute();
+export async function insertOffer(database: Database, offer: Insertable<TripOffers>): Promise<void> {
+  await database.insertInto('tripOffers').values(offer).execute();
 }
 
-export async function closePendingOffer(transaction: Database, trip: TripKey, outcome: OfferOutcome): Promise<void> {
-  await transaction
+export async function closePendingOffer(database: Database, trip: TripKey, outcome: OfferOutcome): Promise<void> {
+  await database
     .updateTable('tripOffers')
     .set({ outcome })
     .where('orgId', '=', trip.orgId)

@@ -105,12 +105,12 @@ it('raises another alert when the location is lost again', async () => {
 
 it('alerts only for the drivers who do not reconnect after a server outage', async () => {
   const reconnectingDriver = await createTrackedDriver();
-  const silentDriver = await createTrackedDriver();
+  const staleDriver = await createTrackedDriver();
   await clock.advance(30 * MINUTE_MS);
 
   await scanForMinutes(2);
   await sendPing(reconnectingDriver);
   await scanForMinutes(1);
 
-  expect(await listAlerts()).toMatchObject([{ refId: silentDriver.userId }]);
+  expect(await listAlerts()).toMatchObject([{ refId: staleDriver.userId }]);
 });

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { ApplicationError } from '../../application-error.ts';
-import type { Database } from '../../database/database.ts';
+import type { Database, Transaction } from '../../database/database.ts';
 import { buildAddressBatch } from './address-batch.ts';
 import type { AddressRow } from './address-row.ts';
 import { readRowBatches } from './address-row-batches.ts';
@@ -29,13 +29,13 @@ export interface AddressImportResult {
   firstSkippedRowNumber?: number;
 }
 
-async function storeRows(transaction: Database, rows: AddressRow[], isNumberFirst: boolean): Promise<void> {
+async function storeRows(transaction: Transaction, rows: AddressRow[], isNumberFirst: boolean): Promise<void> {
   const { places, addresses } = buildAddressBatch(rows, isNumberFirst);
   await insertPlaces(transaction, places);
   await upsertAddresses(transaction, addresses);
 }
 
-async function isInNumberFirstCountry(transaction: Database, row: AddressRow): Promise<boolean> {
+async function isInNumberFirstCountry(transaction: Transaction, row: AddressRow): Promise<boolean> {
   const countryCode = await findCountryCode(transaction, row);
   return NUMBER_FIRST_COUNTRIES.has(countryCode ?? '');
 }
@@ -44,7 +44,7 @@ async function isInNumberFirstCountry(transaction: Database, row: AddressRow): P
 async function loadSource(
   database: Database,
   name: string,
-  load: (transaction: Database) => Promise<void>,
+  load: (transaction: Transaction) => Promise<void>,
 ): Promise<boolean> {
   return database.transaction().execute(async (transaction) => {
     const isNew = await claimSource(transaction, name);

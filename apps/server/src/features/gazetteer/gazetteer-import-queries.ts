@@ -24,8 +24,8 @@ export async function listSourceNames(database: Database): Promise<string[]> {
 }
 
 /** Returns false when the source is loaded. Waits for a concurrent transaction that is loading it. */
-export async function claimSource(transaction: Database, name: string): Promise<boolean> {
-  const row = await transaction
+export async function claimSource(database: Database, name: string): Promise<boolean> {
+  const row = await database
     .insertInto('gazetteerSources')
     .values({ name })
     .onConflict((conflict) => conflict.doNothing())

@@ -1,5 +1,5 @@
 import type { TripFields } from '@fleet/contract/trips';
-import type { Database } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import { normalizeText } from '../gazetteer/address-words.ts';
 import { buildSearchTerms } from '../gazetteer/search-terms.ts';
 import { upsertSavedAddresses, type SavedAddress } from './saved-address-queries.ts';
@@ -27,7 +27,7 @@ function mergeStops(trips: TripFields[]): SavedAddress[] {
   return [...addressByKey.values()];
 }
 
-function storeAddresses(transaction: Database, orgId: string, addresses: SavedAddress[], now: Date): Promise<void> {
+function storeAddresses(transaction: Transaction, orgId: string, addresses: SavedAddress[], now: Date): Promise<void> {
   const rows = addresses.map((address) => ({
     ...address,
     searchTerms: buildSearchTerms(`${address.label} ${address.customerName ?? ''}`),
@@ -36,13 +36,18 @@ function storeAddresses(transaction: Database, orgId: string, addresses: SavedAd
 }
 
 /** Stores the pins of new trips and counts one use per stop. */
-export function saveTripAddresses(transaction: Database, orgId: string, trips: TripFields[], now: Date): Promise<void> {
+export function saveTripAddresses(
+  transaction: Transaction,
+  orgId: string,
+  trips: TripFields[],
+  now: Date,
+): Promise<void> {
   return storeAddresses(transaction, orgId, mergeStops(trips), now);
 }
 
 /** Stores the pins of edited trips without counting another use. */
 export function updateTripAddresses(
-  transaction: Database,
+  transaction: Transaction,
   orgId: string,
   trips: TripFields[],
   now: Date,

@@ -31,7 +31,7 @@ export function createPingWriter(dependencies: Dependencies): PingWriter {
   let queuedBatch: Batch | undefined;
   let allBatchesSettled: Promise<void> = Promise.resolve();
 
-  async function commit(pings: PingRow[]): Promise<void> {
+  async function commitBatch(pings: PingRow[]): Promise<void> {
     await setTimeout(COLLECTION_DELAY_MS);
     await semaphore.acquire();
     // From here on, new pings start the next batch.
@@ -48,7 +48,7 @@ export function createPingWriter(dependencies: Dependencies): PingWriter {
 
   function queueBatch(): Batch {
     const pings: PingRow[] = [];
-    const committed = commit(pings);
+    const committed = commitBatch(pings);
     // Discards the results, which would otherwise nest without bound.
     allBatchesSettled = Promise.allSettled([allBatchesSettled, committed]).then(() => undefined);
     return { pings, committed };

@@ -22,12 +22,12 @@ export function listProofRows(database: Database, { orgId, id }: TripKey): Promi
     .execute();
 }
 
-export async function insertProof(transaction: Database, proof: NewProofRow): Promise<void> {
-  await transaction.insertInto('proofs').values(proof).execute();
+export async function insertProof(database: Database, proof: NewProofRow): Promise<void> {
+  await database.insertInto('proofs').values(proof).execute();
 }
 
-export async function markProofsReviewed(transaction: Database, trip: TripKey, proofIds: string[]): Promise<void> {
-  await transaction
+export async function markProofsReviewed(database: Database, trip: TripKey, proofIds: string[]): Promise<void> {
+  await database
     .updateTable('proofs')
     .set({ reviewed: true })
     .where('orgId', '=', trip.orgId)

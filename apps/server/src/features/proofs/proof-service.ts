@@ -1,6 +1,6 @@
 import type { TripDetail } from '@fleet/contract/trips';
 import type { Actor } from '../../actor.ts';
-import type { Database } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishTripChange } from '../trips/publish-trip-change.ts';
 import { loadTripDetail } from '../trips/trip-detail-service.ts';
@@ -9,7 +9,7 @@ import { listProofRows, markProofsReviewed } from './proof-queries.ts';
 import { summariseProofs } from './proof-summary.ts';
 
 /** Call it after a change to the proofs of `trip`, while holding its lock. */
-export async function refreshProofSummary(transaction: Database, trip: TripRow): Promise<void> {
+export async function refreshProofSummary(transaction: Transaction, trip: TripRow): Promise<void> {
   await updateTripRow(transaction, trip, summariseProofs(trip, await listProofRows(transaction, trip)));
   await publishTripChange(transaction, trip);
 }

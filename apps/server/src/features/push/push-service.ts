@@ -1,7 +1,7 @@
 import { ALERT_PREF_BY_KIND, type AlertKind, type RecordReference } from '@fleet/contract/alerts';
 import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
-import type { Database } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/job-queue.ts';
 import { lockSession } from '../auth/session-queries.ts';
@@ -26,7 +26,7 @@ const OFFER_JOB_PRIORITY = 1;
 /** The message is sent after `transaction` commits. */
 export async function enqueueDriverPush(
   { jobQueue }: Dependencies,
-  transaction: Database,
+  transaction: Transaction,
   { driverId, ...content }: DriverPush,
 ): Promise<void> {
   const userIds = [driverId];
@@ -39,7 +39,7 @@ export async function enqueueDriverPush(
 /** The message is sent after `transaction` commits, to the managers who have `alertKind` switched on. */
 export async function enqueueManagerPush(
   { jobQueue }: Dependencies,
-  transaction: Database,
+  transaction: Transaction,
   alertKind: AlertKind,
   content: PushContent,
 ): Promise<void> {

@@ -39,7 +39,7 @@ export async function startShift(dependencies: Dependencies, actor: Actor): Prom
 export function endDriverShift(dependencies: Dependencies, actor: Actor, driverId: string): Promise<Driver> {
   const driverKey = { orgId: actor.orgId, driverId };
   // Acceptance takes the same locks, so no trip is accepted between the check and the update.
-  return withDriverLock(dependencies, driverKey, async (transaction, { openTrip }) => {
+  return withDriverLock(dependencies, driverKey, async (transaction, openTrip) => {
     if (openTrip && (actor.role !== 'driver' || !canEndShift(openTrip.state))) {
       const message = `cannot end shift: tripId=${openTrip.id} has state=${openTrip.state}`;
       throw new ApplicationError('trip_in_progress', message);

@@ -1,4 +1,5 @@
-// What read-excel-file does not report or would misread, taken from the workbook's XML before that parser runs.
+// read-excel-file returns plain values only: no formula errors, number formats or sheet visibility. This module edits
+// the few affected cells as text before that parser runs, because the DOM of a 25 MB sheet exceeds the worker's heap.
 import { mapValues, unescape } from 'es-toolkit';
 import { format as formatNumber, isDateFormat } from 'numfmt';
 import { UNCALCULATED_FORMULA } from './cell.ts';

@@ -1,6 +1,5 @@
 // What shift and account changes do to a driver's open trip.
 import { randomUUID } from 'node:crypto';
-import type { Driver } from '@fleet/contract/drivers';
 import { hasGoodsOnBoard } from '@fleet/domain/trip-state';
 import type { Actor } from '../../actor.ts';
 import type { Transaction } from '../../database/database.ts';
@@ -10,29 +9,22 @@ import { raiseTripEventAlert } from './trip-notification-service.ts';
 import { findOpenTrip, findTrip, lockTripRow, type TripRow } from './trip-queries.ts';
 import { applyTransition, type TransitionEvent } from './trip-transition-service.ts';
 
-interface LockedDriver {
-  driver: Driver;
-  openTrip: TripRow | undefined;
-}
-
-/** Resolves to `undefined` when the driver's open trip changed before both locks were held. */
-async function lockDriverAndTrip(transaction: Transaction, driverKey: DriverKey): Promise<LockedDriver | undefined> {
-  const expectedTrip = await findOpenTrip(transaction, driverKey);
-  if (expectedTrip) await lockTripRow(transaction, expectedTrip);
-  const driver = await lockDriver(transaction, driverKey);
-  if (driver.openTripId !== (expectedTrip?.id ?? null)) return undefined;
-  return { driver, openTrip: expectedTrip && (await findTrip(transaction, expectedTrip)) };
-}
-
-/** Runs `action` in a transaction that holds the locks of the driver and their open trip, taken in the lock order. */
+/**
+ * Runs `action` in a transaction that locks the driver's open trip and then the driver.
+ * Starts a new transaction when the open trip changes before both locks are held.
+ */
 export async function withDriverLock<Result>(
   dependencies: Dependencies,
   driverKey: DriverKey,
-  action: (transaction: Transaction, locked: LockedDriver) => Promise<Result>,
+  action: (transaction: Transaction, openTrip: TripRow | undefined) => Promise<Result>,
 ): Promise<Result> {
   const attempt = await dependencies.database.transaction().execute(async (transaction) => {
-    const locked = await lockDriverAndTrip(transaction, driverKey);
-    return locked && { result: await action(transaction, locked) };
+    const expectedTrip = await findOpenTrip(transaction, driverKey);
+    if (expectedTrip) await lockTripRow(transaction, expectedTrip);
+    const driver = await lockDriver(transaction, driverKey);
+    if (driver.openTripId !== (expectedTrip?.id ?? null)) return undefined;
+    const openTrip = expectedTrip && (await findTrip(transaction, expectedTrip));
+    return { result: await action(transaction, openTrip) };
   });
   return attempt ? attempt.result : withDriverLock(dependencies, driverKey, action);
 }

@@ -1,12 +1,12 @@
+import { createAlert } from '@fleet/dev/testing/alert-factories';
 import { createFleetWithTrip } from '@fleet/dev/testing/fleet-factories';
 import { startTestServer } from '@fleet/dev/testing/test-server';
 import { buildTripFields } from '@fleet/dev/testing/trip-factories';
 import { expect, it } from 'vitest';
-import { raiseAlert } from '../alerts/alert-service.ts';
 import { raiseLateTripAlerts } from './late-trip-service.ts';
 
 const testServer = await startTestServer();
-const { clock, database, sendRequest } = testServer;
+const { sendRequest, clock } = testServer;
 const PAST_WINDOW = { windowEnd: '2027-01-11T12:59:00Z' };
 
 async function listAlerts(admin) {
@@ -67,14 +67,8 @@ it('raises no second alert when the deadline of a late trip is moved later, but 
 
 it('raises no second alert for a trip that was reported before is_reported_late existed', async () => {
   const { admin, trip } = await createFleetWithTrip(testServer, PAST_WINDOW);
-  await raiseAlert(testServer, database, {
-    orgId: trip.orgId,
-    kind: 'late_trip',
-    refType: 'trip',
-    refId: trip.id,
-    title: `${trip.ref} is late for pickup`,
-    deduplicationKey: `late-trip:${trip.id}:1799672340.000000`,
-  });
+  const deduplicationKey = `late-trip:${trip.id}:1799672340.000000`;
+  await createAlert(testServer, trip.orgId, { refId: trip.id, deduplicationKey });
 
   await raiseLateTripAlerts(testServer);
 

@@ -11,10 +11,10 @@ export type NewTripEvent = Insertable<TripEvents>;
 // A statement is limited to 65,535 parameters.
 const INSERT_CHUNK_SIZE = 5000;
 
-export async function insertTripEvents(transaction: Database, events: NewTripEvent[]): Promise<void> {
+export async function insertTripEvents(database: Database, events: NewTripEvent[]): Promise<void> {
   try {
     for (const eventChunk of chunk(events, INSERT_CHUNK_SIZE)) {
-      await transaction.insertInto('tripEvents').values(eventChunk).execute();
+      await database.insertInto('tripEvents').values(eventChunk).execute();
     }
   } catch (error) {
     if (!isUniqueViolation(error, 'trip_events_pkey')) throw error;

@@ -1,5 +1,5 @@
 import type { TripEventType } from '@fleet/domain/trip-state';
-import type { Database } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { raiseAlert, type NewAlert } from '../alerts/alert-service.ts';
 import { enqueueDriverPush } from '../push/push-service.ts';
@@ -39,7 +39,7 @@ function findAlertContent(trip: TripRow, { type, note }: AlertedEvent): AlertCon
 /** Does nothing for an event that raises no alert. `trip` is the row before the event. */
 export async function raiseTripEventAlert(
   dependencies: Dependencies,
-  transaction: Database,
+  transaction: Transaction,
   trip: TripRow,
   event: AlertedEvent,
 ): Promise<void> {
@@ -53,7 +53,7 @@ export async function raiseTripEventAlert(
 /** Does nothing for a trip without a driver. The text appears on lock screens, so it names no customer. */
 export async function notifyTripDriver(
   dependencies: Dependencies,
-  transaction: Database,
+  transaction: Transaction,
   { orgId, id, driverId }: Pick<TripRow, 'orgId' | 'id' | 'driverId'>,
   message: { title: string; body: string; offerExpiresAt?: string },
 ): Promise<void> {

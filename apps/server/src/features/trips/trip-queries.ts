@@ -85,8 +85,8 @@ export function findNextTrip(
 }
 
 /** Reserves `count` consecutive reference numbers and returns the first. */
-export async function reserveTripNumbers(transaction: Database, orgId: string, count: number): Promise<number> {
-  const { lastNumber } = await transaction
+export async function reserveTripNumbers(database: Database, orgId: string, count: number): Promise<number> {
+  const { lastNumber } = await database
     .insertInto('tripCounters')
     .values({ orgId, lastNumber: count })
     .onConflict((conflict) =>
@@ -98,10 +98,10 @@ export async function reserveTripNumbers(transaction: Database, orgId: string, c
 }
 
 /** Skips the rows whose id exists, and returns the ids of the others. */
-export async function insertTripRows(transaction: Database, rows: NewTripRow[]): Promise<string[]> {
+export async function insertTripRows(database: Database, rows: NewTripRow[]): Promise<string[]> {
   const insertedIds: string[] = [];
   for (const rowChunk of chunk(rows, INSERT_CHUNK_SIZE)) {
-    const insertedRows = await transaction
+    const insertedRows = await database
       .insertInto('trips')
       .values(rowChunk)
       .onConflict((conflict) => conflict.column('id').doNothing())
@@ -113,12 +113,8 @@ export async function insertTripRows(transaction: Database, rows: NewTripRow[]):
 }
 
 /** Increments the version. */
-export async function updateTripRow(
-  transaction: Database,
-  { orgId, id }: TripKey,
-  changes: TripChanges,
-): Promise<void> {
-  await transaction
+export async function updateTripRow(database: Database, { orgId, id }: TripKey, changes: TripChanges): Promise<void> {
+  await database
     .updateTable('trips')
     .set({ ...changes, version: sql`version + 1` })
     .where('orgId', '=', orgId)
@@ -126,6 +122,6 @@ export async function updateTripRow(
     .execute();
 }
 
-export async function deleteTripRow(transaction: Database, { orgId, id }: TripKey): Promise<void> {
-  await transaction.deleteFrom('trips').where('orgId', '=', orgId).where('id', '=', id).execute();
+export async function deleteTripRow(database: Database, { orgId, id }: TripKey): Promise<void> {
+  await database.deleteFrom('trips').where('orgId', '=', orgId).where('id', '=', id).execute();
 }

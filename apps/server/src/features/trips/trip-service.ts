@@ -5,7 +5,7 @@ import { isFinalState } from '@fleet/domain/trip-state';
 import { compact } from 'es-toolkit';
 import type { Actor } from '../../actor.ts';
 import { ApplicationError } from '../../application-error.ts';
-import type { Database } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/publish-change.ts';
 import { deleteRecordAlerts } from '../alerts/alert-service.ts';
@@ -31,7 +31,7 @@ import { buildSearchText } from './trip-search.ts';
 /** Skips the inputs whose id exists, and returns the others with their ids. Saves no addresses. */
 export async function insertUnassignedTrips(
   { clock }: Dependencies,
-  transaction: Database,
+  transaction: Transaction,
   { orgId, userId }: Actor,
   inputs: CreateTripInput[],
 ): Promise<(CreateTripInput & { id: string })[]> {
@@ -54,19 +54,7 @@ export async function insertUnassignedTrips(
   return trips.filter(({ id }) => insertedIds.has(id));
 }
 
-/** Skips the inputs whose id exists, and returns the ids of the new trips. */
-export async function insertTrips(
-  dependencies: Dependencies,
-  transaction: Database,
-  actor: Actor,
-  inputs: CreateTripInput[],
-): Promise<string[]> {
-  const trips = await insertUnassignedTrips(dependencies, transaction, actor, inputs);
-  if (trips.length > 0) await saveTripAddresses(transaction, actor.orgId, trips, dependencies.clock.now());
-  return trips.map(({ id }) => id);
-}
-
-async function linkPreviousTrip(transaction: Database, orgId: string, previousTripId: string): Promise<void> {
+async function linkPreviousTrip(transaction: Transaction, orgId: string, previousTripId: string): Promise<void> {
   const trip = await getTrip(transaction, { orgId, id: previousTripId });
   if (trip.state !== 'failed' && trip.state !== 'cancelled') {
     const message = `previousTripId=${trip.id} has state=${trip.state}, not failed or cancelled`;
@@ -81,11 +69,12 @@ export function createTrip(dependencies: Dependencies, actor: Actor, input: Crea
   return dependencies.database.transaction().execute(async (transaction) => {
     if (!(await findTrip(transaction, tripKey))) {
       if (input.previousTripId) await linkPreviousTrip(transaction, actor.orgId, input.previousTripId);
-      const newIds = await insertTrips(dependencies, transaction, actor, [{ ...input, id: tripKey.id }]);
+      const newTrips = await insertUnassignedTrips(dependencies, transaction, actor, [{ ...input, id: tripKey.id }]);
       // A skipped id belongs to a concurrent retry or to another organisation.
-      if (newIds.length === 0 && !(await findTrip(transaction, tripKey))) {
+      if (newTrips.length === 0 && !(await findTrip(transaction, tripKey))) {
         throw new ApplicationError('id_conflict', `id=${tripKey.id} belongs to another trip`);
       }
+      await saveTripAddresses(transaction, actor.orgId, newTrips, dependencies.clock.now());
     }
     return loadTripDetail(dependencies, transaction, actor, tripKey.id);
   });

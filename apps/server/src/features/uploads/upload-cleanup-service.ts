@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@fleet/domain/time';
-import type { Database } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { findThumbnailKey } from './file-keys.ts';
 import { deleteOrphanUploadRows, deleteOwnerUploadRows } from './upload-queries.ts';
@@ -18,7 +18,7 @@ async function removeFiles({ fileStorage }: Dependencies, fileKeys: string[]): P
 /** Call it last in `transaction`: a rollback does not restore the files. */
 export async function deleteDocumentUploads(
   dependencies: Dependencies,
-  transaction: Database,
+  transaction: Transaction,
   orgId: string,
   ownerId: string,
 ): Promise<void> {

@@ -6,8 +6,8 @@ export type UploadRow = Selectable<Uploads>;
 export type NewUploadRow = Insertable<Uploads>;
 
 /** Resolves to false when the id exists. Waits for a concurrent transaction that inserts the same id. */
-export async function insertUpload(transaction: Database, upload: NewUploadRow): Promise<boolean> {
-  const row = await transaction
+export async function insertUpload(database: Database, upload: NewUploadRow): Promise<boolean> {
+  const row = await database
     .insertInto('uploads')
     .values(upload)
     .onConflict((conflict) => conflict.doNothing())
@@ -28,8 +28,8 @@ export function lockUploads(transaction: Transaction, orgId: string, fileKeys: s
 }
 
 /** Returns the file keys of the deleted rows. */
-export async function deleteOwnerUploadRows(transaction: Database, orgId: string, ownerId: string): Promise<string[]> {
-  const rows = await transaction
+export async function deleteOwnerUploadRows(database: Database, orgId: string, ownerId: string): Promise<string[]> {
+  const rows = await database
     .deleteFrom('uploads')
     .where('orgId', '=', orgId)
     .where('ownerId', '=', ownerId)

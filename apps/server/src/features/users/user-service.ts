@@ -62,7 +62,7 @@ export async function deactivateUser(dependencies: Dependencies, actor: Actor, u
 
   if (role === 'driver') {
     const driverKey = { orgId: actor.orgId, driverId: userId };
-    return withDriverLock(dependencies, driverKey, async (transaction, { openTrip }) => {
+    return withDriverLock(dependencies, driverKey, async (transaction, openTrip) => {
       if (openTrip) await releaseTrip(dependencies, transaction, actor, openTrip);
       await updateDriverState(transaction, driverKey, { shiftStartedAt: null });
       return setActive(transaction, userKey, false);
