@@ -97,6 +97,13 @@ describe('localities', () => {
     expect(await findFirstResult('Vilakazi, 8115, Johannesbrug')).toMatchObject({ label: 'Johannesburg' });
   });
 
+  it.each(['Pariss 75001', '75001 Pariss', 'Pariss, 75001, France'])(
+    'finds the misspelt locality beside the postcode in "%s"',
+    async (text) => {
+      expect(await findFirstResult(text, { lat: 48.8, lng: 2.3 })).toMatchObject({ label: 'Paris' });
+    },
+  );
+
   it('falls back to the locality of an unknown street', async () => {
     expect(await findFirstResult('12 Woodland Dr, Stafford, VA 22556')).toMatchObject({
       label: 'Stafford',

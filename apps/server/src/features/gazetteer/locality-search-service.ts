@@ -1,5 +1,5 @@
 import type { Coordinates } from '@fleet/domain/geo';
-import { range, uniq } from 'es-toolkit';
+import { compact, dropRightWhile, range, takeRightWhile, uniq } from 'es-toolkit';
 import { isGenericWord, isNumeric, splitQueryWords, splitWords } from './address-words.ts';
 import type { GazetteerLoaders } from './gazetteer-loaders.ts';
 import type { Locality } from './gazetteer-search-queries.ts';
@@ -9,6 +9,13 @@ import { allowsTypo } from './search-terms.ts';
 
 const MIN_NAME_LENGTH = 3;
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
+
+interface LocalitySearch {
+  text: string;
+  near: Coordinates | undefined;
+  /** Also looks up misspelt names, which takes about ten times as long. */
+  includesTypos: boolean;
+}
 
 /** The words between two commas of a query. */
 type Segment = string[];
@@ -37,34 +44,36 @@ function listPossibleNames(words: Segment): string[] {
     .filter((name) => name.length >= MIN_NAME_LENGTH && !isGenericWord(name));
 }
 
+/** From the first segment with letters, their last run: "paris" for both "Paris 75007" and "Rue Cler 12 Paris". */
+function findFirstName(segments: Segment[]): string | undefined {
+  const names = segments.map((words) => takeRightWhile(dropRightWhile(words, isNumeric), (word) => !isNumeric(word)));
+  return names.find((words) => words.length > 0)?.join(' ');
+}
+
 async function loadLocalities(
   loaders: GazetteerLoaders,
-  text: string,
-  near: Coordinates | undefined,
+  { text, near, includesTypos }: LocalitySearch,
 ): Promise<Locality[]> {
   const segments = text.split(',').map(splitWords);
   const numberIndex = segments.findIndex((words) => words.some(isNumeric));
   // A first segment that has a number is the street, if others follow.
-  const nameSegments = dropNumbers(numberIndex === 0 && segments.length > 1 ? segments.slice(1) : segments);
+  const localitySegments = numberIndex === 0 && segments.length > 1 ? segments.slice(1) : segments;
+  const nameSegments = dropNumbers(localitySegments);
   const prefix = nameSegments[0]?.join(' ') ?? '';
   if (prefix.length < MIN_NAME_LENGTH) return [];
 
-  // Each letter adds 54 edits to look up, so only one segment can have a typo: the first one after the house number.
-  const typoText = dropNumbers(segments.slice(numberIndex + 1))[0]?.join(' ') ?? '';
+  // Each letter adds 54 edits to look up, so only two names can have a typo: the first, and the first after the street.
+  const typoNames = includesTypos ? [localitySegments, segments.slice(numberIndex + 1)].map(findFirstName) : [];
   const localityLists = await Promise.all([
     loaders.localities.load({ nameKeys: uniq(nameSegments.flatMap(listPossibleNames)), prefix, near }),
-    loaders.localities.load({ nameKeys: listEdits(typoText), near }),
+    ...uniq(compact(typoNames)).map((name) => loaders.localities.load({ nameKeys: listEdits(name), near })),
   ]);
   return localityLists.flat();
 }
 
-export async function searchLocalities(
-  loaders: GazetteerLoaders,
-  text: string,
-  near: Coordinates | undefined,
-): Promise<Candidate[]> {
-  const query = { queryWords: splitQueryWords(text), contextWords: [] };
-  const localities = await loadLocalities(loaders, text, near);
+export async function searchLocalities(loaders: GazetteerLoaders, search: LocalitySearch): Promise<Candidate[]> {
+  const query = { queryWords: splitQueryWords(search.text), contextWords: [] };
+  const localities = await loadLocalities(loaders, search);
   return localities.flatMap(({ name, area, areaCodes, lat, lng }): Candidate[] => {
     const differences = matchName(query, {
       nameWords: splitWords(name),
