@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { UNCALCULATED_FORMULA } from './cell.ts';
 import { mapRow } from './map-row.ts';
 import { createParseContext } from './parse-context.ts';
 import { parseRow } from './parse-row.ts';
@@ -23,4 +24,10 @@ it('derives the id that release 0.1.0 stored for a row with addresses', () => {
 
 it('derives the id that release 0.1.0 stored for a row with only a position', () => {
   expect(getTripId(['dropoffLat', 'dropoffLng'], ['-34.8', '-56.1'])).toBe('49d74384-ac07-5ece-a820-0e322ceb6d51');
+});
+
+it('derives the id of an empty cell for an unmapped formula without a result', () => {
+  const fields = ['dropoffAddress', null];
+
+  expect(getTripId(fields, ['Rúa 1', UNCALCULATED_FORMULA])).toBe(getTripId(fields, ['Rúa 1', '']));
 });

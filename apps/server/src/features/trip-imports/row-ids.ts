@@ -1,6 +1,7 @@
 // Stored trips have these ids. After a change to their derivation, imported rows would no longer be recognised.
 import { v5 as createNameBasedId } from 'uuid';
 import { normalizeText } from '../gazetteer/address-words.ts';
+import { UNCALCULATED_FORMULA } from './cell.ts';
 import type { MappedRow } from './map-row.ts';
 import type { Schedule } from './parse-times.ts';
 import type { ParsedTrip } from './parsed-trip.ts';
@@ -14,7 +15,8 @@ export function getRowKey(
   { values }: ParsedTrip,
   schedule: Schedule | undefined,
 ): string {
-  const texts = [cells.pickupAddress, cells.dropoffAddress, cells.customerName, cells.notes, ...unmappedCells];
+  const storedCells = unmappedCells.filter((cell) => cell !== UNCALCULATED_FORMULA);
+  const texts = [cells.pickupAddress, cells.dropoffAddress, cells.customerName, cells.notes, ...storedCells];
   return JSON.stringify([
     texts.filter(Boolean).map((text) => normalizeText(String(text))),
     cells.dropoffAddress ? null : [values.dropoffLat, values.dropoffLng],
