@@ -99,8 +99,7 @@ function SearchResults({ search, selectedTripId }: { search: TripSearch; selecte
   const { query, resultKey, hasNoTrips, clearSearch } = search;
   if (query.isLoadingError) return <QueryErrorState title="Couldn't load the trips" query={query} />;
   if (hasNoTrips) return <NoTripsState />;
-  if (query.isPending || (query.isPlaceholderData && query.data.length === 0))
-    return <TableSkeleton />;
+  if (query.isPending || (query.isPlaceholderData && query.data.length === 0)) return <TableSkeleton />;
   if (query.data.length === 0) {
     return (
       <NoResultsState message="Try another reference, customer or address, or remove a filter." onClear={clearSearch} />
