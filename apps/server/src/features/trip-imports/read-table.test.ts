@@ -115,7 +115,7 @@ describe('XLSX', () => {
     const row = '<row r="3"><c r="A3" t="d"><v>2027-01-13T09:20:00</v></c><c r="B3" t="d"><v>14:30:00</v></c></row>';
     const workbook = await editSheet((xml) => xml.replace('</sheetData>', `${row}</sheetData>`));
 
-    expect((await readContent(workbook)).rows[1].cells).toEqual(['2027-01-13T09:20:00', '14:30:00']);
+    expect((await readContent(workbook)).rows[1].cells).toEqual(['2027-01-13 09:20:00', '14:30:00']);
   });
 
   it.each(['1', 'true'])('reads a date in a workbook with date1904="%s"', async (flag) => {
@@ -197,6 +197,12 @@ describe('XLSX', () => {
     );
 
     expect((await readContent(workbook)).rows).toMatchObject([{ cells: ['Rúa 1'] }]);
+  });
+
+  it('ignores an empty formatted cell beyond the column limit', async () => {
+    const workbook = await createWorkbookWithCell('<c r="ZZ2" s="0"/>');
+
+    expect((await readContent(workbook)).rows[0].cells).toEqual(['Rúa 1']);
   });
 
   it('rejects a truncated workbook', async () => {
