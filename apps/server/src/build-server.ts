@@ -6,6 +6,7 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fas
 import type { Dependencies } from './dependencies.ts';
 import { createAuthenticator } from './features/auth/authenticator.ts';
 import { registerAuthorization } from './http/authorization.ts';
+import { registerConnectionShutdown } from './http/connection-shutdown.ts';
 import { handleError, handleUnknownRoute } from './http/error-handler.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { registerRateLimits } from './http/rate-limits.ts';
@@ -38,6 +39,7 @@ export async function buildServer(dependencies: Dependencies, extension?: Server
   await extension?.(server);
   await server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await server.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  registerConnectionShutdown(server);
   registerAuthorization(server, createAuthenticator(dependencies));
   await registerRateLimits(server);
   await registerOpenApi(server);
