@@ -22,6 +22,7 @@ interface RunningApp {
 
 /** The app's real services on storage that survives a restart. */
 export interface TestPhone {
+  driverId: string;
   network: NetworkState;
   /** The current run of the app. */
   getApp: () => RunningApp;
@@ -93,6 +94,7 @@ export async function createTestPhone(testServer: TestServer, user: TestUser): P
   }
 
   return {
+    driverId: user.userId,
     network,
     createFile,
     restart,

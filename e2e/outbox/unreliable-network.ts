@@ -15,7 +15,7 @@ export const FAULTS = [
   'kill_before_request',
   'kill_before_response',
 ] as const;
-type Fault = (typeof FAULTS)[number];
+export type Fault = (typeof FAULTS)[number];
 
 export interface NetworkState {
   isOnline: boolean;
