@@ -1,4 +1,4 @@
-import { assign, fromPromise, setup } from 'xstate';
+import { assign, fromPromise, setup, type ErrorActorEvent } from 'xstate';
 import { hasErrorCode } from '../api/api-error';
 import type { LocationService } from '../platform/location';
 import { findLocationProblem, type LocationProblem } from '../tracking/location-problem';
@@ -16,6 +16,12 @@ interface ShiftMachineContext extends ShiftMachineInput {
 }
 
 type ShiftMachineEvent = { type: 'start' } | { type: 'end' } | { type: 'allow' } | { type: 'dismiss' };
+
+function reportActorError({ context, event }: { context: ShiftMachineContext; event: ErrorActorEvent }): void {
+  context.onError(event.error);
+}
+
+const ERROR_TRANSITION = { target: 'idle', actions: reportActorError } as const;
 
 /** The steps of starting and ending a shift. Whether the driver is on shift is the server's state, not this one's. */
 export const shiftMachine = setup({
@@ -49,7 +55,7 @@ export const shiftMachine = setup({
           { guard: ({ event }) => event.output === 'permission_required', target: 'disclosing' },
           { target: 'blocked', actions: assign({ problem: ({ event }) => event.output }) },
         ],
-        onError: { target: 'idle', actions: ({ context, event }) => context.onError(event.error) },
+        onError: ERROR_TRANSITION,
       },
     },
     // Google Play requires the app's own disclosure before the system's prompt.
@@ -62,7 +68,7 @@ export const shiftMachine = setup({
           { guard: ({ event }) => event.output === undefined, target: 'starting' },
           { target: 'blocked', actions: assign({ problem: ({ event }) => event.output }) },
         ],
-        onError: { target: 'idle', actions: ({ context, event }) => context.onError(event.error) },
+        onError: ERROR_TRANSITION,
       },
     },
     blocked: { on: { dismiss: 'idle' }, exit: assign({ problem: undefined }) },
@@ -72,7 +78,7 @@ export const shiftMachine = setup({
         src: 'sendRequest',
         input: ({ context }) => context.startShift,
         onDone: 'idle',
-        onError: { target: 'idle', actions: ({ context, event }) => context.onError(event.error) },
+        onError: ERROR_TRANSITION,
       },
     },
     ending: {
@@ -84,7 +90,7 @@ export const shiftMachine = setup({
         onError: [
           // The driver has ended the trip, but its last steps have not reached the server.
           { guard: ({ event }) => hasErrorCode(event.error, 'trip_in_progress'), target: 'lockedByUpload' },
-          { target: 'idle', actions: ({ context, event }) => context.onError(event.error) },
+          ERROR_TRANSITION,
         ],
       },
     },
