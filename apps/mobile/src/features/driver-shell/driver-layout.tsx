@@ -5,6 +5,7 @@ import { useLocalTrip } from '../../driver/driver-hooks';
 import { useDriverSync } from '../../driver/use-driver-sync';
 import { usePlatform } from '../../platform/platform-context';
 import { RealtimeProvider } from '../../realtime/realtime-provider';
+import { useLayoutSize } from '../../ui/layout-size';
 import { ScreenMaxWidthContext } from '../../ui/screen';
 
 /** The driver's screens have one column, which a tablet would otherwise stretch. */
@@ -14,6 +15,7 @@ export function DriverLayout(): ReactElement {
   const { haptics, keepAwake } = usePlatform();
   // Unlike the imported `router`, this one accepts a navigation in the app's first render.
   const router = useRouter();
+  const isTablet = useLayoutSize() !== 'compact';
   const trip = useLocalTrip();
   const offeredTripId = trip?.state === 'assigned' ? trip.id : undefined;
   const hasActiveTrip = trip !== undefined && isInProgress(trip.state);
@@ -29,7 +31,7 @@ export function DriverLayout(): ReactElement {
 
   return (
     <RealtimeProvider>
-      <ScreenMaxWidthContext value={MAX_SCREEN_WIDTH}>
+      <ScreenMaxWidthContext value={isTablet ? MAX_SCREEN_WIDTH : undefined}>
         {/* On iOS, a back swipe from anywhere would take over map pans and signature strokes. */}
         <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
       </ScreenMaxWidthContext>

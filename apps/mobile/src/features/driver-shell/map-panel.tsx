@@ -1,9 +1,10 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { FooterBar } from '../../ui/footer-bar';
 import { Column } from '../../ui/stack';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
+import { useScrollOverflow } from './use-scroll-overflow';
 
 const MIN_INLINE_MAP_HEIGHT = 200;
 
@@ -14,9 +15,7 @@ export const InlineContentContext = createContext<{ header: ReactNode; map: Reac
 export function MapPanel({ actions, children }: { actions?: ReactNode; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const inlineContent = use(InlineContentContext);
-  const [visibleHeight, setVisibleHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = contentHeight - visibleHeight > 1;
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
 
   return (
     <>
@@ -25,8 +24,7 @@ export function MapPanel({ actions, children }: { actions?: ReactNode; children:
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, (isOverflowing || !actions) && styles.paddedContent]}
-        onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        {...scrollViewProps}
       >
         {inlineContent?.header}
         {children}

@@ -1,16 +1,20 @@
 import { useWindowDimensions } from 'react-native';
 import { useIsTextLarge } from '../../ui/font-scale';
-import { useLayoutSize } from '../../ui/layout-size';
+import { useIsWindowShort, useLayoutSize } from '../../ui/layout-size';
+import { useIsPhoneLandscape } from './use-is-phone-landscape';
 
 /** The position of the driver's panel over the map. */
 export type PanelPosition = 'bottom' | 'bottomLeft' | 'left' | 'fullScreen';
 
 export function usePanelPosition(): PanelPosition {
   const { width, height } = useWindowDimensions();
-  const isPhone = useLayoutSize() === 'compact';
+  const isTablet = useLayoutSize() !== 'compact';
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const isWindowShort = useIsWindowShort();
   const isTextLarge = useIsTextLarge();
 
-  if (width > height) return isPhone ? 'left' : 'bottomLeft';
-  // Large text leaves a phone no height for a map above the panel.
-  return isPhone && isTextLarge ? 'fullScreen' : 'bottom';
+  if (isTablet) return width > height ? 'bottomLeft' : 'bottom';
+  if (isPhoneLandscape) return 'left';
+  // Large text or a split screen leaves no height for a map above the panel.
+  return isTextLarge || isWindowShort ? 'fullScreen' : 'bottom';
 }
