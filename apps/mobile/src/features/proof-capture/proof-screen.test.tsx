@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { listBodies } from '../../../testing/driver-device';
 import { renderDriverApp } from '../../../testing/render-driver-app';
@@ -25,6 +26,16 @@ it('blocks the delivery without the required signature', async () => {
 
   expect(screen.getByText('Signature required')).toBeOnTheScreen();
   expect(api.listRequests('POST /trips/{id}/events')).toEqual([]);
+});
+
+it('delivers after a rotation to landscape', async () => {
+  await renderProof('photo');
+  await pressButton('Take photo');
+  await act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 2, fontScale: 1 } }));
+
+  await pressButton('Delivered');
+
+  expect(await screen.findByText('Waiting for a trip')).toBeOnTheScreen();
 });
 
 it('ignores a first stroke below the minimum length', async () => {

@@ -1,31 +1,22 @@
 import type { Trip } from '@fleet/contract/trips';
-import { proofUploadFieldsSchema } from '@fleet/contract/uploads';
-import { useMutation } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { useDriverServices } from '../../driver/driver-hooks';
-import { listMissingKinds, selectDraft, type ProofDraft } from '../../driver/proof-drafts';
-import { saveOrShowError } from '../../driver/save-or-show-error';
 import type { ScrollViewHandle } from '../../platform/components';
-import { usePlatform } from '../../platform/platform-context';
-import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { FooterBar } from '../../ui/footer-bar';
 import { FormScrollView } from '../../ui/form-scroll-view';
+import { useContentInsets } from '../../ui/insets';
 import { PanelHeader } from '../../ui/panel-header';
 import { Screen } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
-import { showSuccessToast } from '../../ui/toast';
+import { Column } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
+import { useIsPhoneLandscape } from '../driver-shell/use-is-phone-landscape';
+import { useScrollOverflow } from '../driver-shell/use-scroll-overflow';
 import { useTripUntilEnded } from '../driver-trip/use-trip-until-ended';
-import { PhotoPicker } from './photo-picker';
-import { ProofSection } from './proof-section';
-import { SignaturePad } from './signature-pad';
-
-const recipientNameSchema = proofUploadFieldsSchema.shape.recipientName.unwrap();
+import { PhotoField, RecipientField, SignatureField } from './proof-fields';
+import { useProofForm } from './use-proof-form';
 
 export function ProofScreen(): ReactElement {
   const trip = useTripUntilEnded();
@@ -33,56 +24,18 @@ export function ProofScreen(): ReactElement {
   return <Screen background="surface">{trip && <ProofForm trip={trip} />}</Screen>;
 }
 
+/** On a phone in landscape, the fields are in two columns and the submit button is in the header. */
 function ProofForm({ trip }: { trip: Trip }): ReactElement {
-  const { haptics, connectivity } = usePlatform();
-  const { proofDrafts, tripActions } = useDriverServices();
-  const drafts = useStore(proofDrafts.store, (state) => state.drafts);
-  // The stored draft is deleted at delivery, while the screen is still visible during its transition.
-  const [submittedDraft, setSubmittedDraft] = useState<ProofDraft>();
-  const draft = submittedDraft ?? selectDraft(drafts, trip);
-  const [isValidated, setIsValidated] = useState(false);
+  const insets = useContentInsets();
+  const isLandscape = useIsPhoneLandscape();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const [scrollView, setScrollView] = useState<ScrollViewHandle | null>(null);
-  const missingKinds = listMissingKinds(draft, trip.proofRequired);
-  const hasPhotoError = isValidated && missingKinds.includes('photo');
-  const hasSignatureError = isValidated && missingKinds.includes('signature');
-
-  const delivery = useMutation({
-    mutationFn: () => tripActions.endTrip(trip, 'delivered'),
-    onError: () => setSubmittedDraft(undefined),
-    onSuccess: () => {
-      haptics.play('success');
-      // Offline, Home shows that the delivery is waiting to upload.
-      if (connectivity.isOnline()) showSuccessToast(`${trip.ref} delivered`);
-    },
-  });
-
-  function showMissingProof(): void {
-    haptics.play('error');
-    if (missingKinds.includes('photo')) scrollView?.scrollTo({ y: 0 });
+  const { draft, invalidKinds, isSubmitting, submitDelivery } = useProofForm(trip, (missingKinds) => {
+    if (isLandscape || missingKinds.includes('photo')) scrollView?.scrollTo({ y: 0 });
     else scrollView?.scrollToEnd();
-  }
-
-  function submitDelivery(): void {
-    setIsValidated(missingKinds.length > 0);
-    if (missingKinds.length > 0) return showMissingProof();
-    setSubmittedDraft(draft);
-    delivery.mutate();
-  }
-
-  function updateDraft(changes: Partial<ProofDraft>): void {
-    saveOrShowError(() => proofDrafts.updateDraft(trip, changes));
-  }
-
-  const clearButton = (
-    <Button
-      variant="link"
-      size="small"
-      label="Clear"
-      accessibilityLabel="Clear signature"
-      onPress={() => updateDraft({ signature: null })}
-      style={styles.clear}
-    />
-  );
+  });
+  const paddingBottom = (isLandscape ? insets.bottom : 0) + (isOverflowing ? spacing.lg : 0);
+  const submitProps = { icon: Check, label: 'Delivered', isLoading: isSubmitting, onPress: submitDelivery };
 
   return (
     <>
@@ -90,58 +43,37 @@ function ProofForm({ trip }: { trip: Trip }): ReactElement {
         title="Proof of delivery"
         subtitle={trip.dropoffAddress}
         onBack={() => router.back()}
+        trailing={isLandscape && <Button {...submitProps} style={styles.headerButton} />}
         style={styles.header}
       />
-      <FormScrollView ref={setScrollView} contentContainerStyle={styles.content}>
-        <ProofSection
-          kind="photo"
-          requirement={trip.proofRequired}
-          hasError={hasPhotoError}
-          trailing={draft.photos.length > 0 && <Badge tone="success" icon={Check} label="Added" />}
-        >
-          <PhotoPicker draft={draft} isInvalid={hasPhotoError} />
-        </ProofSection>
-        <TextField
-          label="Received by"
-          placeholder="Recipient's name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          maxLength={recipientNameSchema.maxLength ?? undefined}
-          value={draft.recipientName}
-          onChangeText={(recipientName) => updateDraft({ recipientName })}
-          style={styles.recipient}
-        />
-        <ProofSection
-          kind="signature"
-          requirement={trip.proofRequired}
-          hasError={hasSignatureError}
-          trailing={draft.signature && clearButton}
-        >
-          <SignaturePad
-            drawing={draft.signature?.drawing}
-            isInvalid={hasSignatureError}
-            onChange={(drawing) => saveOrShowError(() => tripActions.setSignature(trip, drawing))}
-          />
-        </ProofSection>
+      <FormScrollView ref={setScrollView} contentContainerStyle={{ paddingBottom }} {...scrollViewProps}>
+        <Column gap="sm" style={isLandscape && styles.twoColumns}>
+          <Column gap="sm" style={isLandscape && styles.column}>
+            <PhotoField draft={draft} requirement={trip.proofRequired} isInvalid={invalidKinds.includes('photo')} />
+            <RecipientField draft={draft} />
+          </Column>
+          <Column style={isLandscape && styles.column}>
+            <SignatureField
+              draft={draft}
+              requirement={trip.proofRequired}
+              isInvalid={invalidKinds.includes('signature')}
+            />
+          </Column>
+        </Column>
       </FormScrollView>
-      <FooterBar hasDivider={false}>
-        <Button
-          size="large"
-          icon={Check}
-          label="Delivered"
-          isLoading={delivery.isPending}
-          onPress={submitDelivery}
-          style={styles.button}
-        />
-      </FooterBar>
+      {!isLandscape && (
+        <FooterBar hasDivider={isOverflowing}>
+          <Button {...submitProps} size="large" style={styles.footerButton} />
+        </FooterBar>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  content: { gap: spacing.sm, paddingBottom: 0 },
-  recipient: { marginTop: spacing.sm },
-  clear: { justifyContent: 'flex-end' },
-  button: { flex: 1 },
+  twoColumns: { flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1 },
+  headerButton: { minWidth: 180 },
+  footerButton: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import type { SignatureDrawing } from '../../platform/files';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { Text } from '../../ui/text';
 import { createStyles, useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
@@ -12,8 +13,8 @@ import { getStrokeLength, toPathData, type Point } from './signature-path';
 /** The drawing's coordinate system, which is independent of the pad's size on screen. */
 const CANVAS = { width: 350, height: 180 };
 const ASPECT_RATIO = CANVAS.width / CANVAS.height;
-/** Keeps the whole pad in view on a phone in landscape. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.45;
+/** Keeps the whole pad in view in a short window. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.6;
 /** A shorter first stroke is an accidental touch, not the start of a signature. */
 const MIN_FIRST_STROKE_LENGTH = 20;
 
@@ -27,6 +28,7 @@ interface SignaturePadProps {
 export function SignaturePad({ drawing, isInvalid, onChange }: SignaturePadProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION * ASPECT_RATIO;
   const [padWidth, setPadWidth] = useState(CANVAS.width);
   const [strokePathData, setStrokePathData] = useState('');
@@ -72,7 +74,7 @@ export function SignaturePad({ drawing, isInvalid, onChange }: SignaturePadProps
           {pathData === '' ? (
             <View style={styles.prompt}>
               <Text variant="secondary" color="textMuted" align="center" selectable={false}>
-                Ask the recipient to sign here
+                {isTextLarge ? 'Recipient signs here' : 'Ask the recipient to sign here'}
               </Text>
             </View>
           ) : (
