@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
+import { createVehicle } from '@fleet/dev/testing/vehicle-factories';
 import { dispatchTrip } from '@fleet/server/features/dispatch/dispatch-service';
 import { recordTripEvent } from '@fleet/server/features/trips/trip-event-service';
 import type { Page } from '@playwright/test';
@@ -30,7 +31,8 @@ async function captureWithText(
 
 test('shift and offer', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
-  const driver = await createDriver(backend, admin.orgId);
+  const vehicle = await createVehicle(backend, admin);
+  const driver = await createDriver(backend, admin.orgId, { vehicleId: vehicle.id });
   await createTrip(backend, admin, { driver, state: 'delivered' });
   const page = await openApp({ user: driver, ...PHONE });
   await captureWithText(page, 'off-shift', 'Ready when you are');
@@ -153,7 +155,8 @@ test('rejected photo', async ({ backend, openApp }) => {
 
 test('tablet and landscape', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
-  const driver = await createDriver(backend, admin.orgId);
+  const vehicle = await createVehicle(backend, admin);
+  const driver = await createDriver(backend, admin.orgId, { vehicleId: vehicle.id });
   await createTrip(backend, admin, { driver, state: 'delivered' });
   const page = await openApp({ user: driver, ...PHONE });
   await captureWithText(page, 'wide-off-shift', 'Ready when you are', WIDE_DEVICES);
@@ -161,6 +164,10 @@ test('tablet and landscape', async ({ backend, openApp }) => {
   await pressButton(page, 'Continue');
   await page.getByRole('tab', { name: 'Earnings' }).click();
   await captureWithText(page, 'wide-earnings', /T-\d+/, WIDE_DEVICES);
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await captureWithText(page, 'wide-documents', 'No documents yet', WIDE_DEVICES);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await captureWithText(page, 'wide-settings', 'Sign out', WIDE_DEVICES);
 
   const trip = await createTrip(backend, admin, TRIP);
   await dispatchTrip(backend, admin, { tripId: trip.id, driverId: driver.userId });

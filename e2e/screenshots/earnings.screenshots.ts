@@ -14,7 +14,7 @@ test.describe('with the demo fleet', () => {
   test('filled', async ({ openApp }) => {
     const page = await openApp({ user: DEMO_DRIVER, path });
     await expect(page.getByText(/T-\d+/).first()).toBeVisible();
-    await captureState(page, 'earnings/filled', DRIVER_DEVICES);
+    await captureState(page, 'earnings/filled', [...DRIVER_DEVICES, 'phone-landscape']);
 
     await page.getByRole('radio', { name: '30 days' }).click();
     await page.getByRole('button', { name: /^5 Jan/ }).click();
@@ -42,7 +42,7 @@ test('empty', async ({ backend, openApp }) => {
   const driver = await createDriver(backend, (await createAdmin(backend)).orgId);
   const page = await openApp({ user: driver, path });
   await expect(page.getByText('No deliveries')).toBeVisible();
-  await captureState(page, 'earnings/empty', DRIVER_DEVICES);
+  await captureState(page, 'earnings/empty', [...DRIVER_DEVICES, 'phone-landscape']);
 });
 
 test('loading', async ({ backend, openApp }) => {
@@ -53,7 +53,7 @@ test('loading', async ({ backend, openApp }) => {
     beforeLoad: (newPage) => newPage.route(FIGURES_URL, () => undefined),
   });
   await expect(page.getByRole('heading', { name: 'Earnings' })).toBeVisible();
-  await captureState(page, 'earnings/loading', DRIVER_DEVICES);
+  await captureState(page, 'earnings/loading', [...DRIVER_DEVICES, 'phone-landscape']);
 });
 
 test('error', async ({ backend, openApp }) => {

@@ -11,6 +11,7 @@ import { Screen, ScreenHeader, useScreenGutter } from '../../ui/screen';
 import { spacing } from '../../ui/tokens';
 import { useOwnerDocumentsQuery } from '../documents/document-hooks';
 import { useDocumentDraftStorage } from '../documents/use-document-draft-storage';
+import { useIsPhoneLandscape } from '../driver-shell/use-is-phone-landscape';
 import { QueryErrorState } from '../query-errors/query-error';
 import { DocumentCard, DocumentCardSkeleton } from './document-card';
 import { ExpiringDocumentBanner } from './expiring-document-banner';
@@ -20,6 +21,7 @@ import { UploadDocumentSheet } from './upload-document-sheet';
 
 export function DriverDocumentsScreen(): ReactElement {
   const gutter = useScreenGutter();
+  const isLandscape = useIsPhoneLandscape();
   const { user } = useAccount();
   const documentsQuery = useOwnerDocumentsQuery(user.id);
   const queuedDocuments = useQueuedDocuments();
@@ -60,18 +62,25 @@ export function DriverDocumentsScreen(): ReactElement {
     ));
   }
 
+  const addProps = { icon: Plus, label: 'Add a document', onPress: addDocument };
+
   return (
     <Screen>
-      <ScreenHeader title="Documents" />
+      <ScreenHeader title="Documents" actions={isLandscape && <Button {...addProps} />} />
       <ScrollView
         refreshControl={<RefreshControl {...refreshProps} />}
-        contentContainerStyle={{ flexGrow: 1, gap: spacing.md, paddingHorizontal: gutter }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: spacing.md,
+          paddingHorizontal: gutter,
+          paddingBottom: isLandscape ? gutter : 0,
+        }}
       >
         <ExpiringDocumentBanner onPress={renewDocument} />
         {queuedCount > 0 && <QueuedDocuments documents={queuedDocuments} />}
         {renderDocuments()}
       </ScrollView>
-      <Button size="large" icon={Plus} label="Add a document" onPress={addDocument} style={{ margin: gutter }} />
+      {!isLandscape && <Button {...addProps} size="large" style={{ margin: gutter }} />}
       {viewedDocument && (
         <OwnDocumentSheet
           document={viewedDocument}

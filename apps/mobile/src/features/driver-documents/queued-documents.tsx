@@ -1,8 +1,8 @@
 import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { OutboxItem } from '../../outbox/outbox-item';
 import { useOutboxEntries } from '../../driver/driver-hooks';
+import type { OutboxItem } from '../../outbox/outbox-item';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
@@ -27,8 +27,8 @@ export function QueuedDocuments({ documents }: { documents: QueuedDocument[] }):
           key={id}
           leading={<IconTile icon={DOCUMENT_TYPE_ICONS[fields.type]} size={44} />}
           title={DOCUMENT_TYPE_LABELS[fields.type]}
-          subtitle={isRejected ? 'The upload was refused' : 'Saved, waiting to upload'}
-          trailing={isRejected ? <Badge tone="danger" label="Not sent" /> : <Badge label="Waiting" />}
+          subtitle={isRejected ? 'Retry or delete it' : 'Saved, waiting to upload'}
+          trailing={isRejected ? <Badge tone="danger" label="Not accepted" /> : <Badge label="Waiting" />}
           hasDivider={index < documents.length - 1}
           onPress={() => router.push('/driver/outbox')}
           style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.lg }}

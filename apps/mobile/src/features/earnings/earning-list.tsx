@@ -23,7 +23,7 @@ interface EarningListProps {
   range: DateRange;
   /** Supplies the total of each day, whose trips may not all be loaded. */
   days: DriverPerformance['days'];
-  header: ReactElement;
+  header: ReactElement | undefined;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -89,7 +89,7 @@ export function EarningList({ range, days, header, onRefresh }: EarningListProps
       keyExtractor={(earning) => earning.tripId}
       renderItem={renderEarning}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
+      contentContainerStyle={{ paddingHorizontal: gutter }}
       ListHeaderComponent={header}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={earningsQuery.isFetchingNextPage ? <ListSkeleton rowCount={1} hasAvatar={false} /> : null}
@@ -108,12 +108,11 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   dayHeader: {
-    marginTop: spacing.lg,
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  skeleton: { marginTop: spacing.lg },
-  emptyCard: { minHeight: 260, marginTop: spacing.lg },
+  lastRow: { marginBottom: spacing.lg, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  skeleton: { marginBottom: spacing.lg },
+  emptyCard: { minHeight: 246, marginBottom: spacing.lg },
 }));

@@ -81,8 +81,8 @@ export function EarningsSummary({
 export function EarningsSummarySkeleton({ hasChart }: { hasChart: boolean }): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
-      <Skeleton width={130} height={12} />
-      <Skeleton width={190} height={30} />
+      <Skeleton width={130} height={14} />
+      <Skeleton width={190} height={34} />
       {hasChart && (
         <Row align="flex-end" justify="space-between" style={styles.skeletonChart}>
           {SKELETON_BAR_HEIGHTS.map((height) => (
