@@ -33,10 +33,10 @@ export function OfferPanel({ trip }: { trip: Trip }): ReactElement {
   const isTextLarge = useIsTextLarge();
   const remainingMs = getElapsedMs(now, trip.offerExpiresAt ?? now);
   const isExpired = remainingMs <= 0;
-  const pickupDetail = joinDetails(
-    `Pick up ${formatTimeRange(trip.windowStart, trip.windowEnd)}`,
-    fix && `${formatDistance(getDistanceM(fix, getStopCoordinates(trip, 'pickup')))} away`,
-  );
+  const windowText = `Pick up ${formatTimeRange(trip.windowStart, trip.windowEnd)}`;
+  const distanceText = fix && `${formatDistance(getDistanceM(fix, getStopCoordinates(trip, 'pickup')))} away`;
+  const pickupDetail =
+    isTextLarge && distanceText ? `${windowText}\n${distanceText}` : joinDetails(windowText, distanceText);
   const heading = (
     <Text role="heading" variant="secondary" weight="semibold" color="textMuted">
       {joinDetails('New trip', trip.ref)}
