@@ -13,8 +13,8 @@ export interface Outbox {
   enqueue: (items: OutboxItem[]) => void;
   /** Sends a rejected item again, and any delivery that was rejected for a missing proof. */
   retry: (item: OutboxItem) => void;
-  /** Deletes a rejected item and its files. */
-  discard: (item: OutboxItem) => Promise<void>;
+  /** Deletes a rejected item, and starts to delete its files. */
+  discard: (item: OutboxItem) => void;
 }
 
 interface OutboxOptions {
@@ -42,11 +42,12 @@ export function createOutbox({ platform: { database, files }, ownerId, sendItem 
     return listPendingItems(store.getState().entries)[0];
   }
 
-  async function removeItem(item: OutboxItem): Promise<void> {
+  /** Throws synchronously if the row cannot be deleted. The returned promise never rejects. */
+  function removeItem(item: OutboxItem): Promise<unknown> {
     // The row is deleted first: a kill between the two steps leaves an unused file, not an entry without its file.
     deleteEntry(database, item.id);
     reloadEntries();
-    await Promise.allSettled(listItemFiles(item).map(({ path }) => files.remove(path)));
+    return Promise.allSettled(listItemFiles(item).map(({ path }) => files.remove(path)));
   }
 
   async function sendOrRejectItem(item: OutboxItem): Promise<void> {
@@ -75,7 +76,7 @@ export function createOutbox({ platform: { database, files }, ownerId, sendItem 
   return {
     store,
     sender,
-    discard: removeItem,
+    discard: (item) => void removeItem(item),
     enqueue(items) {
       insertEntries(database, ownerId, items);
       sendChangedEntries();

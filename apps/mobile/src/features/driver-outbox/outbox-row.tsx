@@ -5,12 +5,14 @@ import { useFormat } from '../../format/use-format';
 import type { OutboxItem } from '../../outbox/outbox-item';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
+import { Divider } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
 import { describeItem } from './outbox-labels';
 
 interface OutboxRowProps {
   item: OutboxItem;
   hasDivider: boolean;
+  /** Rendered between the row and its divider. */
   children?: ReactNode;
 }
 
@@ -19,15 +21,17 @@ export function OutboxRow({ item, hasDivider, children }: OutboxRowProps): React
   const { icon, title, detail, at } = describeItem(item);
 
   return (
-    <ListRow
-      leading={<IconTile icon={icon} />}
-      title={title}
-      subtitle={joinDetails(detail, at && formatDateTime(at))}
-      hasDivider={hasDivider}
-      style={styles.row}
-    >
+    <>
+      <ListRow
+        leading={<IconTile icon={icon} />}
+        title={title}
+        subtitle={joinDetails(detail, at && formatDateTime(at))}
+        hasDivider={false}
+        style={styles.row}
+      />
       {children}
-    </ListRow>
+      {hasDivider && <Divider />}
+    </>
   );
 }
 

@@ -62,3 +62,27 @@ it('requires confirmation to delete a rejected photo', async () => {
   expect(await screen.findByText('Delete this photo?')).toBeOnTheScreen();
   expect(device.files.size).toBe(1);
 });
+
+it('shows an error when Delete cannot write to the database', async () => {
+  const { platform } = await renderWithPhoto(createErrorResponse(413, 'payload_too_large'));
+  await pressButton('Delete: Photo');
+  platform.database.execute('PRAGMA query_only = ON');
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
+});
+
+it('shows an error when Dismiss cannot write to the database', async () => {
+  const { platform, services } = await renderDriverApp({
+    url: '/driver/outbox',
+    api: { 'POST /shift/issues': createErrorResponse(400, 'invalid_request') },
+  });
+  await act(() => services.getDriverServices(TEST_USER_ID).tripActions.reportIssue('Flat tyre'));
+  await screen.findByText('Not accepted');
+  platform.database.execute('PRAGMA query_only = ON');
+
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
+});

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { RejectionCode } from '../../api/api-error';
 import { getErrorCodeMessage } from '../../api/error-messages';
 import { useDriverServices } from '../../driver/driver-hooks';
 import { saveOrShowError } from '../../driver/save-or-show-error';
 import { listItemFiles, type OutboxItem } from '../../outbox/outbox-item';
-import type { OutboxEntry } from '../../outbox/outbox-queries';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -15,8 +15,16 @@ import { spacing } from '../../ui/tokens';
 import { describeItem } from './outbox-labels';
 import { OutboxRow } from './outbox-row';
 
+const WITHDRAWN_TRIP_HINT = 'Dispatch still gets any proof you added.';
+const HINTS_BY_REJECTION_CODE: Partial<Record<RejectionCode, string>> = {
+  trip_cancelled: WITHDRAWN_TRIP_HINT,
+  trip_reassigned: WITHDRAWN_TRIP_HINT,
+  photo_required: 'Open the trip and add a photo.',
+  signature_required: 'Open the trip and add a signature.',
+};
+
 interface RejectedSectionProps {
-  rejectionCode: NonNullable<OutboxEntry['rejectionCode']>;
+  rejectionCode: RejectionCode;
   items: OutboxItem[];
 }
 
@@ -27,12 +35,11 @@ function hasFiles(item: OutboxItem): boolean {
 /** The items that the server rejected with one `rejectionCode`. */
 export function RejectedSection({ rejectionCode, items }: RejectedSectionProps): ReactElement {
   const { outbox } = useDriverServices();
-  const isTripWithdrawn = rejectionCode === 'trip_cancelled' || rejectionCode === 'trip_reassigned';
   // An item with files is deleted only after its own confirmation.
   const dismissibleItems = items.filter((item) => !hasFiles(item));
   const dismissAction = {
     label: 'Dismiss',
-    onPress: () => dismissibleItems.forEach((item) => void outbox.discard(item)),
+    onPress: () => saveOrShowError(() => dismissibleItems.forEach(outbox.discard)),
   };
 
   return (
@@ -42,11 +49,10 @@ export function RejectedSection({ rejectionCode, items }: RejectedSectionProps):
         action={dismissibleItems.length > 0 ? dismissAction : undefined}
         style={styles.header}
       />
-
       <Banner
         tone="danger"
         title={getErrorCodeMessage(rejectionCode)}
-        message={isTripWithdrawn ? 'Dispatch still gets any proof you added.' : undefined}
+        message={HINTS_BY_REJECTION_CODE[rejectionCode]}
         style={styles.cause}
       />
       {items.map((item) => (
@@ -69,24 +75,24 @@ function FileActions({ item }: { item: OutboxItem }): ReactElement {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await outbox.discard(item);
+    if (isConfirmed) saveOrShowError(() => outbox.discard(item));
   }
 
   return (
     <Row gap="sm" isWrapping style={styles.actions}>
       <Button
-        size="small"
         variant="secondary"
         label="Retry"
         accessibilityLabel={`Retry: ${title}`}
         onPress={() => saveOrShowError(() => outbox.retry(item))}
+        style={styles.button}
       />
       <Button
-        size="small"
         variant="dangerSecondary"
         label="Delete"
         accessibilityLabel={`Delete: ${title}`}
         onPress={() => void confirmDelete()}
+        style={styles.button}
       />
     </Row>
   );
@@ -95,5 +101,6 @@ function FileActions({ item }: { item: OutboxItem }): ReactElement {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg },
   cause: { paddingHorizontal: spacing.lg, borderRadius: 0 },
-  actions: { marginTop: spacing.sm },
+  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  button: { flexGrow: 1 },
 });
