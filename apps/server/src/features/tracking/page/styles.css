@@ -114,7 +114,6 @@ dd {
 
 article {
   display: grid;
-  align-items: start;
   gap: 12px;
 }
 .card {
@@ -224,9 +223,26 @@ time {
   }
   article {
     grid-template-columns: 3fr 2fr;
-    gap: 16px;
+    gap: 0 16px;
+  }
+  /* The cards share their rows, so the steps are as high as the illustration. */
+  article .card {
+    display: grid;
+    grid-row: span 2;
+    grid-template-rows: subgrid;
   }
   section {
     padding: 28px;
+  }
+  ol {
+    display: flex;
+    flex-direction: column;
+    height: 100%;
+  }
+  li:not(:last-child) {
+    flex-grow: 1;
+  }
+  .details {
+    flex-direction: column;
   }
 }
