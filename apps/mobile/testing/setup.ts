@@ -3,8 +3,9 @@ import 'expo-router/testing-library';
 import '@shopify/flash-list/jestSetup';
 import { toast } from 'sonner-native';
 
-// Toasts live in a module-level store.
-beforeEach(() => void toast.dismiss());
-
-// `renderRouter` switches to fake timers.
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  // Toasts are in a module-level store. `dismiss` starts a timer, which would fire during the next test if it were real.
+  toast.dismiss();
+  // `renderRouter` switches to fake timers.
+  jest.useRealTimers();
+});
