@@ -4863,6 +4863,7 @@ export interface paths {
                                     field: "pickupAddress" | "pickupLat" | "pickupLng" | "dropoffAddress" | "dropoffLat" | "dropoffLng" | "windowStart" | "windowEnd" | "deliverBy" | "customerName" | "customerPhone" | "notes" | "proofRequired" | "feeMinor" | "driverPayMinor" | "row";
                                     message: string;
                                     isMissing: boolean;
+                                    isAmbiguous?: boolean;
                                 }[];
                                 suggestions: {
                                     pickup?: {

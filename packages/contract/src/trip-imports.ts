@@ -51,6 +51,8 @@ export const importRowSchema = z.object({
       message: z.string(),
       /** A default value would resolve it. */
       isMissing: z.boolean(),
+      /** `dateOrder` or `decimalSeparator` would resolve it. */
+      isAmbiguous: z.boolean().optional(),
     }),
   ),
   /** The closest result for an address that has no certain match. */

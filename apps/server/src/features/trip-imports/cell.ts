@@ -11,8 +11,13 @@ export interface SheetRow {
   cells: Cell[];
 }
 
-/** A parsed value, or a message for the user. */
-export type ParseResult<Value> = { value: Value } | { problem: string };
+export interface ParseFailure {
+  /** A message for the user. */
+  problem: string;
+  isAmbiguous?: boolean;
+}
+
+export type ParseResult<Value> = { value: Value } | ParseFailure;
 
 /** Removes what a spreadsheet adds to keep a value as text: `="099"`, or an apostrophe before `+598`. */
 export function cleanText(text: string): string {

@@ -142,14 +142,14 @@ describe('questions', () => {
   it('asks about an ambiguous date', async () => {
     expect(await previewRow({ ...ROW, Date: '03/04' })).toMatchObject({
       ambiguousDate: { text: '03/04', dayFirst: '2027-04-03', monthFirst: '2027-03-04' },
-      errors: [{ field: 'windowStart' }],
+      errors: [{ field: 'windowStart', isAmbiguous: true }],
     });
   });
 
   it('asks about an ambiguous amount', async () => {
     expect(await previewRow({ ...ROW, Fee: '1,500' })).toMatchObject({
       ambiguousAmount: '1,500',
-      errors: [{ field: 'feeMinor' }],
+      errors: [{ field: 'feeMinor', isAmbiguous: true }],
     });
   });
 

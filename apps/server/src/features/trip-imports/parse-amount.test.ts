@@ -26,7 +26,7 @@ it('rejects a number with more decimals than the currency has', () => {
 });
 
 it.each(['1,500', '1.500'])('does not guess %s', (cell) => {
-  expect(parseAmount(cell, 'USD')).toEqual({ problem: expect.stringContaining('two amounts') });
+  expect(parseAmount(cell, 'USD')).toEqual({ problem: expect.stringContaining('two amounts'), isAmbiguous: true });
 });
 
 it.each([

@@ -41,7 +41,7 @@ export function findAmbiguousAmount(cell: Cell, currency: string): string | unde
 /** In minor units. `decimalSeparator` decides an ambiguous amount only. */
 export function parseAmount(cell: Cell, currency: string, decimalSeparator?: DecimalSeparator): ParseResult<number> {
   const isAmbiguous = findAmbiguousAmount(cell, currency) !== undefined;
-  if (isAmbiguous && !decimalSeparator) return { problem: `${quoteCell(cell)} can mean two amounts` };
+  if (isAmbiguous && !decimalSeparator) return { problem: `${quoteCell(cell)} can mean two amounts`, isAmbiguous };
 
   const value = toMinorUnits(cell, currency, isAmbiguous ? decimalSeparator : undefined);
   if (value !== undefined && value <= MAX_AMOUNT_MINOR) return { value };

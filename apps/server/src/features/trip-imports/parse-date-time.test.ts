@@ -62,7 +62,7 @@ it('keeps a stated UTC offset', () => {
 });
 
 it('does not guess the order of day and month', () => {
-  expect(parseDateTime('03/04', TODAY)).toEqual({ problem: expect.stringContaining('two dates') });
+  expect(parseDateTime('03/04', TODAY)).toEqual({ problem: expect.stringContaining('two dates'), isAmbiguous: true });
 });
 
 it.each([

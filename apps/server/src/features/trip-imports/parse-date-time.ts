@@ -85,7 +85,9 @@ export function findAmbiguousDate(text: string, today: LocalDate): ImportPreview
 }
 
 export function parseDateTime(text: string, today: LocalDate, dateOrder?: DateOrder): ParseResult<DateTimeParts> {
-  if (!dateOrder && findAmbiguousDate(text, today)) return { problem: `${quoteCell(text)} can mean two dates` };
+  if (!dateOrder && findAmbiguousDate(text, today)) {
+    return { problem: `${quoteCell(text)} can mean two dates`, isAmbiguous: true };
+  }
   const result = parseWholeText(text, today, dateOrder ?? 'day_first');
   const value = result && { ...toParts(result.start), end: result.end ? toParts(result.end) : undefined };
   if (!value?.date && !value?.time) {

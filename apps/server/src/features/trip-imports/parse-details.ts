@@ -5,7 +5,7 @@ import { quoteCell } from './cell.ts';
 import type { CellByField } from './map-row.ts';
 import { parseAmount } from './parse-amount.ts';
 import type { ParseContext } from './parse-context.ts';
-import { createInvalidPart, createMissingPart, mergeParts, type TripPart } from './parsed-trip.ts';
+import { createInvalidPart, createMissingPart, createUnparsedPart, mergeParts, type TripPart } from './parsed-trip.ts';
 
 export const AMOUNT_FIELDS = ['feeMinor', 'driverPayMinor'] as const;
 const TEXT_FIELDS = ['customerName', 'customerPhone', 'notes'] as const;
@@ -40,7 +40,7 @@ function parseAmountField(
   const cell = cells[field];
   if (cell === undefined) return { values: { [field]: defaults[field] ?? 0 } };
   const amount = parseAmount(cell, currency, defaults.decimalSeparator);
-  return 'problem' in amount ? createInvalidPart(field, amount.problem) : { values: { [field]: amount.value } };
+  return 'problem' in amount ? createUnparsedPart(field, amount) : { values: { [field]: amount.value } };
 }
 
 /** The customer, notes, proof requirement and amounts. */

@@ -4,7 +4,7 @@ import type { ParseResult } from './cell.ts';
 import type { CellByField } from './map-row.ts';
 import type { ParseContext } from './parse-context.ts';
 import type { DateTimeParts } from './parse-date-time.ts';
-import { createInvalidPart, createMissingPart, mergeParts, type TripPart } from './parsed-trip.ts';
+import { createInvalidPart, createMissingPart, createUnparsedPart, mergeParts, type TripPart } from './parsed-trip.ts';
 
 export const TIME_FIELDS = ['date', 'windowStart', 'windowEnd', 'deliverBy'] as const;
 
@@ -34,7 +34,7 @@ function parseTimeCells(
     if (cells[field] === undefined) continue;
     const result = context.parseDateTime(String(cells[field]));
     if ('value' in result) partsByField[field] = result.value;
-    else invalidParts.push(createInvalidPart(field, result.problem));
+    else invalidParts.push(createUnparsedPart(field, result));
   }
   if (partsByField.date && !partsByField.date.date) {
     invalidParts.push(createInvalidPart('date', 'The date column has no date'));

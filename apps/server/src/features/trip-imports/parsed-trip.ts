@@ -1,6 +1,7 @@
 import type { ImportError, ImportField, ImportRow } from '@fleet/contract/trip-imports';
 import { tripFieldsSchema } from '@fleet/contract/trips';
 import { uniqBy } from 'es-toolkit';
+import type { ParseFailure } from './cell.ts';
 
 const tripFieldSchema = tripFieldsSchema.keyof();
 
@@ -21,6 +22,10 @@ function getEditableField(field: ImportField | 'row'): ImportError['field'] {
 
 export function createInvalidPart(field: ImportField | 'row', message: string): TripPart {
   return { errors: [{ field: getEditableField(field), message, isMissing: false }] };
+}
+
+export function createUnparsedPart(field: ImportField, { problem, isAmbiguous }: ParseFailure): TripPart {
+  return { errors: [{ field: getEditableField(field), message: problem, isMissing: false, isAmbiguous }] };
 }
 
 /** For an error that a default value would resolve. */
