@@ -1,12 +1,14 @@
 import { MAX_IMPORT_ROW_COUNT } from '@fleet/contract/trip-imports';
 import Columns3 from 'lucide-react-native/icons/columns-3';
+import FileX from 'lucide-react-native/icons/file-x';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { formatNumber } from '../../format/text';
 import { useIsOnline } from '../../realtime/use-is-online';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useIsTextLarge } from '../../ui/font-scale';
@@ -39,15 +41,26 @@ const FEATURES = [
   },
 ];
 
-export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): ReactElement {
+interface FilePromptProps {
+  /** Why the server rejected the last chosen file, in the user's words. */
+  rejectionMessage?: string;
+  onChooseFile: () => void;
+}
+
+export function FilePrompt({ rejectionMessage, onChooseFile }: FilePromptProps): ReactElement {
   const gutter = useScreenGutter();
   const isTextLarge = useIsTextLarge();
-  const featureStyle = useLayoutSize() === 'expanded' && !isTextLarge ? styles.columnFeature : styles.fullWidthFeature;
+  const layoutSize = useLayoutSize();
+  const isCompact = layoutSize === 'compact';
+  const featureStyle = layoutSize === 'expanded' && !isTextLarge ? styles.columnFeature : styles.fullWidth;
   const isOnline = useIsOnline();
   const templateMutation = useTemplateMutation();
 
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal: gutter, paddingBottom: gutter }]}>
+      {rejectionMessage ? (
+        <Banner tone="danger" icon={FileX} title="This file can't be imported" message={rejectionMessage} />
+      ) : null}
       <Card style={styles.prompt}>
         <ExampleSpreadsheet />
         <Column gap="xs">
@@ -59,14 +72,21 @@ export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): Reac
             {MAX_FILE_SIZE_LABEL}.
           </Text>
         </Column>
-        <Row isWrapping gap="sm" justify="center">
-          <Button icon={FolderOpen} label="Choose a file" isDisabled={!isOnline} onPress={onChooseFile} />
+        <Row isWrapping gap="sm" style={isCompact && styles.fullWidth}>
+          <Button
+            icon={FolderOpen}
+            label={rejectionMessage ? 'Choose another file' : 'Choose a file'}
+            isDisabled={!isOnline}
+            onPress={onChooseFile}
+            style={isCompact && styles.button}
+          />
           <Button
             variant="secondary"
             label="Get the template"
             isDisabled={!isOnline}
             isLoading={templateMutation.isPending}
             onPress={templateMutation.mutate}
+            style={isCompact && styles.button}
           />
         </Row>
       </Card>
@@ -84,6 +104,7 @@ export function FilePrompt({ onChooseFile }: { onChooseFile: () => void }): Reac
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
+  button: { flexGrow: 1 },
   columnFeature: { flex: 1 },
-  fullWidthFeature: { width: '100%' },
+  fullWidth: { width: '100%' },
 });

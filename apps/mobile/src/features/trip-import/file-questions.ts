@@ -7,7 +7,7 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { formatCount } from '../../format/text';
 import type { IconComponent } from '../../ui/icon';
-import { describeError, getErrorSubject } from './import-labels';
+import { getErrorSubject } from './import-labels';
 import type { ReviewedRow } from './reviewed-rows';
 
 /** Either sets `defaults` or opens a `panel`. */
@@ -78,10 +78,10 @@ export function listQuestions(
   ]);
 }
 
-/** The errors that every row in `problemRows` has, and that a question already states. */
-export function listSharedErrorTexts({ ambiguousDate }: ImportPreview, problemRows: ReviewedRow[]): string[] {
-  const hasQuestion = (error: ImportError): boolean =>
-    isFixableByDefault(error) || (ambiguousDate !== null && error.message.includes(`“${ambiguousDate.text}”`));
-  const errorTexts = problemRows[0]?.errors.filter(hasQuestion).map(describeError) ?? [];
-  return errorTexts.filter((text) => problemRows.every(({ errors }) => errors.map(describeError).includes(text)));
+/** The fields for which every row in `problemRows` has an error that a question already states. */
+export function listSharedErrorFields(problemRows: ReviewedRow[]): ImportError['field'][] {
+  const [firstRowFields = [], ...otherRowsFields] = problemRows.map(({ errors }) =>
+    errors.filter((error) => isFixableByDefault(error) || error.isAmbiguous).map(({ field }) => field),
+  );
+  return firstRowFields.filter((field) => otherRowsFields.every((fields) => fields.includes(field)));
 }

@@ -7,7 +7,7 @@ import { Banner } from '../../ui/banner';
 import { Chip, ChipBar } from '../../ui/chip';
 import { Column } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
-import { listQuestions, listSharedErrorTexts, type Answer } from './file-questions';
+import { listQuestions, listSharedErrorFields, type Answer } from './file-questions';
 import { ImportFooter } from './import-footer';
 import type { PanelSelection } from './import-panel';
 import { ImportTable } from './import-table';
@@ -75,7 +75,7 @@ export function ImportReview({
       <ImportTable
         rows={isFiltered ? problemRows : draft.rows}
         header={header}
-        sharedErrorTexts={listSharedErrorTexts(preview, problemRows)}
+        sharedErrorFields={listSharedErrorFields(problemRows)}
         selectedRowNumber={typeof selection === 'number' ? selection : undefined}
         onRowPress={({ rowNumber }) => onSelect(rowNumber)}
       />

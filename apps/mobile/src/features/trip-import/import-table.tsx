@@ -1,3 +1,4 @@
+import type { ImportError } from '@fleet/contract/trip-imports';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatCount, joinDetails } from '../../format/text';
@@ -19,10 +20,15 @@ const BADGE_BY_STATUS: Record<RowStatus, { label: string; tone: Tone }> = {
   excluded: { label: 'Left out', tone: 'neutral' },
 };
 
+interface RowErrorsProps {
+  row: ReviewedRow;
+  sharedErrorFields: ImportError['field'][];
+}
+
 /** Lists the row's own problems. The missing values share one line. */
-function RowErrors({ row, sharedErrorTexts }: { row: ReviewedRow; sharedErrorTexts: string[] }): ReactElement | null {
+function RowErrors({ row, sharedErrorFields }: RowErrorsProps): ReactElement | null {
   if (row.status !== 'problem') return null;
-  const errors = row.errors.filter((error) => !sharedErrorTexts.includes(describeError(error)));
+  const errors = row.errors.filter(({ field }) => !sharedErrorFields.includes(field));
   const missingSubjects = errors.filter(({ isMissing }) => isMissing).map(getErrorSubject);
   const lines = errors.filter(({ isMissing }) => !isMissing).map(describeError);
   if (missingSubjects.length > 0) lines.push(`Missing: ${missingSubjects.join(', ').toLowerCase()}`);
@@ -40,8 +46,8 @@ function RowErrors({ row, sharedErrorTexts }: { row: ReviewedRow; sharedErrorTex
 interface ImportTableProps {
   rows: ReviewedRow[];
   header: ReactNode;
-  /** The problems that `header` already shows. */
-  sharedErrorTexts: string[];
+  /** The fields whose errors `header` already shows. */
+  sharedErrorFields: ImportError['field'][];
   selectedRowNumber: number | undefined;
   onRowPress: (row: ReviewedRow) => void;
 }
@@ -49,7 +55,7 @@ interface ImportTableProps {
 export function ImportTable({
   rows,
   header,
-  sharedErrorTexts,
+  sharedErrorFields,
   selectedRowNumber,
   onRowPress,
 }: ImportTableProps): ReactElement {
@@ -76,7 +82,7 @@ export function ImportTable({
       flex: 2.4,
       renderCell: (row) => (
         <RowContent title={row.trip.dropoffAddress ?? 'No drop-off'} subtitle={row.trip.customerName}>
-          <RowErrors row={row} sharedErrorTexts={sharedErrorTexts} />
+          <RowErrors row={row} sharedErrorFields={sharedErrorFields} />
         </RowContent>
       ),
     },
@@ -117,10 +123,10 @@ export function ImportTable({
       renderCompactRow={(row) => (
         <RowContent
           title={row.trip.dropoffAddress ?? 'No drop-off'}
-          subtitle={joinDetails(`Row ${row.rowNumber}`, row.trip.customerName, formatWindow(row))}
+          subtitle={joinDetails(`Row ${row.rowNumber}`, formatWindow(row), row.trip.customerName)}
           trailing={<Badge {...BADGE_BY_STATUS[row.status]} />}
         >
-          <RowErrors row={row} sharedErrorTexts={sharedErrorTexts} />
+          <RowErrors row={row} sharedErrorFields={sharedErrorFields} />
         </RowContent>
       )}
     />

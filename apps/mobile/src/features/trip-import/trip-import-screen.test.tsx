@@ -99,6 +99,38 @@ it('removes its copy of the file after the import', async () => {
   expect(device.files.size).toBe(0);
 });
 
+it('removes its copy of the file when the screen closes', async () => {
+  const { device } = await renderPreview({});
+  await screen.findByRole('button', { name: 'Import 1 trip' });
+
+  await pressButton('Back');
+
+  expect(device.files.size).toBe(0);
+});
+
+it('keeps only the copy of the last chosen file', async () => {
+  const { device } = await renderPreview({});
+
+  await pressButton('Change file');
+
+  expect(device.files.size).toBe(1);
+});
+
+it('omits the ambiguous dates from the rows when every row has one', async () => {
+  const error = { field: 'windowStart', isMissing: false, isAmbiguous: true };
+
+  await renderPreview({
+    ambiguousDate: { text: '03/04', dayFirst: '2027-04-03', monthFirst: '2027-03-04' },
+    rows: [
+      buildRow(2, { errors: [{ ...error, message: '“03/04” can mean two dates' }] }),
+      buildRow(3, { errors: [{ ...error, message: '“05/04” can mean two dates' }] }),
+    ],
+  });
+
+  await screen.findByText('Which day is “03/04”?');
+  expect(screen.queryByText(/two dates/)).toBeNull();
+});
+
 it('states a value that every row lacks once, above the rows', async () => {
   const errors = [{ field: 'customerName', message: 'No name', isMissing: true }];
 

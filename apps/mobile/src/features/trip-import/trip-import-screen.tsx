@@ -10,9 +10,10 @@ import { useDiscardGuard } from '../../ui/discard-guard';
 import { useLayoutSize } from '../../ui/layout-size';
 import { ScreenHeader } from '../../ui/screen';
 import { FilePrompt } from './file-prompt';
-import { ImportSuccess, PreviewFailure, PreviewProgress } from './import-states';
 import { ImportPanel, type PanelSelection } from './import-panel';
 import { ImportReview } from './import-review';
+import { ImportSuccess } from './import-success';
+import { PreviewFailure, PreviewProgress } from './preview-states';
 import { listProblemRows, listReadyTrips } from './reviewed-rows';
 import { useImportMutation } from './trip-import-hooks';
 import { useImportDraft, type ImportDraft } from './use-import-draft';
@@ -69,7 +70,10 @@ export function TripImportScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (importMutation.data) return <ImportSuccess result={importMutation.data} onRestart={importMutation.reset} />;
+    if (importMutation.isSuccess) {
+      const { data, variables, reset } = importMutation;
+      return <ImportSuccess result={data} sentTrips={variables.trips} onRestart={reset} />;
+    }
     if (!draft.request) return <FilePrompt onChooseFile={() => void draft.chooseFile()} />;
     if (!draft.preview) {
       return draft.error ? <PreviewFailure draft={draft} error={draft.error} /> : <PreviewProgress />;

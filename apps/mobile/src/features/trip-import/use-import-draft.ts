@@ -1,21 +1,10 @@
-import { MAX_IMPORT_FILE_BYTES, type ImportPreview } from '@fleet/contract/trip-imports';
-import { useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import type { ImportPreview } from '@fleet/contract/trip-imports';
+import { useState } from 'react';
 import { usePlatform } from '../../platform/platform-context';
-import { showErrorToast } from '../../ui/toast';
-import { MAX_FILE_SIZE_LABEL } from './import-labels';
+import { pickImportFile } from './pick-import-file';
 import { reviewRows, type ReviewedRow, type RowDecision, type RowDecisions } from './reviewed-rows';
 import { usePreviewMutation, type PreviewRequest } from './trip-import-hooks';
-
-// Android reports a CSV file under any of these types.
-const MIME_TYPES = [
-  'text/csv',
-  'text/comma-separated-values',
-  'text/tab-separated-values',
-  'text/plain',
-  'application/vnd.ms-excel',
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-];
+import { useOnScreenRemoved } from './use-on-screen-removed';
 
 export type PreviewChanges = Partial<Omit<PreviewRequest, 'file'>>;
 
@@ -43,21 +32,18 @@ interface DraftState {
 }
 
 export function useImportDraft(): ImportDraft {
-  const { filePicker, files } = usePlatform();
-  const navigation = useNavigation();
+  const platform = usePlatform();
   const [{ request, preview, decisions }, setState] = useState<DraftState>({ decisions: {} });
   // Unlike a callback passed to `mutate`, this one also runs while the manager is on another tab.
   const previewMutation = usePreviewMutation((newPreview, sentRequest) =>
     setState((state) => (state.request === sentRequest ? { ...state, preview: newPreview } : state)),
   );
-  const filePath = request?.file.path;
 
-  useEffect(() => {
-    if (!filePath) return undefined;
-    const unsubscribe = navigation.addListener('removed', () => void files.remove(filePath));
-    // `removed` follows this clean-up, which must keep the file because a switch to another tab also runs it.
-    return () => queueMicrotask(unsubscribe);
-  }, [navigation, files, filePath]);
+  function removeFile(): void {
+    if (request) void platform.files.remove(request.file.path);
+  }
+
+  useOnScreenRemoved(removeFile);
 
   function requestPreview(newRequest: PreviewRequest): void {
     setState((state) => ({ ...state, request: newRequest }));
@@ -65,21 +51,16 @@ export function useImportDraft(): ImportDraft {
   }
 
   function clear(): void {
-    if (filePath) void files.remove(filePath);
+    removeFile();
     previewMutation.reset();
     setState({ decisions: {} });
   }
 
   async function chooseFile(): Promise<void> {
-    const result = await filePicker.pickFile(MIME_TYPES);
-    if (result.status === 'failed') showErrorToast("That file can't be opened. Choose another one.");
-    if (result.status !== 'picked') return;
-    if (result.file.sizeBytes > MAX_IMPORT_FILE_BYTES) {
-      showErrorToast(`${result.file.name} is larger than ${MAX_FILE_SIZE_LABEL}. Split it into smaller files.`);
-      return files.remove(result.file.path);
-    }
+    const file = await pickImportFile(platform);
+    if (!file) return;
     clear();
-    requestPreview({ file: result.file, mapping: {}, defaults: { proofRequired: 'photo' } });
+    requestPreview({ file, mapping: {}, defaults: { proofRequired: 'photo' } });
   }
 
   return {
