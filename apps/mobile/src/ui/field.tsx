@@ -65,6 +65,7 @@ export function InputBox({ isFocused, isInvalid, isDisabled, style, children }: 
 interface PickerFieldProps extends FieldProps {
   valueLabel: string | undefined;
   placeholder?: string;
+  icon?: IconComponent;
   trailingIcon?: IconComponent;
   /** Replaces `trailingIcon`. */
   trailingButton?: ReactNode;
@@ -76,6 +77,7 @@ interface PickerFieldProps extends FieldProps {
 export function PickerField({
   valueLabel,
   placeholder = 'Choose',
+  icon,
   trailingIcon,
   trailingButton,
   isDisabled,
@@ -84,6 +86,7 @@ export function PickerField({
 }: PickerFieldProps): ReactElement {
   const styles = useStyles();
   const text = valueLabel ?? placeholder;
+  const color = valueLabel && !isDisabled ? 'text' : 'textMuted';
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -99,7 +102,12 @@ export function PickerField({
           onPress={openPicker}
           style={styles.picker}
         >
-          <Text color={valueLabel && !isDisabled ? 'text' : 'textMuted'} maxLineCount={2} style={styles.value}>
+          {icon && (
+            <View style={styles.icon}>
+              <Icon icon={icon} size={19} color={color} />
+            </View>
+          )}
+          <Text color={color} maxLineCount={2} style={styles.value}>
             {text}
           </Text>
           {trailingIcon && !trailingButton && <Icon icon={trailingIcon} size={18} color="textMuted" />}
@@ -137,5 +145,6 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
   },
+  icon: { marginRight: 6 },
   value: { flex: 1, paddingVertical: spacing.sm },
 }));

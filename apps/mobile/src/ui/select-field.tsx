@@ -7,7 +7,7 @@ import { matchesSearch } from '../format/text';
 import { Chip } from './chip';
 import { NoResultsState } from './empty-state';
 import { PickerField, type FieldProps } from './field';
-import { Icon } from './icon';
+import { Icon, type IconComponent } from './icon';
 import { ListRow } from './list-row';
 import { LiveList } from './live-list';
 import { Sheet } from './sheet';
@@ -89,6 +89,7 @@ export function SelectSheet<Value>({
 }
 
 export interface SelectFieldProps<Value> extends FieldProps, SelectProps<Value> {
+  icon?: IconComponent;
   placeholder?: string;
   isDisabled?: boolean;
 }

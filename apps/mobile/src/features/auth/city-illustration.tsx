@@ -109,7 +109,7 @@ export function CityIllustration({ isCompact }: { isCompact: boolean }): ReactEl
           <>
             <DriverPin point={[-3, -1.5]} initials="CR" tone="success" />
             <DriverPin point={[-0.5, -3]} initials="MS" tone="success" />
-            <DriverPin point={[3, 1.6]} initials="AV" tone="success" />
+            <DriverPin point={[3.5, 1]} initials="AV" tone="success" />
             <Callout point={DRIVER} title="Lucía Ferreira" detail="Arrives in 6 min" />
           </>
         )}

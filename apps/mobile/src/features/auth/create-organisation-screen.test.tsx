@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createErrorResponse, type ApiHandler } from '../../../testing/fake-api';
 import { fillFields } from '../../../testing/form-actions';
 import { renderScreen } from '../../../testing/render-screen';
@@ -57,6 +58,23 @@ it('keeps the values of both steps after going back', async () => {
   await pressButton('Continue');
 
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Marta Silva');
+});
+
+it('returns to the first step when navigation would leave the second', async () => {
+  await renderFilledSteps();
+
+  await act(() => router.replace('/sign-in'));
+
+  expect(await screen.findByLabelText('Organisation name')).toHaveDisplayValue('North Haul');
+});
+
+it("shows a time zone's UTC offset", async () => {
+  await renderScreen(<CreateOrganisationScreen />, { role: 'signed_out' });
+
+  await pressButton(/^Time zone:/);
+  await fillFields({ Search: 'Kolkata' });
+
+  expect(screen.getByText('UTC+05:30 · Asia')).toBeOnTheScreen();
 });
 
 it('accepts a corrected setup code after a refusal', async () => {

@@ -1,5 +1,9 @@
 import { createOrganisationSchema } from '@fleet/contract/organisations';
 import { revalidateLogic } from '@tanstack/react-form';
+import { usePreventRemove } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Building from 'lucide-react-native/icons/building';
+import Globe from 'lucide-react-native/icons/globe';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -9,12 +13,12 @@ import { useDiscardGuard } from '../../ui/discard-guard';
 import { useAppForm, useIsFormDirty } from '../../ui/form';
 import { NAME_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS, OWN_EMAIL_INPUT_PROPS } from '../forms/input-props';
 import { useFormRequest } from '../forms/use-form-request';
-import { CURRENCY_FIELD_PROPS, getDeviceTimeZone, getTimeZoneFieldProps } from '../organisation/organisation-options';
+import { CURRENCY_FIELD_PROPS, getDeviceTimeZone, useTimeZoneFieldProps } from '../organisation/organisation-options';
 import { useCreateOrganisationMutation } from './auth-hooks';
 import { AuthPage, returnToSignIn } from './auth-page';
 import { StepProgress } from './step-progress';
 
-// The second step has every field that the server can refuse, so a refusal is always visible.
+// The second step has every field that the server can reject, so its error is always visible.
 const ADMIN_STEP_FIELDS = { admin: true, setupCode: true } as const;
 const organisationStepSchema = createOrganisationSchema.omit(ADMIN_STEP_FIELDS);
 const adminStepSchema = createOrganisationSchema.pick(ADMIN_STEP_FIELDS);
@@ -22,6 +26,7 @@ const adminStepSchema = createOrganisationSchema.pick(ADMIN_STEP_FIELDS);
 export function CreateOrganisationScreen(): ReactElement {
   const createOrganisation = useCreateOrganisationMutation();
   const deviceTimeZone = getDeviceTimeZone();
+  const timeZoneFieldProps = useTimeZoneFieldProps(deviceTimeZone);
   const [step, setStep] = useState<'organisation' | 'admin'>('organisation');
   const organisationForm = useAppForm({
     defaultValues: { name: '', timeZone: deviceTimeZone, currency: '' },
@@ -38,7 +43,10 @@ export function CreateOrganisationScreen(): ReactElement {
     ...formOptions,
     defaultValues: { admin: { name: '', email: '', password: '' }, setupCode: '' },
   });
-  useDiscardGuard(useIsFormDirty(organisationForm) && !createOrganisation.isPending && !createOrganisation.isSuccess);
+  const isSubmitted = createOrganisation.isPending || createOrganisation.isSuccess;
+  useDiscardGuard(useIsFormDirty(organisationForm) && step === 'organisation');
+  // The system's back gesture returns to the first step, like the Back button.
+  usePreventRemove(step === 'admin' && !isSubmitted, () => setStep('organisation'));
 
   if (step === 'organisation') {
     return (
@@ -53,17 +61,17 @@ export function CreateOrganisationScreen(): ReactElement {
           {(field) => (
             <field.TextField
               {...NAME_INPUT_PROPS}
-
+              icon={Building}
               label="Organisation name"
               autoComplete="organization"
             />
           )}
         </organisationForm.AppField>
         <organisationForm.AppField name="timeZone">
-          {(field) => <field.SelectField {...getTimeZoneFieldProps(deviceTimeZone)} />}
+          {(field) => <field.SelectField {...timeZoneFieldProps} icon={Globe} />}
         </organisationForm.AppField>
         <organisationForm.AppField name="currency">
-          {(field) => <field.SelectField {...CURRENCY_FIELD_PROPS} />}
+          {(field) => <field.SelectField {...CURRENCY_FIELD_PROPS} icon={Banknote} />}
         </organisationForm.AppField>
         <organisationForm.AppForm>
           <organisationForm.SubmitButton size="large" label="Continue" />

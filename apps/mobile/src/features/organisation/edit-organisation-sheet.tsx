@@ -11,7 +11,7 @@ import { FormSheet } from '../forms/form-sheet';
 import { NAME_INPUT_PROPS } from '../forms/input-props';
 import { useFormRequest } from '../forms/use-form-request';
 import { useIsCurrencyLocked, useUpdateOrganisationMutation } from './organisation-hooks';
-import { CURRENCY_FIELD_PROPS, DISTANCE_UNIT_LABELS, getTimeZoneFieldProps } from './organisation-options';
+import { CURRENCY_FIELD_PROPS, DISTANCE_UNIT_LABELS, useTimeZoneFieldProps } from './organisation-options';
 
 const DISTANCE_UNIT_OPTIONS = distanceUnitSchema.options.map((value) => ({
   value,
@@ -22,6 +22,7 @@ const LOCKED_CURRENCY_PROPS = { isDisabled: true, hint: 'Fixed, because you have
 
 export function EditOrganisationSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { name, timeZone, currency, distanceUnit } = useAccount().organisation;
+  const timeZoneFieldProps = useTimeZoneFieldProps(timeZone);
   const isCurrencyLocked = useIsCurrencyLocked();
   const updateOrganisation = useUpdateOrganisationMutation();
   const { formOptions, error } = useFormRequest({
@@ -39,9 +40,7 @@ export function EditOrganisationSheet({ onClose }: { onClose: () => void }): Rea
   return (
     <FormSheet form={form} title="Edit organisation" submitLabel="Save" error={error} onClose={onClose}>
       <form.AppField name="name">{(field) => <field.TextField {...NAME_INPUT_PROPS} label="Name" />}</form.AppField>
-      <form.AppField name="timeZone">
-        {(field) => <field.SelectField {...getTimeZoneFieldProps(timeZone)} />}
-      </form.AppField>
+      <form.AppField name="timeZone">{(field) => <field.SelectField {...timeZoneFieldProps} />}</form.AppField>
       <form.AppField name="currency">
         {(field) => <field.SelectField {...CURRENCY_FIELD_PROPS} {...(isCurrencyLocked && LOCKED_CURRENCY_PROPS)} />}
       </form.AppField>

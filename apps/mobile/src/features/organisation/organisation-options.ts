@@ -1,7 +1,10 @@
 import type { DistanceUnit } from '@fleet/contract/organisations';
-import { isTimeZone, listTimeZones } from '@fleet/domain/calendar';
+import { formatInstant, isTimeZone, listTimeZones } from '@fleet/domain/calendar';
 import { listCurrencies } from '@fleet/domain/money';
 import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { useState } from 'react';
+import { joinDetails } from '../../format/text';
+import { useServices } from '../../services/services-context';
 import type { SelectFieldProps, SelectOption } from '../../ui/select-field';
 
 type OptionFieldProps = Pick<SelectFieldProps<string>, 'label' | 'hint' | 'options'>;
@@ -11,23 +14,31 @@ const CITY_ZONE_PATTERN = /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Aust
 
 export const DISTANCE_UNIT_LABELS: Record<DistanceUnit, string> = { km: 'Kilometres', mi: 'Miles' };
 
-/** For example `Buenos Aires`, described as `America · Argentina`. */
-export function toTimeZoneOption(timeZone: string): SelectOption<string> {
-  const parts = timeZone.replaceAll('_', ' ').split('/');
-  return { value: timeZone, label: parts.at(-1) ?? timeZone, description: parts.slice(0, -1).join(' · ') };
+function splitTimeZoneName(timeZone: string): string[] {
+  return timeZone.replaceAll('_', ' ').split('/');
 }
 
-/** `initialTimeZone` is the first option, even when it names no city. */
-export function getTimeZoneFieldProps(initialTimeZone: string): OptionFieldProps {
-  const firstOptions = compact([initialTimeZone, 'UTC']).map(toTimeZoneOption);
-  const cityOptions = listTimeZones()
-    .filter((timeZone) => CITY_ZONE_PATTERN.test(timeZone))
-    .map(toTimeZoneOption);
-  return {
-    label: 'Time zone',
-    hint: 'Every time, day and report uses it',
-    options: uniqBy([...firstOptions, ...sortBy(cityOptions, ['label'])], ({ value }) => value),
-  };
+/** For example `Buenos Aires`. */
+export function getTimeZoneLabel(timeZone: string): string {
+  return splitTimeZoneName(timeZone).at(-1) ?? timeZone;
+}
+
+/** `initialTimeZone` is the first option, even when it names no city. The UTC offsets are those at `now`. */
+function listTimeZoneOptions(initialTimeZone: string, now: Date): SelectOption<string>[] {
+  const cityZones = listTimeZones().filter((timeZone) => CITY_ZONE_PATTERN.test(timeZone));
+  const toOption = (timeZone: string): SelectOption<string> => ({
+    value: timeZone,
+    label: getTimeZoneLabel(timeZone),
+    description: joinDetails(formatInstant(now, timeZone, '[UTC]Z'), ...splitTimeZoneName(timeZone).slice(0, -1)),
+  });
+  const firstOptions = compact([initialTimeZone, 'UTC']).map(toOption);
+  return uniqBy([...firstOptions, ...sortBy(cityZones.map(toOption), ['label'])], ({ value }) => value);
+}
+
+export function useTimeZoneFieldProps(initialTimeZone: string): OptionFieldProps {
+  const { clock } = useServices();
+  const [options] = useState(() => listTimeZoneOptions(initialTimeZone, clock.now()));
+  return { label: 'Time zone', hint: 'Used for all times and reports', options };
 }
 
 export const CURRENCY_FIELD_PROPS: OptionFieldProps = {

@@ -9,7 +9,7 @@ import { useAccount } from '../../session/session-hooks';
 import { useIsTextLarge } from '../../ui/font-scale';
 import { Text } from '../../ui/text';
 import { EditOrganisationSheet } from '../organisation/edit-organisation-sheet';
-import { DISTANCE_UNIT_LABELS, toTimeZoneOption } from '../organisation/organisation-options';
+import { DISTANCE_UNIT_LABELS, getTimeZoneLabel } from '../organisation/organisation-options';
 import { SettingsRow, SettingsSection } from './settings-section';
 
 function SettingValue({ value }: { value: string }): ReactElement {
@@ -33,11 +33,7 @@ export function OrganisationSection(): ReactElement {
         action={{ label: 'Edit', accessibilityLabel: 'Edit organisation', onPress: () => setIsEditing(true) }}
       >
         <SettingsRow icon={Building} title="Name" trailing={<SettingValue value={name} />} />
-        <SettingsRow
-          icon={Globe}
-          title="Time zone"
-          trailing={<SettingValue value={toTimeZoneOption(timeZone).label} />}
-        />
+        <SettingsRow icon={Globe} title="Time zone" trailing={<SettingValue value={getTimeZoneLabel(timeZone)} />} />
         <SettingsRow icon={Banknote} title="Currency" trailing={<SettingValue value={currency} />} />
         <SettingsRow
           icon={Ruler}
