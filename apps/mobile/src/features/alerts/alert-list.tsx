@@ -43,7 +43,7 @@ export function AlertList({ rowLayout = 'compact' }: { rowLayout?: LayoutSize })
   }
 
   function renderPlaceholder(): ReactElement {
-    if (alertsQuery.isPending) return <AlertSkeleton hasHeader rowCount={10} />;
+    if (alertsQuery.isPending) return <AlertSkeleton hasHeader layout={rowLayout} rowCount={16} />;
     if (alertsQuery.isLoadingError) return <QueryErrorState title="Couldn't load the alerts" query={alertsQuery} />;
     if (filter === 'all') {
       const message = 'Deliveries, late trips, driver problems and expiring documents appear here.';
@@ -81,7 +81,7 @@ export function AlertList({ rowLayout = 'compact' }: { rowLayout?: LayoutSize })
         </>
       }
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={alertsQuery.isFetchingNextPage ? <AlertSkeleton rowCount={1} /> : null}
+      ListFooterComponent={alertsQuery.isFetchingNextPage ? <AlertSkeleton layout={rowLayout} rowCount={1} /> : null}
       onEndReached={loadNextPage}
       {...refreshProps}
     />

@@ -6,7 +6,6 @@ import { joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Badge } from '../../ui/badge';
-import { useIsTextLarge } from '../../ui/font-scale';
 import { IconTile } from '../../ui/icon';
 import type { LayoutSize } from '../../ui/layout-size';
 import { Text } from '../../ui/text';
@@ -15,11 +14,11 @@ import { radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { getRecordHref } from '../notifications/record-href';
 import { getAlertAppearance } from './alert-appearance';
+import { AlertColumns } from './alert-columns';
 import { useMarkAlertReadMutation } from './alert-hooks';
 
 interface AlertRowProps {
   alert: Alert;
-  /** `medium` adds columns for the kind and the time, and `expanded` one for the detail. */
   layout: LayoutSize;
 }
 
@@ -29,10 +28,8 @@ export function AlertRow({ alert, layout }: AlertRowProps): ReactElement {
   const isOnline = useIsOnline();
   const markRead = useMarkAlertReadMutation();
   const time = useFormat().formatTime(alert.createdAt);
-  const isTextLarge = useIsTextLarge();
   const { label, icon, tone } = getAlertAppearance(alert);
   const isWide = layout !== 'compact';
-  const hasDetailColumn = layout === 'expanded' && !isTextLarge;
   const detail = joinDetails(!isWide && time, alert.body);
   // Rows are recycled, so the mutation's state counts only for the alert that started it.
   const isUnread = !alert.isRead && !(markRead.isPending && markRead.variables === alert.id);
@@ -48,25 +45,24 @@ export function AlertRow({ alert, layout }: AlertRowProps): ReactElement {
         feedback="highlight"
         aria-label={joinDetails(isUnread && 'Unread', alert.title, detail, isWide && joinDetails(label, time))}
         onPress={openRecord}
-        style={[styles.content, (isUnread || isWide) && styles.contentBesideDot]}
       >
-        {!isTextLarge && <IconTile icon={icon} tone={tone} />}
-        <View style={[styles.texts, hasDetailColumn && styles.textColumns]}>
-          <Text weight={isUnread ? 'semibold' : 'regular'} style={hasDetailColumn && styles.titleColumn}>
-            {alert.title}
-          </Text>
-          <Text variant="secondary" color="textMuted" maxLineCount={2} style={hasDetailColumn && styles.detailColumn}>
-            {detail}
-          </Text>
-        </View>
-        {isWide && (
-          <>
-            <Badge label={label} tone={tone} style={styles.badgeColumn} />
+        <AlertColumns
+          layout={layout}
+          hasUnreadDot={isUnread}
+          icon={<IconTile icon={icon} tone={tone} />}
+          title={<Text weight={isUnread ? 'semibold' : 'regular'}>{alert.title}</Text>}
+          detail={
+            <Text variant="secondary" color="textMuted" maxLineCount={2}>
+              {detail}
+            </Text>
+          }
+          badge={<Badge label={label} tone={alert.needsAttention ? tone : 'neutral'} />}
+          time={
             <Text variant="secondary" color="textMuted" isTabular>
               {time}
             </Text>
-          </>
-        )}
+          }
+        />
       </Touchable>
       {isUnread && (
         <Touchable
@@ -84,19 +80,6 @@ export function AlertRow({ alert, layout }: AlertRowProps): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   row: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xl,
-  },
-  contentBesideDot: { paddingRight: sizes.touchTarget + spacing.xs },
-  texts: { flex: 1 },
-  textColumns: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  titleColumn: { flex: 4 },
-  detailColumn: { flex: 3 },
-  badgeColumn: { minWidth: 104 },
   markRead: {
     position: 'absolute',
     top: 0,

@@ -1,38 +1,45 @@
 import { range } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { LayoutSize } from '../../ui/layout-size';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { Column, Row } from '../../ui/stack';
-import { createStyles } from '../../ui/theme';
-import { sizes, spacing } from '../../ui/tokens';
+import { Divider } from '../../ui/stack';
+import { spacing } from '../../ui/tokens';
+import { AlertColumns } from './alert-columns';
 
-export function AlertSkeleton({ rowCount, hasHeader }: { rowCount: number; hasHeader?: boolean }): ReactElement {
-  const styles = useStyles();
+interface AlertSkeletonProps {
+  layout: LayoutSize;
+  rowCount: number;
+  hasHeader?: boolean;
+}
+
+export function AlertSkeleton({ layout, rowCount, hasHeader }: AlertSkeletonProps): ReactElement {
   return (
     <SkeletonGroup>
       {hasHeader && (
-        <Row style={styles.row}>
-          <Skeleton width={44} height={12} />
-        </Row>
+        <>
+          <Skeleton width={44} height={12} style={styles.header} />
+          <Divider />
+        </>
       )}
       {range(rowCount).map((index) => (
-        <Row key={index} gap="md" style={styles.row}>
-          <Skeleton width={36} height={36} radius={10} />
-          <Column gap="sm">
-            <Skeleton width={index % 2 === 0 ? 220 : 180} />
-            <Skeleton width={index % 2 === 0 ? 104 : 136} height={10} />
-          </Column>
-        </Row>
+        <Fragment key={index}>
+          <AlertColumns
+            layout={layout}
+            icon={<Skeleton width={36} height={36} radius={10} />}
+            title={<Skeleton width={index % 2 === 0 ? 220 : 180} style={styles.line} />}
+            detail={<Skeleton width={index % 2 === 0 ? 104 : 136} height={10} style={styles.line} />}
+            badge={<Skeleton width={72} height={22} />}
+            time={<Skeleton width={36} height={10} />}
+          />
+          <Divider />
+        </Fragment>
       ))}
     </SkeletonGroup>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-}));
+const styles = StyleSheet.create({
+  header: { marginHorizontal: spacing.xl, marginVertical: spacing.lg },
+  line: { marginVertical: 3.5 },
+});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useLayoutSize } from '../../ui/layout-size';
@@ -28,16 +28,19 @@ export function AlertsScreen(): ReactElement {
       />
       <Card
         isFlush
-        style={isCompact ? styles.edgeToEdge : [styles.inset, { marginHorizontal: gutter, marginBottom: gutter }]}
+        style={[styles.fill, isCompact ? styles.edgeToEdge : { marginHorizontal: gutter, marginBottom: gutter }]}
       >
-        <AlertList rowLayout={layoutSize} />
+        <View style={[styles.fill, isCompact && styles.compactList]}>
+          <AlertList rowLayout={layoutSize} />
+        </View>
       </Card>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  inset: { flex: 1 },
+  fill: { flex: 1 },
+  edgeToEdge: { borderWidth: 0, borderRadius: 0 },
   // The margin aligns the rows' padding with the narrower gutter of the header.
-  edgeToEdge: { flex: 1, marginLeft: spacing.lg - spacing.xl, borderWidth: 0, borderRadius: 0 },
+  compactList: { marginHorizontal: spacing.lg - spacing.xl },
 });
