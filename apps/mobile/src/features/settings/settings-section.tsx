@@ -16,9 +16,10 @@ interface SettingsSectionProps {
 }
 
 export function SettingsSection({ title, action, children }: SettingsSectionProps): ReactElement {
+  const headerStyle = [styles.header, !useIsTextLarge() && { paddingTop: 0 }];
   return (
     <Card isFlush style={styles.card}>
-      <SectionHeader title={title} action={action} hasDivider={false} style={styles.header} />
+      <SectionHeader title={title} action={action} hasDivider={false} style={headerStyle} />
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
           <Divider />
@@ -55,6 +56,6 @@ export function SettingsRow({ icon, isDestructive = false, ...rowProps }: Settin
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  header: { paddingTop: 0, paddingHorizontal: spacing.lg },
+  header: { paddingHorizontal: spacing.lg },
   row: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
