@@ -12,7 +12,7 @@ import { RowContent } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
 import { useScreenGutter } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { Skeleton } from '../../ui/skeleton';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Column, Row } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
 import { TableSkeleton } from '../../ui/table-skeleton';
@@ -75,7 +75,15 @@ function createColumns(
     FAILED_COLUMN,
     createMoneyColumn('Fees', (row) => row.feeMinor, rows, format),
     createMoneyColumn('Driver pay', (row) => row.earningsMinor, rows, format),
-    { ...createMoneyColumn('Margin', (row) => row.marginMinor, rows, format), minTableWidth: 640 },
+    {
+      ...createMoneyColumn('Margin', (row) => row.marginMinor, rows, format),
+      minTableWidth: 640,
+      renderCell: ({ marginMinor }) => (
+        <Text isTabular align="right" color={marginMinor < 0 ? 'danger' : 'text'}>
+          {format.formatMoney(marginMinor)}
+        </Text>
+      ),
+    },
   ];
 }
 
@@ -169,11 +177,11 @@ export function ReportTableSkeleton({ overview }: { overview: ReactNode }): Reac
     <View style={styles.skeleton}>
       <Column gap="md" style={[styles.header, { paddingHorizontal: gutter }]}>
         {overview}
-        <View style={styles.breakdown}>
+        <SkeletonGroup style={styles.breakdown}>
           <Skeleton height={sizes.touchTarget} radius={radii.control} />
-        </View>
+        </SkeletonGroup>
       </Column>
-      <TableSkeleton />
+      <TableSkeleton leading="avatar" />
     </View>
   );
 }
