@@ -23,7 +23,6 @@ const PREVIEW_PORT = 8082;
 
 const { values: options } = parseArgs({ options: { lan: { type: 'boolean' }, reset: { type: 'boolean' } } });
 const shutdown = new AbortController();
-process.on('exit', () => shutdown.abort());
 
 function printSummary(addresses: { previewUrl: string; apiUrl: string; metroPort: number }, setupCode: string): void {
   console.log(`
@@ -49,11 +48,6 @@ async function startServer(dependencies: Dependencies, roadNetwork: RoadNetwork,
   await seedDemo(dependencies, roadNetwork).catch(warnAboutDemo);
 
   const application = await startApplication(dependencies, allowPreviewOrigin);
-  closeWithGrace(async ({ err }) => {
-    if (err) console.error(err);
-    shutdown.abort();
-    await application.stop();
-  });
   await application.server.listen({ host: dependencies.config.HOST, port: dependencies.config.PORT });
   await startSimulator(apiUrl, roadNetwork, shutdown.signal).catch(warnAboutDemo);
 }
@@ -89,9 +83,9 @@ async function startDev(): Promise<void> {
   printSummary({ previewUrl, apiUrl, metroPort }, await createSetupCode(dependencies));
 }
 
-try {
-  await startDev();
-} catch (error) {
-  console.error(error instanceof DatabaseUnreachableError ? error.message : error);
-  process.exit(1);
-}
+// Exits without waiting for the seed, requests or jobs: whatever the server has acknowledged is committed.
+closeWithGrace(async ({ err }) => {
+  if (err) console.error(err instanceof DatabaseUnreachableError ? err.message : err);
+  shutdown.abort();
+});
+await startDev();
