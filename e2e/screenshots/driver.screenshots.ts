@@ -7,6 +7,7 @@ import { recordTripEvent } from '@fleet/server/features/trips/trip-event-service
 import type { Page } from '@playwright/test';
 import { captureState } from '../support/capture.ts';
 import { DRIVER_DEVICES, type Device } from '../support/devices.ts';
+import { fillDocumentForm } from '../support/document-actions.ts';
 import { allowLocation, createDriverOnTrip, drawSignature, setAirplaneMode, takePhoto } from '../support/driver-app.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { pressButton } from '../support/form-actions.ts';
@@ -27,6 +28,11 @@ async function captureWithText(
 ): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureState(page, `driver/${name}`, devices);
+}
+
+async function rejectUploads(page: Page): Promise<void> {
+  const json = { errorCode: 'payload_too_large', message: 'request body is too large' };
+  await page.route('**/uploads', (route) => route.fulfill({ status: 413, json }));
 }
 
 test('shift and offer', async ({ backend, openApp }) => {
@@ -141,8 +147,7 @@ test('expired offer', async ({ backend, openApp }) => {
 test('rejected photo', async ({ backend, openApp }) => {
   const { driver } = await createDriverOnTrip(backend, { state: 'at_dropoff' });
   const page = await openApp({ user: driver, ...PHONE });
-  const json = { errorCode: 'payload_too_large', message: 'request body is too large' };
-  await page.route('**/uploads', (route) => route.fulfill({ status: 413, json }));
+  await rejectUploads(page);
   await allowLocation(page);
   await pressButton(page, 'Continue trip');
   await pressButton(page, 'Add proof of delivery');
@@ -151,6 +156,16 @@ test('rejected photo', async ({ backend, openApp }) => {
   await captureWithText(page, 'home-rejected', '2 updates not accepted');
   await pressButton(page, /2 updates not accepted/);
   await captureWithText(page, 'uploads-rejected-file', 'Retry');
+});
+
+test('rejected document', async ({ backend, openApp }) => {
+  const driver = await createDriver(backend, (await createAdmin(backend)).orgId);
+  const page = await openApp({ user: driver, path: '/driver/documents' });
+  await rejectUploads(page);
+  await pressButton(page, 'Add a document');
+  await fillDocumentForm(page, 'LC-7730412', '2032-01-17');
+  await pressButton(page, 'Send for approval');
+  await captureWithText(page, 'document-rejected', 'Not accepted');
 });
 
 test('tablet and landscape', async ({ backend, openApp }) => {
