@@ -1,20 +1,21 @@
 import type { DocumentDetail } from '@fleet/contract/documents';
 import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement } from 'react';
 import { hasErrorCode } from '../../api/api-error';
-import { getErrorMessage } from '../../api/error-messages';
 import { Avatar } from '../../ui/avatar';
 import { DetailPanel } from '../../ui/detail-panel';
-import { EmptyState, ErrorState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { PanelHeader } from '../../ui/panel-header';
 import { SectionHeader } from '../../ui/section-header';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { radii, spacing } from '../../ui/tokens';
+import { QueryErrorState } from '../query-errors/query-error';
 import { DocumentActions } from './document-actions';
 import { DocumentBadge } from './document-badge';
 import type { DocumentDraft } from './document-draft';
@@ -33,7 +34,8 @@ interface DocumentPanelProps {
 }
 
 export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): ReactElement {
-  const { data: document, error, refetch } = useDocumentQuery(documentId);
+  const documentQuery = useDocumentQuery(documentId);
+  const { data: document, error } = documentQuery;
   const [draft, setDraft] = useState<DocumentDraft>();
   const closePanel = (): void => onSelect(undefined);
 
@@ -41,7 +43,7 @@ export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): Rea
     return (
       <>
         <PanelHeader title="Document" onClose={closePanel} />
-        <MissingDocumentState error={error} onRetry={refetch} />
+        <MissingDocumentState query={documentQuery} />
       </>
     );
   }
@@ -78,11 +80,9 @@ export function DocumentPanel({ documentId, onSelect }: DocumentPanelProps): Rea
   );
 }
 
-function MissingDocumentState({ error, onRetry }: { error: Error | null; onRetry: () => unknown }): ReactElement {
-  if (hasErrorCode(error, 'not_found')) return <EmptyState icon={FileX} title="This document was deleted" />;
-  if (error) {
-    return <ErrorState title="Couldn't load the document" message={getErrorMessage(error)} onRetry={onRetry} />;
-  }
+function MissingDocumentState({ query }: { query: UseQueryResult }): ReactElement {
+  if (hasErrorCode(query.error, 'not_found')) return <EmptyState icon={FileX} title="This document was deleted" />;
+  if (query.isError) return <QueryErrorState title="Couldn't load the document" query={query} />;
   return (
     <SkeletonGroup style={{ gap: spacing.lg, paddingHorizontal: spacing.xl }}>
       <Skeleton height={44} radius={radii.control} />

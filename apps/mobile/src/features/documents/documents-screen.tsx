@@ -4,15 +4,15 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
+import { loadNextPage } from '../../api/load-next-page';
 import { useIsOnline } from '../../realtime/use-is-online';
-import { Banner } from '../../ui/banner';
 import { Button, type ButtonProps } from '../../ui/button';
 import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { TableSkeleton } from '../../ui/table-skeleton';
 import { SearchField } from '../../ui/text-field';
-import { QueryErrorState } from '../query-errors/query-error';
+import { NextPageErrorBanner, QueryErrorState } from '../query-errors/query-error';
 import type { DocumentDraft } from './document-draft';
 import { DocumentFilterBar } from './document-filter-bar';
 import { useDocumentsQuery } from './document-hooks';
@@ -49,10 +49,6 @@ export function DocumentsScreen(): ReactElement {
     setSearchText('');
   }
 
-  function loadNextPage(): void {
-    if (documentsQuery.hasNextPage && !documentsQuery.isFetchingNextPage) void documentsQuery.fetchNextPage();
-  }
-
   function renderContent(): ReactElement {
     if (documentsQuery.isPending) return <TableSkeleton leading="icon" />;
     if (documentsQuery.isLoadingError) {
@@ -73,7 +69,7 @@ export function DocumentsScreen(): ReactElement {
         selectedRowId={id}
         onRowPress={(document) => selectDocument(document.id)}
         isLoadingMore={documentsQuery.isFetchingNextPage}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(documentsQuery)}
         onRefresh={documentsQuery.refetch}
       />
     );
@@ -95,14 +91,7 @@ export function DocumentsScreen(): ReactElement {
             style={{ flexGrow: 1, flexBasis: 240 }}
           />
           <DocumentFilterBar filter={filter} onChange={setFilter} />
-          {documentsQuery.isFetchNextPageError && (
-            <Banner
-              tone="warning"
-              title="Couldn't load more documents"
-              action={{ label: 'Retry', onPress: loadNextPage }}
-              style={{ width: '100%' }}
-            />
-          )}
+          <NextPageErrorBanner title="Couldn't load more documents" query={documentsQuery} />
         </ScreenToolbar>
       )}
       {renderContent()}

@@ -1,7 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { getErrorMessage } from '../../api/error-messages';
+import { loadNextPage } from '../../api/load-next-page';
 import { Banner } from '../../ui/banner';
 import { ErrorState } from '../../ui/empty-state';
 
@@ -30,4 +31,16 @@ export function QueryErrorBanner({
       style={style}
     />
   );
+}
+
+interface NextPageErrorBannerProps {
+  title: string;
+  query: UseInfiniteQueryResult;
+}
+
+/** Takes its own line in a `ScreenToolbar`. Renders nothing unless the request for the next page failed. */
+export function NextPageErrorBanner({ title, query }: NextPageErrorBannerProps): ReactElement | null {
+  if (!query.isFetchNextPageError) return null;
+  const action = { label: 'Retry', onPress: () => loadNextPage(query) };
+  return <Banner tone="warning" title={title} action={action} style={{ width: '100%' }} />;
 }

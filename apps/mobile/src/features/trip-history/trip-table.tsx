@@ -2,6 +2,7 @@ import type { Trip } from '@fleet/contract/trips';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { loadNextPage } from '../../api/load-next-page';
 import type { Formatter } from '../../format/formatter';
 import { formatCount, formatNumber, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
@@ -85,10 +86,6 @@ export function TripTable({ trips, tripsQuery, selectedTripId, onSelect }: TripT
   const format = useFormat();
   const isTextLarge = useIsTextLarge();
 
-  function loadNextPage(): void {
-    if (tripsQuery.hasNextPage && !tripsQuery.isFetchingNextPage) void tripsQuery.fetchNextPage();
-  }
-
   return (
     <DataTable
       title={tripsQuery.hasNextPage ? `${formatNumber(trips.length)}+ trips` : formatCount(trips.length, 'trip')}
@@ -109,7 +106,7 @@ export function TripTable({ trips, tripsQuery, selectedTripId, onSelect }: TripT
       )}
       selectedRowId={selectedTripId}
       onRowPress={(trip) => onSelect(trip.id)}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(tripsQuery)}
       isLoadingMore={tripsQuery.isFetchingNextPage}
       onRefresh={tripsQuery.refetch}
     />

@@ -7,7 +7,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
-import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
@@ -15,7 +14,7 @@ import { useLayoutSize } from '../../ui/layout-size';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { TableSkeleton } from '../../ui/table-skeleton';
 import { SearchField } from '../../ui/text-field';
-import { QueryErrorState } from '../query-errors/query-error';
+import { NextPageErrorBanner, QueryErrorState } from '../query-errors/query-error';
 import { TripDetailView } from '../trip-detail/trip-detail-view';
 import { TripStats } from '../trip-detail/trip-stats';
 import { openNewTrip, openTripDetail } from '../trips/panel-navigation';
@@ -83,14 +82,7 @@ function SearchToolbar({ search }: { search: TripSearch }): ReactElement {
         style={styles.search}
       />
       <TripFilterBar filters={search.filters} onChange={search.setFilters} />
-      {search.query.isFetchNextPageError && (
-        <Banner
-          tone="warning"
-          title="Couldn't load more trips"
-          action={{ label: 'Retry', onPress: () => void search.query.fetchNextPage() }}
-          style={styles.banner}
-        />
-      )}
+      <NextPageErrorBanner title="Couldn't load more trips" query={search.query} />
     </ScreenToolbar>
   );
 }
@@ -131,5 +123,4 @@ export function TripsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   search: { flexGrow: 1, flexBasis: 320 },
-  banner: { width: '100%' },
 });
