@@ -1,10 +1,16 @@
 // The literals below are what installed apps hold. A change that breaks a test here needs a migration, not a new literal.
+import { waitFor } from '@testing-library/react-native';
+import { buildDocument } from '../../testing/document-factories';
 import { listBodies, restartServices } from '../../testing/driver-device';
+import { createPage } from '../../testing/fake-api';
 import { createFakePlatform } from '../../testing/fake-platform';
+import { renderApp } from '../../testing/render-screen';
 import { createShiftHandlers, buildOwnTrip } from '../../testing/shift-factories';
+import { pressButton } from '../../testing/user-actions';
 import { migrateDatabase } from './migrate';
 
 const DRIVER_ID = '00000000-0000-4000-8000-000000000002';
+const ADMIN_ID = '00000000-0000-4000-8000-000000000003';
 const ORG_ID = '00000000-0000-4000-8000-000000000001';
 const ID = '00000000-0000-4000-8000-000000000901';
 const AT = '2027-01-11T13:00:00.000Z';
@@ -122,4 +128,41 @@ it('uploads a stored proof draft', async () => {
   await driver.sendQueued();
 
   expect(listBodies(platform.api, 'POST /uploads')).toMatchObject([{ id: ID, recipientName: 'Ana', file: FILE }]);
+});
+
+describe('a stored document draft', () => {
+  const owner = { ownerType: 'driver', ownerId: DRIVER_ID, ownerName: 'Camila Rossi' };
+  const document = {
+    ...DOCUMENT_FIELDS,
+    ...owner,
+    id: ID,
+    state: 'valid',
+    approvalStatus: 'current',
+    fileKeys: ['front.pdf'],
+    createdAt: AT,
+  };
+  const uploadedFile = { fileKey: 'front.pdf', url: 'https://api.test/front.pdf', thumbnailUrl: null };
+  const values = { ...DOCUMENT_FIELDS, number: 'LC-2', issuedOn: '', files: [uploadedFile, FILE] };
+
+  it.each([
+    ['add', 'POST /documents', { owner }],
+    ['renew', 'POST /documents', { document }],
+    ['edit', `PUT /documents/${ID}`, { document: { ...document, files: [uploadedFile] } }],
+  ])('is saved with action=%s', async (action, route, target) => {
+    const { database } = await createInstalledApp();
+    const sql = 'INSERT INTO document_drafts (owner_id, json) VALUES (?, ?)';
+    database.query(sql, [ADMIN_ID, JSON.stringify({ action, ...target, values })]);
+    const { api } = await renderApp({
+      user: { id: ADMIN_ID },
+      url: '/documents',
+      platform: { database },
+      device: { files: new Map([[FILE.path, FILE]]) },
+      api: { 'GET /documents': createPage([]), 'POST /uploads': { fileKey: 'photo.jpg' }, [route]: buildDocument() },
+    });
+
+    await pressButton('Save');
+
+    const expectedBody = { number: 'LC-2', expiresOn: '2028-01-01', fileKeys: ['front.pdf', 'photo.jpg'] };
+    await waitFor(() => expect(listBodies(api, route)).toMatchObject([expectedBody]));
+  });
 });
