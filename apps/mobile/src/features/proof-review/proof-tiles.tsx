@@ -1,10 +1,8 @@
 import type { Proof } from '@fleet/contract/proofs';
 import { chunk } from 'es-toolkit';
-import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { usePlatform } from '../../platform/platform-context';
@@ -16,37 +14,7 @@ import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { PROOF_REQUIREMENT_LABELS } from '../trips/trip-labels';
-
-const BACKDROP_BLUR_RADIUS = 32;
-
-interface ProofImageProps {
-  proof: Proof;
-  url: string;
-  isLarge: boolean;
-  onError: () => void;
-}
-
-/** A large photo is never cropped, so a blurred copy fills the rest of its tile. */
-function ProofImage({ proof, url, isLarge, onError }: ProofImageProps): ReactElement {
-  const styles = useStyles();
-  const isSignature = proof.kind === 'signature';
-  // The signed link changes with every response, but the file never does.
-  const source = { uri: url, cacheKey: `${proof.fileKey}:thumbnail` };
-  return (
-    <>
-      {isLarge && !isSignature && (
-        <Image source={source} accessibilityLabel="" blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
-      )}
-      <Image
-        source={source}
-        accessibilityLabel={PROOF_REQUIREMENT_LABELS[proof.kind]}
-        contentFit={isSignature || isLarge ? 'contain' : 'cover'}
-        onError={onError}
-        style={[StyleSheet.absoluteFill, isSignature && styles.signature]}
-      />
-    </>
-  );
-}
+import { ProofImage } from './proof-image';
 
 interface ProofTileProps {
   proof: Proof;
@@ -151,7 +119,4 @@ const useStyles = createStyles(({ colors }) => ({
   smallTile: { aspectRatio: 1.6 },
   largeTile: { flexGrow: 4, minHeight: 268, borderRadius: radii.card },
   largeSignatureTile: { flexGrow: 1, minHeight: 88 },
-  // Extends past the tile, because a blur fades the image's edges.
-  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS },
-  signature: { backgroundColor: colors.white },
 }));

@@ -1,5 +1,6 @@
 import type { TripDetail } from '@fleet/contract/trips';
 import { findRecipientName } from '@fleet/domain/proof';
+import { range } from 'es-toolkit';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,9 +10,10 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { RowContent } from '../../ui/list-row';
+import { Skeleton } from '../../ui/skeleton';
 import { Column, Divider, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
+import { radii, spacing } from '../../ui/tokens';
 import { openTripDetail } from '../trips/panel-navigation';
 import { STOP_ICONS } from '../trips/trip-labels';
 import { TripOutcomeBadge } from '../trips/trip-outcome-badge';
@@ -53,6 +55,26 @@ export function ReviewCard({ trip }: { trip: TripDetail }): ReactElement {
           trailing={<Button variant="link" size="small" label="Open trip" onPress={() => openTripDetail(trip.id)} />}
         />
       )}
+    </Card>
+  );
+}
+
+export function ReviewCardSkeleton(): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Skeleton width={120} height={24} />
+      <Skeleton width={160} />
+      <Skeleton height={56} radius={radii.control} />
+      <Divider />
+      {range(3).map((index) => (
+        <Row key={index} gap="md">
+          <Skeleton width={36} height={36} radius={radii.control} />
+          <Column gap="sm">
+            <Skeleton width={148} />
+            <Skeleton width={72} height={10} />
+          </Column>
+        </Row>
+      ))}
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { Column } from '../../ui/stack';
 import { radii, sizes, spacing } from '../../ui/tokens';
 import { ProofMap } from './proof-map';
 import { ProofTiles } from './proof-tiles';
-import { ReviewCard } from './review-card';
+import { ReviewCard, ReviewCardSkeleton } from './review-card';
 
 interface ReviewLayoutProps {
   proofs: ReactNode;
@@ -26,7 +26,7 @@ function ReviewLayout({ proofs, card, map }: ReviewLayoutProps): ReactElement {
   const isMapBesideCard = layoutSize === 'medium' && !isTextLarge;
   return (
     <Column gap="md" style={[styles.layout, isExpanded && styles.row, { paddingHorizontal: gutter }]}>
-      <Column gap="md" style={isExpanded ? styles.equalWidth : styles.growing}>
+      <Column gap="md" style={isExpanded ? [styles.equalWidth, isTextLarge && styles.limitedProofs] : styles.growing}>
         {proofs}
       </Column>
       <Column gap="md" style={[isExpanded && styles.sideColumn, isMapBesideCard && styles.row]}>
@@ -54,7 +54,7 @@ export function ReviewSkeleton(): ReactElement {
     <SkeletonGroup style={styles.skeleton}>
       <ReviewLayout
         proofs={<Skeleton height={268} radius={radii.card} style={styles.growing} />}
-        card={<Skeleton height={300} radius={radii.card} />}
+        card={<ReviewCardSkeleton />}
         map={<Skeleton radius={radii.card} style={styles.growing} />}
       />
     </SkeletonGroup>
@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   equalWidth: { flex: 1 },
+  // Large text makes the side column taller than the screen.
+  limitedProofs: { maxHeight: 600 },
   sideColumn: { width: sizes.panel + spacing.xxxl },
   map: { flexGrow: 1, minHeight: 260 },
   skeleton: { flex: 1, overflow: 'hidden' },

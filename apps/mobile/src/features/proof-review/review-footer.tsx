@@ -45,7 +45,7 @@ export function ReviewFooter({ cursor, trip }: ReviewFooterProps): ReactElement 
         variant="outline"
         icon={ChevronRight}
         label="Skip"
-        isDisabled={index === trips.length - 1}
+        isDisabled={index >= trips.length - 1}
         onPress={() => selectTrip(trips[index + 1])}
       />
       <Button

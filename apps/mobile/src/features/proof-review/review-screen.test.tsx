@@ -41,6 +41,7 @@ it('shows the first proof with its flag and the size of the queue', async () => 
 
 it('continues after the reviewed trip, not at a skipped one', async () => {
   await renderReview();
+  await screen.findByRole('heading', { name: 'T-000001' });
   await pressButton('Skip');
 
   await markReviewed('T-000002');

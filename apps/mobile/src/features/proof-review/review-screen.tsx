@@ -21,6 +21,7 @@ export function ReviewScreen(): ReactElement {
   const { trips, currentTrip, index, nextTrip } = cursor;
   const tripQuery = useTripQuery(currentTrip?.id);
   const trip = tripQuery.data;
+  const isReviewing = queueQuery.isPending || currentTrip !== undefined;
   // Prefetches the next trip.
   useTripQuery(nextTrip?.id);
 
@@ -30,7 +31,7 @@ export function ReviewScreen(): ReactElement {
       return <QueryErrorState title="Couldn't load the proofs" query={failedQuery} />;
     }
     if (trip) return <ReviewContent trip={trip} />;
-    if (queueQuery.isPending || currentTrip) return <ReviewSkeleton />;
+    if (isReviewing) return <ReviewSkeleton />;
     return (
       <EmptyState
         icon={ShieldCheck}
@@ -52,7 +53,7 @@ export function ReviewScreen(): ReactElement {
         onBack={closeReview}
       />
       {renderContent()}
-      {currentTrip && <ReviewFooter cursor={cursor} trip={trip} />}
+      {isReviewing && <ReviewFooter cursor={cursor} trip={trip} />}
     </Screen>
   );
 }
