@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type HostInstance, type LayoutRectangle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, type ButtonProps } from './button';
 import { IconTile, type IconComponent } from './icon';
 import { ListRow } from './list-row';
@@ -63,10 +64,12 @@ export function ActionMenu({
   const [anchor, setAnchor] = useState<LayoutRectangle>();
   const buttonRef = useRef<HostInstance>(null);
   const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
 
+  // The window size and the insets change in separate events, and each moves the button.
   useLayoutEffect(() => {
     if (isOpen) buttonRef.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
-  }, [isOpen, windowSize]);
+  }, [isOpen, windowSize, insets]);
 
   if (actions.length === 0) return null;
   return (
