@@ -4,6 +4,7 @@ import { confirmDialog, fillFields } from '../../../testing/form-actions';
 import { renderScreen } from '../../../testing/render-screen';
 import { buildSession } from '../../../testing/session-factories';
 import { pressButton } from '../../../testing/user-actions';
+import { text } from '../../platform/native/text';
 import { TeamScreen } from './team-screen';
 
 const admin = buildSession().user;
@@ -33,6 +34,16 @@ it("does not offer to deactivate the admin's own account", async () => {
 
   expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Deactivate' })).toBeNull();
+});
+
+it('breaks an e-mail address before the @ when the text is large', async () => {
+  const api = { 'GET /users': createPage([{ ...manager, email: 'bruno@example.com' }]) };
+  const platform = { text: { ...text, getFontScale: () => 2 } };
+  await renderScreen(<TeamScreen />, { api, platform, windowSize: 'phone' });
+
+  await pressButton(/Bruno Paz/);
+
+  expect(screen.getByText(/@example/).children).toEqual(['bruno\n@example.com']);
 });
 
 it('shows the new code of a resent invitation', async () => {
