@@ -123,5 +123,14 @@ test('panel and form with large text', async ({ backend, openApp }) => {
   await captureState(page, 'large-text/document-form', ['tablet', 'phone', 'small-phone']);
 });
 
+test('review with large text', async ({ backend, openApp }) => {
+  const admin = await createAdmin(backend);
+  const driver = await createDriver(backend, admin.orgId);
+  const { id } = await createDocument(backend, driver, { ownerId: driver.userId });
+  const page = await openApp({ user: admin, path: `/documents?id=${id}`, fontScale: 2 });
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
+  await captureState(page, 'large-text/document-review', ['tablet', 'phone']);
+});
+
 captureRequestStates({ name: 'documents', role: 'admin', path: '/documents', apiPath: '/documents' });
 captureRequestStates({ name: 'driver-documents', role: 'driver', path: '/driver/documents', apiPath: '/documents' });

@@ -4,9 +4,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { Button, IconButton } from '../../ui/button';
+import { useEqualWidthStyle } from '../../ui/equal-width';
 import { Row } from '../../ui/stack';
 import type { DocumentDraft } from './document-draft';
 import { useApproveDocumentMutation } from './document-hooks';
@@ -24,6 +24,7 @@ export function DocumentActions(props: DocumentActionsProps): ReactElement {
 
 function PendingActions({ document, onOpenDraft, onDeleted }: DocumentActionsProps): ReactElement {
   const isOnline = useIsOnline();
+  const equalWidthStyle = useEqualWidthStyle();
   const approval = useApproveDocumentMutation(document.id);
   const rejection = useDocumentDeletion(document.id, {
     verb: 'Reject',
@@ -33,16 +34,16 @@ function PendingActions({ document, onOpenDraft, onDeleted }: DocumentActionsPro
   });
 
   return (
-    <Row gap="sm" isWrapping>
+    <Row gap="sm" align="stretch" isWrapping>
       <Button
         icon={Check}
         label="Approve"
         isDisabled={!isOnline}
         isLoading={approval.isPending}
         onPress={approval.mutate}
-        style={styles.wideButton}
+        style={equalWidthStyle}
       />
-      <Button {...rejection.buttonProps} variant="dangerSecondary" style={styles.wideButton} />
+      <Button {...rejection.buttonProps} variant="dangerSecondary" style={equalWidthStyle} />
       <IconButton
         icon={Pencil}
         label="Edit"
@@ -55,6 +56,7 @@ function PendingActions({ document, onOpenDraft, onDeleted }: DocumentActionsPro
 
 function ApprovedActions({ document, onOpenDraft, onDeleted }: DocumentActionsProps): ReactElement {
   const isOnline = useIsOnline();
+  const equalWidthStyle = useEqualWidthStyle();
   const isRenewable = document.approvalStatus === 'current' && document.type !== 'other';
   const deletion = useDocumentDeletion(document.id, {
     verb: 'Delete',
@@ -66,7 +68,7 @@ function ApprovedActions({ document, onOpenDraft, onDeleted }: DocumentActionsPr
   });
 
   return (
-    <Row gap="sm" isWrapping>
+    <Row gap="sm" align="stretch" isWrapping>
       {isRenewable && (
         <Button
           variant={document.state === 'valid' ? 'secondary' : 'primary'}
@@ -74,7 +76,7 @@ function ApprovedActions({ document, onOpenDraft, onDeleted }: DocumentActionsPr
           label="Renew"
           isDisabled={!isOnline}
           onPress={() => onOpenDraft({ action: 'renew', document })}
-          style={styles.wideButton}
+          style={equalWidthStyle}
         />
       )}
       <Button
@@ -83,13 +85,9 @@ function ApprovedActions({ document, onOpenDraft, onDeleted }: DocumentActionsPr
         label="Edit"
         isDisabled={!isOnline}
         onPress={() => onOpenDraft({ action: 'edit', document })}
-        style={styles.wideButton}
+        style={equalWidthStyle}
       />
       <IconButton {...deletion.buttonProps} icon={Trash2} />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  wideButton: { flexGrow: 1, flexBasis: 120 },
-});

@@ -60,7 +60,7 @@ export function DriverActions({ driver }: { driver: Driver }): ReactElement {
   }
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       {phone !== null && (
         <Button variant="secondary" icon={Phone} label="Call" onPress={() => callPhone(phone)} style={{ flex: 1 }} />
       )}

@@ -9,6 +9,7 @@ import { usePlatform } from '../../platform/platform-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { useEqualWidthStyle } from '../../ui/equal-width';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { FIXED_SHAPE_MAX_FONT_SCALE, spacing } from '../../ui/tokens';
@@ -23,6 +24,7 @@ interface InvitationCodeSheetProps {
 export function InvitationCodeSheet({ invitation, onClose }: InvitationCodeSheetProps): ReactElement {
   const { user, oneTimeCode, isEmailSent } = invitation;
   const { sharing } = usePlatform();
+  const equalWidthStyle = useEqualWidthStyle();
   const shareText = `Open the Fleet Dispatch app, choose “I have a code”, and enter ${user.email} with the code ${oneTimeCode}.`;
 
   return (
@@ -37,9 +39,9 @@ export function InvitationCodeSheet({ invitation, onClose }: InvitationCodeSheet
             icon={Share}
             label="Share code"
             onPress={() => void sharing.shareText(shareText)}
-            style={styles.button}
+            style={equalWidthStyle}
           />
-          <Button label="Done" onPress={onClose} style={styles.button} />
+          <Button label="Done" onPress={onClose} style={equalWidthStyle} />
         </>
       }
     >
@@ -73,5 +75,4 @@ export function InvitationCodeSheet({ invitation, onClose }: InvitationCodeSheet
 const styles = StyleSheet.create({
   codeCard: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
   code: { letterSpacing: 2 },
-  button: { flexGrow: 1, minWidth: 148 },
 });

@@ -8,6 +8,7 @@ import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { DetailPanel } from '../../ui/detail-panel';
+import { useEqualWidthStyle } from '../../ui/equal-width';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
@@ -22,6 +23,8 @@ export function MemberPanel({ member, onClose }: { member: User; onClose: () => 
   const isOnline = useIsOnline();
   const { actions, sheet } = useUserActions(member);
   const [isEditing, setIsEditing] = useState(false);
+  const equalWidthStyle = useEqualWidthStyle();
+  const buttonStyle = actions.length > 1 ? styles.wrappingButton : equalWidthStyle;
   const badge = getAccountBadge(member);
   const { name, email, phone, role } = member;
 
@@ -33,7 +36,7 @@ export function MemberPanel({ member, onClose }: { member: User; onClose: () => 
         label="Edit"
         isDisabled={!isOnline}
         onPress={() => setIsEditing(true)}
-        style={styles.button}
+        style={buttonStyle}
       />
       {actions.map(({ label, icon, isDestructive, isDisabled, onPress }) => (
         <Button
@@ -43,7 +46,7 @@ export function MemberPanel({ member, onClose }: { member: User; onClose: () => 
           label={label}
           isDisabled={isDisabled}
           onPress={onPress}
-          style={styles.button}
+          style={buttonStyle}
         />
       ))}
     </Row>
@@ -73,4 +76,4 @@ export function MemberPanel({ member, onClose }: { member: User; onClose: () => 
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 148 } });
+const styles = StyleSheet.create({ wrappingButton: { flexGrow: 1, minWidth: 148 } });
