@@ -13,7 +13,13 @@ export function DocumentNotice({ document }: { document: FleetDocument }): React
   if (approvalStatus === 'replaced') return <Banner tone="neutral" title="A newer document replaced this one" />;
   const isLicense = type === 'driver_license';
   if (state === 'expired' && isLicense) {
-    return <Banner tone="danger" title="This driver can't be dispatched until the license is renewed" />;
+    return (
+      <Banner
+        tone="danger"
+        title="Renewal needed"
+        message="This driver can't be dispatched until the license is renewed."
+      />
+    );
   }
   if (state !== 'expiring') return null;
   const message = isLicense

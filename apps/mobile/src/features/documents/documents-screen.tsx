@@ -59,7 +59,7 @@ export function DocumentsScreen(): ReactElement {
       return <EmptyState icon={FileText} tone="info" title="No documents yet" message={message} action={addButton} />;
     }
     if (documentsQuery.data.length === 0) {
-      return <NoResultsState message="Search by driver, plate or number, or remove a filter." onClear={clearFilters} />;
+      return <NoResultsState message="Try another driver, plate, number or filter." onClear={clearFilters} />;
     }
     return (
       <DocumentTable

@@ -34,7 +34,7 @@ it('opens a trip beside the list', async () => {
 it('searches on the server', async () => {
   const { api } = await renderTrips();
 
-  await fillField('Search reference, customer or address', ' farmacia ');
+  await fillField('Search trips', ' farmacia ');
 
   await expectLastQuery(api, { search: 'farmacia' });
 });
@@ -62,7 +62,7 @@ it('filters by unreviewed proof', async () => {
 
 it('returns to every trip from a search without matches', async () => {
   await renderTrips(({ query }) => createPage(query.search ? [] : [TRIP]));
-  await fillField('Search reference, customer or address', 'zzz');
+  await fillField('Search trips', 'zzz');
 
   await pressButton('Show all');
 

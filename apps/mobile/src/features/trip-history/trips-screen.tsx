@@ -75,12 +75,7 @@ function NoTripsState(): ReactElement {
 function SearchToolbar({ search }: { search: TripSearch }): ReactElement {
   return (
     <ScreenToolbar>
-      <SearchField
-        label="Search reference, customer or address"
-        value={search.text}
-        onChangeText={search.setText}
-        style={styles.search}
-      />
+      <SearchField label="Search trips" value={search.text} onChangeText={search.setText} style={styles.search} />
       <TripFilterBar filters={search.filters} onChange={search.setFilters} />
       <NextPageErrorBanner title="Couldn't load more trips" query={search.query} />
     </ScreenToolbar>
@@ -122,5 +117,6 @@ export function TripsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexBasis: 320 },
+  // Fits beside the filters when the panel is open, so that selecting a row does not move the table.
+  search: { flexGrow: 1, flexBasis: 160 },
 });
