@@ -28,6 +28,14 @@ test.describe('with demo data', () => {
     await expect(page.getByText('No matches')).toBeVisible();
     await captureState(page, 'trips/no-results', MANAGER_DEVICES);
   });
+
+  test('selected trip with large text', async ({ openApp }) => {
+    const page = await openApp({ user: DEMO_ADMIN, path: '/trips', fontScale: 2 });
+    await page.getByRole('checkbox', { name: 'Proof not reviewed' }).click();
+    await page.getByText('New proof').first().click();
+    await expect(page.getByText('Delivery time')).toBeVisible();
+    await captureState(page, 'large-text/trips-selected', ['tablet', 'phone']);
+  });
 });
 
 test('review queue', async ({ backend, openApp }) => {
@@ -50,7 +58,7 @@ test('review queue', async ({ backend, openApp }) => {
 test('offline with long text', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
   const driver = await createDriver(backend, admin.orgId, { name: LONG_NAME });
-  const options = { driver, customerName: LONG_NAME, dropoffAddress: LONG_ADDRESS, feeMinor: 1_234_500 };
+  const options = { driver, customerName: LONG_NAME, dropoffAddress: LONG_ADDRESS, feeMinor: 123_456_700 };
   await createDeliveredTrip(backend, admin, options, { source: 'gallery' });
   const page = await openApp({ user: admin, path: '/trips' });
   await expect(page.getByText(LONG_ADDRESS)).toBeVisible();

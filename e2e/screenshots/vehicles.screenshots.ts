@@ -32,6 +32,13 @@ test.describe('with the demo fleet', () => {
     await expect(page.getByRole('button', { name: 'Edit' })).toBeDisabled();
     await captureState(page, 'vehicles/offline', MANAGER_DEVICES);
   });
+
+  test('selected vehicle with large text', async ({ openApp }) => {
+    const page = await openApp({ user: DEMO_ADMIN, path: '/vehicles', fontScale: 2 });
+    await page.getByText('SAX 3318').click();
+    await expect(page.getByText('Insurance')).toBeVisible();
+    await captureState(page, 'large-text/vehicle-panel', ['tablet', 'phone']);
+  });
 });
 
 test('empty and validation', async ({ backend, openApp }) => {

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useFontScale } from './font-scale';
 import { useContentInsets } from './insets';
 import { useLayoutSize } from './layout-size';
+import { IsRowWideContext } from './list-row';
 import { LiveList } from './live-list';
 import { useRefreshProps } from './refresh-props';
 import { useScreenGutter } from './screen';
@@ -11,6 +12,9 @@ import { getRequiredWidth, useSortedRows, type TableColumn, type TableSort } fro
 import { ColumnHeaders, CompactHeader } from './table-header';
 import { TableCells, TableRow } from './table-row';
 import { NextPageSkeleton } from './table-skeleton';
+
+/** At the default text size. */
+const MIN_WIDE_ROW_WIDTH = 320;
 
 interface DataTableProps<Row> {
   /** Heads the compact rows, for example "12 drivers". */
@@ -51,7 +55,8 @@ export function DataTable<Row extends RowData>({
   const [containerWidth, setContainerWidth] = useState(useWindowDimensions().width);
   const [sort, setSort] = useState(initialSort);
   const sortedRows = useSortedRows(rows, columns, sort);
-  const { visibleColumns, isCompact } = useColumnLayout(columns, containerWidth - 2 * gutter);
+  const unscaledWidth = (containerWidth - 2 * gutter) / useFontScale();
+  const { visibleColumns, isCompact } = useColumnLayout(columns, unscaledWidth);
 
   const headerRow = isCompact ? (
     <CompactHeader title={title} columns={columns} sort={sort} onSortChange={setSort} />
@@ -67,7 +72,11 @@ export function DataTable<Row extends RowData>({
         isSelected={getRowId(row) === selectedRowId}
         onPress={onRowPress && (() => onRowPress(row))}
       >
-        {isCompact ? renderCompactRow(row) : <TableCells row={row} columns={visibleColumns} />}
+        {isCompact ? (
+          <IsRowWideContext value={unscaledWidth >= MIN_WIDE_ROW_WIDTH}>{renderCompactRow(row)}</IsRowWideContext>
+        ) : (
+          <TableCells row={row} columns={visibleColumns} />
+        )}
       </TableRow>
     );
   }
@@ -100,13 +109,12 @@ export function DataTable<Row extends RowData>({
   );
 }
 
-/** The columns that fit `tableWidth` at the system text size. `isCompact` replaces them with one cell per row. */
+/** The columns that fit `unscaledWidth`. `isCompact` replaces them with one cell per row. */
 function useColumnLayout<Row>(
   columns: readonly TableColumn<Row>[],
-  tableWidth: number,
+  unscaledWidth: number,
 ): { visibleColumns: TableColumn<Row>[]; isCompact: boolean } {
   const isPhone = useLayoutSize() === 'compact';
-  const unscaledWidth = tableWidth / useFontScale();
   const visibleColumns = columns.filter(({ minTableWidth = 0 }) => unscaledWidth >= minTableWidth);
   return { visibleColumns, isCompact: isPhone || unscaledWidth < getRequiredWidth(visibleColumns) };
 }

@@ -1,12 +1,28 @@
+import { compact } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { joinDetails } from '../format/text';
 import { useIsTextLarge } from './font-scale';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { spacing, type ColorName } from './tokens';
 import { Touchable } from './touchable';
+
+/** True where a row has room for its trailing element even beside large text. */
+export const IsRowWideContext = createContext(false);
+
+/** Whether `RowContent` puts its trailing element below its texts. */
+export function useIsRowStacked(): boolean {
+  const isRowWide = use(IsRowWideContext);
+  return useIsTextLarge() && !isRowWide;
+}
+
+/** `joinDetails`, except that a stacked row gets a line per detail, so that it does not wrap inside a date or a name. */
+export function useJoinedDetails(...details: string[]): string {
+  return useIsRowStacked() ? compact(details).join('\n') : joinDetails(...details);
+}
 
 interface RowContentProps {
   title: string;
@@ -18,7 +34,7 @@ interface RowContentProps {
   /** Line limit of the title and of the subtitle at the default text size. 0 removes the limit. */
   maxLineCount?: number;
   leading?: ReactNode;
-  /** Moves below the texts when they are large. */
+  /** Moves below large texts in a narrow row. */
   trailing?: ReactNode;
   /** Rendered below the subtitle. */
   children?: ReactNode;
@@ -37,12 +53,12 @@ export function RowContent({
   children,
 }: RowContentProps): ReactElement {
   const styles = useStyles();
-  const isTextLarge = useIsTextLarge();
+  const isStacked = useIsRowStacked();
   return (
     <View style={styles.content}>
       {leading}
       <View style={styles.texts}>
-        <View style={[styles.titleLine, isTextLarge && styles.wrapping]}>
+        <View style={[styles.titleLine, isStacked && styles.wrapping]}>
           <Text weight="semibold" color={titleColor} maxLineCount={maxLineCount} style={styles.title}>
             {title}
           </Text>
@@ -54,9 +70,9 @@ export function RowContent({
           </Text>
         ) : null}
         {children}
-        {isTextLarge && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
+        {isStacked && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {!isTextLarge && trailing}
+      {!isStacked && trailing}
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import type { FleetDocument } from '@fleet/contract/documents';
 import { DOCUMENT_TYPE_LABELS } from '@fleet/domain/document-expiry';
 import type { ComponentProps, ReactElement } from 'react';
-import { joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { DataTable } from '../../ui/data-table';
 import { IconTile } from '../../ui/icon';
-import { RowContent } from '../../ui/list-row';
+import { RowContent, useJoinedDetails } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
 import { DocumentBadge } from './document-badge';
 import { DOCUMENT_TYPE_ICONS, formatFullDate } from './document-labels';
@@ -39,11 +38,12 @@ const COLUMNS: TableColumn<FleetDocument>[] = [
 
 function CompactRow({ document }: { document: FleetDocument }): ReactElement {
   const { formatDate } = useFormat();
+  const subtitle = useJoinedDetails(DOCUMENT_TYPE_LABELS[document.type], formatDate(document.expiresOn));
   return (
     <RowContent
       leading={<IconTile icon={DOCUMENT_TYPE_ICONS[document.type]} />}
       title={document.ownerName}
-      subtitle={joinDetails(DOCUMENT_TYPE_LABELS[document.type], formatDate(document.expiresOn))}
+      subtitle={subtitle}
       trailing={<DocumentBadge document={document} />}
     />
   );

@@ -8,8 +8,7 @@ import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Avatar } from '../../ui/avatar';
 import { DataTable } from '../../ui/data-table';
-import { useIsTextLarge } from '../../ui/font-scale';
-import { RowContent } from '../../ui/list-row';
+import { RowContent, useIsRowStacked } from '../../ui/list-row';
 import { ScreenToolbar } from '../../ui/screen';
 import type { TableColumn } from '../../ui/table-columns';
 import { TableSkeleton } from '../../ui/table-skeleton';
@@ -51,6 +50,21 @@ function DriverIdentity({ driver, detail, trailing }: DriverIdentityProps): Reac
       trailing={trailing}
     />
   );
+}
+
+function CompactDriverRow({ row, hasReport }: { row: DriverRow; hasReport: boolean }): ReactElement {
+  const { driver, tripCount, earningsMinor } = row;
+  const { formatMoney } = useFormat();
+  const isStacked = useIsRowStacked();
+  const trailing = (
+    <View style={isStacked ? styles.trailingLine : styles.trailingColumn}>
+      <DriverStatusBadge driver={driver} />
+      <Text variant="secondary" weight="medium" isTabular>
+        {hasReport ? formatMoney(earningsMinor) : NO_VALUE}
+      </Text>
+    </View>
+  );
+  return <DriverIdentity driver={driver} detail={hasReport && formatCount(tripCount, 'trip')} trailing={trailing} />;
 }
 
 function createRows(drivers: Driver[], report: DriverReport | undefined): DriverRow[] {
@@ -122,23 +136,9 @@ export function DriverTable({
   onSelect,
   onRefresh,
 }: DriverTableProps): ReactElement {
-  const format = useFormat();
-  const isTextLarge = useIsTextLarge();
   const reportQuery = useDriverReportQuery(useRecentDateRange(dayCount));
   const hasReport = reportQuery.data !== undefined;
   const { rows, columns } = useTableModel(drivers, reportQuery.data);
-
-  function renderCompactRow({ driver, tripCount, earningsMinor }: DriverRow): ReactElement {
-    const trailing = (
-      <View style={isTextLarge ? styles.trailingLine : styles.trailingColumn}>
-        <DriverStatusBadge driver={driver} />
-        <Text variant="secondary" weight="medium" isTabular>
-          {hasReport ? format.formatMoney(earningsMinor) : NO_VALUE}
-        </Text>
-      </View>
-    );
-    return <DriverIdentity driver={driver} detail={hasReport && formatCount(tripCount, 'trip')} trailing={trailing} />;
-  }
 
   if (reportQuery.isPending) return <TableSkeleton leading="avatar" />;
   return (
@@ -153,7 +153,7 @@ export function DriverTable({
         rows={rows}
         columns={columns}
         getRowId={(row) => row.driver.id}
-        renderCompactRow={renderCompactRow}
+        renderCompactRow={(row) => <CompactDriverRow row={row} hasReport={hasReport} />}
         initialSort={{ columnId: TRIPS_COLUMN.id, isDescending: true }}
         selectedRowId={selectedDriverId}
         onRowPress={(row) => onSelect(row.driver.id)}

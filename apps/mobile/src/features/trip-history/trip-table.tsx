@@ -8,12 +8,12 @@ import { formatCount, formatNumber, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Avatar } from '../../ui/avatar';
 import { DataTable } from '../../ui/data-table';
-import { useIsTextLarge } from '../../ui/font-scale';
-import { RowContent } from '../../ui/list-row';
+import { RowContent, useIsRowStacked } from '../../ui/list-row';
 import { Column, Row } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { createMoneyColumn } from '../reports/performance-columns';
 import { TripStateBadge } from '../trips/trip-state-badge';
 import { UnreviewedProofLabel } from '../trips/unreviewed-proof-label';
 
@@ -54,7 +54,7 @@ function RouteCell({ trip }: { trip: Trip }): ReactElement {
 }
 
 /** The server orders the rows, so no column sorts. */
-function createColumns({ formatDateTime, formatMoney }: Formatter): TableColumn<Trip>[] {
+function createColumns(trips: Trip[], format: Formatter): TableColumn<Trip>[] {
   return [
     {
       id: 'trip',
@@ -63,7 +63,7 @@ function createColumns({ formatDateTime, formatMoney }: Formatter): TableColumn<
       renderCell: (trip) => (
         <RowContent
           title={trip.customerName}
-          subtitle={joinDetails(trip.ref, formatDateTime(trip.windowStart))}
+          subtitle={joinDetails(trip.ref, format.formatDateTime(trip.windowStart))}
           maxLineCount={1}
         />
       ),
@@ -71,8 +71,25 @@ function createColumns({ formatDateTime, formatMoney }: Formatter): TableColumn<
     { id: 'route', header: 'Route', flex: 4, minTableWidth: 800, renderCell: (trip) => <RouteCell trip={trip} /> },
     { id: 'driver', header: 'Driver', flex: 3, renderCell: (trip) => <DriverCell name={trip.driverName} /> },
     { id: 'status', header: 'Status', width: 108, renderCell: (trip) => <StatusCell trip={trip} align="flex-start" /> },
-    { id: 'fee', header: 'Fee', width: 96, align: 'right', renderCell: (trip) => formatMoney(trip.feeMinor ?? 0) },
+    { ...createMoneyColumn('Fee', (trip) => trip.feeMinor ?? 0, trips, format), getSortValue: undefined },
   ];
+}
+
+function CompactTripRow({ trip }: { trip: Trip }): ReactElement {
+  const { formatDateTime } = useFormat();
+  const isStacked = useIsRowStacked();
+  return (
+    <RowContent
+      title={trip.customerName}
+      subtitle={joinDetails(trip.ref, formatDateTime(trip.windowStart))}
+      maxLineCount={1}
+      trailing={<StatusCell trip={trip} align={isStacked ? 'flex-start' : 'flex-end'} />}
+    >
+      <Text variant="secondary" color="textMuted" maxLineCount={1}>
+        {trip.dropoffAddress}
+      </Text>
+    </RowContent>
+  );
 }
 
 interface TripTableProps {
@@ -84,26 +101,14 @@ interface TripTableProps {
 
 export function TripTable({ trips, tripsQuery, selectedTripId, onSelect }: TripTableProps): ReactElement {
   const format = useFormat();
-  const isTextLarge = useIsTextLarge();
 
   return (
     <DataTable
       title={tripsQuery.hasNextPage ? `${formatNumber(trips.length)}+ trips` : formatCount(trips.length, 'trip')}
       rows={trips}
-      columns={createColumns(format)}
+      columns={createColumns(trips, format)}
       getRowId={(trip) => trip.id}
-      renderCompactRow={(trip) => (
-        <RowContent
-          title={trip.customerName}
-          subtitle={joinDetails(trip.ref, format.formatDateTime(trip.windowStart))}
-          maxLineCount={1}
-          trailing={<StatusCell trip={trip} align={isTextLarge ? 'flex-start' : 'flex-end'} />}
-        >
-          <Text variant="secondary" color="textMuted" maxLineCount={1}>
-            {trip.dropoffAddress}
-          </Text>
-        </RowContent>
-      )}
+      renderCompactRow={(trip) => <CompactTripRow trip={trip} />}
       selectedRowId={selectedTripId}
       onRowPress={(trip) => onSelect(trip.id)}
       onEndReached={() => loadNextPage(tripsQuery)}

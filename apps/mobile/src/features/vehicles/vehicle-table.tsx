@@ -3,12 +3,12 @@ import { getDocumentState } from '@fleet/domain/document-expiry';
 import { sortBy } from 'es-toolkit';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
-import { formatCount, joinDetails } from '../../format/text';
+import { formatCount } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Badge } from '../../ui/badge';
 import { DataTable } from '../../ui/data-table';
 import { IconTile } from '../../ui/icon';
-import { RowContent } from '../../ui/list-row';
+import { RowContent, useJoinedDetails } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
 import { Text } from '../../ui/text';
 import { ExpiryBadge } from '../documents/document-badge';
@@ -28,7 +28,7 @@ const COLUMNS: TableColumn<Vehicle>[] = [
   {
     id: 'drivers',
     header: 'Driver',
-    renderCell: (vehicle) => formatDriverNames(vehicle) || <Text color="textMuted">Unassigned</Text>,
+    renderCell: (vehicle) => formatDriverNames(vehicle) || <Text color="textMuted">No driver</Text>,
     getSortValue: (vehicle) => formatDriverNames(vehicle) || null,
   },
   {
@@ -61,12 +61,13 @@ function CompactVehicleRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { today } = useFormat();
   const { documentsExpireOn } = vehicle;
   const documentState = documentsExpireOn ? getDocumentState(documentsExpireOn, today) : 'valid';
+  const subtitle = useJoinedDetails(formatDriverNames(vehicle), vehicle.makeModel);
   const { label, tone } = DOCUMENT_STATUS_BADGES[documentState];
   return (
     <RowContent
       leading={<IconTile icon={Truck} />}
       title={vehicle.plate}
-      subtitle={joinDetails(formatDriverNames(vehicle), vehicle.makeModel)}
+      subtitle={subtitle}
       maxLineCount={1}
       trailing={<Badge {...VEHICLE_STATUS_BADGES[vehicle.status]} />}
     >
