@@ -5,6 +5,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { loadNextPage } from '../../api/load-next-page';
 import { useFormat } from '../../format/use-format';
 import { useAccount } from '../../session/session-hooks';
 import { EmptyState } from '../../ui/empty-state';
@@ -37,10 +38,6 @@ export function AlertList({ rowLayout = 'compact' }: { rowLayout?: LayoutSize })
   const refreshProps = useRefreshProps(alertsQuery.refetch);
   const alerts = alertsQuery.data ?? [];
   const hasToolbar = filter !== 'all' || alertsQuery.isPending || alerts.length > 0;
-
-  function loadNextPage(): void {
-    if (alertsQuery.hasNextPage && !alertsQuery.isFetchingNextPage) void alertsQuery.fetchNextPage();
-  }
 
   function renderPlaceholder(): ReactElement {
     if (alertsQuery.isPending) return <AlertSkeleton hasHeader layout={rowLayout} rowCount={16} />;
@@ -82,7 +79,7 @@ export function AlertList({ rowLayout = 'compact' }: { rowLayout?: LayoutSize })
       }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={alertsQuery.isFetchingNextPage ? <AlertSkeleton layout={rowLayout} rowCount={1} /> : null}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(alertsQuery)}
       {...refreshProps}
     />
   );
