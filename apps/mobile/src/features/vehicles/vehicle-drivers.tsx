@@ -7,7 +7,7 @@ import { useAccount } from '../../session/session-hooks';
 import { Avatar } from '../../ui/avatar';
 import { IconButton } from '../../ui/button';
 import { SectionNotice } from '../../ui/detail-panel';
-import { ListRow } from '../../ui/list-row';
+import { IsRowWideContext, ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { SelectSheet } from '../../ui/select-field';
 import { Text } from '../../ui/text';
@@ -58,7 +58,7 @@ export function VehicleDrivers({ vehicle }: { vehicle: Vehicle }): ReactElement 
   return (
     <>
       <SectionHeader title="Drivers" action={canAssign ? assignAction : undefined} />
-      {vehicle.drivers.map(renderDriver)}
+      <IsRowWideContext value>{vehicle.drivers.map(renderDriver)}</IsRowWideContext>
       {vehicle.drivers.length === 0 && (
         <SectionNotice>
           <Text color="textMuted">Nobody is assigned to this vehicle.</Text>
