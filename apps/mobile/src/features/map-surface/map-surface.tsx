@@ -1,16 +1,6 @@
 import type { Coordinates } from '@fleet/domain/geo';
-import {
-  createContext,
-  use,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { createContext, use, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   NO_PADDING,
   type MapCamera,
@@ -23,7 +13,6 @@ import {
 } from '../../platform/map';
 import { usePlatform } from '../../platform/platform-context';
 import {
-  getCameraBounds,
   getCoordinatesAtOffset,
   getFittingCamera,
   getPaddedCamera,
@@ -35,6 +24,7 @@ import { useTheme } from '../../ui/theme';
 import { GridLine } from './grid/grid-line';
 import { GridMapView } from './grid/grid-map-view';
 import { GridMarker } from './grid/grid-marker';
+import { useSurfaceCamera } from './use-surface-camera';
 import { useTileFailure } from './use-tile-failure';
 
 export type MapLayer = 'streets' | 'grid';
@@ -60,14 +50,10 @@ interface MapSurfaceProps {
   children?: ReactNode;
 }
 
-type CameraResolver = (size: MapSize) => MapCamera;
-
 const DEFAULT_FIT_MAX_ZOOM = 15;
 /** Keeps a whole pin visible at the edge of a fitted area. */
 const FIT_MARGIN = 40;
 const MIN_FIT_LENGTH = 48;
-/** An animation that starts further out would load the tiles of every zoom level on its way. */
-const MIN_ANIMATED_ZOOM = 5;
 
 const GRID_MAP: MapProvider = { View: GridMapView, Marker: GridMarker, Line: GridLine };
 
@@ -86,43 +72,11 @@ export function MapSurface({
 }: MapSurfaceProps): ReactElement {
   const { streetMap } = usePlatform();
   const colorScheme = useTheme().isDark ? 'dark' : 'light';
-  const isMotionReduced = useReducedMotion();
-  const windowSize = useWindowDimensions();
-  const [camera, setCamera] = useState(initialCamera);
   const tileFailure = useTileFailure(layer === 'streets');
-  const viewRef = useRef<MapViewHandle>(null);
-  const readyProviderRef = useRef<MapProvider>(undefined);
-  const sizeRef = useRef<MapSize>(windowSize);
-  /** The last requested camera. It is resolved again after a resize, until a gesture replaces it. */
-  const requestRef = useRef<CameraResolver>(undefined);
   const provider = layer === 'streets' && streetMap && !tileFailure.hasFailed ? streetMap : GRID_MAP;
-
-  function applyRequest(isAnimated: boolean): void {
-    if (readyProviderRef.current !== provider || !requestRef.current) return;
-    viewRef.current?.setCamera(requestRef.current(sizeRef.current), { isAnimated });
-  }
-
-  function reportCamera(nextCamera: MapCamera): void {
-    setCamera(nextCamera);
-    onViewportChange?.({ ...nextCamera, bounds: getCameraBounds(nextCamera, sizeRef.current) });
-  }
-
-  function syncCamera(): void {
-    if (readyProviderRef.current !== provider) return;
-    reportCamera(requestRef.current?.(sizeRef.current) ?? camera);
-    applyRequest(false);
-  }
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width === 0 || layout.height === 0) return;
-    sizeRef.current = layout;
-    syncCamera();
-  }
-
-  function requestCamera(resolveCamera: CameraResolver): void {
-    requestRef.current = resolveCamera;
-    applyRequest(!isMotionReduced && camera.zoom >= MIN_ANIMATED_ZOOM);
-  }
+  const viewRef = useRef<MapViewHandle>(null);
+  const { camera, getSize, requestCamera, cancelRequest, handleReady, handleLayout, handleCameraChange } =
+    useSurfaceCamera(viewRef, { provider, initialCamera, onViewportChange });
 
   useImperativeHandle(ref, () => ({
     fitCoordinates(coordinates, { maxZoom = DEFAULT_FIT_MAX_ZOOM, padding: inset = padding } = {}) {
@@ -132,7 +86,7 @@ export function MapSurface({
     getBottomOverlap(coordinates, height) {
       const offsetY =
         (projectCoordinates(coordinates).y - projectCoordinates(camera.center).y) * getWorldSize(camera.zoom);
-      return offsetY + FIT_MARGIN - (sizeRef.current.height / 2 - height);
+      return offsetY + FIT_MARGIN - (getSize().height / 2 - height);
     },
     panDown(distance) {
       requestCamera(() => ({ center: getCoordinatesAtOffset(camera, 0, distance), zoom: camera.zoom }));
@@ -147,17 +101,14 @@ export function MapSurface({
           initialCamera={camera}
           padding={padding}
           colorScheme={colorScheme}
-          onReady={() => {
-            readyProviderRef.current = provider;
-            syncCamera();
-          }}
+          onReady={handleReady}
           onLoadFailure={tileFailure.reportFailure}
           onPress={(coordinates) => onPress?.(coordinates)}
           onGestureStart={() => {
-            requestRef.current = undefined;
+            cancelRequest();
             onGestureStart?.();
           }}
-          onCameraChange={reportCamera}
+          onCameraChange={handleCameraChange}
         >
           {children}
         </provider.View>
