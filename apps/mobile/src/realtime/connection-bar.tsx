@@ -1,27 +1,19 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../ui/icon';
 import { ConsumedInsetsContext, useContentInsets } from '../ui/insets';
-import { useLayoutSize } from '../ui/layout-size';
 import { Text } from '../ui/text';
 import { createStyles } from '../ui/theme';
-import { radii, shadows, sizes, spacing } from '../ui/tokens';
-import { useConnectionStatus } from './realtime-provider';
+import { spacing } from '../ui/tokens';
+import { useIsOnline } from './use-is-online';
 
-const BOTTOM_TABS_CLEARANCE = 56;
-const MAP_ATTRIBUTION_CLEARANCE = 32;
-
-/** Shows the "Offline" bar above `children`, or the "Reconnecting" pill over them. */
+/** Shows the "Offline" bar above `children`. */
 export function ConnectionBar({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
-  const status = useConnectionStatus();
+  const isOffline = !useIsOnline();
   const insets = useContentInsets();
   const consumedInsets = use(ConsumedInsetsContext);
-  const isCompact = useLayoutSize() === 'compact';
-  const pillOffset = insets.bottom + (isCompact ? BOTTOM_TABS_CLEARANCE : MAP_ATTRIBUTION_CLEARANCE);
-  const isOffline = status === 'offline';
 
   return (
     <View style={styles.container}>
@@ -39,16 +31,6 @@ export function ConnectionBar({ children }: { children?: ReactNode }): ReactElem
       <ConsumedInsetsContext value={isOffline ? { ...consumedInsets, top: true } : consumedInsets}>
         {children}
       </ConsumedInsetsContext>
-      {status === 'reconnecting' && (
-        <View style={[styles.pillRow, { left: isCompact ? 0 : sizes.rail, bottom: pillOffset }]}>
-          <View role="status" aria-live="polite" style={styles.pill}>
-            <Icon icon={RefreshCw} size={12} color="warning" />
-            <Text variant="caption" weight="semibold" color="warning">
-              Reconnecting
-            </Text>
-          </View>
-        </View>
-      )}
     </View>
   );
 }
@@ -65,15 +47,4 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.warningTint,
   },
   explanation: { flexShrink: 1 },
-  pillRow: { position: 'absolute', right: 0, alignItems: 'center', pointerEvents: 'none' },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.warningTint,
-    boxShadow: shadows.raised,
-  },
 }));

@@ -7,6 +7,7 @@ import { TEST_USER_ID } from '../../testing/session-factories';
 import { buildTrip, TEST_TRIP_ID } from '../../testing/trip-factories';
 import { MIN_REFETCH_INTERVAL_MS } from './change-queue';
 import { POLL_INTERVAL_MS } from './realtime-connection';
+import { RECONNECTING_PILL_DELAY_MS } from './reconnecting-pill';
 
 const PERSISTENCE_DELAY_MS = 11_000;
 
@@ -44,15 +45,31 @@ it('removes a trip that a change event reveals as deleted', async () => {
   expect(await screen.findByText('No trips')).toBeOnTheScreen();
 });
 
-it('shows "Reconnecting" and polls while the socket is down', async () => {
+it('polls while the socket is down', async () => {
   const records = { trips: [buildTrip()] };
   await renderLiveDashboard(records, { platform: { createWebSocket: () => new FakeSocket() } });
   records.trips = [buildTrip({ customerName: 'Librería Puerto' })];
 
   await advanceTime(POLL_INTERVAL_MS);
 
-  expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
   expect(screen.getByText('Librería Puerto')).toBeOnTheScreen();
+});
+
+it('shows "Reconnecting" while the socket stays down', async () => {
+  await renderLiveDashboard({ trips: [buildTrip()] }, { platform: { createWebSocket: () => new FakeSocket() } });
+  await advanceTime(POLL_INTERVAL_MS);
+
+  await advanceTime(RECONNECTING_PILL_DELAY_MS);
+
+  expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
+});
+
+it('does not show "Reconnecting" immediately after the socket closes', async () => {
+  const { device } = await renderLiveDashboard({ trips: [buildTrip()] });
+
+  await act(() => device.sockets[0].close(1006));
+
+  expect(screen.queryByText('Reconnecting')).not.toBeOnTheScreen();
 });
 
 it('refetches what it missed once the socket is back', async () => {

@@ -4,6 +4,7 @@ import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ConnectionBar } from '../../realtime/connection-bar';
 import { RealtimeProvider } from '../../realtime/realtime-provider';
+import { ReconnectingPill } from '../../realtime/reconnecting-pill';
 import { ConsumedInsetsContext, useContentInsets } from '../../ui/insets';
 import { useLayoutSize } from '../../ui/layout-size';
 import { createStyles } from '../../ui/theme';
@@ -37,6 +38,7 @@ function ManagerTabs(): ReactElement {
   return (
     <View style={[styles.frame, hasDarkStatusBar && [styles.darkFrame, { paddingTop: insets.top }]]}>
       {hasDarkStatusBar && <StatusBar style="light" />}
+      {!isCompact && <ReconnectingPill rowStyle={styles.topStatusRow} />}
       <ConsumedInsetsContext value={isCompact ? { ...consumedInsets, bottom: true } : { ...consumedInsets, top: true }}>
         <Tabs
           screenOptions={{
@@ -57,12 +59,21 @@ function ManagerTabs(): ReactElement {
 }
 
 function ManagerTabBar(props: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
   const items = listTabItems(props, MANAGER_DESTINATIONS, { alerts: useUnreadAlertCount() });
-  return useLayoutSize() === 'compact' ? <BottomTabs items={items} /> : <Rail items={items} />;
+  if (useLayoutSize() !== 'compact') return <Rail items={items} />;
+  return (
+    <>
+      <ReconnectingPill rowStyle={styles.bottomStatusRow} />
+      <BottomTabs items={items} />
+    </>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { flex: 1 },
   darkFrame: { backgroundColor: colors.rail },
+  topStatusRow: { backgroundColor: colors.rail },
+  bottomStatusRow: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
   framedScene: { overflow: 'hidden', borderTopLeftRadius: radii.card },
 }));
