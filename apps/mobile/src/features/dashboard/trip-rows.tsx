@@ -1,6 +1,5 @@
 import type { Trip } from '@fleet/contract/trips';
 import { getElapsedMs, SECOND_MS } from '@fleet/domain/time';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatCountdown } from '../../format/durations';
@@ -18,6 +17,7 @@ import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { usePanelLayout } from '../trips/panel-layout';
 import { openTripDetail, openTripDispatch } from '../trips/panel-navigation';
+import { PickupSummary } from '../trips/pickup-summary';
 import { TRIP_STATE_LABELS } from '../trips/trip-labels';
 import { TripProgressBar } from '../trips/trip-progress-bar';
 import { TripStateBadge } from '../trips/trip-state-badge';
@@ -33,10 +33,6 @@ export function UnassignedTripRow({ trip, timing, now, isFirst }: TimedRowProps 
   const isOnline = useIsOnline();
   const isTextLarge = useIsTextLarge();
   const isStacked = usePanelLayout() !== 'bottom' && isTextLarge;
-  const { formatTimeRange } = useFormat();
-  const badge = findUrgencyBadge({ trip, timing }, now) ?? {
-    label: `Pick up ${formatTimeRange(trip.windowStart, trip.windowEnd)}`,
-  };
 
   // The button is a sibling of the row's touchable, because a screen reader cannot reach nested controls.
   return (
@@ -45,10 +41,7 @@ export function UnassignedTripRow({ trip, timing, now, isFirst }: TimedRowProps 
         <Text weight="semibold" maxLineCount={1}>
           {trip.customerName}
         </Text>
-        <Text variant="secondary" color="textMuted" maxLineCount={1}>
-          {trip.pickupAddress} → {trip.dropoffAddress}
-        </Text>
-        <Badge icon={Clock} {...badge} style={styles.deadlineBadge} />
+        <PickupSummary trip={trip} timing={timing} now={now} />
       </Touchable>
       <Button
         size="small"

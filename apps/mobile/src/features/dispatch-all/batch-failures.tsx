@@ -12,9 +12,9 @@ import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { spacing } from '../../ui/tokens';
-import { DispatchLayout } from '../dispatch/dispatch-layout';
 import { useMapScene } from '../map/use-map-scene';
 import { closePanel } from '../trips/panel-navigation';
+import { PlanFooter } from './plan-footer';
 import { getPickupScene } from './plan-scene';
 
 function describeFailure({ driverName, errorCode }: PlannedAssignment & { errorCode: ErrorCode }): string {
@@ -40,42 +40,35 @@ export function BatchFailures({ assignments, result, onPlanAgain }: BatchFailure
   useMapScene(getPickupScene(failedPairs));
 
   return (
-    <DispatchLayout
-      summary={
-        <Banner
-          tone="warning"
-          title={`${formatNumber(result.dispatchedTripIds.length)} of ${formatCount(totalCount, 'trip')} dispatched`}
-          message="Something changed after the plan was made."
-          style={styles.banner}
-        />
-      }
-      actions={
-        <>
-          <Button variant="secondary" label="Done" onPress={closePanel} style={styles.button} />
-          <Button label="Plan again" isDisabled={!isOnline} onPress={onPlanAgain} style={styles.button} />
-        </>
-      }
-      renderList={(header) => (
-        <FlashList
-          data={failedPairs}
-          keyExtractor={({ tripId }) => tripId}
-          ListHeaderComponent={
-            <>
-              {header}
-              <SectionHeader title="Not dispatched" />
-            </>
-          }
-          renderItem={({ item }) => (
-            <ListRow
-              leading={<Avatar name={item.driverName} size={40} />}
-              title={joinDetails(item.customerName, item.tripRef)}
-              subtitle={describeFailure(item)}
-              subtitleColor="danger"
+    <>
+      <FlashList
+        data={failedPairs}
+        keyExtractor={({ tripId }) => tripId}
+        ListHeaderComponent={
+          <>
+            <Banner
+              tone="warning"
+              title={`${formatNumber(result.dispatchedTripIds.length)} of ${formatCount(totalCount, 'trip')} dispatched`}
+              message="Something changed after the plan was made."
+              style={styles.banner}
             />
-          )}
-        />
-      )}
-    />
+            <SectionHeader title="Not dispatched" />
+          </>
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            leading={<Avatar name={item.driverName} size={40} />}
+            title={joinDetails(item.customerName, item.tripRef)}
+            subtitle={describeFailure(item)}
+            subtitleColor="danger"
+          />
+        )}
+      />
+      <PlanFooter hint="A new plan uses the drivers who are free now.">
+        <Button variant="secondary" label="Done" onPress={closePanel} style={styles.button} />
+        <Button label="Plan again" isDisabled={!isOnline} onPress={onPlanAgain} style={styles.button} />
+      </PlanFooter>
+    </>
   );
 }
 

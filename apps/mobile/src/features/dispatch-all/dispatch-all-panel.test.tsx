@@ -1,6 +1,8 @@
 import type { DispatchPlan } from '@fleet/contract/dispatch-plans';
 import { screen } from '@testing-library/react-native';
+import { createPage } from '../../../testing/fake-api';
 import { renderScreen } from '../../../testing/render-screen';
+import { buildTrip } from '../../../testing/trip-factories';
 import { pressButton } from '../../../testing/user-actions';
 import { DispatchAllPanel } from './dispatch-all-panel';
 
@@ -29,6 +31,14 @@ it('shows the distance saved on a phone', async () => {
   await renderScreen(<DispatchAllPanel />, { windowSize: 'phone', api: { 'POST /dispatch/plan': PLAN } });
 
   expect(await screen.findByText('Saves 2.0 km')).toBeOnTheScreen();
+});
+
+it("shows a planned trip's pickup window", async () => {
+  const api = { 'POST /dispatch/plan': PLAN, 'GET /trips': createPage([buildTrip({ id: 'first' })]) };
+
+  await renderScreen(<DispatchAllPanel />, { api });
+
+  expect(await screen.findByText('Pick up 10:00–11:00')).toBeOnTheScreen();
 });
 
 it.each(['tablet', 'tablet-portrait', 'phone'] as const)(
