@@ -1,4 +1,4 @@
-import { DEMO_ADMIN } from '@fleet/dev/demo/demo-fleet';
+import { DEMO_ADMIN, DEMO_DRIVERS } from '@fleet/dev/demo/demo-fleet';
 import { createTrip } from '@fleet/dev/testing/trip-factories';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
 import { captureState } from '../support/capture.ts';
@@ -126,13 +126,14 @@ test('large fleet', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
   for (let index = 0; index < 600; index++) {
     // A sunflower spiral spreads the drivers evenly, and more densely toward the centre.
-    const radius = 0.04 * (index / 600) ** 0.8;
+    const radius = 0.03 * (index / 600) ** 0.8;
     const position = {
-      lat: -34.865 + radius * Math.sin(index * 2.4),
+      lat: -34.875 + radius * Math.sin(index * 2.4),
       lng: -56.16 + 1.3 * radius * Math.cos(index * 2.4),
     };
     const issueReason = index % 40 === 0 ? 'Flat tyre' : undefined;
-    const driver = await createDriver(backend, admin.orgId, { isOnShift: index % 7 > 0, position, issueReason });
+    const { name } = DEMO_DRIVERS[index % DEMO_DRIVERS.length];
+    const driver = await createDriver(backend, admin.orgId, { name, isOnShift: index % 7 > 0, position, issueReason });
     if (index % 7 > 3) await createTrip(backend, admin, index % 5 > 0 ? { driver, state: 'picked_up' } : {});
   }
 

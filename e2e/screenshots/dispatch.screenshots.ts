@@ -37,6 +37,14 @@ test.describe('with demo data', () => {
     await expect(page.getByText('Earliest deadline first')).toBeVisible();
     await captureState(page, 'large-text/dispatch-all', MANAGER_DEVICES);
   });
+
+  // A second organisation, whose map opens on the city that the demo gazetteer finds.
+  captureRequestStates({
+    name: 'dispatch-all',
+    role: 'admin',
+    path: '/dashboard/dispatch-all',
+    apiPath: '/dispatch/plan',
+  });
 });
 
 test('no driver', async ({ backend, openApp }) => {
@@ -85,13 +93,6 @@ test('loading and error', async ({ backend, openApp }) => {
   failure.resolve(undefined);
   await expect(page.getByText("Couldn't rank the drivers")).toBeVisible();
   await captureState(page, 'dispatch/error', MANAGER_DEVICES);
-});
-
-captureRequestStates({
-  name: 'dispatch-all',
-  role: 'admin',
-  path: '/dashboard/dispatch-all',
-  apiPath: '/dispatch/plan',
 });
 
 test('ended trip', async ({ backend, openApp }) => {

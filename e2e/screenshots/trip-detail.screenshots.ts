@@ -47,6 +47,20 @@ test.describe('with demo data', () => {
     await expect(page.getByText(/has the goods/)).toBeVisible();
     await captureState(page, 'trip-detail/cancel', MANAGER_DEVICES);
   });
+
+  // A second organisation, whose map opens on the city that the demo gazetteer finds.
+  test('deleted', async ({ backend, openApp }) => {
+    const page = await openApp({ user: await createAdmin(backend), path: `/dashboard/trips/${UNKNOWN_TRIP_ID}` });
+    await expect(page.getByText('This trip no longer exists')).toBeVisible();
+    await captureState(page, 'trip-detail/deleted', MANAGER_DEVICES);
+  });
+
+  captureRequestStates({
+    name: 'trip-detail',
+    role: 'admin',
+    path: `/dashboard/trips/${UNKNOWN_TRIP_ID}`,
+    apiPath: `/trips/${UNKNOWN_TRIP_ID}`,
+  });
 });
 
 test('late and offline', async ({ backend, openApp }) => {
@@ -88,17 +102,4 @@ test('flagged with long text', async ({ backend, openApp }) => {
   const page = await openApp({ user: admin, path: `/dashboard/trips/${trip.id}` });
   await expect(page.getByText('Flagged proof')).toBeVisible();
   await captureState(page, 'trip-detail/flagged-long-text', MANAGER_DEVICES);
-});
-
-test('deleted', async ({ backend, openApp }) => {
-  const page = await openApp({ user: await createAdmin(backend), path: `/dashboard/trips/${UNKNOWN_TRIP_ID}` });
-  await expect(page.getByText('This trip no longer exists')).toBeVisible();
-  await captureState(page, 'trip-detail/deleted', MANAGER_DEVICES);
-});
-
-captureRequestStates({
-  name: 'trip-detail',
-  role: 'admin',
-  path: `/dashboard/trips/${UNKNOWN_TRIP_ID}`,
-  apiPath: `/trips/${UNKNOWN_TRIP_ID}`,
 });

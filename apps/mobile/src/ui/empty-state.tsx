@@ -93,7 +93,15 @@ export function ErrorState({ title = "Couldn't load this", message, onRetry }: E
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxxl },
+  // In a parent with too little height, the centred content uses the padding.
+  state: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xxxl,
+  },
   texts: { gap: spacing.xs, maxWidth: 320 },
   condensedState: { padding: spacing.md },
   condensedTexts: { maxWidth: 560 },

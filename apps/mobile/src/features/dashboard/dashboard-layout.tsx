@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -12,10 +12,14 @@ import { createMapSceneStore, MapSceneContext, type MapSceneStore } from '../map
 import { usePanelLayout } from '../trips/panel-layout';
 import { PanelFrame } from './panel-frame';
 import { getCoveredHeight, getSheetHeights } from './sheet-position';
+import { useFleetCamera } from './use-fleet-camera';
+import { useFleetDrivers } from './use-fleet-drivers';
 import { useSheetPosition } from './use-sheet-position';
 
 function DashboardMap({ sceneStore, padding }: { sceneStore: MapSceneStore; padding: MapPadding }): ReactElement {
-  return <SceneMap scene={useStore(sceneStore)} padding={padding} />;
+  // A panel that a link opens publishes no scene until its data has loaded.
+  const initialScene = useFleetCamera();
+  return <SceneMap scene={useStore(sceneStore) ?? initialScene} padding={padding} />;
 }
 
 /** One map that stays mounted, and a stack of panels. The focused panel decides what the map shows. */
@@ -24,12 +28,15 @@ export function DashboardLayout(): ReactElement {
   const insets = useContentInsets();
   const panelLayout = usePanelLayout();
   const isTextLarge = useIsTextLarge();
+  const isTripPanelOpen = usePathname().startsWith('/dashboard/');
+  const isFleetShown = useFleetDrivers()?.length !== 0 && !isTripPanelOpen;
   const windowHeight = useWindowDimensions().height;
   const [layoutHeight, setLayoutHeight] = useState(windowHeight);
   const [sceneStore] = useState(createMapSceneStore);
   const [sheetPosition, setSheetPosition] = useSheetPosition(sceneStore);
 
-  const sheetHeights = getSheetHeights(panelLayout, layoutHeight - insets.top - spacing.md, isTextLarge);
+  const availableHeight = layoutHeight - insets.top - spacing.md;
+  const sheetHeights = getSheetHeights(availableHeight, { layout: panelLayout, isFleetShown, isTextLarge });
   const coveredHeight = getCoveredHeight(panelLayout, sheetHeights, sheetPosition);
   const mapPadding = panelLayout === 'side' ? { ...insets, right: 0 } : { ...insets, bottom: coveredHeight };
 

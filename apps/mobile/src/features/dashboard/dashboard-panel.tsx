@@ -19,9 +19,9 @@ import { formatRate } from '../reports/report-format';
 import { useTodaySummaryQuery } from '../reports/report-hooks';
 import { useIsPanelWide, usePanelLayout } from '../trips/panel-layout';
 import { openNewTrip } from '../trips/panel-navigation';
+import type { DriverSelection } from './fleet-camera';
 import { FleetScene } from './fleet-scene';
 import { TripsTab } from './trips-tab';
-import type { DriverSelection } from './use-fleet-camera';
 
 type DashboardTab = 'trips' | 'alerts' | 'expiring';
 

@@ -4,15 +4,16 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/stack';
-import { useDriversQuery } from '../drivers/driver-hooks';
 import { useMapScene } from '../map/use-map-scene';
 import { useCurrentTripsQuery, useTripPathQuery } from '../trips/trip-hooks';
 import { findCurrentStopKind, listTripLines, listTripStops } from '../trips/trip-scene';
 import { DriverCard } from './driver-card';
+import type { DriverSelection } from './fleet-camera';
 import { FleetNotice } from './fleet-notice';
 import { FleetSearchSheet, type SearchScope } from './fleet-search-sheet';
 import { StatusFilterBar } from './status-filter-bar';
-import { useFleetCamera, type DriverSelection } from './use-fleet-camera';
+import { useFleetCamera } from './use-fleet-camera';
+import { useFleetDrivers } from './use-fleet-drivers';
 
 interface FleetSceneProps {
   selection: DriverSelection | undefined;
@@ -21,17 +22,16 @@ interface FleetSceneProps {
 
 /** Puts the whole fleet on the Dashboard's map, and renders the search sheet while it is open. */
 export function FleetScene({ selection, onSelectionChange }: FleetSceneProps): ReactElement | null {
-  const driversQuery = useDriversQuery();
+  const drivers = useFleetDrivers() ?? [];
   const trips = useCurrentTripsQuery().data ?? [];
   const [statuses, setStatuses] = useState<DriverStatus[]>([]);
   const [searchScope, setSearchScope] = useState<SearchScope>();
 
-  const drivers = driversQuery.data?.filter(({ active, isInvitationPending }) => active && !isInvitationPending) ?? [];
   const shownDrivers = drivers.filter(({ status }) => statuses.length === 0 || statuses.includes(status));
   const selectedDriver = drivers.find(({ id }) => id === selection?.driverId);
   const selectedTrip = trips.find(({ driverId }) => driverId === selectedDriver?.id);
   const pathQuery = useTripPathQuery(selectedTrip?.id, { isLive: true });
-  const camera = useFleetCamera(drivers, trips, selection);
+  const camera = useFleetCamera(selection);
   const clearSelection = (): void => onSelectionChange(undefined);
 
   const toolbar = (
@@ -42,7 +42,7 @@ export function FleetScene({ selection, onSelectionChange }: FleetSceneProps): R
   );
 
   useMapScene({
-    ...(camera ?? { cameraKey: 'world', isPending: !driversQuery.data }),
+    ...camera,
     fleet: {
       driverIds: shownDrivers.map(({ id }) => id),
       onDriverPress: (driverId) => onSelectionChange({ driverId, source: 'pin' }),

@@ -1,4 +1,4 @@
-import { getCoveredHeight, getDefaultPosition } from './sheet-position';
+import { getCoveredHeight, getDefaultPosition, getSheetHeights } from './sheet-position';
 
 const HEIGHTS = { collapsed: 90, half: 400, full: 700 };
 
@@ -14,6 +14,12 @@ it.each([
   [{ layout: 'bottom', isPanelCollapsed: true }, 'half'],
 ] as const)('positions the sheet for %j at %s', (panelState, expectedPosition) => {
   expect(getDefaultPosition(panelState)).toBe(expectedPosition);
+});
+
+it("limits the height of a phone's half sheet below the fleet", () => {
+  const options = { layout: 'sheet', isFleetShown: true, isTextLarge: false } as const;
+
+  expect(getSheetHeights(800, options).half).toBe(getSheetHeights(700, options).half);
 });
 
 it("leaves the map unchanged behind a phone's full sheet", () => {

@@ -11,14 +11,26 @@ const SHEET_POSITIONS: readonly SheetPosition[] = ['collapsed', 'half', 'full'];
 const COLLAPSED_HEIGHTS = { defaultText: 92, largeText: 106 };
 
 const PHONE_HEIGHT_FRACTIONS = { half: 0.6, full: 1 };
+/** Shows two trips, and leaves the map enough height for the status filters and the whole fleet. */
+const MAX_PHONE_HEIGHT_BELOW_FLEET = 366;
 /** A tablet has the height to keep some of the map visible above a form. */
 const TABLET_HEIGHT_FRACTIONS = { half: 0.48, full: 0.7 };
 
-export function getSheetHeights(layout: PanelLayout, availableHeight: number, isTextLarge: boolean): SheetHeights {
+interface SheetOptions {
+  layout: PanelLayout;
+  isFleetShown: boolean;
+  isTextLarge: boolean;
+}
+
+export function getSheetHeights(
+  availableHeight: number,
+  { layout, isFleetShown, isTextLarge }: SheetOptions,
+): SheetHeights {
   const { half, full } = layout === 'sheet' ? PHONE_HEIGHT_FRACTIONS : TABLET_HEIGHT_FRACTIONS;
+  const maxHalfHeight = layout === 'sheet' && isFleetShown ? MAX_PHONE_HEIGHT_BELOW_FLEET : Infinity;
   return {
     collapsed: isTextLarge ? COLLAPSED_HEIGHTS.largeText : COLLAPSED_HEIGHTS.defaultText,
-    half: Math.round(availableHeight * half),
+    half: Math.min(Math.round(availableHeight * half), maxHalfHeight),
     full: Math.round(availableHeight * full),
   };
 }

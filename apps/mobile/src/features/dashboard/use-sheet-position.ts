@@ -26,8 +26,8 @@ export function useSheetPosition(sceneStore: MapSceneStore): [SheetPosition, (po
     isForm: FORM_PATH_PATTERN.test(pathname),
     isTextLarge: useIsTextLarge(),
     isKeyboardVisible: useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible()),
-    isPanelCollapsed: useStore(sceneStore, (scene) => scene.isPanelCollapsed),
-    isPanelExpanded: useStore(sceneStore, (scene) => scene.isPanelExpanded),
+    isPanelCollapsed: useStore(sceneStore, (scene) => scene?.isPanelCollapsed),
+    isPanelExpanded: useStore(sceneStore, (scene) => scene?.isPanelExpanded),
   });
   const panelKey = `${pathname} ${defaultPosition}`;
   const [choice, setChoice] = useState({ panelKey, position: defaultPosition });

@@ -92,6 +92,19 @@ it('keeps the map blank while neither the drivers nor the city have loaded', asy
   expect(screen.queryByRole('button', { name: 'Fit map' })).not.toBeOnTheScreen();
 });
 
+it('frames the fleet when a link opens a trip that does not exist', async () => {
+  const { streetMap, cameras } = createRecordingMap();
+  const api = { 'GET /trips/{id}': createErrorResponse(404, 'not_found') };
+
+  await renderDashboard(
+    { drivers: [buildDriver({ lat: -31.4, lng: -57.9 })] },
+    { url: '/dashboard/trips/deleted', platform: { streetMap }, api },
+  );
+
+  await screen.findByRole('button', { name: 'Fit map' });
+  expect(cameras.at(-1)?.center.lat).toBeCloseTo(-31.4, 1);
+});
+
 it('shows the map of an organisation that has no drivers', async () => {
   await renderDashboard({});
 

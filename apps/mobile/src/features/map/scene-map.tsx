@@ -22,6 +22,7 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 1 };
 const TOP_OVERLAY_HEIGHT = 64;
 const CONTROLS_WIDTH = 60;
 const WIDE_MAP_MARGIN = 24;
+const PIN_LABEL_CLEARANCE = 10;
 
 interface SceneMapProps {
   scene: MapScene;
@@ -41,7 +42,7 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
   const [hasArea, setHasArea] = useState(!scene.isPending);
   if (!hasArea && !scene.isPending) setHasArea(true);
   const isNarrow = useLayoutSize() === 'compact';
-  const bottomOverlayInset = bottomOverlay ? bottomOverlayHeight + LEGAL_NOTICE_HEIGHT : 0;
+  const bottomOverlayInset = bottomOverlay ? bottomOverlayHeight + LEGAL_NOTICE_HEIGHT + PIN_LABEL_CLEARANCE : 0;
   const margin = isNarrow ? 0 : WIDE_MAP_MARGIN;
   const camera = useSceneCamera(surfaceRef, {
     key: scene.cameraKey,
@@ -54,8 +55,8 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
       bottom: padding.bottom + Math.max(bottomOverlayInset, LEGAL_NOTICE_HEIGHT),
       left: padding.left + margin,
     },
-    // On a wide map the bottom overlay covers only a corner, which is no reason to move the camera.
-    coveredHeight: padding.top + padding.bottom + (isNarrow ? bottomOverlayInset : 0),
+    // On a wide map the bottom overlay covers only a corner, so it moves the camera only to keep stops visible.
+    coveredHeight: padding.top + padding.bottom + (isNarrow || stops.length > 0 ? bottomOverlayInset : 0),
   });
   const unclusteredDriverIds = drivers.map(({ driverId }) => driverId);
 

@@ -3,12 +3,13 @@ import { createContext, use, useEffect } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { MapScene } from './map-scene';
 
-export type MapSceneStore = StoreApi<MapScene>;
+/** Holds `undefined` until the first panel publishes a scene. */
+export type MapSceneStore = StoreApi<MapScene | undefined>;
 
 const EMPTY_SCENE: MapScene = { cameraKey: 'empty', isPending: true };
 
 export function createMapSceneStore(): MapSceneStore {
-  return createStore(() => EMPTY_SCENE);
+  return createStore<MapScene | undefined>(() => undefined);
 }
 
 /** A store rather than React state, so that publishing a scene renders the map and not the panel that published it. */
