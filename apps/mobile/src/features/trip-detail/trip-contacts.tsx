@@ -11,7 +11,8 @@ import { useFormat } from '../../format/use-format';
 import { useDriverPosition } from '../../realtime/position-hooks';
 import { useNow } from '../../session/use-now';
 import { Avatar } from '../../ui/avatar';
-import { IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
+import { useIsTextLarge } from '../../ui/font-scale';
 import { IconTile } from '../../ui/icon';
 import { RowContent } from '../../ui/list-row';
 import { Column } from '../../ui/stack';
@@ -24,7 +25,13 @@ import { DetailSection } from './detail-section';
 
 function CallButton({ name, phone }: { name: string; phone: string | null | undefined }): ReactElement | null {
   const callPhone = useCallPhone();
-  return phone ? <IconButton icon={Phone} label={`Call ${name}`} onPress={() => callPhone(phone)} /> : null;
+  const isTextLarge = useIsTextLarge();
+  if (!phone) return null;
+
+  const label = `Call ${name}`;
+  const buttonProps = { icon: Phone, onPress: () => callPhone(phone) };
+  if (!isTextLarge) return <IconButton label={label} {...buttonProps} />;
+  return <Button variant="secondary" size="small" label="Call" accessibilityLabel={label} {...buttonProps} />;
 }
 
 function useDriverProgress(trip: Trip): string {

@@ -35,8 +35,8 @@ export function TripProofSection({ trip }: { trip: TripDetail }): ReactElement |
       title={joinDetails('Proof of delivery', !trip.hasUnreviewedProof && 'Reviewed')}
       trailing={!trip.hasFlaggedProof && <TakenAtAddressLabel />}
     >
-      <ProofTiles proofs={trip.proofs} />
       <ProofFlagsBanner trip={trip} />
+      <ProofTiles proofs={trip.proofs} />
     </DetailSection>
   );
 }

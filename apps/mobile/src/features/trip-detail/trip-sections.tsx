@@ -25,8 +25,8 @@ interface TripSectionsProps {
 export function TripSections({ trip, layout, summary }: TripSectionsProps): ReactElement {
   const styles = useStyles();
   const isWide = layout === 'wide';
-  // After the pickup, the timeline alone fills the second column.
-  const hasContactsInFirstColumn = isWide && trip.pickedUpAt !== null;
+  // After the pickup or the trip's end, the timeline alone fills the second column.
+  const hasContactsInFirstColumn = isWide && (trip.pickedUpAt !== null || trip.endedAt !== null);
   const isProofFirst = layout === 'short' && trip.proofs.length > 0;
 
   // The keys keep an open proof and a running replay mounted when the two sections swap.

@@ -42,6 +42,6 @@ export function TripStats({ trip, isFloating = false }: { trip: Trip; isFloating
 }
 
 const styles = StyleSheet.create({
-  inline: { paddingHorizontal: spacing.md },
+  inline: { marginBottom: spacing.sm, paddingHorizontal: spacing.md },
   floating: { maxWidth: '100%' },
 });
