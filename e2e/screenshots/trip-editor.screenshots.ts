@@ -70,6 +70,13 @@ test('edit', async ({ backend, openApp }) => {
   await captureState(page, 'trip-editor/delete', MANAGER_DEVICES);
 });
 
+test('edit with large text', async ({ backend, openApp }) => {
+  const trip = await getTrip(backend, 'unassigned');
+  const page = await openApp({ user: DEMO_ADMIN, path: `/dashboard/trips/${trip.id}/edit`, fontScale: 2 });
+  await expect(page.getByRole('button', { name: 'Delete trip' })).toBeVisible();
+  await captureState(page, 'large-text/trip-editor-filled', ['tablet', 'phone']);
+});
+
 test('try again', async ({ backend, openApp }) => {
   const trip = await getTrip(backend, 'failed');
   const response = Promise.withResolvers();

@@ -1,7 +1,7 @@
 import { MAX_ADDRESS_LENGTH, type GeocodeResult } from '@fleet/contract/geocoding';
 import type { StopKind } from '@fleet/domain/trip-stops';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useEffectEvent, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { useIsTextLarge } from '../../ui/font-scale';
@@ -12,13 +12,17 @@ import { Touchable } from '../../ui/touchable';
 import { STOP_ICONS, STOP_LABELS } from '../trips/trip-labels';
 import { useAddressSearch } from './address-hooks';
 import { AddressSuggestions } from './address-suggestions';
-import { chooseResult, findPin, type Stop } from './stop';
+import { chooseResult, findPin } from './stop';
+import { useAutomaticPin } from './use-automatic-pin';
 import type { StopEditor } from './use-stop-editor';
 
 const APPROXIMATE_PIN_TITLES = {
   street: 'The pin is only near this address',
   locality: 'The pin is at the town centre',
 };
+
+/** With large text an address wraps, because one line would hide its house number. */
+const LARGE_TEXT_INPUT_PROPS = { multiline: true, submitBehavior: 'blurAndSubmit', enterKeyHint: 'done' } as const;
 
 interface AddressFieldProps {
   ref?: Ref<TextInputHandle | null>;
@@ -28,11 +32,6 @@ interface AddressFieldProps {
   onChoose?: (result: GeocodeResult) => void;
 }
 
-function findOnlyExactResult(results: GeocodeResult[] = []): GeocodeResult | undefined {
-  const exactResults = results.filter((result) => result.isExact);
-  return exactResults.length === 1 ? exactResults[0] : undefined;
-}
-
 export function AddressField({ ref, kind, editor, error, onChoose }: AddressFieldProps): ReactElement {
   const isTextLarge = useIsTextLarge();
   const stop = editor.stops[kind];
@@ -40,20 +39,10 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
   const hasText = stop.address.trim() !== '';
   const isSearching = editor.searchedKind === kind;
   const search = useAddressSearch(stop.address, isSearching || (hasText && !pin));
-  const results = hasText && search.isCurrent ? search.query.data : undefined;
-  const exactResult = pin ? undefined : findOnlyExactResult(results);
+  const results = (hasText && search.isCurrent && search.query.data) || [];
   const hasChosenPin = pin !== undefined && !pin.isAutomatic;
-  const returnKeyResult = isSearching && !hasChosenPin ? results?.[0] : undefined;
-
-  const pinAutomatically = useEffectEvent(({ lat, lng }: GeocodeResult) => {
-    const { address } = stop;
-    const automaticPin: Stop['pin'] = { coordinates: { lat, lng }, precision: 'address', address, isAutomatic: true };
-    editor.changeStop(kind, { address, pin: automaticPin });
-  });
-
-  useEffect(() => {
-    if (exactResult) pinAutomatically(exactResult);
-  }, [exactResult]);
+  const returnKeyResult = isSearching && !hasChosenPin ? results[0] : undefined;
+  useAutomaticPin(stop, results, (pinnedStop) => editor.changeStop(kind, pinnedStop));
 
   function chooseSuggestion(result: GeocodeResult): void {
     editor.changeStop(kind, chooseResult(stop.address, result));
@@ -67,15 +56,15 @@ export function AddressField({ ref, kind, editor, error, onChoose }: AddressFiel
         ref={ref}
         label={STOP_LABELS[kind]}
         placeholder="Search an address"
-        icon={isTextLarge ? undefined : STOP_ICONS[kind]}
+        {...(isTextLarge ? LARGE_TEXT_INPUT_PROPS : { icon: STOP_ICONS[kind] })}
         value={stop.address}
         error={error}
         maxLength={MAX_ADDRESS_LENGTH}
         autoCorrect={false}
         autoComplete="off"
         onFocus={() => editor.startSearch(kind)}
-        onChangeText={(address) => {
-          editor.changeStop(kind, { ...stop, address });
+        onChangeText={(text) => {
+          editor.changeStop(kind, { ...stop, address: text.replaceAll('\n', ' ') });
           editor.startSearch(kind);
         }}
         {...(returnKeyResult && { onSubmitEditing: () => chooseSuggestion(returnKeyResult) })}

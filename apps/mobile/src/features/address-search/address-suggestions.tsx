@@ -26,7 +26,7 @@ function findStatusMessage({ query, isCurrent }: AddressSearch, hasText: boolean
   if (!hasText) return undefined;
   if (query.isError) return "Can't search addresses. Place a pin instead.";
   if (query.data?.length) return undefined;
-  return isCurrent ? 'No address found. Check the spelling, or place a pin.' : 'Searching…';
+  return isCurrent ? 'No address found. Check the spelling.' : 'Searching…';
 }
 
 interface SuggestionRowProps {

@@ -20,8 +20,11 @@ import type { TripForm } from './use-trip-form';
 
 export const PROOF_OPTIONS = PROOF_REQUIREMENTS.map((value) => ({ value, label: PROOF_REQUIREMENT_LABELS[value] }));
 
-/** The widths that keep a typical value whole at the default text size. Fields that do not fit side by side wrap. */
-const FIELD_WIDTHS = { window: 170, deliverBy: 150, customerName: 170, customerPhone: 150, amount: 140 };
+/**
+ * The widths that keep a typical value whole at the default text size. Fields that do not fit side by side wrap.
+ * Each pair differs by the same amount, which aligns the gaps of the rows.
+ */
+const FIELD_WIDTHS = { window: 170, deliverBy: 150, customerName: 170, customerPhone: 150, fee: 150, driverPay: 130 };
 
 function useFieldStyles(): Record<keyof typeof FIELD_WIDTHS, ViewStyle> {
   const fontScale = useFontScale();
@@ -156,10 +159,12 @@ function OrderFields({ form, stopEditor }: TripForm): ReactElement {
       </form.AppField>
       <WrappingRow>
         <form.AppField name="fee">
-          {(field) => <field.MoneyField {...inputProps} label="Fee" currency={currency} style={styles.amount} />}
+          {(field) => <field.MoneyField {...inputProps} label="Fee" currency={currency} style={styles.fee} />}
         </form.AppField>
         <form.AppField name="driverPay">
-          {(field) => <field.MoneyField {...inputProps} label="Driver pay" currency={currency} style={styles.amount} />}
+          {(field) => (
+            <field.MoneyField {...inputProps} label="Driver pay" currency={currency} style={styles.driverPay} />
+          )}
         </form.AppField>
       </WrappingRow>
       <form.AppField name="notes">
