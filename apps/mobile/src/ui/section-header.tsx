@@ -38,7 +38,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xl,
   },
-  wrapping: { flexWrap: 'wrap', rowGap: 0, paddingBottom: spacing.xs },
+  wrapping: { flexWrap: 'wrap', rowGap: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
   title: { flexGrow: 1, flexShrink: 1 },
   action: { justifyContent: 'flex-end' },

@@ -3,6 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useIsOnline } from '../../realtime/use-is-online';
 import { EmptyState } from '../../ui/empty-state';
 import { LiveList } from '../../ui/live-list';
 import { SectionHeader } from '../../ui/section-header';
@@ -18,10 +20,10 @@ type CandidateItem = { key: string } & (
   | { type: 'empty' }
 );
 
-function listEligibleItems(candidates: EligibleCandidate[]): CandidateItem[] {
+function listEligibleItems(candidates: EligibleCandidate[], isOnline: boolean): CandidateItem[] {
   if (candidates.length === 0) return [{ key: 'empty', type: 'empty' }];
   return [
-    { key: 'eligible', type: 'header', title: 'Available · tap to assign' },
+    { key: 'eligible', type: 'header', title: isOnline ? 'Available · tap to assign' : 'Available when last online' },
     ...candidates.map((candidate, index): CandidateItem => ({
       key: candidate.driverId,
       type: 'eligible',
@@ -52,6 +54,16 @@ function RankingSkeleton(): ReactElement {
   );
 }
 
+function NoDriverState(): ReactElement {
+  return (
+    <EmptyState
+      icon={UserX}
+      title="No driver is available"
+      message="Drivers appear here as soon as they start a shift or finish a trip."
+    />
+  );
+}
+
 interface CandidateListProps {
   query: UseQueryResult<Candidates>;
   /** Scrolls with the list. */
@@ -71,9 +83,10 @@ export function CandidateList({
   isDisabled,
   onAssign,
 }: CandidateListProps): ReactElement {
+  const isOnline = useIsOnline();
   const items: CandidateItem[] = query.data
     ? [
-        ...listEligibleItems(query.data.eligible),
+        ...listEligibleItems(query.data.eligible, isOnline),
         ...listIneligibleItems(query.data.ineligible.filter(({ driverId }) => driverId !== currentDriverId)),
       ]
     : [];
@@ -95,16 +108,19 @@ export function CandidateList({
       case 'ineligible':
         return <IneligibleRow candidate={item.candidate} />;
       case 'empty':
-        return (
-          <EmptyState
-            icon={UserX}
-            title="No driver is available"
-            message="Drivers appear here as soon as they start a shift or finish a trip."
-          />
-        );
+        return <NoDriverState />;
     }
   }
 
+  const hasDriverRow = items.some(({ type }) => type === 'eligible' || type === 'ineligible');
+  if (!hasDriverRow && !query.isPending) {
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={styles.stateContent}>
+        {header}
+        {query.isLoadingError ? <QueryErrorState title="Couldn't rank the drivers" query={query} /> : <NoDriverState />}
+      </ScrollView>
+    );
+  }
   return (
     <LiveList
       data={items}
@@ -114,9 +130,9 @@ export function CandidateList({
       // A keyboard can still scroll the list when no row is enabled.
       tabIndex={0}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        query.isError ? <QueryErrorState title="Couldn't rank the drivers" query={query} /> : <RankingSkeleton />
-      }
+      ListEmptyComponent={RankingSkeleton}
     />
   );
 }
+
+const styles = StyleSheet.create({ stateContent: { flexGrow: 1 } });
