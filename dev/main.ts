@@ -67,7 +67,7 @@ async function startDev(): Promise<void> {
     ),
   };
 
-  console.log('Building the preview and seeding the demo fleet. The first start takes a minute or two.');
+  console.log('Building the preview and seeding the demo fleet. The first start takes a few minutes.');
   const [metroPort, previewPort] = [await getPort({ port: METRO_PORT }), await getPort({ port: PREVIEW_PORT })];
   const previewUrl = `http://localhost:${previewPort}`;
   const appEnvironment = { EXPO_PUBLIC_API_URL: apiUrl };
