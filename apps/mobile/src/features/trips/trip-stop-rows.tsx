@@ -3,10 +3,9 @@ import { getDistanceM } from '@fleet/domain/geo';
 import { getStopCoordinates } from '@fleet/domain/trip-stops';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { IconTile } from '../../ui/icon';
-import { RowContent } from '../../ui/list-row';
+import { RowContent, useJoinedDetails } from '../../ui/list-row';
 import { Column } from '../../ui/stack';
 import { STOP_ICONS } from './trip-labels';
 
@@ -23,6 +22,7 @@ export function TripStopRows({ trip, pickupDetail, dropoffDetail, style }: TripS
   const { formatTimeRange, formatDateTime, formatDistance } = useFormat();
   const distanceM = getDistanceM(getStopCoordinates(trip, 'pickup'), getStopCoordinates(trip, 'dropoff'));
   const deadline = trip.deliverBy ? `Deliver by ${formatDateTime(trip.deliverBy)}` : 'Drop off';
+  const defaultDropoffDetail = useJoinedDetails(deadline, formatDistance(distanceM));
 
   return (
     <Column gap="md" style={style}>
@@ -36,7 +36,7 @@ export function TripStopRows({ trip, pickupDetail, dropoffDetail, style }: TripS
         leading={<IconTile icon={STOP_ICONS.dropoff} />}
         title={trip.dropoffAddress}
         maxLineCount={0}
-        subtitle={dropoffDetail ?? joinDetails(deadline, formatDistance(distanceM))}
+        subtitle={dropoffDetail ?? defaultDropoffDetail}
       />
     </Column>
   );
