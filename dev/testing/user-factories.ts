@@ -18,6 +18,8 @@ export interface TestUser extends Actor {
 
 interface UserOptions {
   name?: string;
+  /** Defaults to a unique address. */
+  email?: string;
   phone?: string;
   active?: boolean;
 }
@@ -30,16 +32,19 @@ export interface DriverOptions extends UserOptions {
   position?: Coordinates & { fixAt?: string };
 }
 
+function createUniqueEmail(role: Role): string {
+  return `${role}-${randomUUID().slice(0, 8)}@northhaul.example`;
+}
+
 /** Inserts a user with a password and a session. */
 export async function createUser(
   { database, clock }: FactoryDependencies,
   orgId: string,
   role: Role,
-  { name = 'Elena Duarte', phone, active }: UserOptions = {},
+  { name = 'Elena Duarte', email = createUniqueEmail(role), phone, active }: UserOptions = {},
 ): Promise<TestUser> {
   const userId = randomUUID();
   const sessionId = randomUUID();
-  const email = `${role}-${userId.slice(0, 8)}@northhaul.example`;
   const createdAt = clock.now().toISOString();
   await database
     .insertInto('users')
@@ -53,13 +58,14 @@ export async function createUser(
 export async function createAdmin(
   dependencies: FactoryDependencies,
   { name = 'North Haul', timeZone = 'America/Montevideo', currency = 'USD' } = {},
+  adminOptions: UserOptions = {},
 ): Promise<TestUser> {
   const orgId = randomUUID();
   await dependencies.database
     .insertInto('organisations')
     .values({ id: orgId, name, timeZone, currency, createdAt: dependencies.clock.now().toISOString() })
     .execute();
-  return createUser(dependencies, orgId, 'admin');
+  return createUser(dependencies, orgId, 'admin', adminOptions);
 }
 
 export async function createDriver(

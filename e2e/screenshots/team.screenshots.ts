@@ -6,13 +6,23 @@ import { fillFields, pressButton } from '../support/form-actions.ts';
 import { captureRequestStates } from '../support/request-states.ts';
 
 const PATH = '/settings/team';
+const ADMIN_CONTACT = { email: 'elena@northhaul.example', phone: '+598 99 204 118' };
 
 test('team', async ({ backend, openApp }) => {
-  const admin = await createAdmin(backend);
-  await createUser(backend, admin.orgId, 'manager', { name: 'Bruno Paz', phone: '+598 99 123 456' });
-  await createUser(backend, admin.orgId, 'manager', { name: 'Paula Acosta', active: false });
+  const admin = await createAdmin(backend, {}, ADMIN_CONTACT);
+  await createUser(backend, admin.orgId, 'manager', {
+    name: 'Bruno Paz',
+    email: 'bruno@northhaul.example',
+    phone: '+598 99 123 456',
+  });
+  await createUser(backend, admin.orgId, 'manager', {
+    name: 'Paula Acosta',
+    email: 'paula@northhaul.example',
+    active: false,
+  });
   await createUser(backend, admin.orgId, 'admin', {
     name: 'María de los Ángeles Fernández de Córdoba y Álvarez de Toledo',
+    email: 'maria.fernandez@northhaul.example',
   });
   const page = await openApp({ user: admin, path: PATH });
 
@@ -48,7 +58,7 @@ test('team', async ({ backend, openApp }) => {
 });
 
 test('team and invitation with large text', async ({ backend, openApp }) => {
-  const page = await openApp({ user: await createAdmin(backend), path: PATH, fontScale: 2 });
+  const page = await openApp({ user: await createAdmin(backend, {}, ADMIN_CONTACT), path: PATH, fontScale: 2 });
   await pressButton(page, 'Invite a teammate');
   await fillFields(page, { Name: 'Irene Sosa', 'E-mail': 'irene@northhaul.example' });
   await pressButton(page, 'Send invitation');
