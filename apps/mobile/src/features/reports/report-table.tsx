@@ -8,6 +8,7 @@ import { useFormat } from '../../format/use-format';
 import { Avatar } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
 import { DataTable } from '../../ui/data-table';
+import { useLayoutSize } from '../../ui/layout-size';
 import { RowContent } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
 import { useScreenGutter } from '../../ui/screen';
@@ -54,6 +55,7 @@ function createColumns(
   rows: ReportRow[],
   totalFeeMinor: number,
   format: Formatter,
+  hasAvatars: boolean,
 ): TableColumn<ReportRow>[] {
   return [
     {
@@ -62,7 +64,7 @@ function createColumns(
       header: breakdown === 'driver' ? 'Driver' : 'Customer',
       renderCell: (row) => (
         <RowContent
-          leading={breakdown === 'driver' && <Avatar name={row.name} size={32} />}
+          leading={hasAvatars && <Avatar name={row.name} size={32} />}
           title={row.name}
           subtitle={row.active === false ? 'Deactivated' : null}
         />
@@ -71,7 +73,7 @@ function createColumns(
     },
     createFeeShareColumn(rows, totalFeeMinor),
     TRIPS_COLUMN,
-    { ...ON_TIME_COLUMN, minTableWidth: 780 },
+    { ...ON_TIME_COLUMN, minTableWidth: 680 },
     FAILED_COLUMN,
     createMoneyColumn('Fees', (row) => row.feeMinor, rows, format),
     createMoneyColumn('Driver pay', (row) => row.earningsMinor, rows, format),
@@ -109,6 +111,11 @@ function CompactReportRow({ row, format }: { row: ReportRow; format: Formatter }
   );
 }
 
+/** In a narrower table the On time column needs the width of the avatars. */
+function useCanShowAvatars(): boolean {
+  return useLayoutSize() === 'expanded';
+}
+
 interface ReportTableProps {
   range: DateRange;
   totalFeeMinor: number;
@@ -128,6 +135,7 @@ export function ReportTable({
   onRefresh,
 }: ReportTableProps): ReactElement {
   const format = useFormat();
+  const hasAvatars = useCanShowAvatars() && breakdown === 'driver';
   const driverQuery = useDriverReportQuery(range);
   const customerQuery = useCustomerReportQuery(range, breakdown === 'customer');
   const query = breakdown === 'driver' ? driverQuery : customerQuery;
@@ -161,7 +169,7 @@ export function ReportTable({
       title={formatCount(rows.length, breakdown)}
       header={header}
       rows={rows}
-      columns={createColumns(breakdown, rows, totalFeeMinor, format)}
+      columns={createColumns(breakdown, rows, totalFeeMinor, format, hasAvatars)}
       getRowId={(row) => row.driverId ?? row.name}
       renderCompactRow={(row) => <CompactReportRow row={row} format={format} />}
       initialSort={{ columnId: 'Fees', isDescending: true }}
@@ -173,6 +181,7 @@ export function ReportTable({
 
 export function ReportTableSkeleton({ overview }: { overview: ReactNode }): ReactElement {
   const gutter = useScreenGutter();
+  const hasAvatars = useCanShowAvatars();
   return (
     <View style={styles.skeleton}>
       <Column gap="md" style={[styles.header, { paddingHorizontal: gutter }]}>
@@ -181,7 +190,7 @@ export function ReportTableSkeleton({ overview }: { overview: ReactNode }): Reac
           <Skeleton height={sizes.touchTarget} radius={radii.control} />
         </SkeletonGroup>
       </Column>
-      <TableSkeleton leading="avatar" />
+      <TableSkeleton leading={hasAvatars ? 'avatar' : undefined} />
     </View>
   );
 }
