@@ -11,6 +11,7 @@ import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { MetricChart, MetricChartSkeleton } from './metric-chart';
+import { NO_VALUE } from './report-format';
 import { METRICS, type Metric } from './report-metrics';
 
 const TILE_METRICS: Metric[] = Object.values(METRICS);
@@ -85,6 +86,26 @@ export function ReportOverviewSkeleton(): ReactElement {
   );
 }
 
+/** The tiles of a period with nothing to chart. Without `report`, each shows `NO_VALUE`. */
+export function EmptyReportOverview({ report }: { report: SummaryReport | undefined }): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  return (
+    <View style={styles.line}>
+      {TILE_METRICS.map((metric) => (
+        <View key={metric.label} style={[styles.tile, styles.emptyTile]}>
+          <Text variant="secondary" weight="medium" color="textMuted">
+            {metric.label}
+          </Text>
+          <Text variant="heading" color="textMuted">
+            {report ? metric.formatValue(metric.getValue([report]), format) : NO_VALUE}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function MetricGrid({ renderTile }: { renderTile: (metric: Metric) => ReactElement }): ReactElement {
   const styles = useStyles();
   const isExpanded = useLayoutSize() === 'expanded';
@@ -122,5 +143,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   chartedTile: { borderColor: colors.info, backgroundColor: colors.surfaceSelected },
+  emptyTile: { flex: 1 },
   skeletonTile: { gap: spacing.sm, paddingVertical: spacing.lg },
 }));
