@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '../../realtime/use-is-online';
 import { useAccount } from '../../session/session-hooks';
 import type { IconComponent } from '../../ui/icon';
+import { IsRowWideContext } from '../../ui/list-row';
 import { Switch } from '../../ui/switch';
 import { useUpdateAlertPrefsMutation } from './account-hooks';
 import { SettingsRow, SettingsSection } from './settings-section';
@@ -40,16 +41,24 @@ function AlertToggle({ name, ...rowProps }: AlertToggleProps): ReactElement {
 }
 
 export function AlertSettingsSection(): ReactElement {
+  // A switch does not grow with the text, so it always fits beside it.
   return (
-    <SettingsSection title="Notify me about">
-      <AlertToggle name="tripEvents" icon={Route} title="Trip events" subtitle="Picked up, delivered, failed or late" />
-      <AlertToggle
-        name="driverIssues"
-        icon={TriangleAlert}
-        title="Driver issues"
-        subtitle="Declines, problems and lost signal"
-      />
-      <AlertToggle name="documents" icon={FileClock} title="Documents" subtitle="Expiring or expired" />
-    </SettingsSection>
+    <IsRowWideContext value>
+      <SettingsSection title="Notify me about">
+        <AlertToggle
+          name="tripEvents"
+          icon={Route}
+          title="Trip events"
+          subtitle="Picked up, delivered, failed or late"
+        />
+        <AlertToggle
+          name="driverIssues"
+          icon={TriangleAlert}
+          title="Driver issues"
+          subtitle="Declines, problems and lost signal"
+        />
+        <AlertToggle name="documents" icon={FileClock} title="Documents" subtitle="Expiring or expired" />
+      </SettingsSection>
+    </IsRowWideContext>
   );
 }
