@@ -19,6 +19,9 @@ import { QueryErrorState } from '../query-errors/query-error';
 import { useEarningsQuery } from '../reports/report-hooks';
 import { EarningRow } from './earning-row';
 
+/** The height of the summary card with its chart. The cards that are side by side in landscape share it. */
+export const MIN_CARD_HEIGHT = 246;
+
 interface EarningListProps {
   range: DateRange;
   /** Supplies the total of each day, whose trips may not all be loaded. */
@@ -114,5 +117,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   lastRow: { marginBottom: spacing.lg, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   skeleton: { marginBottom: spacing.lg },
-  emptyCard: { minHeight: 246, marginBottom: spacing.lg },
+  emptyCard: { minHeight: MIN_CARD_HEIGHT, marginBottom: spacing.lg },
 }));

@@ -16,7 +16,7 @@ import { useIsPhoneLandscape } from '../driver-shell/use-is-phone-landscape';
 import { QueryErrorState } from '../query-errors/query-error';
 import { DAY_COUNT_BY_PERIOD, PERIOD_OPTIONS, type RecentPeriod } from '../reports/periods';
 import { useDriverPerformanceQuery, useRecentDateRange } from '../reports/report-hooks';
-import { EarningList } from './earning-list';
+import { EarningList, MIN_CARD_HEIGHT } from './earning-list';
 import { EarningsSummary, EarningsSummarySkeleton } from './earnings-summary';
 
 export function EarningsScreen(): ReactElement {
@@ -57,12 +57,13 @@ function PeriodEarnings({ dayCount }: { dayCount: number }): ReactElement {
   const summary = (
     <Column gap="md" style={styles.summary}>
       {!isOnline && <Banner tone="warning" icon={CloudOff} title="No signal. New trips may be missing." />}
-      <Card>
+      <Card style={isLandscape && styles.landscapeCard}>
         {performance ? (
           <EarningsSummary
             caption={joinDetails(formatDateRange(range), formatCount(performance.tripCount, 'trip'))}
             performance={performance}
             amountVariant="display"
+            keepsEmptyChart={isLandscape}
             selectedDate={selectedDate}
             onSelectDate={setSelectedDate}
           />
@@ -95,5 +96,6 @@ const styles = StyleSheet.create({
   headerControl: { minWidth: 300 },
   toolbarControl: { flex: 1 },
   summary: { paddingBottom: spacing.lg },
+  landscapeCard: { minHeight: MIN_CARD_HEIGHT, justifyContent: 'center' },
   summaryColumn: { flex: 1, marginLeft: spacing.lg },
 });

@@ -20,6 +20,8 @@ interface EarningsSummaryProps {
   caption: string;
   performance: DriverPerformance;
   amountVariant: 'display' | 'title';
+  /** Keeps the chart in a period without trips. */
+  keepsEmptyChart?: boolean;
   selectedDate: LocalDate | undefined;
   onSelectDate: (date: LocalDate | undefined) => void;
 }
@@ -29,6 +31,7 @@ export function EarningsSummary({
   caption,
   performance,
   amountVariant,
+  keepsEmptyChart = false,
   selectedDate,
   onSelectDate,
 }: EarningsSummaryProps): ReactElement {
@@ -65,7 +68,7 @@ export function EarningsSummary({
           />
         )}
       </Row>
-      {days.length > 1 && performance.tripCount > 0 && (
+      {days.length > 1 && (performance.tripCount > 0 || keepsEmptyChart) && (
         <BarChart
           label="Earnings by day"
           bars={bars}
