@@ -18,11 +18,13 @@ import { usePlatform } from '../platform/platform-context';
 import { IconButton } from './button';
 import { Field, InputBox, type FieldProps } from './field';
 import { useFocusNext } from './focus-order';
-import { MaxFontScaleContext } from './font-scale';
+import { MaxFontScaleContext, useFontScale } from './font-scale';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { createStyles, useTheme } from './theme';
 import { fontFamilies, sizes, spacing, typography } from './tokens';
+
+const MIN_MULTILINE_HEIGHT = 84;
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
@@ -32,6 +34,11 @@ interface InputProps extends Omit<TextInputProps, 'style' | 'editable'> {
   prefix?: string;
   trailing?: ReactNode;
   isDisabled?: boolean;
+}
+
+/** Fits two lines of text at any `fontScale`. */
+function getMultilineMinHeight(fontScale: number): number {
+  return Math.max(MIN_MULTILINE_HEIGHT, 2 * typography.body.lineHeight * fontScale + 2 * spacing.md);
 }
 
 function Input({
@@ -50,6 +57,7 @@ function Input({
   const { colors } = useTheme();
   const { text } = usePlatform();
   const maxFontScale = use(MaxFontScaleContext);
+  const multilineStyle = [styles.multiline, { minHeight: getMultilineMinHeight(useFontScale()) }];
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInputHandle>(null);
   useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(ref, () => inputRef.current, []);
@@ -75,7 +83,7 @@ function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, isDisabled && styles.disabled]}
+        style={[styles.input, inputProps.multiline && multilineStyle, isDisabled && styles.disabled]}
         {...inputProps}
       />
       {trailing}
@@ -182,7 +190,7 @@ const useStyles = createStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 84, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: spacing.md, textAlignVertical: 'top' },
   disabled: { color: colors.textMuted },
   trailingButton: { marginRight: -spacing.sm },
   searchBox: { minHeight: sizes.touchTarget, borderColor: colors.border },
