@@ -1,18 +1,22 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFontScale } from './font-scale';
-import { Row } from './stack';
+import { spacing } from './tokens';
 
 const MIN_FIELD_WIDTH = 140;
 
 /** Fields of equal width side by side. They stack when the line is too narrow for the text size. */
-export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+export function FieldRow({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
   const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * useFontScale() };
   return (
-    <Row gap="md" align="flex-start" isWrapping>
+    <View style={[styles.row, style]}>
       {Children.map(children, (field) => (
         <View style={fieldStyle}>{field}</View>
       ))}
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.md, rowGap: spacing.md },
+});

@@ -11,6 +11,7 @@ import { Chip } from '../../ui/chip';
 import { PickerField, type FieldProps } from '../../ui/field';
 import { FieldRow } from '../../ui/field-row';
 import { Sheet } from '../../ui/sheet';
+import { spacing } from '../../ui/tokens';
 import { InstantFields } from './instant-fields';
 import { createWindowFromNow, type TimeWindow } from './trip-form-values';
 
@@ -57,7 +58,7 @@ function PickupWindowSheet({ value, onChange, onClose }: WindowProps & { onClose
       onClose={onClose}
       footer={<Button label="Set window" isDisabled={durationMs <= 0} onPress={saveWindow} style={styles.button} />}
     >
-      <FieldRow>
+      <FieldRow style={styles.presets}>
         {listPresets(now, timeZone).map((preset) => (
           <Chip
             key={preset.label}
@@ -102,4 +103,8 @@ export function PickupWindowField({
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  // A chip's touch target is taller than its border, which makes this row gap look equal to the column gap.
+  presets: { rowGap: spacing.xs },
+  button: { flex: 1 },
+});
