@@ -6,20 +6,20 @@ import * as documentService from '@fleet/server/features/documents/document-serv
 import { uploadDocumentFile } from '@fleet/server/features/uploads/document-upload-service';
 import { createPhoto } from './image-factories.ts';
 
-type DocumentOptions = Partial<DocumentInput> & Pick<DocumentInput, 'ownerId'>;
+type DocumentOptions = Partial<DocumentInput> & Pick<DocumentInput, 'ownerId'> & { photo?: Buffer };
 
 /** A valid body for `POST /documents`: by default a driver's license with one photo, uploaded by `actor`. */
 export async function createDocumentInput(
   dependencies: Dependencies,
   actor: Actor,
-  { ownerType = 'driver', ownerId, ...overrides }: DocumentOptions,
+  { ownerType = 'driver', ownerId, photo, ...overrides }: DocumentOptions,
 ): Promise<DocumentInput> {
   const owner = { ownerType, ownerId };
   const { fileKey } = await uploadDocumentFile(
     dependencies,
     actor,
     { id: randomUUID(), ...owner },
-    await createPhoto(),
+    photo ?? (await createPhoto()),
   );
   return {
     ...owner,

@@ -1,4 +1,5 @@
 import { DEMO_ADMIN, DEMO_DRIVER } from '@fleet/dev/demo/demo-fleet';
+import { drawDocument, renderJpeg } from '@fleet/dev/demo/demo-images';
 import { createDocument } from '@fleet/dev/testing/document-factories';
 import { createAdmin, createDriver } from '@fleet/dev/testing/user-factories';
 import { captureState } from '../support/capture.ts';
@@ -7,6 +8,10 @@ import { fillDocumentForm } from '../support/document-actions.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { pressButton } from '../support/form-actions.ts';
 import { captureRequestStates } from '../support/request-states.ts';
+
+function createLicensePhoto(ownerName: string): Promise<Buffer> {
+  return renderJpeg(drawDocument('Licencia de conducir', ownerName, 'UY-482193'));
+}
 
 test.describe('with the demo fleet', () => {
   test.use({ backendOptions: { hasDemoData: true } });
@@ -82,7 +87,13 @@ test('long text', async ({ backend, openApp }) => {
   const name = 'María de los Ángeles Fernández-Etcheverry de la Santa Cruz II';
   const driver = await createDriver(backend, admin.orgId, { name });
   const number = 'UY-MVD-2027-0000482193-CATEGORIA-C-PROFESIONAL-RENOVACION-03';
-  const { id } = await createDocument(backend, admin, { ownerId: driver.userId, number, expiresOn: '2027-01-02' });
+  const photo = await createLicensePhoto('María Fernández');
+  const { id } = await createDocument(backend, admin, {
+    ownerId: driver.userId,
+    number,
+    photo,
+    expiresOn: '2027-01-02',
+  });
   const page = await openApp({ user: admin, path: `/documents?id=${id}` });
   await expect(page.getByRole('button', { name: 'Renew' })).toBeVisible();
   await captureState(page, 'documents/long-text', MANAGER_DEVICES);
@@ -114,7 +125,8 @@ test("the driver's empty list, form and denied camera", async ({ backend, openAp
 test('panel and form with large text', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
   const driver = await createDriver(backend, admin.orgId);
-  const { id } = await createDocument(backend, admin, { ownerId: driver.userId, expiresOn: '2027-01-02' });
+  const photo = await createLicensePhoto(driver.name);
+  const { id } = await createDocument(backend, admin, { ownerId: driver.userId, photo, expiresOn: '2027-01-02' });
   const page = await openApp({ user: admin, path: `/documents?id=${id}`, fontScale: 2 });
   await expect(page.getByRole('button', { name: 'Renew' })).toBeVisible();
   await captureState(page, 'large-text/document-panel', ['tablet', 'phone']);
@@ -126,7 +138,8 @@ test('panel and form with large text', async ({ backend, openApp }) => {
 test('review with large text', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
   const driver = await createDriver(backend, admin.orgId);
-  const { id } = await createDocument(backend, driver, { ownerId: driver.userId });
+  const photo = await createLicensePhoto(driver.name);
+  const { id } = await createDocument(backend, driver, { ownerId: driver.userId, photo });
   const page = await openApp({ user: admin, path: `/documents?id=${id}`, fontScale: 2 });
   await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
   await captureState(page, 'large-text/document-review', ['tablet', 'phone']);

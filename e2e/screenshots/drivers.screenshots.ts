@@ -76,7 +76,8 @@ captureRequestStates({ name: 'drivers', role: 'admin', path: '/drivers', apiPath
 test('long text', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
   const name = 'María de los Ángeles Fernández-Etcheverry de la Santa Cruz II';
-  const driver = await createDriver(backend, admin.orgId, { name, isOnShift: true, phone: '+598 99 123 456' });
+  const email = 'maria.fernandez-etcheverry@northhaul.example';
+  const driver = await createDriver(backend, admin.orgId, { name, email, isOnShift: true, phone: '+598 99 123 456' });
   await createTrip(backend, admin, { driver, state: 'delivered', driverPayMinor: 1_234_567_800 });
   await createTrip(backend, admin, { driver, state: 'picked_up' });
   const page = await openApp({ user: admin, path: '/drivers' });
