@@ -23,7 +23,7 @@ test.describe('with the demo fleet', () => {
 
     await page.getByRole('radio', { name: 'Today' }).click();
     await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
-    await captureState(page, 'earnings/today', DRIVER_DEVICES);
+    await captureState(page, 'earnings/today', [...DRIVER_DEVICES, 'phone-landscape']);
   });
 });
 

@@ -57,7 +57,7 @@ function PeriodEarnings({ dayCount }: { dayCount: number }): ReactElement {
   const summary = (
     <Column gap="md" style={styles.summary}>
       {!isOnline && <Banner tone="warning" icon={CloudOff} title="No signal. New trips may be missing." />}
-      <Card style={isLandscape && styles.landscapeCard}>
+      <Card style={isLandscape && performance?.tripCount === 0 && styles.emptyLandscapeCard}>
         {performance ? (
           <EarningsSummary
             caption={joinDetails(formatDateRange(range), formatCount(performance.tripCount, 'trip'))}
@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   headerControl: { minWidth: 300 },
   toolbarControl: { flex: 1 },
   summary: { paddingBottom: spacing.lg },
-  landscapeCard: { minHeight: MIN_CARD_HEIGHT, justifyContent: 'center' },
+  emptyLandscapeCard: { minHeight: MIN_CARD_HEIGHT, justifyContent: 'center' },
   summaryColumn: { flex: 1, marginLeft: spacing.lg },
 });
