@@ -27,7 +27,7 @@ export function QueuedDocuments({ documents }: { documents: QueuedDocument[] }):
           key={id}
           leading={<IconTile icon={DOCUMENT_TYPE_ICONS[fields.type]} size={44} />}
           title={DOCUMENT_TYPE_LABELS[fields.type]}
-          subtitle={isRejected ? 'Retry or delete it' : 'Saved, waiting to upload'}
+          subtitle={isRejected ? 'Tap to retry or delete' : 'Saved, waiting to upload'}
           trailing={isRejected ? <Badge tone="danger" label="Not accepted" /> : <Badge label="Waiting" />}
           hasDivider={index < documents.length - 1}
           onPress={() => router.push('/driver/outbox')}
