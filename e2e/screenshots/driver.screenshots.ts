@@ -171,7 +171,7 @@ test('rejected document', async ({ backend, openApp }) => {
 test('tablet and landscape', async ({ backend, openApp }) => {
   const admin = await createAdmin(backend);
   const vehicle = await createVehicle(backend, admin);
-  const driver = await createDriver(backend, admin.orgId, { vehicleId: vehicle.id });
+  const driver = await createDriver(backend, admin.orgId, { vehicleId: vehicle.id, email: 'camila@northhaul.example' });
   await createTrip(backend, admin, { driver, state: 'delivered' });
   const page = await openApp({ user: driver, ...PHONE });
   await captureWithText(page, 'wide-off-shift', 'Ready when you are', WIDE_DEVICES);
