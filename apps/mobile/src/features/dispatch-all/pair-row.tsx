@@ -4,12 +4,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { joinDetails } from '../../format/text';
 import { useNow } from '../../session/use-now';
 import { Avatar } from '../../ui/avatar';
 import { IconButton } from '../../ui/button';
 import { useIsTextLarge } from '../../ui/font-scale';
-import { ListRow } from '../../ui/list-row';
+import { ListRow, useJoinedDetails } from '../../ui/list-row';
 import { Row } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
 import { TravelEstimate } from '../dispatch/travel-estimate';
@@ -38,12 +37,13 @@ export function PairRow({ pair, isRemoved, isDisabled, onToggle }: PairRowProps)
   const isWide = useIsPanelWide();
   const isBesideMap = usePanelLayout() === 'side';
   const { driverName, tripId, tripRef, customerName, distanceKm } = pair;
+  const subtitle = useJoinedDetails(isRemoved ? 'Stays unassigned' : driverName, tripRef);
   return (
     <ListRow
       leading={<Avatar name={driverName} tone={isRemoved ? 'neutral' : 'success'} size={40} />}
       title={customerName}
       titleColor={isRemoved ? 'textMuted' : 'text'}
-      subtitle={joinDetails(isRemoved ? 'Stays unassigned' : driverName, tripRef)}
+      subtitle={subtitle}
       trailing={
         <Row gap="xs" justify="flex-end" style={[isTextLarge && styles.stackedTrailing, isWide && styles.wideTrailing]}>
           {isWide && <PlannedPickup tripId={tripId} style={styles.pickupColumn} />}

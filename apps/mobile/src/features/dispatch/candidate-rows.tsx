@@ -6,7 +6,7 @@ import { useFormat } from '../../format/use-format';
 import { useNow } from '../../session/use-now';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
-import { ListRow } from '../../ui/list-row';
+import { ListRow, useJoinedDetails } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { useDriver } from '../drivers/driver-hooks';
@@ -39,13 +39,15 @@ export function EligibleRow({
   const driver = useDriver(candidate.driverId);
   const warnings = [candidate.previousOfferOutcome, ...candidate.warnings].map((key) => key && WARNING_LABELS[key]);
   const warningText = joinDetails(...warnings);
+  const tripCountText = `${formatCount(candidate.tripCountToday, 'trip')} today`;
+  const subtitle = useJoinedDetails(driver?.vehicleMakeModel ?? '', tripCountText);
 
   return (
     <ListRow
       leading={<Avatar name={candidate.driverName} tone="success" size={40} />}
       title={candidate.driverName}
       titleAccessory={isBestMatch && <Badge label="Best match" tone="info" />}
-      subtitle={joinDetails(driver?.vehicleMakeModel, `${formatCount(candidate.tripCountToday, 'trip')} today`)}
+      subtitle={subtitle}
       trailing={
         isAssigning ? (
           <ActivityIndicator aria-label="Assigning" color={colors.text} />
