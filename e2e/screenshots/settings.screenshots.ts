@@ -7,7 +7,8 @@ import { fillFields, pressButton } from '../support/form-actions.ts';
 const LONG_NAME = 'María de los Ángeles Fernández de Córdoba y Álvarez de Toledo';
 
 test('admin settings', async ({ backend, openApp }) => {
-  const page = await openApp({ user: await createAdmin(backend), path: '/settings' });
+  const admin = await createAdmin(backend, {}, { email: 'elena@northhaul.example' });
+  const page = await openApp({ user: admin, path: '/settings' });
   await expect(page.getByRole('switch', { name: 'Trip events' })).toBeVisible();
   await captureState(page, 'settings/admin', MANAGER_DEVICES);
 
@@ -24,7 +25,7 @@ test('manager settings', async ({ backend, openApp }) => {
   const { orgId } = await createAdmin(backend, {
     name: 'Cooperativa de Transportes y Mudanzas del Río de la Plata SRL',
   });
-  const manager = await createUser(backend, orgId, 'manager', { name: LONG_NAME });
+  const manager = await createUser(backend, orgId, 'manager', { name: LONG_NAME, email: 'maria@northhaul.example' });
   const page = await openApp({ user: manager, path: '/settings', notificationPermission: 'blocked' });
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await captureState(page, 'settings/long-text-and-permission-denied', MANAGER_DEVICES);
@@ -37,7 +38,8 @@ test('manager settings', async ({ backend, openApp }) => {
 
 test('driver settings', async ({ backend, openApp }) => {
   const { orgId } = await createAdmin(backend);
-  const page = await openApp({ user: await createDriver(backend, orgId), path: '/driver/settings' });
+  const driver = await createDriver(backend, orgId, { email: 'camila@northhaul.example' });
+  const page = await openApp({ user: driver, path: '/driver/settings' });
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
   await captureState(page, 'driver-settings/filled', DRIVER_DEVICES);
 
