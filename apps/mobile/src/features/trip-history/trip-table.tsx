@@ -19,7 +19,7 @@ import { UnreviewedProofLabel } from '../trips/unreviewed-proof-label';
 
 function StatusCell({ trip, align }: { trip: Trip; align: 'flex-start' | 'flex-end' }): ReactElement {
   return (
-    <Column align={align} style={styles.status}>
+    <Column align={align}>
       <TripStateBadge state={trip.state} />
       {trip.hasUnreviewedProof && (
         <Column style={styles.proofLabel}>
@@ -119,7 +119,6 @@ export function TripTable({ trips, tripsQuery, selectedTripId, onSelect }: TripT
 }
 
 const styles = StyleSheet.create({
-  status: { gap: 2 },
   // Aligns the label with the badge's text.
   proofLabel: { paddingHorizontal: spacing.sm },
   driverName: { flexShrink: 1 },
