@@ -1,11 +1,12 @@
+import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NO_PADDING, type MapPadding } from '../../platform/map';
 import { useContentInsets } from '../../ui/insets';
+import { MapPlaceholder } from '../map/map-placeholder';
 import type { MapScene } from '../map/map-scene';
 import { SceneMap } from '../map/scene-map';
 import { InlineContentContext } from './map-panel';
-import { StreetBackdrop } from './street-backdrop';
 import { useMapLayoutStyles } from './use-map-layout-styles';
 import { usePanelPosition } from './use-panel-position';
 
@@ -51,6 +52,6 @@ export function MapLayout({ scene, header, children }: MapLayoutProps): ReactEle
 }
 
 function DriverMap({ scene, padding }: { scene: MapScene | undefined; padding: MapPadding }): ReactElement {
-  if (!scene) return <StreetBackdrop padding={padding} />;
+  if (!scene) return <MapPlaceholder icon={Truck} padding={padding} />;
   return <SceneMap scene={scene} padding={padding} hasControls={false} />;
 }

@@ -1,4 +1,5 @@
 import { difference } from 'es-toolkit';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NO_PADDING, type MapCamera, type MapPadding, type MapViewport } from '../../platform/map';
@@ -91,7 +92,7 @@ export function SceneMap({ scene, padding = NO_PADDING, hasControls = true }: Sc
           <DriverMarker key={id} {...pin} />
         ))}
       </MapSurface>
-      {!hasArea && <MapPlaceholder padding={padding} />}
+      {!hasArea && <MapPlaceholder icon={MapIcon} padding={padding} />}
       <SceneOverlays
         padding={padding}
         isNarrow={isNarrow}
