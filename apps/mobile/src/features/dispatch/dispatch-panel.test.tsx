@@ -35,6 +35,14 @@ it("shows the best match with today's trip count, ETA and distance", async () =>
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
+it('does not offer to reassign a cancelled trip', async () => {
+  await renderPanel({}, {}, { trips: [buildTrip({ state: 'cancelled' })] });
+
+  await screen.findByText('This trip has ended');
+
+  expect(screen.queryByText('Reassign')).not.toBeOnTheScreen();
+});
+
 it('assigns the tapped driver', async () => {
   const { api } = await renderPanel({ eligible: [CAMILA, MATEO] });
 

@@ -1,6 +1,6 @@
 import type { Candidates } from '@fleet/contract/dispatch';
 import type { Trip } from '@fleet/contract/trips';
-import { isFinalState } from '@fleet/domain/trip-state';
+import { isFinalState, isOpenState } from '@fleet/domain/trip-state';
 import { useLocalSearchParams } from 'expo-router';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Zap from 'lucide-react-native/icons/zap';
@@ -70,7 +70,7 @@ function CandidatePanel({ trip: liveTrip }: { trip: Trip }): ReactElement {
   const isSubmitted = submission !== undefined;
   // While the panel closes, it keeps showing the trip as it was when the manager chose.
   const trip = submission?.trip ?? liveTrip;
-  const [isReassignment] = useState(trip.state !== 'unassigned');
+  const [isReassignment] = useState(isOpenState(trip.state));
   // If a colleague dispatches the trip first, a tap meant to dispatch it must not reassign it.
   const needsDriver = isReassignment ? !isFinalState(trip.state) : trip.state === 'unassigned';
   const candidatesQuery = useCandidatesQuery(trip.id, { isEnabled: needsDriver && !isSubmitted });
