@@ -22,7 +22,8 @@ test.describe('with the demo fleet', () => {
     await pressButton(page, 'More actions');
     await captureState(page, 'drivers/actions', MANAGER_DEVICES);
 
-    await pressButton(page, 'Flag an issue');
+    await pressButton(page, 'Flag issue');
+    await expect(page.getByText('Flag an issue')).toBeVisible();
     await pressButton(page, 'Flag issue');
     await expect(page.getByText('Give a reason')).toBeVisible();
     await captureState(page, 'drivers/flag-issue-validation', MANAGER_DEVICES);

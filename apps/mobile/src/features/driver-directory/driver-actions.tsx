@@ -1,8 +1,8 @@
 import type { Driver } from '@fleet/contract/drivers';
-import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Power from 'lucide-react-native/icons/power';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../realtime/use-is-online';
@@ -46,7 +46,12 @@ export function DriverActions({ driver }: { driver: Driver }): ReactElement {
     actions.push({ label, icon: Truck, isDisabled: !isOnline, onPress: () => setOpenSheet('vehicle') });
   }
   if (driver.active && !driver.isInvitationPending && driver.issueReason === null) {
-    actions.push({ label: 'Flag an issue', icon: Flag, isDisabled: !isOnline, onPress: () => setOpenSheet('issue') });
+    actions.push({
+      label: 'Flag issue',
+      icon: TriangleAlert,
+      isDisabled: !isOnline,
+      onPress: () => setOpenSheet('issue'),
+    });
   }
   if (driver.shiftStartedAt !== null) {
     const hasOpenTrip = driver.openTripId !== null;

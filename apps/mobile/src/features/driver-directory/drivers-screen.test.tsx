@@ -126,7 +126,7 @@ describe('the profile', () => {
       { api: { [route]: buildDriver({ status: 'issue', issueReason: 'Flat tyre' }) } },
     );
     await pressButton('More actions');
-    await pressButton('Flag an issue');
+    await pressButton('Flag issue');
     await userEvent.type(await screen.findByLabelText('Reason'), 'Flat tyre');
 
     await pressButton('Flag issue');
