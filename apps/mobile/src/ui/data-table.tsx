@@ -1,15 +1,14 @@
 import type { RowData } from '@tanstack/react-table';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useFontScale } from './font-scale';
+import { View } from 'react-native';
 import { useContentInsets } from './insets';
-import { useLayoutSize } from './layout-size';
 import { IsRowWideContext } from './list-row';
 import { LiveList } from './live-list';
 import { useRefreshProps } from './refresh-props';
 import { useScreenGutter } from './screen';
-import { getRequiredWidth, useSortedRows, type TableColumn, type TableSort } from './table-columns';
+import { useSortedRows, type TableColumn, type TableSort } from './table-columns';
 import { ColumnHeaders, CompactHeader } from './table-header';
+import { useTableLayout } from './table-layout';
 import { TableCells, TableRow } from './table-row';
 import { NextPageSkeleton } from './table-skeleton';
 
@@ -52,11 +51,9 @@ export function DataTable<Row extends RowData>({
   const gutter = useScreenGutter();
   const insets = useContentInsets();
   const refreshProps = useRefreshProps(onRefresh);
-  const [containerWidth, setContainerWidth] = useState(useWindowDimensions().width);
   const [sort, setSort] = useState(initialSort);
   const sortedRows = useSortedRows(rows, columns, sort);
-  const unscaledWidth = (containerWidth - 2 * gutter) / useFontScale();
-  const { visibleColumns, isCompact } = useColumnLayout(columns, unscaledWidth);
+  const { unscaledWidth, visibleColumns, isCompact, measureContainer } = useTableLayout(columns);
 
   const headerRow = isCompact ? (
     <CompactHeader title={title} columns={columns} sort={sort} onSortChange={setSort} />
@@ -82,7 +79,7 @@ export function DataTable<Row extends RowData>({
   }
 
   return (
-    <View style={{ flex: 1 }} onLayout={(event) => setContainerWidth(event.nativeEvent.layout.width)}>
+    <View style={{ flex: 1 }} onLayout={measureContainer}>
       {!header && <View style={{ paddingHorizontal: gutter }}>{headerRow}</View>}
       <LiveList
         // A new order restarts the list at its first row, unless the header row would scroll away with it.
@@ -101,20 +98,10 @@ export function DataTable<Row extends RowData>({
             </View>
           ) : null
         }
-        ListFooterComponent={isLoadingMore ? <NextPageSkeleton isCompact={isCompact} /> : null}
+        ListFooterComponent={isLoadingMore ? <NextPageSkeleton columns={visibleColumns} isCompact={isCompact} /> : null}
         onEndReached={onEndReached}
         {...refreshProps}
       />
     </View>
   );
-}
-
-/** The columns that fit `unscaledWidth`. `isCompact` replaces them with one cell per row. */
-function useColumnLayout<Row>(
-  columns: readonly TableColumn<Row>[],
-  unscaledWidth: number,
-): { visibleColumns: TableColumn<Row>[]; isCompact: boolean } {
-  const isPhone = useLayoutSize() === 'compact';
-  const visibleColumns = columns.filter(({ minTableWidth = 0 }) => unscaledWidth >= minTableWidth);
-  return { visibleColumns, isCompact: isPhone || unscaledWidth < getRequiredWidth(visibleColumns) };
 }

@@ -6,6 +6,7 @@ import { DataTable } from '../../ui/data-table';
 import { IconTile } from '../../ui/icon';
 import { RowContent, useJoinedDetails } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { DocumentBadge } from './document-badge';
 import { DOCUMENT_TYPE_ICONS, formatFullDate } from './document-labels';
 
@@ -47,6 +48,10 @@ function CompactRow({ document }: { document: FleetDocument }): ReactElement {
       trailing={<DocumentBadge document={document} />}
     />
   );
+}
+
+export function DocumentTableSkeleton(): ReactElement {
+  return <TableSkeleton columns={COLUMNS} leading="icon" />;
 }
 
 type DocumentTableProps = Omit<

@@ -10,7 +10,6 @@ import { Button, type ButtonProps } from '../../ui/button';
 import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
-import { TableSkeleton } from '../../ui/table-skeleton';
 import { SearchField } from '../../ui/text-field';
 import { NextPageErrorBanner, QueryErrorState } from '../query-errors/query-error';
 import type { DocumentDraft } from './document-draft';
@@ -18,7 +17,7 @@ import { DocumentFilterBar } from './document-filter-bar';
 import { useDocumentsQuery } from './document-hooks';
 import { DocumentPanel } from './document-panel';
 import { DocumentSheet } from './document-sheet';
-import { DocumentTable } from './document-table';
+import { DocumentTable, DocumentTableSkeleton } from './document-table';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
@@ -50,7 +49,7 @@ export function DocumentsScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (documentsQuery.isPending) return <TableSkeleton leading="icon" />;
+    if (documentsQuery.isPending) return <DocumentTableSkeleton />;
     if (documentsQuery.isLoadingError) {
       return <QueryErrorState title="Couldn't load the documents" query={documentsQuery} />;
     }

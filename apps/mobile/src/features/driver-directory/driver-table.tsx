@@ -121,6 +121,11 @@ function useTableModel(
   return { rows, columns: createColumns(rows, format, report !== undefined) };
 }
 
+export function DriverTableSkeleton(): ReactElement {
+  const format = useFormat();
+  return <TableSkeleton columns={createColumns([], format, false)} leading="avatar" />;
+}
+
 interface DriverTableProps {
   drivers: Driver[];
   dayCount: number;
@@ -140,7 +145,7 @@ export function DriverTable({
   const hasReport = reportQuery.data !== undefined;
   const { rows, columns } = useTableModel(drivers, reportQuery.data);
 
-  if (reportQuery.isPending) return <TableSkeleton leading="avatar" />;
+  if (reportQuery.isPending) return <DriverTableSkeleton />;
   return (
     <>
       {reportQuery.isLoadingError && (

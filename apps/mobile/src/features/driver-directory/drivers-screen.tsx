@@ -12,14 +12,13 @@ import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { TableSkeleton } from '../../ui/table-skeleton';
 import { SearchField } from '../../ui/text-field';
 import { useDriver, useDriversQuery } from '../drivers/driver-hooks';
 import { InviteSheet } from '../invitations/invite-sheet';
 import { QueryErrorState } from '../query-errors/query-error';
 import { DAY_COUNT_BY_PERIOD, PERIOD_OPTIONS, type RecentPeriod } from '../reports/periods';
 import { DriverProfile } from './driver-profile';
-import { DriverTable } from './driver-table';
+import { DriverTable, DriverTableSkeleton } from './driver-table';
 
 function selectDriver(id: string | undefined): void {
   router.setParams({ id });
@@ -53,7 +52,7 @@ export function DriversScreen(): ReactElement {
   };
 
   function renderContent(): ReactElement {
-    if (driversQuery.isPending) return <TableSkeleton leading="avatar" />;
+    if (driversQuery.isPending) return <DriverTableSkeleton />;
     if (driversQuery.isLoadingError) {
       return <QueryErrorState title="Couldn't load the drivers" query={driversQuery} />;
     }

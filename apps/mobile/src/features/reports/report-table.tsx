@@ -181,7 +181,9 @@ export function ReportTable({
 
 export function ReportTableSkeleton({ overview }: { overview: ReactNode }): ReactElement {
   const gutter = useScreenGutter();
+  const format = useFormat();
   const hasAvatars = useCanShowAvatars();
+  const columns = createColumns('driver', [], 0, format, hasAvatars);
   return (
     <View style={styles.skeleton}>
       <Column gap="md" style={[styles.header, { paddingHorizontal: gutter }]}>
@@ -190,7 +192,7 @@ export function ReportTableSkeleton({ overview }: { overview: ReactNode }): Reac
           <Skeleton height={sizes.touchTarget} radius={radii.control} />
         </SkeletonGroup>
       </Column>
-      <TableSkeleton leading={hasAvatars ? 'avatar' : undefined} />
+      <TableSkeleton columns={columns} leading={hasAvatars ? 'avatar' : undefined} />
     </View>
   );
 }

@@ -6,12 +6,11 @@ import { useAccount } from '../../session/session-hooks';
 import { Button } from '../../ui/button';
 import { DetailLayout } from '../../ui/detail-layout';
 import { ScreenHeader } from '../../ui/screen';
-import { TableSkeleton } from '../../ui/table-skeleton';
 import { InviteSheet } from '../invitations/invite-sheet';
 import { QueryErrorState } from '../query-errors/query-error';
 import { useTeamQuery } from '../users/user-hooks';
 import { MemberPanel } from './member-panel';
-import { TeamTable } from './team-table';
+import { TeamTable, TeamTableSkeleton } from './team-table';
 
 export function TeamScreen(): ReactElement {
   const router = useRouter();
@@ -24,7 +23,7 @@ export function TeamScreen(): ReactElement {
   const closePanel = (): void => setSelectedId(undefined);
 
   function renderContent(): ReactElement {
-    if (teamQuery.isPending) return <TableSkeleton leading="avatar" />;
+    if (teamQuery.isPending) return <TeamTableSkeleton />;
     if (teamQuery.isLoadingError) return <QueryErrorState title="Couldn't load the team" query={teamQuery} />;
     return (
       <TeamTable

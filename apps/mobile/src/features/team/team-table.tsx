@@ -7,6 +7,7 @@ import { Badge } from '../../ui/badge';
 import { DataTable } from '../../ui/data-table';
 import { RowContent } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { NO_VALUE } from '../reports/report-format';
 import { getAccountBadge } from '../users/account-badge';
 import { ROLE_LABELS } from '../users/role-labels';
@@ -48,6 +49,10 @@ const COLUMNS: TableColumn<User>[] = [
     getSortValue: (member) => getAccountBadge(member).label,
   },
 ];
+
+export function TeamTableSkeleton(): ReactElement {
+  return <TableSkeleton columns={COLUMNS} leading="avatar" />;
+}
 
 interface TeamTableProps {
   members: User[];

@@ -11,6 +11,7 @@ import { DataTable } from '../../ui/data-table';
 import { RowContent, useIsRowStacked } from '../../ui/list-row';
 import { Column, Row } from '../../ui/stack';
 import type { TableColumn } from '../../ui/table-columns';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { createMoneyColumn } from '../reports/performance-columns';
@@ -90,6 +91,11 @@ function CompactTripRow({ trip }: { trip: Trip }): ReactElement {
       </Text>
     </RowContent>
   );
+}
+
+export function TripTableSkeleton(): ReactElement {
+  const format = useFormat();
+  return <TableSkeleton columns={createColumns([], format)} />;
 }
 
 interface TripTableProps {

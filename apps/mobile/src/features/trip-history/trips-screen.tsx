@@ -12,14 +12,13 @@ import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { useLayoutSize } from '../../ui/layout-size';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
-import { TableSkeleton } from '../../ui/table-skeleton';
 import { SearchField } from '../../ui/text-field';
 import { NextPageErrorBanner, QueryErrorState } from '../query-errors/query-error';
 import { TripDetailView } from '../trip-detail/trip-detail-view';
 import { TripStats } from '../trip-detail/trip-stats';
 import { openNewTrip, openTripDetail } from '../trips/panel-navigation';
 import { TripFilterBar } from './trip-filter-bar';
-import { TripTable } from './trip-table';
+import { TripTable, TripTableSkeleton } from './trip-table';
 import { useTripSearch, type TripSearch } from './use-trip-search';
 
 const NEW_TRIP_ACTION = { label: 'New trip', icon: Plus, onPress: () => openNewTrip() };
@@ -86,7 +85,7 @@ function SearchResults({ search, selectedTripId }: { search: TripSearch; selecte
   const { query, resultKey, hasNoTrips, clearSearch } = search;
   if (query.isLoadingError) return <QueryErrorState title="Couldn't load the trips" query={query} />;
   if (hasNoTrips) return <NoTripsState />;
-  if (query.isPending || (query.isPlaceholderData && query.data.length === 0)) return <TableSkeleton />;
+  if (query.isPending || (query.isPlaceholderData && query.data.length === 0)) return <TripTableSkeleton />;
   if (query.data.length === 0) {
     return (
       <NoResultsState message="Try another reference, customer or address, or remove a filter." onClear={clearSearch} />

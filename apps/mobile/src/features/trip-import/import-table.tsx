@@ -1,12 +1,14 @@
 import type { ImportError } from '@fleet/contract/trip-imports';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Formatter } from '../../format/formatter';
 import { formatCount, joinDetails } from '../../format/text';
 import { useFormat } from '../../format/use-format';
 import { Badge } from '../../ui/badge';
 import { DataTable } from '../../ui/data-table';
 import { RowContent } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/tokens';
 import { NO_VALUE } from '../reports/report-format';
@@ -43,29 +45,12 @@ function RowErrors({ row, sharedErrorFields }: RowErrorsProps): ReactElement | n
   );
 }
 
-interface ImportTableProps {
-  rows: ReviewedRow[];
-  header: ReactNode;
-  /** The fields whose errors `header` already shows. */
-  sharedErrorFields: ImportError['field'][];
-  selectedRowNumber: number | undefined;
-  onRowPress: (row: ReviewedRow) => void;
+function formatWindow({ trip: { windowStart, windowEnd } }: ReviewedRow, format: Formatter): string | undefined {
+  return windowStart && windowEnd && format.formatTimeRange(windowStart, windowEnd);
 }
 
-export function ImportTable({
-  rows,
-  header,
-  sharedErrorFields,
-  selectedRowNumber,
-  onRowPress,
-}: ImportTableProps): ReactElement {
-  const { formatTimeRange, formatMoney } = useFormat();
-
-  function formatWindow({ trip: { windowStart, windowEnd } }: ReviewedRow): string | undefined {
-    return windowStart && windowEnd && formatTimeRange(windowStart, windowEnd);
-  }
-
-  const columns: TableColumn<ReviewedRow>[] = [
+function createColumns(sharedErrorFields: ImportError['field'][], format: Formatter): TableColumn<ReviewedRow>[] {
+  return [
     {
       id: 'row',
       header: 'Row',
@@ -93,14 +78,14 @@ export function ImportTable({
       minTableWidth: 900,
       renderCell: ({ trip }) => trip.pickupAddress ?? NO_VALUE,
     },
-    { id: 'window', header: 'Pickup window', width: 150, renderCell: (row) => formatWindow(row) ?? NO_VALUE },
+    { id: 'window', header: 'Pickup window', width: 150, renderCell: (row) => formatWindow(row, format) ?? NO_VALUE },
     {
       id: 'fee',
       header: 'Fee',
       width: 96,
       align: 'right',
       minTableWidth: 760,
-      renderCell: ({ trip }) => (trip.feeMinor === undefined ? NO_VALUE : formatMoney(trip.feeMinor)),
+      renderCell: ({ trip }) => (trip.feeMinor === undefined ? NO_VALUE : format.formatMoney(trip.feeMinor)),
     },
     {
       id: 'status',
@@ -110,20 +95,44 @@ export function ImportTable({
       renderCell: ({ status }) => <Badge {...BADGE_BY_STATUS[status]} />,
     },
   ];
+}
+
+export function ImportTableSkeleton(): ReactElement {
+  const format = useFormat();
+  return <TableSkeleton columns={createColumns([], format)} />;
+}
+
+interface ImportTableProps {
+  rows: ReviewedRow[];
+  header: ReactNode;
+  /** The fields whose errors `header` already shows. */
+  sharedErrorFields: ImportError['field'][];
+  selectedRowNumber: number | undefined;
+  onRowPress: (row: ReviewedRow) => void;
+}
+
+export function ImportTable({
+  rows,
+  header,
+  sharedErrorFields,
+  selectedRowNumber,
+  onRowPress,
+}: ImportTableProps): ReactElement {
+  const format = useFormat();
 
   return (
     <DataTable
       title={formatCount(rows.length, 'row')}
       header={header}
       rows={rows}
-      columns={columns}
+      columns={createColumns(sharedErrorFields, format)}
       getRowId={({ rowNumber }) => String(rowNumber)}
       selectedRowId={String(selectedRowNumber)}
       onRowPress={onRowPress}
       renderCompactRow={(row) => (
         <RowContent
           title={row.trip.dropoffAddress ?? 'No drop-off'}
-          subtitle={joinDetails(`Row ${row.rowNumber}`, formatWindow(row), row.trip.customerName)}
+          subtitle={joinDetails(`Row ${row.rowNumber}`, formatWindow(row, format), row.trip.customerName)}
           trailing={<Badge {...BADGE_BY_STATUS[row.status]} />}
         >
           <RowErrors row={row} sharedErrorFields={sharedErrorFields} />

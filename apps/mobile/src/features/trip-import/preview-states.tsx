@@ -4,10 +4,10 @@ import { getErrorMessage } from '../../api/error-messages';
 import { Card } from '../../ui/card';
 import { ErrorState } from '../../ui/empty-state';
 import { useScreenGutter } from '../../ui/screen';
-import { TableSkeleton } from '../../ui/table-skeleton';
 import { spacing } from '../../ui/tokens';
 import { FilePrompt } from './file-prompt';
 import { ImportProgressBar } from './import-progress';
+import { ImportTableSkeleton } from './import-table';
 import type { ImportDraft } from './use-import-draft';
 
 export function PreviewProgress(): ReactElement {
@@ -17,7 +17,7 @@ export function PreviewProgress(): ReactElement {
       <Card style={{ marginHorizontal: gutter, marginBottom: spacing.md }}>
         <ImportProgressBar initialLabel="Sending the file" />
       </Card>
-      <TableSkeleton />
+      <ImportTableSkeleton />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { DataTable } from '../../ui/data-table';
 import { IconTile } from '../../ui/icon';
 import { RowContent, useJoinedDetails } from '../../ui/list-row';
 import type { TableColumn } from '../../ui/table-columns';
+import { TableSkeleton } from '../../ui/table-skeleton';
 import { Text } from '../../ui/text';
 import { ExpiryBadge } from '../documents/document-badge';
 import { DOCUMENT_STATUS_BADGES } from '../documents/document-labels';
@@ -78,6 +79,10 @@ function CompactVehicleRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
       )}
     </RowContent>
   );
+}
+
+export function VehicleTableSkeleton(): ReactElement {
+  return <TableSkeleton columns={COLUMNS} leading="icon" />;
 }
 
 interface VehicleTableProps {

@@ -9,13 +9,12 @@ import { Button, type ButtonProps } from '../../ui/button';
 import { DetailLayout } from '../../ui/detail-layout';
 import { EmptyState, NoResultsState } from '../../ui/empty-state';
 import { ScreenHeader, ScreenToolbar } from '../../ui/screen';
-import { TableSkeleton } from '../../ui/table-skeleton';
 import { SearchField } from '../../ui/text-field';
 import { QueryErrorState } from '../query-errors/query-error';
 import { useVehiclesQuery } from './vehicle-hooks';
 import { VehiclePanel } from './vehicle-panel';
 import { VehicleSheet } from './vehicle-sheet';
-import { VehicleTable } from './vehicle-table';
+import { VehicleTable, VehicleTableSkeleton } from './vehicle-table';
 
 function selectVehicle(id: string | undefined): void {
   router.setParams({ id });
@@ -44,7 +43,7 @@ export function VehiclesScreen(): ReactElement {
   };
 
   function renderContent(): ReactElement {
-    if (vehiclesQuery.isPending) return <TableSkeleton leading="icon" />;
+    if (vehiclesQuery.isPending) return <VehicleTableSkeleton />;
     if (vehiclesQuery.isLoadingError) {
       return <QueryErrorState title="Couldn't load the vehicles" query={vehiclesQuery} />;
     }
